@@ -1,0 +1,23 @@
+import {z} from 'zod';
+
+export const entryKindSchema = z.enum([
+  'statement',
+  'correction',
+  'payment',
+  'outside_payment',
+  'adjustment',
+  'reversal',
+]);
+export type EntryKind = z.infer<typeof entryKindSchema>;
+
+export const activityEntrySchema = z.object({
+  id: z.string(),
+  kind: entryKindSchema,
+  description: z.string(),
+  date: z.string(),
+  amountCents: z.int().describe('Positive raises the balance; negative lowers it.'),
+  balanceCents: z.int().describe('The balance after this entry.'),
+  statementId: z.string().nullable(),
+  paymentId: z.string().nullable(),
+});
+export type ActivityEntry = z.infer<typeof activityEntrySchema>;

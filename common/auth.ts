@@ -1,0 +1,49 @@
+import {z} from 'zod';
+import {accountNumberField, emailField, phoneLast4Field, zipField} from './fields';
+import {characterCount} from './words';
+
+export const newPasswordField = z
+  .string('Choose a password.')
+  .refine(text => characterCount(text) >= 12, 'Use at least 12 characters.')
+  .refine(text => characterCount(text) <= 128, 'Use at most 128 characters.');
+
+export const passwordField = z
+  .string('Enter your password.')
+  .min(1, 'Enter your password.')
+  .max(512, 'That is longer than any password here.');
+
+const CODE_MESSAGE = 'Enter the code from the email.';
+export const codeField = z
+  .string(CODE_MESSAGE)
+  .overwrite(text => text.replace(/[\s-]/g, '').toUpperCase())
+  .min(1, CODE_MESSAGE)
+  .max(16, CODE_MESSAGE);
+
+export const registrationSchema = z.object({
+  accountNumber: accountNumberField,
+  zip: zipField,
+  phoneLast4: phoneLast4Field,
+  email: emailField,
+  password: newPasswordField,
+  code: codeField.optional(),
+});
+export type Registration = z.infer<typeof registrationSchema>;
+
+export const signInSchema = z.object({email: emailField, password: passwordField});
+export type SignIn = z.infer<typeof signInSchema>;
+
+export const resetRequestSchema = z.object({email: emailField});
+
+export const passwordResetSchema = z.object({
+  email: emailField,
+  code: codeField,
+  password: newPasswordField,
+});
+export type PasswordReset = z.infer<typeof passwordResetSchema>;
+
+export const tokensSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  userId: z.string(),
+});
+export type Tokens = z.infer<typeof tokensSchema>;

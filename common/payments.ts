@@ -1,0 +1,64 @@
+import {z} from 'zod';
+import {cardName} from './cards';
+import {formatDateTime} from './dates';
+import {idField} from './fields';
+import {formatMoney, MAX_PAYMENT_CENTS, MIN_PAYMENT_CENTS, parseDollars} from './money';
+
+export const paymentCentsField = z
+  .int('Give the amount as a whole number of cents.')
+  .min(MIN_PAYMENT_CENTS, `The smallest payment is ${formatMoney(MIN_PAYMENT_CENTS)}.`)
+  .max(MAX_PAYMENT_CENTS, `The largest payment is ${formatMoney(MAX_PAYMENT_CENTS)}.`);
+
+/** Dollars as typed into a form, read into cents within the payment limits. */
+export const typedPaymentField = z
+  .string()
+  .transform((typed, context) => {
+    const parsed = parseDollars(typed);
+    if ('problem' in parsed) {
+      context.addIssue({code: 'custom', message: parsed.problem});
+      return z.NEVER;
+    }
+    return parsed.cents;
+  })
+  .pipe(paymentCentsField);
+
+export const idempotencyKeyField = z.guid('Give a UUID.').toLowerCase();
+
+export const paymentRequestSchema = z.object({
+  amountCents: paymentCentsField,
+  methodId: idField,
+  idempotencyKey: idempotencyKeyField,
+});
+export type PaymentRequest = z.infer<typeof paymentRequestSchema>;
+
+export const paymentSchema = z.object({
+  id: z.string(),
+  accountId: z.string(),
+  amountCents: z.int(),
+  methodId: z.string(),
+  card: z.object({brand: z.string(), last4: z.string()}),
+  status: z.enum(['pending', 'completed', 'failed']),
+  providerPaymentId: z.string(),
+  idempotencyKey: z.string(),
+  confirmationId: z.string(),
+  createdAt: z.string(),
+  failureReason: z.string().nullable(),
+  appliedTo: z.string().nullable(),
+  balanceAfterCents: z.int().nullable(),
+  reversedCents: z.int().describe('How much was later refunded or charged back.'),
+});
+export type Payment = z.infer<typeof paymentSchema>;
+
+export const pendingPaymentSchema = paymentSchema.pick({id: true, amountCents: true});
+
+/** The label and value pairs of a receipt, alike on screen and in its PDF. */
+export function receiptFacts(payment: Payment): [label: string, value: string][] {
+  const facts: [string, string | null][] = [
+    ['Confirmation ID', payment.status === 'completed' ? payment.confirmationId : null],
+    ['Date', formatDateTime(payment.createdAt)],
+    ['Card', cardName(payment.card)],
+    ['Applied to', payment.appliedTo],
+    ['Later returned', payment.reversedCents > 0 ? formatMoney(payment.reversedCents) : null],
+  ];
+  return facts.filter((fact): fact is [string, string] => fact[1] !== null);
+}
