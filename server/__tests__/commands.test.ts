@@ -1,0 +1,97 @@
+import {spawnSync} from 'node:child_process';
+import {scratchDatabase} from '../../testing/database';
+import {client, sender} from '../../testing/http';
+import {startDemo} from '../src/cli/demo';
+import {openDatabase} from '../src/db/database';
+import {DEMO_PASSWORD} from '../src/sandbox/demo/households';
+import {times, withStack} from './support/stack';
+
+const {stack, world} = withStack();
+
+function cli(args: string[], settings = {}) {
+  const command = ['-r', 'tsx/cjs', 'server/src/cli/main.ts', ...args];
+  return spawnSync(process.execPath, command, {
+    env: {PATH: process.env.PATH, ...settings},
+    encoding: 'utf8',
+  });
+}
+
+test('serve names every setting that is missing or wrong', () => {
+  const {status, stderr} = cli(['serve'], {PORT: 'eighty', ADMIN_TOKEN: 'short'});
+  expect(status).toBe(1);
+  expect(
+    stderr
+      .match(/^ {2}\w+/gm)
+      .map(name => name.trim())
+      .sort(),
+  ).toEqual([
+    'ADMIN_TOKEN',
+    'PAYMENTS_API_KEY',
+    'PAYMENTS_URL',
+    'PAYMENTS_WEBHOOK_KEY',
+    'PORT',
+    'SMTP_URL',
+    'TOKEN_SECRET',
+  ]);
+});
+
+test('verify passes sound books and names the account of unsound ones', async () => {
+  const person = await world.debtor();
+  await person.pay(5000, person.methodId);
+  expect(cli(['verify'], stack.environment)).toMatchObject({
+    status: 0,
+    stdout: 'Checked 1 account: 0 faults.\n',
+  });
+  const setBalance = (balanceCents: number) =>
+    stack.services.db.write(tx => tx.updateTable('accounts').set({balanceCents}).execute());
+  await setBalance(1);
+  expect(cli(['verify'], stack.environment)).toMatchObject({
+    status: 1,
+    stdout: expect.stringContaining(`Account ${person.accountNumber}: the balance is 1 cents`),
+  });
+  await setBalance(7000);
+});
+
+test('several processes can migrate an empty database together', async () => {
+  const scratch = await scratchDatabase(globalThis.TEST_DATABASE);
+  const opened = await times(3, () => openDatabase(scratch.settings));
+  expect(await opened[2].read.selectFrom('accounts').selectAll().execute()).toEqual([]);
+  await Promise.all(opened.map(db => db.close()));
+  await scratch.drop();
+});
+
+test('the demo has $120.00 due on 12 statements, and keeps its data between runs', async () => {
+  const scratch = await scratchDatabase('sqlite');
+  async function visit(email: string, work: (api: any) => Promise<void>) {
+    const demo = await startDemo({PORT: '0', DATA_DIR: scratch.settings.DATA_DIR});
+    try {
+      const {body} = await sender(demo.server.url)('POST', '/v1/sessions', {
+        email,
+        password: DEMO_PASSWORD,
+      });
+      expect(demo.description).toContain(email);
+      await work(client(sender(demo.server.url, body.accessToken)));
+    } finally {
+      await demo.stop();
+    }
+  }
+  const balance = async api => (await api.get('/v1/home')).account.balanceCents;
+
+  await visit('due@example.com', async api => {
+    expect([await balance(api), (await api.get('/v1/statements')).items.length]).toEqual([
+      12000, 12,
+    ]);
+    const [card] = (await api.get('/v1/payment-methods')).items;
+    await api.post('/v1/payments', {
+      amountCents: 2000,
+      methodId: card.id,
+      idempotencyKey: crypto.randomUUID(),
+    });
+  });
+  await visit('due@example.com', async api => expect(await balance(api)).toBe(10000));
+  await visit('credit@example.com', async api => expect(await balance(api)).toBe(-3000));
+  await visit('overdue@example.com', async api =>
+    expect((await api.get('/v1/home')).billing.pastDueCents).toBeGreaterThan(0),
+  );
+  await scratch.drop();
+});

@@ -1,0 +1,262 @@
+import {createHmac, randomUUID} from 'node:crypto';
+import {DAY, HOUR, MINUTE} from '../../common/dates';
+import {SECRETS} from '../../testing/secrets';
+import {CARDS} from '../../testing/world';
+import {times, withStack} from './support/stack';
+
+const {stack, world} = withStack();
+
+const chargesOf = async payment =>
+  (await world.charges()).filter(charge => charge.id === payment.providerPaymentId);
+
+async function later(milliseconds: number) {
+  await stack.advance(milliseconds);
+  await stack.sweep();
+}
+
+async function pendingPayment(card?: string) {
+  const person = await world.debtor(card);
+  await world.chargesWill(card ? 'by_card' : 'pending');
+  const payment = await person.pay(12000, person.methodId);
+  await world.chargesWill('by_card');
+  expect(payment.status).toBe('pending');
+  return {person, payment, reread: () => person.get(`/v1/payments/${payment.id}`)};
+}
+
+// A wrong key makes the sandbox refuse every call, as an outage would.
+const cutOffProcessor = () => stack.restart({PAYMENTS_API_KEY: 'revoked'});
+
+test('acceptance check 4: paying $120.00 gives a confirmation ID and a $0.00 balance', async () => {
+  const person = await world.debtor();
+  const payment = await person.pay(12000, person.methodId);
+  expect(payment).toMatchObject({
+    status: 'completed',
+    confirmationId: expect.stringMatching(/^\w{4}-\w{4}-\w{2}$/),
+    appliedTo: expect.stringMatching(/^\w+ statement$/),
+    balanceAfterCents: 0,
+  });
+  expect((await person.get('/v1/home')).account).toMatchObject({balanceCents: 0, dueDate: null});
+  expect(await chargesOf(payment)).toMatchObject([{amountCents: 12000, status: 'completed'}]);
+  expect((await world.mailTo(person.email)).map(mail => mail.text).join()).toContain(
+    payment.confirmationId,
+  );
+});
+
+test('acceptance check 5: a decline gives the reason and leaves the balance; another card succeeds', async () => {
+  const person = await world.debtor(CARDS.declined);
+  expect(await person.pay(12000, person.methodId)).toMatchObject({
+    status: 'failed',
+    failureReason: 'Your card was declined.',
+  });
+  expect(await person.balance()).toBe(12000);
+  expect((await person.pay(12000, await person.addCard())).status).toBe('completed');
+});
+
+test.each([99, 500001, 10.5, -100, '1200'])(
+  'an amount of %p is refused by name',
+  async amountCents => {
+    const person = await world.debtor();
+    await expect(person.pay(amountCents as number, person.methodId)).rejects.toThrow(
+      /400.*amountCents/,
+    );
+  },
+);
+
+test('one key sent 50 times at once is one charge, and the same payment in every reply', async () => {
+  const person = await world.debtor();
+  const before = (await world.charges()).length;
+  const key = randomUUID();
+  const replies = await times(50, () => person.pay(12000, person.methodId, key));
+  expect(new Set(replies.map(payment => payment.id)).size).toBe(1);
+  expect(await world.charges()).toHaveLength(before + 1);
+  expect(await person.balance()).toBe(0);
+  expect((await person.get(`/v1/payments?idempotencyKey=${key}`)).items).toMatchObject([
+    {id: replies[0].id},
+  ]);
+  expect((await person.get(`/v1/payments?idempotencyKey=${randomUUID()}`)).items).toEqual([]);
+});
+
+test('the same key for another amount is a 409 and no charge', async () => {
+  const person = await world.debtor();
+  const {idempotencyKey} = await person.pay(12000, person.methodId);
+  const charges = await world.charges();
+  await expect(person.pay(5000, person.methodId, idempotencyKey)).rejects.toThrow('409');
+  expect(await world.charges()).toEqual(charges);
+});
+
+test('a known key is answered even after its card is deleted and the account suspended', async () => {
+  const person = await world.debtor();
+  const payment = await person.pay(12000, person.methodId);
+  await person.delete(`/v1/payment-methods/${person.methodId}`);
+  await person.update({status: 'suspended'});
+  expect(await person.pay(12000, person.methodId, payment.idempotencyKey)).toEqual(payment);
+});
+
+test('a second phone paying while one is pending gets a 409 that shows it', async () => {
+  const {person, payment} = await pendingPayment();
+  const request = {amountCents: 500, methodId: person.methodId, idempotencyKey: randomUUID()};
+  expect((await person.send('POST', '/v1/payments', request)).body).toMatchObject({
+    status: 409,
+    code: 'payment_pending',
+    payment: {id: payment.id},
+  });
+  expect((await person.get('/v1/home')).pendingPayment).toEqual({
+    id: payment.id,
+    amountCents: 12000,
+  });
+});
+
+test('ten keys at once leave one pending payment', async () => {
+  const person = await world.debtor();
+  await world.chargesWill('pending');
+  const results = await times(10, () =>
+    person.pay(500, person.methodId).then(
+      () => 'made',
+      () => 'refused',
+    ),
+  );
+  expect(results.filter(result => result === 'made')).toHaveLength(1);
+});
+
+test('a lost reply is settled by asking the processor', async () => {
+  const person = await world.debtor();
+  await world.chargesWill('lost_reply');
+  const payment = await person.pay(12000, person.methodId);
+  expect([payment.status, await person.balance()]).toEqual(['completed', 0]);
+});
+
+test('a payment settles though its card is deleted and the account suspended meanwhile', async () => {
+  const {person, reread} = await pendingPayment();
+  const [{providerCardId}] = await person.cards();
+  await person.delete(`/v1/payment-methods/${person.methodId}`);
+  await person.update({status: 'suspended'});
+  await later(MINUTE);
+  expect(JSON.stringify(await world.sandbox.get('/control/cards'))).toContain(providerCardId);
+  await world.settleCharges('completed');
+  await later(MINUTE);
+  await later(MINUTE);
+  expect(await person.balance()).toBe(0);
+  expect(JSON.stringify(await world.sandbox.get('/control/cards'))).not.toContain(providerCardId);
+  await person.update({status: 'active'});
+  expect(await reread()).toMatchObject({status: 'completed', card: {brand: 'Visa', last4: '4242'}});
+  expect(
+    (await person.notices()).filter(notice => notice.title === 'Payment received'),
+  ).toHaveLength(1);
+});
+
+describe('webhooks', () => {
+  function sendEvent(paymentId: string, status: string, key = SECRETS.PAYMENTS_WEBHOOK_KEY) {
+    const body = JSON.stringify({content: {object: {payment_id: paymentId, status}}});
+    const headers = {
+      'X-Webhook-Signature-512': createHmac('sha512', key).update(body).digest('hex'),
+    };
+    return fetch(`${stack.url}/webhooks/payments`, {method: 'POST', headers, body});
+  }
+
+  test('an event is only a reason to retrieve, however it repeats or lies', async () => {
+    const {person, payment, reread} = await pendingPayment();
+    await sendEvent(payment.providerPaymentId, 'succeeded');
+    expect((await reread()).status).toBe('pending');
+    await world.settleCharges('completed');
+    expect((await sendEvent(payment.providerPaymentId, 'succeeded', 'wrong key')).status).toBe(401);
+    expect((await reread()).status).toBe('pending');
+    await times(10, n => sendEvent(payment.providerPaymentId, n % 2 ? 'failed' : 'processing'));
+    expect([(await reread()).status, await person.balance()]).toEqual(['completed', 0]);
+  });
+});
+
+describe('a charge that never reached the processor', () => {
+  async function unsentPayment() {
+    const person = await world.debtor();
+    await cutOffProcessor();
+    const payment = await person.pay(12000, person.methodId);
+    expect(payment.status).toBe('pending');
+    return {person, payment, reread: () => person.get(`/v1/payments/${payment.id}`)};
+  }
+
+  test('is sent again, once', async () => {
+    const {payment, reread} = await unsentPayment();
+    await stack.restart();
+    await stack.advance(MINUTE);
+    await times(3, () => stack.sweep());
+    expect((await reread()).status).toBe('completed');
+    expect(await chargesOf(payment)).toHaveLength(1);
+  });
+
+  test('stays pending while the processor refuses, and fails unsent after 15 minutes', async () => {
+    const {person, payment, reread} = await unsentPayment();
+    await later(30 * MINUTE);
+    expect((await reread()).status).toBe('pending');
+    await stack.restart();
+    await later(MINUTE);
+    expect((await reread()).status).toBe('failed');
+    expect([await chargesOf(payment), await person.balance()]).toEqual([[], 12000]);
+  });
+
+  test('is credited once if it turns up late, and both sides are told', async () => {
+    const {person, payment, reread} = await unsentPayment();
+    await stack.restart();
+    await later(16 * MINUTE);
+    expect((await reread()).status).toBe('failed');
+    const row = await stack.services.db.read
+      .selectFrom('payments')
+      .selectAll()
+      .where('id', '=', payment.id)
+      .executeTakeFirst();
+    await stack.services.processor.charge(row);
+    await later(6 * DAY);
+    await later(DAY);
+    expect([(await reread()).status, await person.balance()]).toEqual(['completed', 0]);
+    expect((await person.notices())[0].body).toContain('went through after all');
+    expect((await world.admin.get('/alerts')).items[0]).toMatchObject({paymentId: payment.id});
+  });
+});
+
+test('a charge stuck on a bank check is cancelled after 5 minutes, then fails', async () => {
+  const {payment, reread} = await pendingPayment(CARDS.bankCheck);
+  await later(MINUTE / 2);
+  await later(4 * MINUTE);
+  expect((await reread()).status).toBe('pending');
+  await later(2 * MINUTE);
+  expect((await reread()).status).toBe('failed');
+  expect(await chargesOf(payment)).toMatchObject([{status: 'failed'}]);
+});
+
+describe('the operator', () => {
+  const stuckIds = async () =>
+    (await world.admin.get('/payments/stuck')).items.map(each => each.id);
+
+  test.each([
+    ['completed', 'completed', 0],
+    ['completed', 'failed', 12000],
+    ['failed', 'completed', 0],
+    ['failed', 'failed', 12000],
+  ])(
+    'resolves a stuck payment as %s; the processor says %s and wins',
+    async (said, truth, balance) => {
+      const {person, payment, reread} = await pendingPayment();
+      expect(await stuckIds()).not.toContain(payment.id);
+      await later(HOUR + MINUTE);
+      expect(await stuckIds()).toContain(payment.id);
+      await times(2, () => world.admin.put(`/payments/${payment.id}/resolution`, {status: said}));
+      expect(await person.balance()).toBe(said === 'completed' ? 0 : 12000);
+      expect(await stuckIds()).not.toContain(payment.id);
+      await world.settleCharges(truth);
+      await later(HOUR);
+      expect([(await reread()).status, await person.balance()]).toEqual([truth, balance]);
+      const alerts = (await world.admin.get('/alerts')).items.filter(
+        alert => alert.paymentId === payment.id,
+      );
+      expect(alerts).toHaveLength(said === truth ? 0 : 1);
+    },
+  );
+
+  test('cannot overrule the processor', async () => {
+    const {payment} = await pendingPayment();
+    await world.settleCharges('completed');
+    const reply = await world.admin.send('PUT', `/payments/${payment.id}/resolution`, {
+      status: 'failed',
+    });
+    expect(reply.body).toMatchObject({status: 409, code: 'already_settled'});
+  });
+});

@@ -1,0 +1,37 @@
+import {accountSchema} from '../../../common/accounts';
+import {retryOnDuplicate} from '../db/retryOnDuplicate';
+import type {Feature} from '../feature';
+import {byAccountNumber} from '../http/params';
+import {found} from '../http/problem';
+import {route} from '../http/route';
+import {findAccountByNumber} from './lock';
+import {presentAccount} from './present';
+import {accountInputSchema, putAccount} from './putAccount';
+
+export const accounts: Feature = {
+  routes: [
+    route({
+      method: 'put',
+      path: '/admin/v1/accounts/:number',
+      summary: 'Create or replace an account',
+      access: 'admin',
+      params: byAccountNumber,
+      body: accountInputSchema,
+      reply: accountSchema,
+      handle: ({params, body}, {db, clock}) =>
+        retryOnDuplicate(() => db.write(tx => putAccount(tx, clock(), params.number, body))).then(
+          presentAccount,
+        ),
+    }),
+    route({
+      method: 'get',
+      path: '/admin/v1/accounts/:number',
+      summary: 'An account with its balance',
+      access: 'admin',
+      params: byAccountNumber,
+      reply: accountSchema,
+      handle: async ({params}, {db}) =>
+        presentAccount(found(await findAccountByNumber(db.read, params.number), 'account')),
+    }),
+  ],
+};

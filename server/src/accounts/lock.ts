@@ -1,0 +1,55 @@
+import type {CalendarDate} from '../../../common/dates';
+import type {Reader, Tx} from '../db/database';
+import {found} from '../http/problem';
+import type {Storage} from '../services';
+import {dateAt} from '../time';
+import type {AccountRow} from './tables';
+
+/** A transaction that holds one account's lock. Whatever changes an account takes one. */
+export interface LockedAccount {
+  tx: Tx;
+  /** The row as it stands in this transaction. */
+  account: AccountRow;
+  now: number;
+  /** The date at the service address. */
+  today: CalendarDate;
+}
+
+/** Updating the account's row is its lock, on either database. */
+export async function lockAccount(tx: Tx, accountId: string, now: number): Promise<LockedAccount> {
+  await tx
+    .updateTable('accounts')
+    .set(eb => ({lockCount: eb('lockCount', '+', 1)}))
+    .where('id', '=', accountId)
+    .execute();
+  const account = await readAccount(tx, accountId);
+  return {tx, account, now, today: dateAt(now, account.timeZone)};
+}
+
+export function withAccount<Result>(
+  {db, clock}: Storage,
+  accountId: string,
+  work: (locked: LockedAccount) => Promise<Result>,
+): Promise<Result> {
+  return db.write(async tx => work(await lockAccount(tx, accountId, clock())));
+}
+
+export const readAccount = (db: Reader, accountId: string) =>
+  db.selectFrom('accounts').selectAll().where('id', '=', accountId).executeTakeFirstOrThrow();
+
+export const findAccountByNumber = (db: Reader, accountNumber: string) =>
+  db
+    .selectFrom('accounts')
+    .selectAll()
+    .where('accountNumber', '=', accountNumber)
+    .executeTakeFirst();
+
+/** For the admin routes, which name an account by its number. */
+export async function withAccountNumber<Result>(
+  storage: Storage,
+  accountNumber: string,
+  work: (locked: LockedAccount) => Promise<Result>,
+): Promise<Result> {
+  const account = found(await findAccountByNumber(storage.db.read, accountNumber), 'account');
+  return withAccount(storage, account.id, work);
+}

@@ -1,0 +1,59 @@
+import {z} from 'zod';
+import {accountStatusSchema, addressSchema, serviceSchema} from '../../../common/accounts';
+import {emailField, line, phoneLast4Field} from '../../../common/fields';
+import type {Tx} from '../db/database';
+import {invalidField} from '../http/problem';
+import {newId} from '../ids';
+import {findAccountByNumber, lockAccount} from './lock';
+import {isTimeZone, timeZoneOfZip} from './places';
+import type {AccountRow} from './tables';
+
+export const accountInputSchema = z.object({
+  name: line(120),
+  status: accountStatusSchema,
+  serviceAddress: addressSchema,
+  services: z.array(serviceSchema).min(1, 'Name at least one service.').max(3),
+  phoneLast4: phoneLast4Field,
+  timeZone: z
+    .string()
+    .max(64)
+    .refine(isTimeZone, 'Give an IANA time zone, such as America/Puerto_Rico.')
+    .nullish(),
+  contactEmail: emailField.nullish(),
+});
+export type AccountInput = z.infer<typeof accountInputSchema>;
+
+function accountFacts(input: AccountInput) {
+  const timeZone = input.timeZone ?? timeZoneOfZip(input.serviceAddress.zip);
+  if (!timeZone) {
+    throw invalidField('timeZone', 'We do not know this ZIP code, so give its time zone.');
+  }
+  return {
+    name: input.name,
+    status: input.status,
+    ...input.serviceAddress,
+    services: serviceSchema.options.filter(service => input.services.includes(service)).join(','),
+    phoneLast4: input.phoneLast4,
+    timeZone,
+    contactEmail: input.contactEmail ?? null,
+  };
+}
+
+export async function putAccount(
+  tx: Tx,
+  now: number,
+  accountNumber: string,
+  input: AccountInput,
+): Promise<AccountRow> {
+  const facts = accountFacts(input);
+  const existing = await findAccountByNumber(tx, accountNumber);
+  if (!existing) {
+    const blank = {balanceCents: 0, dues: '[]', recentTotals: '[]', lockCount: 0};
+    const account = {id: newId(), accountNumber, ...facts, ...blank};
+    await tx.insertInto('accounts').values(account).execute();
+    return account;
+  }
+  const {account} = await lockAccount(tx, existing.id, now);
+  await tx.updateTable('accounts').set(facts).where('id', '=', account.id).execute();
+  return {...account, ...facts};
+}

@@ -1,0 +1,35 @@
+import type {SignIn, Tokens} from '../../../common/auth';
+import {withAccount} from '../accounts/lock';
+import {Problem} from '../http/problem';
+import type {Services} from '../services';
+import {passwordMatches} from './passwords';
+import {openSession} from './sessions';
+import type {Counter} from './throttles';
+import {findUserByEmail} from './users';
+
+export const signInCounter = (email: string): Counter => ['target', `sign-in:${email}`];
+
+const wrongLogin = () =>
+  new Problem(401, 'invalid_credentials', 'That email or password is wrong.');
+
+export async function signIn(services: Services, input: SignIn, ip: string): Promise<Tokens> {
+  const user = await services.throttles.guess(
+    [['address', ip], signInCounter(input.email)],
+    async () => {
+      const candidate = await findUserByEmail(services.db.read, input.email);
+      return (await passwordMatches(input.password, candidate?.passwordHash))
+        ? candidate
+        : undefined;
+    },
+  );
+  if (!user) {
+    throw wrongLogin();
+  }
+  return withAccount(services, user.accountId, async ({tx}) => {
+    // A reset that landed while the password was being checked must still shut this device out.
+    if ((await findUserByEmail(tx, input.email))?.passwordHash !== user.passwordHash) {
+      throw wrongLogin();
+    }
+    return openSession(services, tx, user.id);
+  });
+}

@@ -1,0 +1,27 @@
+export interface UserRow {
+  id: string;
+  accountId: string;
+  email: string;
+  passwordHash: string;
+  createdAt: number;
+}
+
+export interface AuthTables {
+  users: UserRow;
+  sessions: {
+    id: string;
+    userId: string;
+    tokenHash: string;
+    /** The refresh token before this one, which works until this one is used. */
+    previousHash: string | null;
+    expiresAt: number;
+  };
+  codes: {
+    id: string;
+    /** What the code proves, such as `reset:<user id>`. */
+    subject: string;
+    codeHash: string;
+    createdAt: number;
+    expiresAt: number;
+  };
+}

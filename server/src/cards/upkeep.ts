@@ -1,0 +1,75 @@
+import {cardExpiry, cardName} from '../../../common/cards';
+import {type LockedAccount, withAccount} from '../accounts/lock';
+import {morningAfterNight} from '../notifications/daytime';
+import {notify} from '../notifications/notify';
+import {sweepDueRows} from '../sweeps/sweep';
+import {firstOfExpiryMonth, isExpired} from './present';
+import type {CardRow} from './tables';
+import {findCard, retireCard} from './wallet';
+
+/** A pending payment may be sent again, and an open form may bring this very card back. */
+async function isStillNeeded({tx, account}: LockedAccount, card: CardRow): Promise<boolean> {
+  const payment = await tx
+    .selectFrom('payments')
+    .select('id')
+    .where('pendingAccountId', '=', account.id)
+    .where('methodId', '=', card.id)
+    .executeTakeFirst();
+  const form = await tx
+    .selectFrom('card_forms')
+    .select('id')
+    .where('accountId', '=', account.id)
+    .where('status', '=', 'pending')
+    .where('customerId', '=', card.customerId)
+    .executeTakeFirst();
+  return Boolean(payment ?? form);
+}
+
+export const removeRetiredCards = sweepDueRows({
+  table: 'payment_methods',
+  dueAt: 'removeAt',
+  async work(services, card) {
+    const removable = await withAccount(services, card.accountId, async locked => {
+      const usable = await findCard(locked.tx, card.accountId, card.id);
+      if (usable?.standing === 'once') {
+        await retireCard(locked, usable);
+      }
+      return usable?.standing !== 'saved' && !(await isStillNeeded(locked, card));
+    });
+    if (removable) {
+      await services.processor.removeCard(card.providerCardId);
+      await services.db.write(tx =>
+        tx
+          .deleteFrom('payment_methods')
+          .where('id', '=', card.id)
+          .where('standing', '=', 'retired')
+          .execute(),
+      );
+    }
+  },
+});
+
+export const cardExpiryReminders = sweepDueRows({
+  table: 'payment_methods',
+  dueAt: 'remindAt',
+  work: (services, due) =>
+    withAccount(services, due.accountId, async locked => {
+      const {tx, account, now, today} = locked;
+      const card = await findCard(tx, account.id, due.id);
+      // The card may have been renewed, or have stopped being the default, since it fell due.
+      if (!card?.isDefault || firstOfExpiryMonth(card) !== firstOfExpiryMonth(due)) {
+        return;
+      }
+      const remindAt = morningAfterNight(now, account.timeZone);
+      await tx.updateTable('payment_methods').set({remindAt}).where('id', '=', card.id).execute();
+      if (!remindAt && !isExpired(card, today)) {
+        await notify(locked, {
+          key: `card-expiry:${card.id}:${cardExpiry(card)}`,
+          type: 'billing',
+          title: 'Your default card expires this month',
+          body: `${cardName(card)} expires at the end of ${cardExpiry(card)}. Add its replacement before your next payment.`,
+          link: {screen: 'PaymentMethods'},
+        });
+      }
+    }),
+});

@@ -1,0 +1,115 @@
+import {cardExpiry, cardName, MAX_SAVED_CARDS} from '../../../common/cards';
+import {HOUR} from '../../../common/dates';
+import type {LockedAccount} from '../accounts/lock';
+import type {Reader} from '../db/database';
+import {found, Problem} from '../http/problem';
+import {newId} from '../ids';
+import {morningOf} from '../notifications/daytime';
+import type {ProcessorCard} from '../processor/cardProcessor';
+import {firstOfExpiryMonth, isExpired} from './present';
+import type {CardFormRow, CardRow} from './tables';
+
+const SLOTS = Array.from({length: MAX_SAVED_CARDS}, (_, index) => index + 1);
+const UNUSED_CARD_LIFETIME = HOUR;
+
+/** Newest first. */
+export const savedCards = (db: Reader, accountId: string) =>
+  db
+    .selectFrom('payment_methods')
+    .selectAll()
+    .where('accountId', '=', accountId)
+    .where('standing', '=', 'saved')
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .execute();
+
+/** A card of this account that has not been deleted or used up. */
+export const findCard = (db: Reader, accountId: string, id: string) =>
+  db
+    .selectFrom('payment_methods')
+    .selectAll()
+    .where('id', '=', id)
+    .where('accountId', '=', accountId)
+    .where('standing', '!=', 'retired')
+    .executeTakeFirst();
+
+export async function requireSavedCard({tx, account}: LockedAccount, id: string) {
+  const card = await findCard(tx, account.id, id);
+  return found(card?.standing === 'saved' ? card : null, 'card');
+}
+
+export function requireUnexpired(card: CardRow, {today}: LockedAccount): CardRow {
+  if (isExpired(card, today)) {
+    throw new Problem(
+      422,
+      'card_expired',
+      `${cardName(card)} expired in ${cardExpiry(card)}. Choose another card.`,
+    );
+  }
+  return card;
+}
+
+export async function makeDefault({tx, account}: LockedAccount, card: CardRow): Promise<void> {
+  const update = tx.updateTable('payment_methods');
+  await update.set({isDefault: 0, remindAt: null}).where('accountId', '=', account.id).execute();
+  await update
+    .set({isDefault: 1, remindAt: morningOf(firstOfExpiryMonth(card), account.timeZone)})
+    .where('id', '=', card.id)
+    .execute();
+}
+
+/** Takes a card out of use. A sweep removes it at the processor once no payment needs it. */
+export async function retireCard(locked: LockedAccount, card: CardRow): Promise<void> {
+  const {tx, account, now} = locked;
+  await tx
+    .updateTable('payment_methods')
+    .set({standing: 'retired', slot: null, isDefault: 0, removeAt: now, remindAt: null})
+    .where('id', '=', card.id)
+    .execute();
+  const [newest] = card.isDefault ? await savedCards(tx, account.id) : [];
+  if (newest) {
+    await makeDefault(locked, newest);
+  }
+}
+
+async function placeFor({tx, account, now}: LockedAccount, form: CardFormRow, known?: CardRow) {
+  if (!form.save) {
+    return {standing: 'once' as const, slot: null, removeAt: now + UNUSED_CARD_LIFETIME};
+  }
+  const taken = (await savedCards(tx, account.id)).map(card => card.slot);
+  const slot = known?.slot ?? SLOTS.find(each => !taken.includes(each));
+  return slot
+    ? {standing: 'saved' as const, slot, removeAt: null}
+    : {standing: 'retired' as const, slot: null, removeAt: now};
+}
+
+/** Stores the card that a form took. It comes back `retired` when there was no room for it. */
+export async function acceptCard(locked: LockedAccount, form: CardFormRow, taken: ProcessorCard) {
+  const {tx, account, now} = locked;
+  const known = await tx
+    .selectFrom('payment_methods')
+    .selectAll()
+    .where('accountId', '=', account.id)
+    .where('providerCardId', '=', taken.providerCardId)
+    .executeTakeFirst();
+  const card: CardRow = {
+    id: known?.id ?? newId(),
+    accountId: account.id,
+    customerId: form.customerId,
+    isDefault: known?.isDefault ?? 0,
+    createdAt: known?.standing === 'saved' ? known.createdAt : now,
+    remindAt: null,
+    ...taken,
+    ...(await placeFor(locked, form, known)),
+  };
+  await (known
+    ? tx.updateTable('payment_methods').set(card).where('id', '=', card.id).execute()
+    : tx.insertInto('payment_methods').values(card).execute());
+
+  const usual = (await savedCards(tx, account.id)).find(each => each.isDefault);
+  const replacesDefault = !usual || usual.id === card.id || isExpired(usual, locked.today);
+  if (card.standing === 'saved' && replacesDefault) {
+    await makeDefault(locked, card);
+  }
+  return card;
+}

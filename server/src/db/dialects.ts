@@ -1,0 +1,192 @@
+// Everything that differs between SQLite and MySQL.
+import {mkdirSync} from 'node:fs';
+import path from 'node:path';
+import {setTimeout as sleep} from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  type DatabaseConnection,
+  Kysely,
+  MysqlDialect,
+  type RawBuilder,
+  sql,
+  SqliteDialect,
+  SqliteDriver,
+  type Transaction,
+} from 'kysely';
+import {createPool} from 'mysql2';
+import {type RateLimiterAbstract, RateLimiterMySQL, RateLimiterSQLite} from 'rate-limiter-flexible';
+import type {Tables} from './tables';
+
+export interface Engine {
+  reader: Kysely<Tables>;
+  transact<Result>(work: (tx: Transaction<Tables>) => Promise<Result>): Promise<Result>;
+  /** Runs `work` while no other process migrates. */
+  migrateAlone(work: (db: Kysely<Tables>) => Promise<void>): Promise<void>;
+  /** Runs a query as a prepared statement, skipping the query builder. */
+  runPrepared(text: string, parameters: (string | number)[]): Promise<unknown[]>;
+  createLimiter(rule: LimiterRule): Promise<RateLimiterAbstract>;
+  tableOptions: RawBuilder<unknown>;
+  close(): Promise<void>;
+}
+
+export interface LimiterRule {
+  keyPrefix: string;
+  points: number;
+  duration: number;
+}
+
+const errorCode = (error: unknown) => String((error as {code?: unknown} | null)?.code);
+
+export const isLockConflict = (error: unknown) =>
+  /^(SQLITE_BUSY|ER_LOCK_DEADLOCK|ER_LOCK_WAIT_TIMEOUT)/.test(errorCode(error));
+
+export const isDuplicateKey = (error: unknown) =>
+  /^(SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)|ER_DUP_ENTRY)$/.test(errorCode(error));
+
+/** MySQL commits each schema change alone, so a step that a kill split is met again. */
+export const isRepeatedSchemaChange = (error: unknown) =>
+  /^ER_DUP_(KEYNAME|FIELDNAME)$/.test(errorCode(error));
+
+const LOCK_WAIT_MS = 30_000;
+const CACHED_STATEMENTS = 500;
+
+/** SQLite's own wait would block the event loop, so the wait happens here. */
+async function whenUnlocked<Result>(attempt: () => Result | Promise<Result>): Promise<Result> {
+  const deadline = performance.now() + LOCK_WAIT_MS;
+  for (;;) {
+    try {
+      return await attempt();
+    } catch (error) {
+      if (!isLockConflict(error) || performance.now() > deadline) {
+        throw error;
+      }
+      await sleep(1 + Math.random() * 3);
+    }
+  }
+}
+
+class ImmediateDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection) {
+    await whenUnlocked(() => connection.executeQuery(CompiledQuery.raw('begin immediate')));
+  }
+}
+
+async function connectSqlite(file: string, synchronous: string, timeout: number) {
+  const connection = new Sqlite(file, {timeout});
+  await whenUnlocked(() => {
+    connection.pragma('journal_mode = WAL');
+    connection.pragma(`synchronous = ${synchronous}`);
+  });
+  return connection;
+}
+
+function sqliteKysely(connection: Sqlite.Database) {
+  const statements = new Map<string, Sqlite.Statement>();
+  const prepare = (text: string) => {
+    let statement = statements.get(text);
+    if (!statement) {
+      if (statements.size >= CACHED_STATEMENTS) {
+        statements.clear();
+      }
+      statement = connection.prepare(text);
+      statements.set(text, statement);
+    }
+    return statement;
+  };
+  const database = {
+    prepare,
+    close: () => {},
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+  };
+  const dialect = new SqliteDialect({database});
+  dialect.createDriver = () => new ImmediateDriver({database});
+  return {db: new Kysely<Tables>({dialect}), prepare};
+}
+
+export const sqliteFile = (dataDir: string) => path.join(dataDir, 'cable-account.db');
+
+export async function openSqlite(dataDir: string): Promise<Engine> {
+  mkdirSync(dataDir, {recursive: true, mode: 0o700});
+  const writing = await connectSqlite(sqliteFile(dataDir), 'FULL', 0);
+  const reading = await connectSqlite(sqliteFile(dataDir), 'FULL', 5000);
+  reading.pragma('query_only = ON');
+  // The limiter blocks while it waits for a lock, so it has a file of its own.
+  const counting = await connectSqlite(path.join(dataDir, 'throttles.db'), 'NORMAL', 5000);
+  const writer = sqliteKysely(writing).db;
+  const reader = sqliteKysely(reading);
+  const transact: Engine['transact'] = work => writer.transaction().execute(work);
+  return {
+    reader: reader.db,
+    transact,
+    migrateAlone: transact,
+    runPrepared: async (text, parameters) => reader.prepare(text).all(parameters),
+    createLimiter: rule =>
+      new Promise((resolve, reject) => {
+        const store = {storeClient: counting, storeType: 'better-sqlite3', tableName: 'throttles'};
+        const limiter = new RateLimiterSQLite(
+          {...rule, ...store, clearExpiredByTimeout: true},
+          error => (error ? reject(error) : resolve(limiter)),
+        );
+      }),
+    tableOptions: sql``,
+    close: async () => [reading, counting, writing].forEach(connection => connection.close()),
+  };
+}
+
+export function openMysql(url: string): Engine {
+  const pool = createPool({
+    uri: url,
+    charset: 'utf8mb4_bin',
+    connectionLimit: 20,
+    decimalNumbers: true,
+    jsonStrings: true,
+  });
+  pool.on('connection', connection =>
+    // A failure here also fails the query that asked for the connection.
+    connection.query('set session transaction isolation level read committed', () => {}),
+  );
+  const promisedPool = pool.promise();
+  const db = new Kysely<Tables>({dialect: new MysqlDialect({pool})});
+  const dbName = decodeURIComponent(new URL(url).pathname.slice(1));
+  const lockName = sql`left(concat('migrate:', database()), 64)`;
+  return {
+    reader: db,
+    transact: work => db.transaction().execute(work),
+    migrateAlone: work =>
+      db.connection().execute(async connection => {
+        const lock = await sql<{held: number}>`select get_lock(${lockName}, 600) as held`.execute(
+          connection,
+        );
+        if (lock.rows[0]?.held !== 1) {
+          throw new Error('Another process has been migrating the database for ten minutes.');
+        }
+        try {
+          await work(connection);
+        } finally {
+          await sql`select release_lock(${lockName})`.execute(connection);
+        }
+      }),
+    runPrepared: async (text, parameters) =>
+      (await promisedPool.execute(text, parameters))[0] as unknown[],
+    async createLimiter(rule) {
+      // Left to the library, this would also need the right to create databases.
+      await sql`create table if not exists throttles (
+        \`key\` varchar(255) character set ascii primary key,
+        points int not null default 0,
+        expire bigint unsigned,
+        index (expire))`.execute(db);
+      const store = {storeClient: pool, storeType: 'pool', dbName, tableName: 'throttles'};
+      return new RateLimiterMySQL({
+        ...rule,
+        ...store,
+        tableCreated: true,
+        clearExpiredByTimeout: true,
+      });
+    },
+    tableOptions: sql`engine=InnoDB default charset=utf8mb4 collate=utf8mb4_bin`,
+    close: () => promisedPool.end(),
+  };
+}

@@ -1,0 +1,9 @@
+import type {Migration} from '../schemaBuilder';
+import {accounts} from './accounts';
+import {billing} from './billing';
+
+/** Applied in this order. A released migration is never edited: add another. */
+export const migrations: Record<string, Migration> = {
+  '001-accounts': accounts,
+  '002-billing': billing,
+};

@@ -1,0 +1,20 @@
+import type {AccountTables} from '../accounts/tables';
+import type {AuthTables} from '../auth/tables';
+import type {CardTables} from '../cards/tables';
+import type {LedgerTables} from '../ledger/tables';
+import type {NotificationTables} from '../notifications/tables';
+import type {PaymentTables} from '../payments/tables';
+import type {StatementTables} from '../statements/tables';
+
+/** Dates are strings, instants are epoch milliseconds, flags are 0 or 1, and JSON is text. */
+export interface Tables
+  extends
+    AccountTables,
+    AuthTables,
+    CardTables,
+    LedgerTables,
+    NotificationTables,
+    PaymentTables,
+    StatementTables {
+  migrations: {name: string};
+}

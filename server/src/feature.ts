@@ -1,0 +1,13 @@
+import type {Server} from 'node:http';
+import type {Route} from './http/route';
+import type {Services} from './services';
+import type {Sweep} from './sweeps/sweep';
+
+/** What one domain adds to the server. */
+export interface Feature {
+  routes?: Route[];
+  /** Timed work, by name. */
+  sweeps?: Record<string, Sweep>;
+  /** Runs once before the server answers. What it returns is called at shutdown. */
+  start?(services: Services, http: Server): Promise<void | (() => void | Promise<void>)>;
+}

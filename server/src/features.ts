@@ -1,0 +1,24 @@
+import {accounts} from './accounts';
+import {auth} from './auth';
+import {cards} from './cards';
+import type {Feature} from './feature';
+import {home} from './home';
+import {ledger} from './ledger';
+import {notifications} from './notifications';
+import {payments} from './payments';
+import {statements} from './statements';
+
+// Express tries routes in order, so the busiest comes first.
+export const features: Feature[] = [
+  home,
+  auth,
+  accounts,
+  statements,
+  ledger,
+  cards,
+  payments,
+  notifications,
+];
+
+export const routes = features.flatMap(feature => feature.routes ?? []);
+export const sweeps = features.flatMap(feature => Object.entries(feature.sweeps ?? {}));

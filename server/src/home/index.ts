@@ -1,0 +1,53 @@
+import {type Home, homeSchema} from '../../../common/home';
+import {presentAccount} from '../accounts/present';
+import {requireActive, subscriberQuery, toSubscriber} from '../auth/subscriber';
+import type {Feature} from '../feature';
+import {route} from '../http/route';
+import {unreadSection} from '../notifications/homeSection';
+import {pendingPaymentSection} from '../payments/homeSection';
+import {perServer} from '../services';
+import {billingSection} from '../statements/homeSection';
+import type {HomeSection} from './section';
+
+const sections: {[Name in keyof Home]: HomeSection<Home[Name]>} = {
+  account: {present: (_, {account}) => presentAccount(account)},
+  today: {present: (_, {today}) => today},
+  billing: billingSection,
+  pendingPayment: pendingPaymentSection,
+  unreadCount: unreadSection,
+};
+
+const parts = Object.entries<HomeSection<unknown>>(sections).map(([name, section]) => ({
+  name,
+  alias: `home_${name}`,
+  ...section,
+}));
+
+const homeQuery = perServer(({db}) =>
+  db.prepare(
+    subscriberQuery(db.read).select(parts.flatMap(part => part.column?.as(part.alias) ?? [])),
+  ),
+);
+
+export const home: Feature = {
+  routes: [
+    route({
+      method: 'get',
+      path: '/v1/home',
+      summary: 'All that Home shows',
+      access: 'accessToken',
+      reply: homeSchema,
+      async handle({caller: {sessionId}}, services) {
+        const now = services.clock();
+        const [row] = await homeQuery(services)({sessionId, now});
+        const subscriber = requireActive(toSubscriber(row, sessionId, now));
+        const columns = row as Record<string, string | null>;
+        const reply: Record<string, unknown> = {};
+        for (const {name, alias, present} of parts) {
+          reply[name] = present(columns[alias] ?? null, subscriber, services.settings);
+        }
+        return reply as Home;
+      },
+    }),
+  ],
+};

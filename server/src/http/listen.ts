@@ -1,0 +1,33 @@
+import {once} from 'node:events';
+import {createServer, type Server} from 'node:http';
+import type {AddressInfo} from 'node:net';
+import {UsageError} from '../settings';
+
+const DRAIN_MS = 20_000;
+
+export interface Listener {
+  http: Server;
+  url: string;
+  /** Stops accepting connections and waits for the requests in flight. */
+  close(): Promise<void>;
+}
+
+export async function listen(port: number, host: string): Promise<Listener> {
+  const http = createServer().listen(port, host);
+  await once(http, 'listening').catch(error => {
+    throw new UsageError(`Cannot listen on ${host}:${port} (${error.code}). Set another PORT.`);
+  });
+  const reachableHost = host === '0.0.0.0' || host === '::' ? 'localhost' : host;
+  const urlHost = reachableHost.includes(':') ? `[${reachableHost}]` : reachableHost;
+  return {
+    http,
+    url: `http://${urlHost}:${(http.address() as AddressInfo).port}`,
+    async close() {
+      const closingIdle = setInterval(() => http.closeIdleConnections(), 50);
+      const givingUp = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
+      await new Promise(resolve => http.close(resolve));
+      clearInterval(closingIdle);
+      clearTimeout(givingUp);
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import {sumCents} from '../../../common/money';
+import type {PeriodTotal} from '../../../common/statements';
+import type {LockedAccount} from '../accounts/lock';
+import type {Reader} from '../db/database';
+import {firstReminderAt} from '../statements/reminderTimes';
+import {allocate} from './allocate';
+
+/** Works out from the ledger everything that is stored about what an account owes. */
+export async function deriveStanding(db: Reader, accountId: string) {
+  const entries = await db
+    .selectFrom('ledger')
+    .select(['kind', 'amountCents', 'dueDate', 'statementId'])
+    .where('accountId', '=', accountId)
+    .orderBy('position')
+    .execute();
+  const stored = await db
+    .selectFrom('statements')
+    .select(['id', 'periodStart', 'periodEnd', 'totalCents', 'dueDate'])
+    .select(['remainingCents', 'remainingDueDate'])
+    .where('accountId', '=', accountId)
+    .orderBy('periodStart', 'desc')
+    .execute();
+  const dues = allocate(entries, new Map(stored.map(statement => [statement.id, statement])));
+  const recentTotals: PeriodTotal[] = stored
+    .slice(0, 2)
+    .map(({periodStart, periodEnd, totalCents}) => ({periodStart, periodEnd, totalCents}));
+
+  const outdatedStatements = stored.flatMap(statement => {
+    const own = dues.filter(due => due.statementId === statement.id);
+    const owed = sumCents(own, due => due.cents);
+    const remainingCents = Math.min(owed, Math.max(statement.totalCents, 0));
+    const remainingDueDate = (remainingCents > 0 && own[0]?.dueDate) || null;
+    return remainingCents === statement.remainingCents &&
+      remainingDueDate === statement.remainingDueDate
+      ? []
+      : {id: statement.id, remainingCents, remainingDueDate};
+  });
+  return {
+    account: {
+      balanceCents: sumCents(entries, entry => entry.amountCents),
+      dues: JSON.stringify(dues),
+      recentTotals: JSON.stringify(recentTotals),
+    },
+    outdatedStatements,
+  };
+}
+
+/** Rewrites the stored figures, in the transaction that changed the ledger or a statement. */
+export async function refreshStanding({tx, account, today}: LockedAccount): Promise<void> {
+  const standing = await deriveStanding(tx, account.id);
+  for (const {id, ...remaining} of standing.outdatedStatements) {
+    const remindAt = firstReminderAt(remaining.remainingDueDate, today, account.timeZone);
+    await tx
+      .updateTable('statements')
+      .set({...remaining, remindAt})
+      .where('id', '=', id)
+      .execute();
+  }
+  await tx.updateTable('accounts').set(standing.account).where('id', '=', account.id).execute();
+  Object.assign(account, standing.account);
+}

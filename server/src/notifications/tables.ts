@@ -1,0 +1,28 @@
+import type {Notification} from '../../../common/notifications';
+
+export interface NotificationRow {
+  id: string;
+  userId: string;
+  noticeKey: string;
+  type: Notification['type'];
+  title: string;
+  body: string;
+  link: string | null;
+  isRead: number;
+  createdAt: number;
+}
+
+export interface NotificationTables {
+  notifications: NotificationRow;
+  /** Mail waiting to go. A row is deleted once it is sent or has expired. */
+  emails: {
+    id: string;
+    accountId: string;
+    recipient: string;
+    subject: string;
+    body: string;
+    createdAt: number;
+    sendAt: number;
+    expiresAt: number;
+  };
+}

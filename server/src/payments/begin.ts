@@ -1,0 +1,75 @@
+import {SECOND} from '../../../common/dates';
+import {formatMoney} from '../../../common/money';
+import type {PaymentRequest} from '../../../common/payments';
+import type {LockedAccount} from '../accounts/lock';
+import {requireActive} from '../auth/subscriber';
+import {findCard, requireUnexpired, retireCard} from '../cards/wallet';
+import {found, Problem} from '../http/problem';
+import {newId, randomCode} from '../ids';
+import {newProcessorId} from '../processor/hyperswitch';
+import {findPaymentBy, presentPayment} from './read';
+import type {PaymentRow} from './tables';
+
+/** Long enough for the request that began a payment to hear from the processor first. */
+const FIRST_CHECK_DELAY = 5 * SECOND;
+
+const newConfirmationId = () => [4, 4, 2].map(length => randomCode(length)).join('-');
+
+/** A key names one attempt: the same request gets its payment, and any other is refused. */
+export function requireSameAttempt(earlier: PaymentRow, request: PaymentRequest): PaymentRow {
+  if (earlier.amountCents !== request.amountCents || earlier.methodId !== request.methodId) {
+    throw new Problem(
+      409,
+      'idempotency_key_reused',
+      'That payment attempt was made with another amount or card. Nothing more was charged.',
+    );
+  }
+  return earlier;
+}
+
+/** Records a pending payment with the processor's ID for it. The caller then sends it. */
+export async function beginPayment(
+  locked: LockedAccount,
+  request: PaymentRequest,
+): Promise<PaymentRow> {
+  const {tx, account, now} = requireActive(locked);
+  const card = found(await findCard(tx, account.id, request.methodId), 'card');
+  const pending = await findPaymentBy(tx, 'pendingAccountId', account.id);
+  if (pending) {
+    throw new Problem(
+      409,
+      'payment_pending',
+      `A payment of ${formatMoney(pending.amountCents)} is still being processed. Nothing more was charged.`,
+      {payment: presentPayment(pending, account.timeZone)},
+    );
+  }
+  requireUnexpired(card, locked);
+  const payment: PaymentRow = {
+    ...request,
+    id: newId(),
+    accountId: account.id,
+    pendingAccountId: account.id,
+    customerId: card.customerId,
+    providerCardId: card.providerCardId,
+    brand: card.brand,
+    last4: card.last4,
+    status: 'pending',
+    providerPaymentId: newProcessorId(),
+    confirmationId: newConfirmationId(),
+    failureReason: null,
+    appliedTo: null,
+    balanceAfterCents: null,
+    reversedCents: 0,
+    createdAt: now,
+    lastSentAt: now,
+    stuckSince: null,
+    settledAt: null,
+    recheckUntil: null,
+    checkAt: now + FIRST_CHECK_DELAY,
+  };
+  await tx.insertInto('payments').values(payment).execute();
+  if (card.standing === 'once') {
+    await retireCard(locked, card);
+  }
+  return payment;
+}

@@ -1,0 +1,137 @@
+// Brings a payment in line with the processor, whether a reply, a webhook or the sweep asks.
+import {HOUR, MINUTE, SECOND} from '../../../common/dates';
+import {withAccount} from '../accounts/lock';
+import type {ProcessorRecord} from '../processor/cardProcessor';
+import type {Services} from '../services';
+import {backOff, sweepDueRows} from '../sweeps/sweep';
+import {readPayment} from './read';
+import {type Result, settle} from './settle';
+import type {PaymentRow} from './tables';
+
+const RESEND_PERIOD = 15 * MINUTE;
+/** How long after the last try a request might still be on its way to the processor. */
+const LAST_TRY_WAIT = 5 * MINUTE;
+const STUCK_LIMIT = 5 * MINUTE;
+
+const presumedFailure = (reason: string): Result => ({status: 'failed', reason, certain: false});
+
+function resultOf(payment: PaymentRow, record: ProcessorRecord, askedAt: number): Result | null {
+  switch (record.state) {
+    case 'succeeded':
+      return record.amountCents === payment.amountCents
+        ? {status: 'completed', certain: true}
+        : null;
+    case 'declined':
+      return {status: 'failed', reason: record.reason, certain: true};
+    case 'cancelled':
+      return {
+        ...presumedFailure(
+          'Your bank asked for a check that could not be completed. Try another card.',
+        ),
+        // Against an operator's "completed", a cancellation is the processor's clear word.
+        certain: payment.status === 'completed',
+      };
+    case 'unknown':
+      return askedAt >= payment.createdAt + RESEND_PERIOD &&
+        askedAt >= payment.lastSentAt + LAST_TRY_WAIT
+        ? presumedFailure('The payment did not reach the card processor.')
+        : null;
+    default:
+      return null;
+  }
+}
+
+async function apply(
+  services: Services,
+  payment: PaymentRow,
+  record: ProcessorRecord,
+  askedAt: number,
+) {
+  if (!resultOf(payment, record, askedAt)) {
+    return payment;
+  }
+  return withAccount(services, payment.accountId, async locked => {
+    // Judged again under the lock, since another process may just have sent or settled it.
+    const current = await readPayment(locked.tx, payment.id);
+    const result = resultOf(current, record, askedAt);
+    return result ? settle(locked, current, result) : current;
+  });
+}
+
+export async function retrievePayment(services: Services, payment: PaymentRow) {
+  const askedAt = services.clock();
+  const record = await services.processor.retrieve(payment.providerPaymentId);
+  return {record, payment: await apply(services, payment, record, askedAt)};
+}
+
+/** Sends the charge. An error or a timeout settles nothing, and leaves the payment pending. */
+export async function sendPayment(services: Services, payment: PaymentRow): Promise<PaymentRow> {
+  const {processor, log, clock} = services;
+  try {
+    const record = await processor.charge(payment).catch(err => {
+      log.warn({err, paymentId: payment.id}, 'a charge had no clear reply');
+      return null;
+    });
+    return record
+      ? await apply(services, payment, record, clock())
+      : (await retrievePayment(services, payment)).payment;
+  } catch (err) {
+    log.warn({err, paymentId: payment.id}, 'a payment stays pending');
+    return payment;
+  }
+}
+
+/** Changes a payment only if no one has settled it, and says whether it did. */
+async function updateUnlessSettled(
+  {db}: Services,
+  payment: PaymentRow,
+  changes: Partial<PaymentRow>,
+) {
+  const result = await db.write(tx =>
+    tx
+      .updateTable('payments')
+      .set(changes)
+      .where('id', '=', payment.id)
+      .where('status', '=', payment.status)
+      .where('checkAt', 'is not', null)
+      .executeTakeFirst(),
+  );
+  return result.numUpdatedRows > 0;
+}
+
+async function pressOn(services: Services, payment: PaymentRow, record: ProcessorRecord) {
+  const now = services.clock();
+  if (record.state === 'unknown' && now < payment.createdAt + RESEND_PERIOD) {
+    // Written first, so that no process gives up on a charge that is on its way.
+    if (await updateUnlessSettled(services, payment, {lastSentAt: now})) {
+      await sendPayment(services, payment);
+    }
+  } else if (record.state === 'waiting' && payment.stuckSince === null) {
+    await updateUnlessSettled(services, payment, {stuckSince: now});
+  } else if (record.state === 'waiting' && now >= Number(payment.stuckSince) + STUCK_LIMIT) {
+    await services.processor.cancel(payment.providerPaymentId);
+    await retrievePayment(services, payment);
+  }
+}
+
+function nextCheck(payment: PaymentRow, now: number): number | null {
+  if (payment.status === 'pending') {
+    return backOff(now, payment.createdAt, 2 * SECOND, MINUTE);
+  }
+  return payment.recheckUntil && now < payment.recheckUntil
+    ? backOff(now, payment.settledAt ?? now, MINUTE, 6 * HOUR)
+    : null;
+}
+
+export const unsettledPayments = sweepDueRows({
+  table: 'payments',
+  dueAt: 'checkAt',
+  concurrency: 16,
+  async work(services, due) {
+    const {record, payment} = await retrievePayment(services, due);
+    if (payment.status === 'pending') {
+      await pressOn(services, payment, record);
+    }
+    await updateUnlessSettled(services, payment, {checkAt: nextCheck(payment, services.clock())});
+  },
+});

@@ -1,0 +1,10 @@
+import type {Feature} from '../feature';
+import {unsettledPayments} from './follow';
+import {operatorRoutes} from './operatorRoutes';
+import {subscriberRoutes} from './subscriberRoutes';
+import {webhookRoute} from './webhook';
+
+export const payments: Feature = {
+  routes: [...subscriberRoutes, ...operatorRoutes, webhookRoute],
+  sweeps: {unsettledPayments},
+};

@@ -1,0 +1,98 @@
+import {z} from 'zod';
+import {HOUR} from '../../../common/dates';
+import {idField, line, listOf, pageOf} from '../../../common/fields';
+import {paymentSchema} from '../../../common/payments';
+import {withAccount} from '../accounts/lock';
+import {byId, PAGE_SIZE, toPage} from '../http/params';
+import {found, Problem} from '../http/problem';
+import {route} from '../http/route';
+import {retrievePayment} from './follow';
+import {findPaymentBy, presentPayment, readPayment} from './read';
+import {settle} from './settle';
+
+const MAX_LISTED = 1000;
+
+const alertSchema = z.object({
+  id: z.string(),
+  accountNumber: z.string(),
+  paymentId: z.string(),
+  confirmationId: z.string(),
+  message: z.string(),
+  createdAt: z.string(),
+});
+
+export const operatorRoutes = [
+  route({
+    method: 'get',
+    path: '/admin/v1/payments/stuck',
+    summary: 'Payments pending for over an hour, oldest first',
+    access: 'admin',
+    reply: listOf(paymentSchema.extend({accountNumber: z.string()})),
+    async handle(_, {db, clock}) {
+      const rows = await db.read
+        .selectFrom('payments')
+        .innerJoin('accounts', 'accounts.id', 'payments.pendingAccountId')
+        .selectAll('payments')
+        .select(['accountNumber', 'timeZone'])
+        .where('pendingAccountId', '>', '')
+        .where('createdAt', '<', clock() - HOUR)
+        .orderBy('createdAt')
+        .limit(MAX_LISTED)
+        .execute();
+      return {
+        items: rows.map(row => ({
+          ...presentPayment(row, row.timeZone),
+          accountNumber: row.accountNumber,
+        })),
+      };
+    },
+  }),
+  route({
+    method: 'put',
+    path: '/admin/v1/payments/:id/resolution',
+    summary: "Settle a pending payment by hand; the processor's record still wins for 7 days",
+    access: 'admin',
+    params: byId,
+    body: z.object({
+      status: z.enum(['completed', 'failed']),
+      reason: line(200).default('We could not confirm this payment.'),
+    }),
+    reply: paymentSchema,
+    async handle({params, body}, services) {
+      const stored = found(await findPaymentBy(services.db.read, 'id', params.id), 'payment');
+      // The processor is often unreachable just when this route is needed.
+      await retrievePayment(services, stored).catch(err =>
+        services.log.warn({err, paymentId: stored.id}, 'resolving without the processor'),
+      );
+      return withAccount(services, stored.accountId, async locked => {
+        const current = await readPayment(locked.tx, stored.id);
+        const payment = await settle(locked, current, {...body, certain: false});
+        if (payment.status !== body.status) {
+          throw new Problem(409, 'already_settled', `That payment has already ${payment.status}.`);
+        }
+        return presentPayment(payment, locked.account.timeZone);
+      });
+    },
+  }),
+  route({
+    method: 'get',
+    path: '/admin/v1/alerts',
+    summary: 'Payments whose result the processor later overruled, newest first',
+    access: 'admin',
+    query: z.object({before: idField.default('~')}),
+    reply: pageOf(alertSchema),
+    async handle({query}, {db}) {
+      const rows = await db.read
+        .selectFrom('operator_alerts as alerts')
+        .innerJoin('payments', 'payments.id', 'alerts.paymentId')
+        .innerJoin('accounts', 'accounts.id', 'payments.accountId')
+        .selectAll('alerts')
+        .select(['accountNumber', 'confirmationId'])
+        .where('alerts.id', '<', query.before)
+        .orderBy('alerts.id', 'desc')
+        .limit(PAGE_SIZE + 1)
+        .execute();
+      return toPage(rows.map(row => ({...row, createdAt: new Date(row.createdAt).toISOString()})));
+    },
+  }),
+];

@@ -1,0 +1,36 @@
+import {z} from 'zod';
+import {checkForm, findForm} from '../cards/forms';
+import {Problem} from '../http/problem';
+import {route} from '../http/route';
+import {retrievePayment} from './follow';
+import {findPaymentBy} from './read';
+
+/** Events repeat and arrive out of order, so one is only a reason to ask the processor. */
+export const webhookRoute = route({
+  method: 'post',
+  path: '/webhooks/payments',
+  summary: "The processor's events, signed in X-Webhook-Signature-512",
+  access: 'public',
+  rawBody: true,
+  reply: z.object({received: z.boolean()}),
+  async handle({req}, services) {
+    const {processor, db} = services;
+    const event = processor.readWebhook(
+      req.body ?? Buffer.alloc(0),
+      req.get('X-Webhook-Signature-512') ?? '',
+    );
+    if (!event) {
+      throw new Problem(401, 'bad_signature', 'The signature does not match.');
+    }
+    if (event.id) {
+      const payment = await findPaymentBy(db.read, 'providerPaymentId', event.id);
+      const form = payment ? undefined : await findForm(db.read, event.id);
+      if (payment && (payment.status === 'pending' || payment.recheckUntil)) {
+        await retrievePayment(services, payment);
+      } else if (form) {
+        await checkForm(services, form);
+      }
+    }
+    return {received: true};
+  },
+});

@@ -1,0 +1,72 @@
+import creditCardType from 'credit-card-type';
+import {z} from 'zod';
+import type {ProcessorCard, ProcessorRecord} from './cardProcessor';
+
+const text = z.string().nullish();
+
+/** The parts of Hyperswitch's v1 `PaymentsResponse` that are read here. */
+export const paymentResponseSchema = z.object({
+  status: z.string(),
+  amount: z.int(),
+  error_message: text,
+  payment_method_id: text,
+  payment_method_data: z
+    .object({
+      card: z
+        .object({
+          last4: text,
+          card_exp_month: text,
+          card_exp_year: text,
+          card_network: text,
+          card_isin: text,
+        })
+        .nullish(),
+    })
+    .nullish(),
+  payment_link: z.object({secure_link: text}).nullish(),
+});
+type PaymentResponse = z.infer<typeof paymentResponseSchema>;
+
+const NETWORK_NAMES: Record<string, string> = {
+  AmericanExpress: 'American Express',
+  DinersClub: 'Diners Club',
+};
+
+function brandOf(network?: string | null, firstDigits?: string | null): string {
+  if (network) {
+    return NETWORK_NAMES[network] ?? network;
+  }
+  return (firstDigits && creditCardType(firstDigits)[0]?.niceType) || 'Card';
+}
+
+function cardOf(response: PaymentResponse): ProcessorCard | null {
+  const card = response.payment_method_data?.card;
+  if (!response.payment_method_id || !card?.last4 || !card.card_exp_month || !card.card_exp_year) {
+    return null;
+  }
+  const year = Number(card.card_exp_year);
+  return {
+    providerCardId: response.payment_method_id,
+    brand: brandOf(card.card_network, card.card_isin),
+    last4: card.last4,
+    expMonth: Number(card.card_exp_month),
+    expYear: year < 100 ? 2000 + year : year,
+  };
+}
+
+export function toRecord(response: PaymentResponse): ProcessorRecord {
+  switch (response.status) {
+    case 'succeeded':
+      return {state: 'succeeded', amountCents: response.amount, card: cardOf(response)};
+    case 'failed':
+      return {state: 'declined', reason: response.error_message || 'The card was declined.'};
+    case 'cancelled':
+      return {state: 'cancelled'};
+    case 'requires_payment_method':
+    case 'requires_confirmation':
+    case 'requires_customer_action':
+      return {state: 'waiting'};
+    default:
+      return {state: 'processing'};
+  }
+}

@@ -1,0 +1,36 @@
+import type {Transporter} from 'nodemailer';
+import type {Throttles} from './auth/throttles';
+import type {AccessTokens} from './auth/accessTokens';
+import type {Database} from './db/database';
+import type {Log} from './log';
+import type {Printer} from './pdf/printer';
+import type {CardProcessor} from './processor/cardProcessor';
+import type {Settings} from './settings';
+import type {Clock} from './time';
+
+/** All that storing and reading records needs; commands run with this much. */
+export interface Storage {
+  db: Database;
+  clock: Clock;
+}
+
+export interface Services extends Storage {
+  settings: Settings;
+  log: Log;
+  processor: CardProcessor;
+  mailer: Transporter;
+  printer: Printer;
+  throttles: Throttles;
+  accessTokens: AccessTokens;
+}
+
+/** Builds something costly, such as a prepared query, once for each running server. */
+export function perServer<Value>(build: (services: Services) => Value) {
+  const built = new WeakMap<Services, Value>();
+  return (services: Services): Value => {
+    if (!built.has(services)) {
+      built.set(services, build(services));
+    }
+    return built.get(services) as Value;
+  };
+}

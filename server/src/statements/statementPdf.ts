@@ -1,0 +1,60 @@
+import type {Account} from '../../../common/accounts';
+import {formatDate, formatDay, formatPeriod} from '../../../common/dates';
+import {formatBalance, formatMoney, sumCents} from '../../../common/money';
+import {groupLineItems, type LineItem, type Statement} from '../../../common/statements';
+import {Paper} from '../pdf/paper';
+import type {AccountSummary} from './accountSummary';
+
+export interface StatementDocument {
+  account: Account;
+  statement: Statement;
+  summary: AccountSummary;
+  notices: string[];
+}
+
+function noteOf({explanation, promotionEnds}: LineItem): string {
+  const promotion = promotionEnds && `Promotion ends ${formatDate(promotionEnds)}.`;
+  return [explanation, promotion].filter(Boolean).join(' ');
+}
+
+export function statementPdf({account, statement, summary, notices}: StatementDocument) {
+  const period = formatPeriod(statement.periodStart, statement.periodEnd);
+  const paper = new Paper(`Statement for ${period}`, account);
+  const amountDue = formatBalance(summary.amountDueCents);
+  paper.letterhead({
+    label: 'Amount due',
+    value: amountDue,
+    note:
+      summary.amountDueCents > 0 ? `Due ${formatDate(statement.dueDate)}` : 'No payment is needed',
+  });
+
+  paper.heading('Account summary');
+  paper.row('Previous balance', formatMoney(summary.previousBalanceCents));
+  for (const entry of summary.between) {
+    paper.row(`${entry.description}, ${formatDay(entry.date)}`, formatMoney(entry.amountCents));
+  }
+  if (summary.between.length === 0) {
+    paper.row('Payments', formatMoney(0));
+  }
+  paper.row('New charges', formatMoney(statement.totalCents));
+  paper.row('Amount due', amountDue, {bold: true});
+  paper.paragraph('Payments made after this statement was issued are in the app, under Activity.');
+
+  paper.heading('New charges');
+  for (const {name, items} of groupLineItems(statement.lineItems)) {
+    if (name) {
+      paper.row(name, formatMoney(sumCents(items, item => item.amountCents)), {bold: true});
+    }
+    for (const item of items) {
+      paper.row(item.label, formatMoney(item.amountCents), {note: noteOf(item)});
+    }
+  }
+  paper.row('Taxes', formatMoney(statement.taxCents));
+  paper.row('Total new charges', formatMoney(statement.totalCents), {bold: true});
+
+  if (notices.length > 0) {
+    paper.heading('Notices');
+    notices.forEach(notice => paper.paragraph(notice));
+  }
+  return paper.finish();
+}

@@ -1,0 +1,20 @@
+export interface StatementRow {
+  id: string;
+  accountId: string;
+  periodStart: string;
+  periodEnd: string;
+  lineItems: string;
+  taxCents: number;
+  totalCents: number;
+  dueDate: string;
+  /** How many times it has been corrected. */
+  revision: number;
+  /** This and the next are derived from the ledger. */
+  remainingCents: number;
+  remainingDueDate: string | null;
+  remindAt: number | null;
+}
+
+export interface StatementTables {
+  statements: StatementRow;
+}
