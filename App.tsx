@@ -1,0 +1,34 @@
+import {useEffect} from 'react';
+import {StatusBar, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {restoreSession} from './src/api/session';
+import {CrashBoundary} from './src/components/states/CrashBoundary';
+import {watchConnection} from './src/device/connection';
+import {startCrashReports} from './src/device/crashReports';
+import {Root} from './src/navigation/Root';
+import {AppearanceProvider} from './src/theme/appearance';
+
+startCrashReports();
+
+export default function App() {
+  useEffect(() => {
+    restoreSession();
+    return watchConnection();
+  }, []);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar barStyle="light-content" />
+        <AppearanceProvider>
+          <CrashBoundary>
+            <Root />
+          </CrashBoundary>
+        </AppearanceProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({root: {flex: 1}});

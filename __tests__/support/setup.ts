@@ -1,0 +1,24 @@
+// Only native modules are replaced. The server, its database and the processor are real.
+import {configure} from '@testing-library/react-native';
+
+configure({asyncUtilTimeout: 15_000});
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () => require('./native/netinfo'));
+jest.mock('react-native-blob-util', () => require('./native/blobUtil'));
+jest.mock('react-native-keychain', () => require('./native/keychain'));
+jest.mock('react-native-linear-gradient', () => 'LinearGradient');
+jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-share', () => ({open: jest.fn(async () => ({success: true}))}));
+jest.mock('react-native-webview', () => ({WebView: 'WebView'}));
+
+// Real replies arrive when they will, outside any `act`, and React warns about each one.
+const logError = console.error;
+console.error = (...parts) =>
+  /not wrapped in act|support act/.test(String(parts[0])) || logError(...parts);

@@ -1,0 +1,52 @@
+import {walkDemo} from '../support/shots';
+
+walkDemo('signing in', async (app, shoot) => {
+  await app.open();
+  await app.sees('without the phone call');
+  await shoot('welcome');
+  await app.tap('Register');
+  await app.sees('first three');
+  await shoot('register');
+  await app.tap('Back');
+  await app.tap('Sign in');
+  await app.sees('Forgot password');
+  await shoot('sign-in');
+  await app.submitLogin('suspended@example.com');
+  await app.sees('Amount owed');
+  await shoot('blocked');
+});
+
+walkDemo('paying the bill', async (app, shoot) => {
+  await app.signIn({email: 'due@example.com'});
+  await app.sees('$120.00');
+  await shoot('home');
+  await app.tap('Menu');
+  await shoot('menu');
+  await app.tap('Close menu');
+  await app.tap(/^Billing/);
+  await app.sees('This statement');
+  await shoot('billing');
+  await app.text('Past statements').scrollIntoViewIfNeeded();
+  await shoot('billing-lower');
+  await app.page.context().setOffline(true);
+  await app.text('Balance due').scrollIntoViewIfNeeded();
+  await shoot('billing-offline');
+  await app.page.context().setOffline(false);
+  await app.tap('Payment Methods');
+  await app.sees('Make default');
+  await shoot('payment-methods');
+  await app.menu('Pay');
+  await app.sees('Pay with');
+  await shoot('pay');
+  await app.tap('Review payment');
+  await shoot('confirm');
+  await app.tap('Pay $120.00');
+  await app.sees('Confirmation ID');
+  await shoot('receipt');
+  await app.tap('Activity');
+  await app.sees('Your balance is $0.00');
+  await shoot('activity');
+  await app.menu('Notifications');
+  await app.sees('Payment received');
+  await shoot('inbox');
+});

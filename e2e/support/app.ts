@@ -1,0 +1,62 @@
+import AxeBuilder from '@axe-core/playwright';
+import {expect, type Page} from '@playwright/test';
+import {PASSWORD} from '../../testing/world';
+
+/** The things that a person does in the app, by the labels that a screen reader has. */
+export function driver(page: Page, url: string) {
+  const button = (name: string | RegExp) => page.getByRole('button', {name, exact: true});
+  const field = (name: string) => page.getByRole('textbox', {name, exact: true});
+  const text = (words: string | RegExp) => page.getByText(words).filter({visible: true}).first();
+  const tap = (name: string | RegExp) => button(name).click();
+
+  async function submitLogin(email: string, password = PASSWORD) {
+    await field('Email').fill(email);
+    await page.getByLabel('Password', {exact: true}).fill(password);
+    await tap('Sign in');
+    await expect(button('Menu')).toBeVisible();
+  }
+
+  return {
+    page,
+    button,
+    field,
+    text,
+    tap,
+    submitLogin,
+    open: (path = '/') => page.goto(url + path),
+    sees: (words: string | RegExp) => expect(text(words)).toBeVisible(),
+    async signIn({email}: {email: string}) {
+      await page.goto(url);
+      await tap('Sign in');
+      await submitLogin(email);
+    },
+    async menu(destination: string) {
+      await tap('Menu');
+      await page.getByRole('dialog').getByRole('button', {name: destination, exact: true}).click();
+    },
+    /** Taps the button that opens the processor's window, and types a card into it. */
+    async enterCard(opener: string, number: string) {
+      const opening = page.waitForEvent('popup');
+      await tap(opener);
+      const popup = await opening;
+      const form = popup.frameLocator('iframe');
+      await form.getByLabel('Card number').fill(number);
+      await form.getByLabel('Expiry').fill('08/49');
+      await form.getByLabel('Security code').fill('123');
+      const closing = popup.waitForEvent('close');
+      await form.getByRole('button').click();
+      await closing;
+    },
+    /** Waits until the app's code is stored, so that it reloads offline. Needs service workers on. */
+    installed: () => page.waitForFunction(() => navigator.serviceWorker.controller),
+    async isAccessible() {
+      const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+      const {violations} = await new AxeBuilder({page}).withTags(tags).exclude('iframe').analyze();
+      expect(
+        violations.flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`)),
+      ).toEqual([]);
+    },
+  };
+}
+
+export type App = ReturnType<typeof driver>;

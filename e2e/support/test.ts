@@ -1,0 +1,30 @@
+import {test as base, expect} from '@playwright/test';
+import {type Stack, startStack} from '../../testing/stack';
+import {createWorld, type World} from '../../testing/world';
+import {type App, driver} from './app';
+
+export {expect};
+
+/** Each worker has a live stack, and each test makes its own accounts in it. */
+export const test = base.extend<{app: App; world: World}, {stack: Stack}>({
+  stack: [
+    async ({browserName: _}, use) => {
+      const stack = await startStack({live: true});
+      await use(stack);
+      await stack.stop();
+    },
+    {scope: 'worker'},
+  ],
+  async world({stack}, use) {
+    const world = createWorld(stack);
+    await use(world);
+    await stack.setTime();
+    await world.chargesWill('by_card');
+  },
+  async app({page, stack}, use) {
+    const crashes: string[] = [];
+    page.on('pageerror', error => crashes.push(error.message));
+    await use(driver(page, stack.url));
+    expect(crashes).toEqual([]);
+  },
+});

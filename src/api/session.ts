@@ -1,0 +1,107 @@
+import {useSyncExternalStore} from 'react';
+import type {Tokens} from '../../common/auth';
+import {reportError} from '../device/crashReports';
+import {tokenVault} from '../device/tokenVault';
+import {ApiError, problemOf} from './errors';
+import {loadOwner, setOwner} from './storage';
+import {send} from './transport';
+
+export type SessionState =
+  {status: 'restoring'} | {status: 'guest'; expired: boolean} | {status: 'member'; userId: string};
+
+/** One stretch of being signed in. A request stays with the one that it began in. */
+interface Session {
+  tokens: Tokens;
+  refreshing?: Promise<void>;
+}
+
+let current: Session | null = null;
+let state: SessionState = {status: 'restoring'};
+const listeners = new Set<() => void>();
+
+function enter(tokens: Tokens | null, expired = false): void {
+  current = tokens && {tokens};
+  state = tokens ? {status: 'member', userId: tokens.userId} : {status: 'guest', expired};
+  listeners.forEach(listener => listener());
+}
+
+function subscribe(listener: () => void) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export const useSession = () => useSyncExternalStore(subscribe, () => state);
+
+export async function restoreSession(): Promise<void> {
+  try {
+    const [tokens, owner] = await Promise.all([tokenVault.read(), loadOwner()]);
+    // The iOS keychain outlives an uninstall, but the app's own storage does not.
+    const isLeftOver = tokens !== null && tokens.userId !== owner;
+    if (isLeftOver) {
+      await tokenVault.clear();
+    }
+    enter(isLeftOver ? null : tokens);
+  } catch (error) {
+    reportError(error);
+    enter(null);
+  }
+}
+
+export async function beginSession(tokens: Tokens): Promise<void> {
+  await setOwner(tokens.userId);
+  await tokenVault.write(tokens);
+  enter(tokens);
+}
+
+export async function signOut(): Promise<void> {
+  const refreshToken = current?.tokens.refreshToken;
+  enter(null);
+  // Signing out works offline too; the server then drops the session when it has gone unused.
+  send({method: 'post', url: '/v1/sessions/revoke', data: {refreshToken}}).catch(() => {});
+  await Promise.all([tokenVault.clear(), setOwner(null)]).catch(reportError);
+}
+
+const isExpiry = (error: unknown) => problemOf(error)?.code === 'session_expired';
+
+async function refresh(session: Session): Promise<void> {
+  // Another browser tab may have rotated the token since this one read it.
+  const stored = await tokenVault.read();
+  const {refreshToken} = stored?.userId === session.tokens.userId ? stored : session.tokens;
+  try {
+    const tokens = await send<Tokens>({
+      method: 'post',
+      url: '/v1/sessions/refresh',
+      data: {refreshToken},
+    });
+    if (current === session) {
+      session.tokens = tokens;
+      await tokenVault.write(tokens);
+    }
+  } catch (error) {
+    if (current === session && isExpiry(error)) {
+      await tokenVault.clear();
+      enter(null, true);
+    }
+    throw error;
+  }
+}
+
+/** Runs a request with the access token, and once more after a refresh if it has expired. */
+export async function authorized<Reply>(request: (accessToken: string) => Promise<Reply>) {
+  const session = current;
+  if (!session) {
+    throw new ApiError(401, {code: 'signed_out', detail: 'Please sign in again.'});
+  }
+  const used = session.tokens;
+  try {
+    return await request(used.accessToken);
+  } catch (error) {
+    if (!isExpiry(error) || current !== session) {
+      throw error;
+    }
+    if (session.tokens === used) {
+      await (session.refreshing ??= refresh(session).finally(() => delete session.refreshing));
+    }
+    return request(session.tokens.accessToken);
+  }
+}

@@ -1,0 +1,33 @@
+import {themedStyles} from '../../theme/themedStyles';
+import {radius, space, TARGET} from '../../theme/tokens';
+
+export const useBasicStyles = themedStyles(palette => ({
+  target: {minHeight: TARGET, minWidth: TARGET},
+  pressed: {opacity: 0.7},
+  disabled: {opacity: 0.5},
+  center: {alignItems: 'center', justifyContent: 'center'},
+  grow: {flex: 1},
+  shrink: {flexShrink: 1},
+  line: {flexDirection: 'row', alignItems: 'center'},
+  wrap: {flexWrap: 'wrap', justifyContent: 'space-between'},
+  button: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    borderWidth: 2,
+  },
+  badge: {paddingHorizontal: 10, paddingVertical: space.xs, borderRadius: radius.control},
+  badgeText: {fontSize: 12, lineHeight: 18, fontWeight: '700'},
+  track: {
+    height: 10,
+    borderRadius: radius.pill,
+    backgroundColor: palette.track,
+    overflow: 'hidden',
+  },
+  bar: {height: 10, borderRadius: radius.pill},
+}));

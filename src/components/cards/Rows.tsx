@@ -1,0 +1,60 @@
+import {Children, isValidElement, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {Copy, type Ink} from '../basics/Copy';
+import {Line} from '../basics/Layout';
+import {useCardStyles} from './styles';
+
+/** Puts a hairline between its children. */
+export function Rows({children}: {children: ReactNode}) {
+  const styles = useCardStyles();
+  return (
+    <View>
+      {Children.toArray(children).map((child, index) => (
+        <View key={isValidElement(child) ? child.key : index} style={index > 0 && styles.hairline}>
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface RowProps {
+  label: string;
+  value: string;
+  note?: string;
+  /** For the label and the note, where the muted ink would be too faint. */
+  ink?: Ink;
+}
+
+export function Row({label, value, note, ink = 'muted'}: RowProps) {
+  const styles = useCardStyles();
+  return (
+    <View accessible style={styles.row}>
+      <Line wrap gap="sm">
+        <Copy ink={ink} style={styles.rowLabel}>
+          {label}
+        </Copy>
+        <Copy kind="strong" style={styles.rowValue}>
+          {value}
+        </Copy>
+      </Line>
+      {note ? (
+        <Copy kind="small" ink={ink}>
+          {note}
+        </Copy>
+      ) : null}
+    </View>
+  );
+}
+
+export function TotalRow({label, value}: {label: string; value: string}) {
+  const styles = useCardStyles();
+  return (
+    <Line wrap accessible style={styles.total}>
+      <Copy kind="strong">{label}</Copy>
+      <Copy kind="figure" ink="link">
+        {value}
+      </Copy>
+    </Line>
+  );
+}

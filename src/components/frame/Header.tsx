@@ -1,0 +1,56 @@
+import {useNavigation, useNavigationState, useRoute} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {usePalette} from '../../theme/appearance';
+import {space} from '../../theme/tokens';
+import {IconButton} from '../basics/Button';
+import {Copy} from '../basics/Copy';
+import {Column, Line} from '../basics/Layout';
+import {useFrameStyles} from './styles';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** A badge or an icon button, on the right. */
+  accessory?: ReactNode;
+  /** Lets the first card overlap the header. */
+  overlap?: boolean;
+}
+
+/** True unless this screen is the first in the stack. */
+function useHasBack(): boolean {
+  const {key} = useRoute();
+  return useNavigationState(state => state.routes[0]?.key !== key);
+}
+
+export function BackButton() {
+  const navigation = useNavigation();
+  const {onFill} = usePalette();
+  return useHasBack() ? (
+    <IconButton label="Back" icon="arrow-left" color={onFill} onPress={navigation.goBack} />
+  ) : null;
+}
+
+export function Header({title, subtitle, accessory, overlap}: HeaderProps) {
+  const styles = useFrameStyles();
+  const paddingTop = useSafeAreaInsets().top + space.xl;
+  return (
+    <View style={[styles.header, overlap && styles.headerUnderCard, {paddingTop}]}>
+      <Line gap="xs" style={[styles.headerLine, useHasBack() && styles.headerLineWithBack]}>
+        <BackButton />
+        <Column grow gap="none">
+          <Copy kind="title" ink="onFill" role="heading" aria-level={1} numberOfLines={2}>
+            {title}
+          </Copy>
+          {subtitle ? (
+            <Copy ink="onFillMuted" maxFontSizeMultiplier={1.5}>
+              {subtitle}
+            </Copy>
+          ) : null}
+        </Column>
+        {accessory}
+      </Line>
+    </View>
+  );
+}

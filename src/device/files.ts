@@ -1,0 +1,52 @@
+import BlobUtil from 'react-native-blob-util';
+import Share from 'react-native-share';
+import {ApiError} from '../api/errors';
+import type {LocalFile} from './localFile';
+import {serverUrl} from './serverUrl';
+
+const TIMEOUT_MS = 30_000;
+
+const folder = () => `${BlobUtil.fs.dirs.CacheDir}/documents`;
+
+export async function downloadPdf(
+  path: string,
+  filename: string,
+  accessToken: string,
+): Promise<LocalFile> {
+  const file = `${folder()}/${filename}`;
+  const response = await BlobUtil.config({path: file, overwrite: true, timeout: TIMEOUT_MS})
+    .fetch('GET', serverUrl() + path, {Authorization: `Bearer ${accessToken}`})
+    .catch(() => {
+      throw new ApiError(0);
+    });
+  const {status} = response.info();
+  if (status !== 200) {
+    // The library saves a refusal's body to the file too.
+    const body = await BlobUtil.fs
+      .readFile(file, 'utf8')
+      .then(JSON.parse)
+      .catch(() => undefined);
+    throw new ApiError(status, body);
+  }
+  return {uri: `file://${file}`, filename, mediaType: 'application/pdf'};
+}
+
+export async function saveText(
+  filename: string,
+  mediaType: string,
+  text: string,
+): Promise<LocalFile> {
+  const file = `${folder()}/${filename}`;
+  await BlobUtil.fs.writeFile(file, text, 'utf8');
+  return {uri: `file://${file}`, filename, mediaType};
+}
+
+export async function shareFile({uri, filename, mediaType}: LocalFile): Promise<void> {
+  await Share.open({url: uri, type: mediaType, filename, failOnCancel: false});
+}
+
+export async function clearFiles(): Promise<void> {
+  if (await BlobUtil.fs.exists(folder())) {
+    await BlobUtil.fs.unlink(folder());
+  }
+}

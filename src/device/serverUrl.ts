@@ -1,0 +1,3 @@
+import provider from '../../provider.json';
+
+export const serverUrl = (): string => (__DEV__ ? provider.devServerUrl : provider.serverUrl);

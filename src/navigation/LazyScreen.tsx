@@ -1,0 +1,40 @@
+import {type ComponentType, useEffect, useReducer, useState} from 'react';
+import {useAccountBlock} from '../api/home';
+import {BlockedNotice} from '../screens/access/BlockedNotice';
+import {screens} from './domains';
+import type {RouteName, RouteProps} from './routes';
+
+type AnyScreen = ComponentType<RouteProps<RouteName>>;
+
+const loaded = new Map<RouteName, AnyScreen>();
+
+export async function loadScreen(name: RouteName): Promise<void> {
+  loaded.set(name, await screens[name].load());
+}
+
+/** Loads a screen's code on first use. Unlike `lazy`, it never suspends for code already here. */
+function useScreenCode(name: RouteName): AnyScreen | undefined {
+  const [, rerender] = useReducer(count => count + 1, 0);
+  const [failure, setFailure] = useState<unknown>();
+  const code = loaded.get(name);
+  useEffect(() => {
+    if (!code) {
+      loadScreen(name).then(rerender, setFailure);
+    }
+  }, [code, name]);
+  if (failure) {
+    throw failure;
+  }
+  return code;
+}
+
+/** Every route's component: its screen, or the blocking notice in its place. */
+export function LazyScreen(props: RouteProps<RouteName>) {
+  const {name} = props.route;
+  const Code = useScreenCode(name);
+  const block = useAccountBlock();
+  if (block && !screens[name].openWhenBlocked) {
+    return <BlockedNotice block={block} />;
+  }
+  return Code ? <Code {...props} /> : null;
+}

@@ -1,0 +1,17 @@
+import {access} from '../screens/access';
+import {billing} from '../screens/billing';
+import {home} from '../screens/home';
+import {inbox} from '../screens/inbox';
+import {payments} from '../screens/payments';
+import type {Domain, ScreenEntry} from './domain';
+import type {RouteName} from './routes';
+
+/** In the order of the menu and of Home's tiles. */
+export const domains: Domain[] = [home, billing, payments, inbox, access];
+
+export const screens = Object.assign({}, ...domains.map(domain => domain.screens)) as Record<
+  RouteName,
+  ScreenEntry
+>;
+
+export const screenNames = Object.keys(screens) as RouteName[];

@@ -1,0 +1,60 @@
+import {useHome} from '../../api/home';
+import {OptionRow} from '../../components/cards/OptionRow';
+import {both, DataScreen} from '../../components/frame/DataScreen';
+import {EmptyView} from '../../components/states/StateViews';
+import type {RouteProps} from '../../navigation/routes';
+import {useStatements} from './api';
+import {BalanceCard} from './BalanceCard';
+import {ChangesCard} from './ChangesCard';
+import {ChargesCard} from './ChargesCard';
+import {PastStatements} from './PastStatements';
+import {PromotionWarnings} from './PromotionWarnings';
+import {useStatementFrame} from './useStatementFrame';
+
+export function BillingScreen({navigation}: RouteProps<'Billing'>) {
+  const statements = useStatements();
+  const {header, pdfAction} = useStatementFrame(statements.data?.[0]);
+  return (
+    <DataScreen
+      query={both(useHome(), statements)}
+      what="your bill"
+      title="Billing"
+      overlap
+      {...header}
+      actions={[
+        {
+          label: 'Payment Methods',
+          icon: 'wallet-outline',
+          onPress: () => navigation.navigate('PaymentMethods'),
+        },
+        pdfAction,
+      ]}>
+      {([home, [current, ...past]]) => (
+        <>
+          <BalanceCard home={home} />
+          {current ? (
+            <>
+              <ChangesCard statement={current} />
+              <ChargesCard statement={current} />
+              <PromotionWarnings promotions={current.endingPromotions} />
+            </>
+          ) : (
+            <EmptyView
+              icon="receipt-text-outline"
+              title="No statements yet"
+              message="Your first one will show here, and we will email you when it does."
+            />
+          )}
+          <OptionRow
+            label="Activity"
+            detail="Every charge, payment and receipt"
+            icon="history"
+            fill="brand"
+            onPress={() => navigation.navigate('Activity')}
+          />
+          <PastStatements statements={past} />
+        </>
+      )}
+    </DataScreen>
+  );
+}

@@ -1,0 +1,30 @@
+import {queryOptions, useInfiniteQuery, useQuery, useQueryClient} from '@tanstack/react-query';
+import type {ActivityEntry} from '../../../common/activity';
+import type {Statement} from '../../../common/statements';
+import {api} from '../../api/client';
+import {pagedQuery} from '../../api/pages';
+import {UNSAVED} from '../../api/queryCache';
+
+export const statementsQuery = queryOptions({
+  queryKey: ['statements'],
+  queryFn: async () => (await api.get<{items: Statement[]}>('/v1/statements')).items,
+});
+
+export const activityQuery = pagedQuery<ActivityEntry>('activity', '/v1/activity');
+
+export const useStatements = () => useQuery(statementsQuery);
+
+export const useActivity = () => useInfiniteQuery(activityQuery);
+
+/** Starts from the saved list, which has every statement but those over a year old. */
+export function useStatement(id: string) {
+  const listed = useQueryClient().getQueryState(statementsQuery.queryKey);
+  return useQuery({
+    queryKey: ['statements', id],
+    queryFn: () => api.get<Statement>(`/v1/statements/${encodeURIComponent(id)}`),
+    initialData: listed?.data?.find(statement => statement.id === id),
+    initialDataUpdatedAt: listed?.dataUpdatedAt,
+    meta: UNSAVED,
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,52 @@
+import {useEffect} from 'react';
+import {Platform} from 'react-native';
+import {maskAccountNumber} from '../../../common/words';
+import {useHome} from '../../api/home';
+import {Tiles} from '../../components/cards/Tile';
+import {DataScreen} from '../../components/frame/DataScreen';
+import {domains} from '../../navigation/domains';
+import {loadScreen} from '../../navigation/LazyScreen';
+import type {RouteName, RouteProps} from '../../navigation/routes';
+import {BalanceCard} from '../billing/BalanceCard';
+import {Bell} from '../inbox/Bell';
+
+const LIKELY_NEXT: RouteName[] = ['Pay', 'Billing', 'Receipt'];
+
+export function HomeScreen({navigation}: RouteProps<'Home'>) {
+  const query = useHome();
+  const account = query.data?.account;
+  const isShown = account !== undefined;
+  useEffect(() => {
+    if (isShown) {
+      // A failure here is met again, and shown, when the screen is opened.
+      LIKELY_NEXT.forEach(name => loadScreen(name).catch(() => {}));
+    }
+  }, [isShown]);
+
+  return (
+    <DataScreen
+      query={query}
+      what="your account"
+      overlap
+      title={account ? `Hi, ${account.name.split(' ')[0]}` : 'Home'}
+      subtitle={account && `Account ${maskAccountNumber(account.accountNumber)}`}
+      accessory={<Bell unreadCount={query.data?.unreadCount ?? 0} />}
+      actions={[
+        {label: 'Activity', icon: 'history', onPress: () => navigation.navigate('Activity')},
+        // A browser has no pull-to-refresh.
+        Platform.OS === 'web' && {label: 'Reload', icon: 'refresh', onPress: query.refetch},
+      ]}>
+      {home => (
+        <>
+          <BalanceCard home={home} />
+          {domains.map(
+            ({HomeBanner}, index) => HomeBanner && <HomeBanner key={index} home={home} />,
+          )}
+          <Tiles>
+            {domains.map(({HomeTile}, index) => HomeTile && <HomeTile key={index} home={home} />)}
+          </Tiles>
+        </>
+      )}
+    </DataScreen>
+  );
+}

@@ -1,0 +1,114 @@
+import {formatBalance, formatMoney} from '../../../common/money';
+import {type Payment, receiptFacts} from '../../../common/payments';
+import {useSharePdf} from '../../api/pdfs';
+import {useOnline} from '../../api/useOnline';
+import {Button} from '../../components/basics/Button';
+import {Copy, Heading} from '../../components/basics/Copy';
+import {IconSquare} from '../../components/basics/IconSquare';
+import {Column} from '../../components/basics/Layout';
+import {useAnnouncement} from '../../components/basics/useAnnouncement';
+import {Failure} from '../../components/cards/Callout';
+import {Card} from '../../components/cards/Card';
+import {Row, Rows, TotalRow} from '../../components/cards/Rows';
+import {DataScreen} from '../../components/frame/DataScreen';
+import type {RouteProps} from '../../navigation/routes';
+import {usePayment} from './api';
+import {usePaymentStyles} from './styles';
+
+const OUTCOMES = {
+  completed: {
+    title: 'Payment received',
+    subtitle: 'Thank you',
+    icon: 'check-bold',
+    fill: 'confirm',
+  },
+  pending: {
+    title: 'Payment processing',
+    subtitle: 'Not finished yet',
+    icon: 'clock-outline',
+    fill: 'general',
+  },
+  failed: {
+    title: 'Payment failed',
+    subtitle: 'Nothing was paid',
+    icon: 'close-thick',
+    fill: 'destroy',
+  },
+} as const;
+
+const WAITING =
+  'There is no need to pay again. You can leave this screen; we will email you the result.';
+
+function ReceiptCard({payment}: {payment: Payment}) {
+  const styles = usePaymentStyles();
+  const {title, icon, fill} = OUTCOMES[payment.status];
+  const note = payment.status === 'pending' ? WAITING : payment.failureReason;
+  useAnnouncement(title);
+  return (
+    <Card>
+      <Column gap="xs" role="status" aria-live="polite" style={styles.outcome}>
+        <IconSquare icon={icon} fill={fill} size={60} round />
+        <Heading kind="figure" centered>
+          {title}
+        </Heading>
+        <Copy kind="hero">{formatMoney(payment.amountCents)}</Copy>
+        {note ? <Copy centered>{note}</Copy> : null}
+      </Column>
+      <Rows>
+        {receiptFacts(payment).map(([label, value]) => (
+          <Row key={label} label={label} value={value} />
+        ))}
+      </Rows>
+      {payment.balanceAfterCents !== null && (
+        <TotalRow label="Balance afterwards" value={formatBalance(payment.balanceAfterCents)} />
+      )}
+    </Card>
+  );
+}
+
+export function ReceiptScreen({route, navigation}: RouteProps<'Receipt'>) {
+  const query = usePayment(route.params.paymentId);
+  const share = useSharePdf();
+  const online = useOnline();
+  const loaded = query.data;
+  return (
+    <DataScreen
+      query={query}
+      what="your receipt"
+      title="Receipt"
+      subtitle={loaded && OUTCOMES[loaded.status].subtitle}
+      actions={[
+        loaded?.status === 'completed' && {
+          label: 'Share',
+          icon: 'share-variant',
+          disabled: !online,
+          busy: share.isPending,
+          onPress: () =>
+            share.mutate({
+              path: `/v1/payments/${loaded.id}/pdf`,
+              filename: `receipt-${loaded.confirmationId}.pdf`,
+            }),
+        },
+        {
+          label: 'Activity',
+          icon: 'history',
+          onPress: () => navigation.navigate('Activity', undefined, {pop: true}),
+        },
+      ]}>
+      {payment => (
+        <>
+          <ReceiptCard payment={payment} />
+          <Failure error={share.error} />
+          {payment.status === 'failed' && (
+            <Button
+              look="confirm"
+              label="Try another card"
+              onPress={() => navigation.replace('Pay')}
+            />
+          )}
+          <Button label="Done" onPress={navigation.popToTop} />
+        </>
+      )}
+    </DataScreen>
+  );
+}

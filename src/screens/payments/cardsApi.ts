@@ -1,0 +1,67 @@
+import {
+  queryOptions,
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import {useId} from 'react';
+import type {CardForm, PaymentMethod} from '../../../common/cards';
+import {SECOND} from '../../../common/dates';
+import {api} from '../../api/client';
+import {HOME_KEY, UNSAVED} from '../../api/queryCache';
+
+export const cardsQuery = queryOptions({
+  queryKey: ['cards'],
+  queryFn: async () => (await api.get<{items: PaymentMethod[]}>('/v1/payment-methods')).items,
+});
+
+export const useCards = () => useQuery(cardsQuery);
+
+function useCardChange(change: (id: string) => Promise<unknown>) {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: change,
+    // Also after a failure, since a reply that was lost may hide a change that was made.
+    onSettled() {
+      client.invalidateQueries({queryKey: HOME_KEY});
+      return client.invalidateQueries(cardsQuery);
+    },
+  });
+}
+
+export const useMakeDefault = () =>
+  useCardChange(id => api.put(`/v1/payment-methods/${id}/default`));
+
+export const useDeleteCard = () => useCardChange(id => api.delete(`/v1/payment-methods/${id}`));
+
+/** Opens one form for as long as the calling screen is mounted. */
+export function useNewCardForm(save: boolean) {
+  return useQuery({
+    queryKey: ['newCardForm', useId(), save],
+    queryFn: () => api.post<CardForm>('/v1/card-forms', {save}),
+    staleTime: Infinity,
+    gcTime: 0,
+    meta: UNSAVED,
+  });
+}
+
+/** Polls until the form has taken a card or failed. By then the saved cards include it. */
+export function useCardForm(id: string | undefined) {
+  const client = useQueryClient();
+  async function read() {
+    const form = await api.get<CardForm>(`/v1/card-forms/${encodeURIComponent(id ?? '')}`);
+    if (form.method?.saved) {
+      await client.invalidateQueries({...cardsQuery, refetchType: 'all'});
+    }
+    return form;
+  }
+  return useQuery({
+    queryKey: ['cardForm', id],
+    queryFn: id ? read : skipToken,
+    refetchInterval: query => (query.state.data?.status ?? 'pending') === 'pending' && SECOND,
+    // In a browser the form's own window may cover the app.
+    refetchIntervalInBackground: true,
+    meta: UNSAVED,
+  });
+}
