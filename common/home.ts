@@ -1,3 +1,5 @@
+import {outageSchema} from './outages';
+import {usageSummarySchema} from './usage';
 import {z} from 'zod';
 import {accountSchema} from './accounts';
 import {pendingPaymentSchema} from './payments';
@@ -9,5 +11,7 @@ export const homeSchema = z.object({
   billing: billingSummarySchema,
   pendingPayment: pendingPaymentSchema.nullable(),
   unreadCount: z.int(),
+  usage: usageSummarySchema.nullable(),
+  outages: z.array(outageSchema),
 });
 export type Home = z.infer<typeof homeSchema>;

@@ -6,10 +6,10 @@ import {type App, driver} from './app';
 type Shoot = (name: string) => Promise<void>;
 
 const test = base.extend<{demo: Awaited<ReturnType<typeof startDemo>>}>({
-  async demo({browserName: _}, use) {
+  async demo({browserName: _}, provide) {
     const scratch = await scratchDatabase('sqlite');
     const demo = await startDemo({PORT: '0', DATA_DIR: scratch.settings.DATA_DIR});
-    await use(demo);
+    await provide(demo);
     await demo.stop();
     await scratch.drop();
   },

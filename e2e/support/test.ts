@@ -8,23 +8,23 @@ export {expect};
 /** Each worker has a live stack, and each test makes its own accounts in it. */
 export const test = base.extend<{app: App; world: World}, {stack: Stack}>({
   stack: [
-    async ({browserName: _}, use) => {
+    async ({browserName: _}, provide) => {
       const stack = await startStack({live: true});
-      await use(stack);
+      await provide(stack);
       await stack.stop();
     },
     {scope: 'worker'},
   ],
-  async world({stack}, use) {
+  async world({stack}, provide) {
     const world = createWorld(stack);
-    await use(world);
+    await provide(world);
     await stack.setTime();
     await world.chargesWill('by_card');
   },
-  async app({page, stack}, use) {
+  async app({page, stack}, provide) {
     const crashes: string[] = [];
     page.on('pageerror', error => crashes.push(error.message));
-    await use(driver(page, stack.url));
+    await provide(driver(page, stack.url));
     expect(crashes).toEqual([]);
   },
 });

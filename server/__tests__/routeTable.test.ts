@@ -53,7 +53,16 @@ test.each(table(route => route.access !== 'public'))(
   '%s %s refuses a missing token and the wrong kind',
   async (method, pattern, route) => {
     const wrongKind = isForSubscribers(route) ? SECRETS.ADMIN_TOKEN : person.tokens.accessToken;
-    for (const token of [undefined, 'nonsense', wrongKind, person.tokens.refreshToken]) {
+    const otherRoles = ['editor']
+      .filter(role => role !== route.access)
+      .map(role => SECRETS[`${role.toUpperCase()}_TOKEN`]);
+    for (const token of [
+      undefined,
+      'nonsense',
+      wrongKind,
+      person.tokens.refreshToken,
+      ...otherRoles,
+    ]) {
       const reply = await sender(stack.url, token)(method, fill(pattern));
       expect(reply.status).toBe(401);
       expect(reply.headers.get('content-type')).toContain('application/problem+json');

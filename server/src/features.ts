@@ -1,3 +1,7 @@
+import {help} from './help';
+import {equipment} from './equipment';
+import {outages} from './outages';
+import {usage} from './usage';
 import {accounts} from './accounts';
 import {auth} from './auth';
 import {cards} from './cards';
@@ -18,6 +22,10 @@ export const features: Feature[] = [
   cards,
   payments,
   notifications,
+  usage,
+  outages,
+  equipment,
+  help,
 ];
 
 export const routes = features.flatMap(feature => feature.routes ?? []);

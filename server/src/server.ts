@@ -41,14 +41,15 @@ export async function startServer(
   const throttles = await createThrottles(db);
   const listener = await listen(given.PORT, given.HOST);
   const settings = {...given, PUBLIC_URL: given.PUBLIC_URL ?? listener.url};
+  const log = createLog(settings.LOG_LEVEL, logDestination);
   const services: Services = {
     settings,
     db,
     clock,
     throttles,
-    log: createLog(settings.LOG_LEVEL, logDestination),
+    log,
     processor: createHyperswitch(settings),
-    printer: createPrinter(),
+    printer: createPrinter(log),
     accessTokens: createAccessTokens(settings.TOKEN_SECRET, clock),
     mailer: createTransport({
       url: settings.SMTP_URL,

@@ -27,6 +27,7 @@ export const settingsSchema = storageSettingsSchema.extend({
   PUBLIC_URL: webAddressSetting.optional(),
   TOKEN_SECRET: secret,
   ADMIN_TOKEN: secret,
+  EDITOR_TOKEN: secret.optional(),
   PAYMENTS_URL: webAddressSetting,
   PAYMENTS_API_KEY: requiredSetting,
   PAYMENTS_WEBHOOK_KEY: requiredSetting,

@@ -1,5 +1,5 @@
 import provider from '../../provider.json';
-import {crashReportOptions} from '../api/crashEvent';
+import {crashReportOptions} from './crashEvent';
 
 let sentry: typeof import('@sentry/react-native') | undefined;
 

@@ -1,5 +1,5 @@
 import provider from '../../provider.json';
-import {crashReportOptions} from '../api/crashEvent';
+import {crashReportOptions} from './crashEvent';
 
 let capturing: Promise<((error: unknown) => void) | void> | undefined;
 

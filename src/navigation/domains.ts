@@ -1,3 +1,6 @@
+import {help} from '../screens/help';
+import {equipment} from '../screens/equipment';
+import {usage} from '../screens/usage';
 import {access} from '../screens/access';
 import {billing} from '../screens/billing';
 import {home} from '../screens/home';
@@ -7,7 +10,7 @@ import type {Domain, ScreenEntry} from './domain';
 import type {RouteName} from './routes';
 
 /** In the order of the menu and of Home's tiles. */
-export const domains: Domain[] = [home, billing, payments, inbox, access];
+export const domains: Domain[] = [home, billing, payments, usage, equipment, help, inbox, access];
 
 export const screens = Object.assign({}, ...domains.map(domain => domain.screens)) as Record<
   RouteName,

@@ -89,7 +89,8 @@ function sqliteKysely(connection: Sqlite.Database) {
       if (statements.size >= CACHED_STATEMENTS) {
         statements.clear();
       }
-      statement = connection.prepare(text);
+      // Queries use MySQL's name for this function.
+      statement = connection.prepare(text.replaceAll('json_arrayagg(', 'json_group_array('));
       statements.set(text, statement);
     }
     return statement;

@@ -1,3 +1,7 @@
+import type {HelpTables} from '../help/tables';
+import type {EquipmentTables} from '../equipment/tables';
+import type {OutageTables} from '../outages/tables';
+import type {UsageTables} from '../usage/tables';
 import type {AccountTables} from '../accounts/tables';
 import type {AuthTables} from '../auth/tables';
 import type {CardTables} from '../cards/tables';
@@ -15,6 +19,10 @@ export interface Tables
     LedgerTables,
     NotificationTables,
     PaymentTables,
-    StatementTables {
+    StatementTables,
+    UsageTables,
+    OutageTables,
+    EquipmentTables,
+    HelpTables {
   migrations: {name: string};
 }

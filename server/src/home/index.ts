@@ -1,3 +1,5 @@
+import {outagesSection} from '../outages/homeSection';
+import {usageSection} from '../usage/homeSection';
 import {type Home, homeSchema} from '../../../common/home';
 import {presentAccount} from '../accounts/present';
 import {requireActive, subscriberQuery, toSubscriber} from '../auth/subscriber';
@@ -15,6 +17,8 @@ const sections: {[Name in keyof Home]: HomeSection<Home[Name]>} = {
   billing: billingSection,
   pendingPayment: pendingPaymentSection,
   unreadCount: unreadSection,
+  outages: outagesSection,
+  usage: usageSection,
 };
 
 const parts = Object.entries<HomeSection<unknown>>(sections).map(([name, section]) => ({

@@ -14,6 +14,8 @@ export interface Caller {
   /** A valid access token; the handler reads and admits the subscriber in its own query. */
   accessToken: {sessionId: string};
   admin: undefined;
+  /** The help editor's token, which opens nothing else, or the admin's. */
+  editor: undefined;
 }
 export type Access = keyof Caller;
 
@@ -46,4 +48,5 @@ export const guards: {[Who in Access]: Guard<Who>} = {
   anySubscriber: (req, services) => findSubscriber(services, sessionIdOf(req, services)),
   accessToken: (req, services) => ({sessionId: sessionIdOf(req, services)}),
   admin: (req, {settings}) => requireToken(req, [settings.ADMIN_TOKEN]),
+  editor: (req, {settings}) => requireToken(req, [settings.EDITOR_TOKEN, settings.ADMIN_TOKEN]),
 };

@@ -10,6 +10,7 @@ const SECURITY_SCHEMES: Record<Access, string | null> = {
   anySubscriber: 'accessToken',
   accessToken: 'accessToken',
   admin: 'adminToken',
+  editor: 'editorToken',
 };
 
 const problem = problemSchema.meta({id: 'Problem'});

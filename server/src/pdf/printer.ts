@@ -2,29 +2,30 @@ import {availableParallelism} from 'node:os';
 import {Piscina} from 'piscina';
 import {MINUTE} from '../../../common/dates';
 import {Problem} from '../http/problem';
-import {PDF_WORKER_FILE, RUNS_FROM_SOURCE} from '../paths';
-import type * as documents from '../pdfWorker';
-
-type Documents = typeof documents;
+import type {Log} from '../log';
+import {PDF_WORKER_FILE} from '../paths';
+import type {Documents} from '../pdfWorker';
 
 const MAX_WAITING = 200;
 
 /** Makes PDFs on threads that start at the first request and leave half the cores free. */
-export function createPrinter() {
+export function createPrinter(log: Log) {
   const pool = new Piscina({
     filename: PDF_WORKER_FILE,
-    execArgv: RUNS_FROM_SOURCE ? ['-r', 'tsx/cjs'] : [],
+    name: 'print',
+    execArgv: [],
     minThreads: 0,
     maxThreads: Math.max(1, Math.floor(availableParallelism() / 2)),
     idleTimeout: 10 * MINUTE,
   });
+  pool.on('error', err => log.error({err}, 'a PDF thread failed'));
   return {
     async print<Name extends keyof Documents>(name: Name, input: Parameters<Documents[Name]>[0]) {
       if (pool.queueSize >= MAX_WAITING) {
         const detail = 'Many documents are being made just now. Try again in a moment.';
         throw new Problem(503, 'busy', detail, {retryAfterSeconds: 5});
       }
-      return Buffer.from((await pool.run(input, {name})) as Uint8Array);
+      return Buffer.from((await pool.run({name, input})) as Uint8Array);
     },
     close: () => pool.destroy(),
   };

@@ -1,3 +1,7 @@
+import {help} from './help';
+import {equipment} from './equipment';
+import {outages} from './outages';
+import {usage} from './usage';
 import type {Migration} from '../schemaBuilder';
 import {accounts} from './accounts';
 import {billing} from './billing';
@@ -6,4 +10,8 @@ import {billing} from './billing';
 export const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-billing': billing,
+  '003-usage': usage,
+  '004-outages': outages,
+  '005-equipment': equipment,
+  '006-help': help,
 };

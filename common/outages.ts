@@ -1,0 +1,14 @@
+import {z} from 'zod';
+import {serviceSchema} from './accounts';
+
+export const outageSchema = z.object({
+  id: z.string(),
+  zip: z.string(),
+  service: serviceSchema,
+  status: z.enum(['investigating', 'repairing', 'resolved']),
+  description: z.string(),
+  startedAt: z.string(),
+  etaAt: z.string().nullable(),
+  resolvedAt: z.string().nullable(),
+});
+export type Outage = z.infer<typeof outageSchema>;

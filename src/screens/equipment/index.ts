@@ -1,0 +1,3 @@
+import type {Domain} from '../../navigation/domain';
+
+export const equipment: Domain = {screens: {}};
