@@ -46,6 +46,7 @@ function compileBundle(platform: string): void {
     minify: 'false',
     'entry-file': 'index.js',
     'bundle-output': bundle,
+    'assets-dest': scratch,
   };
   reactNative('bundle', ...Object.entries(flags).flatMap(([name, value]) => [`--${name}`, value]));
   run(hermesc, '-O', '-w', '-emit-binary', '-output-source-map', '-out', `${bundle}.hbc`, bundle);
