@@ -103,7 +103,7 @@ test('the amount starts within the limits, or empty when nothing is due; expired
   await phone.cannotTap('Review payment');
 
   await person.bill(700000);
-  await phone.settle(5000);
+
   await phone.launch();
   await phone.tap('Pay');
   await phone.sees(/The largest payment is \$5,000.00/);

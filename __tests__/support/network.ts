@@ -11,6 +11,13 @@ export const network = {
   seen: [] as string[],
   /** Handles the requests that match, in place of simply passing them on. */
   on: (pattern: RegExp, fault: Fault) => faults.unshift([pattern, fault]),
+  /** Lets matching requests through but keeps their replies, until the returned function is called. */
+  hold(pattern: RegExp) {
+    let release: () => void;
+    const released = new Promise<void>(resolve => (release = resolve));
+    network.on(pattern, pass => pass().then(reply => released.then(() => reply)));
+    return release;
+  },
   mend: () => (faults = []),
   count: (pattern: RegExp) => network.seen.filter(request => pattern.test(request)).length,
 };

@@ -6,6 +6,8 @@ import type {StackOptions} from '../../testing/stack';
 import {createWorld, PASSWORD, type World} from '../../testing/world';
 import App from '../../App';
 import {restoreSession} from '../../src/api/session';
+import {screenNames} from '../../src/navigation/domains';
+import {loadScreen} from '../../src/navigation/LazyScreen';
 import {files} from './native/blobUtil';
 import {entries as keychain} from './native/keychain';
 import {setConnected} from './native/netinfo';
@@ -20,7 +22,9 @@ export function withServer(options: StackOptions = {}) {
     Object.assign(stack, await forkStack({live: true, ...options}));
     Object.assign(world, createWorld(stack));
     provider.devServerUrl = stack.url;
-  });
+    // Compiling a screen for the first time can outlast a test's wait for it.
+    await Promise.all(screenNames.map(loadScreen));
+  }, 600_000);
   afterEach(async () => {
     await cleanup();
     network.mend();

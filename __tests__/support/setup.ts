@@ -1,5 +1,6 @@
 // Only native modules are replaced. The server, its database and the processor are real.
 import {configure} from '@testing-library/react-native';
+import {Linking} from 'react-native';
 
 configure({asyncUtilTimeout: 15_000});
 
@@ -17,6 +18,7 @@ jest.mock(
 );
 jest.mock('react-native-share', () => ({open: jest.fn(async () => ({success: true}))}));
 jest.mock('react-native-webview', () => ({WebView: 'WebView'}));
+jest.mocked(Linking.openURL).mockResolvedValue(undefined);
 
 // Real replies arrive when they will, outside any `act`, and React warns about each one.
 const logError = console.error;

@@ -46,18 +46,25 @@ export function createQueryClient(): QueryClient {
         retry: (failures, error) => failures < 1 && !isRefusal(error),
       },
       // By default an offline mutation is queued and sent later, which must never move money.
-      mutations: {networkMode: 'always', gcTime: 0},
+      mutations: {networkMode: 'always', gcTime: SECOND / 2},
     },
   });
   return client;
 }
 
-/** A failed reload must not come back as an error after a restart: its data is still good. */
-function withoutErrors(cache: PersistedClient): PersistedClient {
+/** After a restart, saved data is good to show, whatever its last reload did, and is reloaded. */
+const RESTORED = {
+  status: 'success',
+  error: null,
+  fetchFailureReason: null,
+  isInvalidated: true,
+} as const;
+
+function forStorage(cache: PersistedClient): PersistedClient {
   const queries = cache.clientState.queries.map(query => ({
     ...query,
     promise: undefined,
-    state: {...query.state, status: 'success' as const, error: null, fetchFailureReason: null},
+    state: {...query.state, ...RESTORED},
   }));
   return {...cache, clientState: {mutations: [], queries}};
 }
@@ -66,7 +73,7 @@ function withoutErrors(cache: PersistedClient): PersistedClient {
 export function persistenceIn(storage: Storage): Omit<PersistQueryClientOptions, 'queryClient'> {
   let waiting: PersistedClient | undefined;
   function save(): void {
-    storage.write(CACHE_KEY, waiting && withoutErrors(waiting)).catch(reportError);
+    storage.write(CACHE_KEY, waiting && forStorage(waiting)).catch(reportError);
     waiting = undefined;
   }
   return {

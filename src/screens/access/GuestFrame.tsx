@@ -13,8 +13,8 @@ import {useReducedMotion} from '../../theme/useReducedMotion';
 import {BrandMark, Waves} from './Artwork';
 import {styles} from './styles';
 
-// The last colour is too pale for white text, so it stays in the corner.
-const STOPS = [0, 0.88, 1];
+// The last colour is the palest, so it is reached only in the corner, away from text.
+const STOPS = [0, 0.6, 1];
 
 interface GuestFrameProps {
   title: string;

@@ -23,7 +23,7 @@ export function ActivityRow({entry}: {entry: ActivityEntry}) {
   const content = (
     <Line gap="sm" accessible={!open} style={styles.entry}>
       <Column grow gap="none">
-        <Copy kind="strong">{description}</Copy>
+        <Copy kind="strong">{description.replace(' •••• ', '\u00a0••••\u00a0')}</Copy>
         <Copy kind="small">{date}</Copy>
       </Column>
       <Column gap="none" style={styles.figures}>

@@ -9,7 +9,7 @@ function summarize({latest, previous}: BillingSummary): string {
     return 'No statements yet';
   }
   return previous && previous.totalCents !== latest.totalCents
-    ? `${compareTotals(latest, previous)}. See why`
+    ? `${compareTotals(latest, previous)}. See\u00a0why`
     : `${statementMonth(latest)} statement: ${formatMoney(latest.totalCents)}`;
 }
 
