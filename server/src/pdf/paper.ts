@@ -1,13 +1,19 @@
+import {readFileSync} from 'node:fs';
 import {buffer} from 'node:stream/consumers';
+import {create as parseFont} from 'fontkit';
 import PdfDocument from 'pdfkit';
 import provider from '../../../provider.json';
 import type {Account} from '../../../common/accounts';
 
+/** Parsed once for the thread: parsing takes longer than laying out a statement. */
+function openFont(name: string) {
+  const file = require.resolve(`@expo-google-fonts/noto-sans/${name}/NotoSans_${name}.ttf`);
+  // pdfkit takes a parsed font, though its types name only paths and bytes.
+  return parseFont(readFileSync(file)) as unknown as string;
+}
+
 // The built-in fonts silently drop letters such as ễ and Ł.
-const FONTS = {
-  regular: require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
-  bold: require.resolve('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf'),
-};
+const FONTS = {regular: openFont('400Regular'), bold: openFont('700Bold')};
 const INK = {heading: '#0F172A', muted: '#475569', rule: '#CBD5E1', inset: '#F1F5F9'};
 const MARGIN = 54;
 const WIDTH = 612 - 2 * MARGIN;

@@ -1,0 +1,24 @@
+import {pdfPages} from '../../../testing/pdfText';
+import {createLog} from '../../src/log';
+import {createPrinter} from '../../src/pdf/printer';
+
+test('a letter first met as part of another still reads as text in the next document', async () => {
+  const printer = createPrinter(createLog('silent'));
+  const serviceAddress = {line1: '1 Elm St', city: 'Madison', state: 'WI', zip: '53703'};
+  const payment = {
+    amountCents: 100,
+    createdAt: '2027-01-06T09:00:00-06:00',
+    card: {brand: 'Visa', last4: '4242'},
+    appliedTo: null,
+  };
+  const textFor = async (name: string) =>
+    pdfPages(
+      await printer.print('receiptPdf', {account: {name, serviceAddress}, payment} as any),
+    ).join();
+  try {
+    expect(await textFor('Żółć Ŵǧ')).toContain('Żółć Ŵǧ');
+    expect(await textFor('Zoe Wg')).toContain('Zoe Wg');
+  } finally {
+    await printer.close();
+  }
+});
