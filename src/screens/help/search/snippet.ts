@@ -1,0 +1,48 @@
+import {toTerms, toWords} from './terms';
+
+const MAX_SNIPPET = 160;
+const LEAD_IN = 40;
+const MAX_SENTENCES_READ = 80;
+const BLOCK_END = /<\/(?:p|h\d|li|tr|blockquote|pre|figcaption|caption|div)>|<br\s*\/?>/gi;
+// The server's cleaner and the Markdown reader write no other entities.
+const ENTITIES: Record<string, string> = {
+  amp: '&',
+  lt: '<',
+  gt: '>',
+  quot: '"',
+  '#39': "'",
+  nbsp: ' ',
+};
+
+/** The sentences of an article's cleaned HTML, as plain text. */
+export function toSentences(html: string): string[] {
+  return html
+    .replace(/\s+/g, ' ')
+    .replace(BLOCK_END, '\n')
+    .replace(/<\/t[dh]>/gi, ' ')
+    .replace(/<[^<>]*>/g, '')
+    .replace(/&(amp|lt|gt|quot|#39|nbsp);/g, (entity, name: string) => ENTITIES[name] ?? entity)
+    .replace(/([.?!]) (?=[A-Z])/g, '$1\n')
+    .split('\n')
+    .map(sentence => sentence.replace(/ +/g, ' ').trim())
+    .filter(sentence => sentence !== '');
+}
+
+/** The sentence that holds the most of the terms sought, or else the first. */
+export function bestSnippet(sentences: string[], sought: string[]): string {
+  const matchesIn = (text: string) => {
+    const terms = toTerms(toWords(text));
+    return sought.filter(term => terms.includes(term)).length;
+  };
+  const matches = sentences.slice(0, MAX_SENTENCES_READ).map(matchesIn);
+  const best = sentences[matches.indexOf(Math.max(...matches))] ?? '';
+  if (best.length <= MAX_SNIPPET) {
+    return best;
+  }
+  const firstMatch = best.split(' ').find(matchesIn) ?? '';
+  const start = best.lastIndexOf(' ', best.indexOf(firstMatch) - LEAD_IN) + 1;
+  const rest = (start > 0 ? '…' : '') + best.slice(start);
+  return rest.length <= MAX_SNIPPET
+    ? rest
+    : `${rest.slice(0, MAX_SNIPPET - 1).replace(/ \S*$/, '')}…`;
+}
