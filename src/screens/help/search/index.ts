@@ -49,19 +49,34 @@ function toEntry(article: SearchableArticle, sentences: string[], lexicon: Lexic
   };
 }
 
-function readQuery(query: string, lexicon: Lexicon): string[] {
-  const words = toWords(query.slice(0, MAX_QUERY_LENGTH));
-  const stillTyping = /[a-z]$/i.test(query);
-  return toTerms(
-    words.flatMap((word, at) => lexicon.mend(word, stillTyping && at === words.length - 1)),
-  );
+interface Query {
+  sought: string[];
+  pairs: string[];
+  /** The terms as typed, before any guess at a typo. */
+  typed: Set<string>;
 }
 
-/** A word met in passing is no answer: a guide is about the query, or holds most of it. */
-function fits({match}: SearchResult, sought: string[]): boolean {
+function readQuery(text: string, lexicon: Lexicon): Query {
+  const words = toWords(text.slice(0, MAX_QUERY_LENGTH));
+  const stillTyping = /[a-z]$/i.test(text);
+  const terms = toTerms(
+    words.flatMap((word, at) => lexicon.mend(word, stillTyping && at === words.length - 1)),
+  );
+  return {
+    sought: [...new Set(terms.filter(standsAlone))],
+    pairs: [...new Set(toPairs(terms))],
+    typed: new Set(toTerms(words)),
+  };
+}
+
+/** A word met in passing, or one guess at a typo among unknown words, is no answer. */
+function fits({match}: SearchResult, {sought, typed}: Query): boolean {
   const found = sought.filter(term => Array.isArray(match[term]));
-  const isAbout = found.some(term => match[term]?.some(field => field !== 'body'));
-  return found.length / sought.length > (isAbout ? 0.2 : 0.5);
+  const inHeadline = found.filter(term => match[term]?.some(field => field !== 'body'));
+  return (
+    found.length > sought.length / 2 ||
+    inHeadline.some(term => typed.has(term) || found.length > 1 || sought.length <= 2)
+  );
 }
 
 /** Indexes in short slices, so that the screen stays live however large the library is. */
@@ -87,21 +102,20 @@ export async function buildSearch(articles: readonly SearchableArticle[]): Promi
   }
 
   return {
-    find(query, keep = () => true) {
-      const terms = readQuery(query, lexicon);
-      const sought = [...new Set(terms.filter(standsAlone))];
+    find(text, keep = () => true) {
+      const query = readQuery(text, lexicon);
       const ranked = index
-        .search([...sought, ...new Set(toPairs(terms))].join(' '), {
-          filter: result => keep(result.id) && fits(result, sought),
+        .search([...query.sought, ...query.pairs].join(' '), {
+          filter: result => keep(result.id) && fits(result, query),
         })
-        // MiniSearch multiplies by the number of terms met, which favours a long guide's stray words.
-        .map(({id, score, queryTerms}) => ({id, score: score / queryTerms.length}))
+        // Softens MiniSearch's reward for each term met, which favours a long guide's stray words.
+        .map(({id, score, queryTerms}) => ({id, score: score / Math.sqrt(queryTerms.length)}))
         .sort((a, b) => b.score - a.score)
         .slice(0, MAX_RESULTS);
       const floor = (ranked[0]?.score ?? 0) * MIN_SHARE_OF_BEST;
       return ranked
         .filter(({score}) => score >= floor)
-        .map(({id}) => ({id, snippet: bestSnippet(sentencesOf.get(id) ?? [], sought)}));
+        .map(({id}) => ({id, snippet: bestSnippet(sentencesOf.get(id) ?? [], query.sought)}));
     },
   };
 }

@@ -5,7 +5,7 @@ import {FILLER} from './vocabulary';
 const MIN_PREFIX = 2;
 const MIN_MISSPELLED = 4;
 const MIN_FOR_TWO_SLIPS = 8;
-const MIN_RUN_TOGETHER_PART = 3;
+const MIN_RUN_TOGETHER_PART = 2;
 
 /** The library's words as written. A typo or half a word is mended here, before it is stemmed. */
 export class Lexicon {
@@ -63,7 +63,7 @@ export class Lexicon {
   private split(word: string) {
     for (let at = MIN_RUN_TOGETHER_PART; at <= word.length - MIN_RUN_TOGETHER_PART; at++) {
       const parts = [word.slice(0, at), word.slice(at)];
-      if (parts.every(part => this.weights.has(part))) {
+      if (parts.every(part => this.weights.has(part) && (part.length > 2 || FILLER.has(part)))) {
         return parts;
       }
     }

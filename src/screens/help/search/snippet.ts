@@ -28,13 +28,16 @@ export function toSentences(html: string): string[] {
     .filter(sentence => sentence !== '');
 }
 
-/** The sentence that holds the most of the terms sought, or else the first. */
+/** The sentence that holds the most of the terms sought, or else the first full one. */
 export function bestSnippet(sentences: string[], sought: string[]): string {
   const matchesIn = (text: string) => {
     const terms = toTerms(toWords(text));
     return sought.filter(term => terms.includes(term)).length;
   };
-  const matches = sentences.slice(0, MAX_SENTENCES_READ).map(matchesIn);
+  // A heading or other fragment loses a tie to a full sentence.
+  const matches = sentences
+    .slice(0, MAX_SENTENCES_READ)
+    .map(sentence => matchesIn(sentence) + (sentence.endsWith('.') ? 0.5 : 0));
   const best = sentences[matches.indexOf(Math.max(...matches))] ?? '';
   if (best.length <= MAX_SNIPPET) {
     return best;

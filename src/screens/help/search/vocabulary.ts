@@ -13,7 +13,8 @@ export const FILLER = new Set(
     thanks that thats the their them then there theres these they theyre thing things think this
     those though to told too tried try trying u up ur us very want wanted was way we went were what
     whats when where wheres whether which while who why will with would yesterday yet you your youre
-    husband wife mom dad mother father today morning last trouble
+    husband wife mom dad mother father today morning last trouble bit tired sick annoyed frustrated
+    seriously apparently basically reason idea sure whole lot
   `),
 );
 
@@ -24,7 +25,7 @@ export const NEGATION = 'no';
  * A wording that points to one guide belongs in that guide's keywords.
  */
 export const SYNONYMS: Record<string, string> = {
-  [NEGATION]: `not, cant, cannot, wont, doesnt, dont, didnt, isnt, arent, wasnt, havent, hasnt,
+  [NEGATION]: `not, no longer, cant, cannot, wont, doesnt, dont, didnt, isnt, arent, wasnt, havent, hasnt,
     couldnt, wouldnt, never, without, unable, zero, aint`,
   wifi: 'wi fi, wireless, wlan',
   internet: 'broadband, inet',
@@ -71,10 +72,19 @@ export const SYNONYMS: Record<string, string> = {
   twice: 'double, duplicate, two times, 2 times, 2x',
   wrong: 'incorrect, mistake',
   buy: 'bought, purchase',
-  child: 'kid, children, son, daughter, teen, teenager, grandkid',
+  child: 'kid, children, son, daughter, grandson, granddaughter, teen, teenager, grandkid',
   computer: 'laptop, pc, desktop, macbook, chromebook',
   power: 'electricity',
   forgot: 'forget, forgotten',
   broken: 'broke',
   dead: 'died',
+  send: 'sent',
+  lose: 'lost',
+  take: 'took, taken',
+  arrive: 'show up, turn up',
+  subscribe: 'pay for, paid for',
+  credit: 'money off',
+  remove: 'get rid of',
+  disappear: 'vanish',
+  formerly: 'used to',
 };
