@@ -1,7 +1,8 @@
 import MiniSearch, {type SearchResult} from 'minisearch';
 import {Lexicon} from './lexicon';
+import {type Query, readQuery} from './query';
 import {bestSnippet, toSentences} from './snippet';
-import {standsAlone, toPairs, toTerms, toWords} from './terms';
+import {isIncidental, standsAlone, toPairs, toTerms, toWords} from './terms';
 
 export interface SearchableArticle {
   id: string;
@@ -22,7 +23,7 @@ export interface HelpSearch {
 
 const BOOST = {title: 2, keywords: 2, pairs: 1, body: 0.7};
 const HEADLINE_WORD_WEIGHT = 5;
-const MAX_QUERY_LENGTH = 500;
+const INCIDENTAL_WEIGHT = 0.4;
 const MAX_RESULTS = 10;
 const MIN_SHARE_OF_BEST = 0.2;
 const SLICE_MS = 4;
@@ -49,26 +50,6 @@ function toEntry(article: SearchableArticle, sentences: string[], lexicon: Lexic
   };
 }
 
-interface Query {
-  sought: string[];
-  pairs: string[];
-  /** The terms as typed, before any guess at a typo. */
-  typed: Set<string>;
-}
-
-function readQuery(text: string, lexicon: Lexicon): Query {
-  const words = toWords(text.slice(0, MAX_QUERY_LENGTH));
-  const stillTyping = /[a-z]$/i.test(text);
-  const terms = toTerms(
-    words.flatMap((word, at) => lexicon.mend(word, stillTyping && at === words.length - 1)),
-  );
-  return {
-    sought: [...new Set(terms.filter(standsAlone))],
-    pairs: [...new Set(toPairs(terms))],
-    typed: new Set(toTerms(words)),
-  };
-}
-
 /** A word met in passing, or one guess at a typo among unknown words, is no answer. */
 function fits({match}: SearchResult, {sought, typed}: Query): boolean {
   const found = sought.filter(term => Array.isArray(match[term]));
@@ -87,7 +68,11 @@ export async function buildSearch(articles: readonly SearchableArticle[]): Promi
     fields: Object.keys(BOOST),
     tokenize: terms => terms.split(' '),
     processTerm: term => term,
-    searchOptions: {boost: BOOST, bm25: {k: 1.2, b: 0.4, d: 0.2}},
+    searchOptions: {
+      boost: BOOST,
+      boostTerm: term => (isIncidental(term) ? INCIDENTAL_WEIGHT : 1),
+      bm25: {k: 1.2, b: 0.4, d: 0.2},
+    },
   });
 
   let sliceEnd = 0;

@@ -1,5 +1,5 @@
 import {stemmer} from 'stemmer';
-import {FILLER, NEGATION, SYNONYMS} from './vocabulary';
+import {FILLER, INCIDENTAL, NEGATION, SYNONYMS} from './vocabulary';
 
 const MAX_CACHED_STEMS = 20_000;
 const stems = new Map<string, string>();
@@ -69,6 +69,10 @@ export function toTerms(words: string[]): string[] {
 export function toPairs(terms: string[]): string[] {
   return terms.slice(1).map((term, at) => [terms[at], term].sort().join('+'));
 }
+
+const incidentalTerms = new Set(toTerms(INCIDENTAL));
+
+export const isIncidental = (term: string) => incidentalTerms.has(term);
 
 /** A negation counts only beside the word that it negates. */
 export const standsAlone = (term: string) => term !== NEGATION;

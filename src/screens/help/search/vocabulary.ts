@@ -18,6 +18,13 @@ export const FILLER = new Set(
   `),
 );
 
+/** Words that mostly set the scene. They can tip a ranking, but should not decide it. */
+export const INCIDENTAL = wordsOf(`
+  day week month year hour minute time night every always once two three first next later new old
+  home house here out off down back over through work use show take turn stop nothing everything
+  people someone only other same more half
+`);
+
 export const NEGATION = 'no';
 
 /**
@@ -79,6 +86,12 @@ export const SYNONYMS: Record<string, string> = {
   broken: 'broke',
   dead: 'died',
   send: 'sent',
+  ring: 'rang, rung',
+  hear: 'heard',
+  speak: 'spoke, spoken',
+  decline: 'refuse, reject, deny',
+  dollar: 'buck',
+  movie: 'film',
   lose: 'lost',
   take: 'took, taken',
   arrive: 'show up, turn up',
