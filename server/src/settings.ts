@@ -31,6 +31,7 @@ export const settingsSchema = storageSettingsSchema.extend({
   PAYMENTS_URL: webAddressSetting,
   PAYMENTS_API_KEY: requiredSetting,
   PAYMENTS_WEBHOOK_KEY: requiredSetting,
+  PAYMENTS_PROFILE_ID: z.string().optional(),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host:465'),
   MAIL_FROM: z.email('must be an email address').optional(),
   STATEMENT_NOTICES: z

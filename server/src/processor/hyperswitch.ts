@@ -35,9 +35,7 @@ function whenNotFound<Value>(value: Value) {
   };
 }
 
-export function createHyperswitch(
-  settings: Pick<Settings, 'PAYMENTS_URL' | 'PAYMENTS_API_KEY' | 'PAYMENTS_WEBHOOK_KEY'>,
-): CardProcessor {
+export function createHyperswitch(settings: Settings): CardProcessor {
   async function call(method: string, path: string, body?: object): Promise<unknown> {
     const response = await fetch(settings.PAYMENTS_URL + path, {
       method,
@@ -60,11 +58,13 @@ export function createHyperswitch(
     async createCardForm({id, customerId, returnUrl, lifetimeSeconds}) {
       const response = await callForPayment('POST', '/payments', {
         payment_id: id,
+        profile_id: settings.PAYMENTS_PROFILE_ID,
         amount: 0,
         currency: 'USD',
         customer_id: customerId,
         setup_future_usage: 'off_session',
         payment_link: true,
+        allowed_payment_method_types: ['credit', 'debit'],
         return_url: returnUrl,
         session_expiry: lifetimeSeconds,
       });
@@ -77,12 +77,15 @@ export function createHyperswitch(
     charge: ({providerPaymentId, amountCents, customerId, providerCardId}) =>
       callForPayment('POST', '/payments', {
         payment_id: providerPaymentId,
+        profile_id: settings.PAYMENTS_PROFILE_ID,
         amount: amountCents,
         currency: 'USD',
         customer_id: customerId,
         confirm: true,
         off_session: true,
         capture_method: 'automatic',
+        // The default is a 3-D Secure challenge, which no one is there to answer.
+        authentication_type: 'no_three_ds',
         recurring_details: {type: 'payment_method_id', data: providerCardId},
       }).then(toRecord),
     retrieve: id =>

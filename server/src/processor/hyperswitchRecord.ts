@@ -8,6 +8,7 @@ const text = z.string().nullish();
 export const paymentResponseSchema = z.object({
   status: z.string(),
   amount: z.int(),
+  amount_received: z.int().nullish(),
   error_message: text,
   payment_method_id: text,
   payment_method_data: z
@@ -57,10 +58,16 @@ function cardOf(response: PaymentResponse): ProcessorCard | null {
 export function toRecord(response: PaymentResponse): ProcessorRecord {
   switch (response.status) {
     case 'succeeded':
-      return {state: 'succeeded', amountCents: response.amount, card: cardOf(response)};
+      return {
+        state: 'succeeded',
+        amountCents: response.amount_received ?? response.amount,
+        card: cardOf(response),
+      };
     case 'failed':
       return {state: 'declined', reason: response.error_message || 'The card was declined.'};
     case 'cancelled':
+    case 'cancelled_post_capture':
+    case 'expired':
       return {state: 'cancelled'};
     case 'requires_payment_method':
     case 'requires_confirmation':
