@@ -16,7 +16,7 @@ const onNode = (displayName, testMatch, globals = {}) => ({
   },
   // These ship only ES modules.
   transformIgnorePatterns: [
-    'node_modules/(?!.*(uuid|p-map|htmlparser2|domhandler|domutils|domelementtype|dom-serializer|entities)/)',
+    'node_modules/(?!.*(uuid|marked|stemmer|yaml|p-map|htmlparser2|domhandler|domutils|domelementtype|dom-serializer|entities)/)',
   ],
 });
 
@@ -33,7 +33,7 @@ const onPhone = platform => ({
   moduleNameMapper: {'^react-native-render-html$': 'react-native-render-html/src/index.ts'},
   transform: {'\\.ttf$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js')},
   transformIgnorePatterns: [
-    'node_modules/(?!.*(react-native|@react-navigation|@sentry|uuid|standard-navigation))',
+    'node_modules/(?!.*(react-native|@react-navigation|@sentry|uuid|marked|stemmer|yaml|standard-navigation))',
   ],
 });
 

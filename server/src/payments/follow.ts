@@ -128,9 +128,16 @@ export const unsettledPayments = sweepDueRows({
   dueAt: 'checkAt',
   concurrency: 16,
   async work(services, due) {
-    const {record, payment} = await retrievePayment(services, due);
-    if (payment.status === 'pending') {
-      await pressOn(services, payment, record);
+    let payment = due;
+    try {
+      const retrieved = await retrievePayment(services, due);
+      payment = retrieved.payment;
+      if (payment.status === 'pending') {
+        await pressOn(services, payment, retrieved.record);
+      }
+    } catch (err) {
+      // Someone may be watching this payment, so it is not left to wait out its lease.
+      services.log.warn({err, paymentId: due.id}, 'a payment could not be checked');
     }
     await updateUnlessSettled(services, payment, {checkAt: nextCheck(payment, services.clock())});
   },

@@ -49,7 +49,9 @@ export function statementPdf({account, statement, summary, notices}: StatementDo
       paper.row(item.label, formatMoney(item.amountCents), {note: noteOf(item)});
     }
   }
-  paper.row('Taxes', formatMoney(statement.taxCents));
+  paper.row('Taxes', formatMoney(statement.taxCents), {
+    bold: statement.lineItems.some(item => item.group),
+  });
   paper.row('Total new charges', formatMoney(statement.totalCents), {bold: true});
 
   if (notices.length > 0) {
