@@ -15,6 +15,7 @@ const TYPES = {
   key: 'varchar(255)',
   text: 'mediumtext',
   int: 'integer',
+  bigint: 'bigint',
   cents: 'bigint',
   instant: 'bigint',
 };

@@ -10,7 +10,7 @@ import type {RouteName, RouteProps} from '../../navigation/routes';
 import {BalanceCard} from '../billing/BalanceCard';
 import {Bell} from '../inbox/Bell';
 
-const LIKELY_NEXT: RouteName[] = ['Pay', 'Billing', 'Receipt'];
+const LIKELY_NEXT: RouteName[] = ['Pay', 'Billing', 'Receipt', 'Usage'];
 
 export function HomeScreen({navigation}: RouteProps<'Home'>) {
   const query = useHome();

@@ -1,3 +1,28 @@
 import type {Domain} from '../../navigation/domain';
+import {usageQuery} from './api';
+import {UsageTile} from './UsageTile';
 
-export const usage: Domain = {screens: {}};
+declare module '../../navigation/routes' {
+  interface Routes {
+    Usage: undefined;
+    Cycle: {cycleStart: string};
+  }
+}
+
+export const usage: Domain = {
+  screens: {
+    Usage: {
+      title: 'Usage',
+      path: 'usage',
+      menuIcon: 'chart-line',
+      load: async () => (await import('./UsageScreen')).UsageScreen,
+    },
+    Cycle: {
+      title: 'Day by day',
+      path: 'usage/:cycleStart',
+      load: async () => (await import('./CycleScreen')).CycleScreen,
+    },
+  },
+  HomeTile: UsageTile,
+  prefetch: client => client.prefetchQuery(usageQuery),
+};

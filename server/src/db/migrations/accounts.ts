@@ -19,7 +19,7 @@ export const accounts: Migration = async ({addTable}) => {
       balanceCents: 'cents',
       dues: 'text',
       recentTotals: 'text',
-      lockCount: 'cents',
+      lockCount: 'bigint',
     },
     {primary: ['id'], unique: [['accountNumber']]},
   );

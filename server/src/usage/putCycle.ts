@@ -1,0 +1,68 @@
+import {z} from 'zod';
+import {type CalendarDate, daysBetween} from '../../../common/dates';
+import {centsField, dateField, line} from '../../../common/fields';
+import type {LockedAccount} from '../accounts/lock';
+import {invalidField} from '../http/problem';
+import {instantOf} from '../time';
+import {cyclesTouching, refreshTotals} from './totals';
+
+const MAX_CYCLE_DAYS = 92;
+
+const wholeNumber = z
+  .int('Give a whole number.')
+  .min(0, 'This cannot be negative.')
+  .max(1_000_000, 'Give at most 1,000,000.');
+
+const overageSchema = z.object({
+  blockGb: wholeNumber.min(1),
+  blockCents: centsField.positive(),
+  capCents: centsField.positive(),
+});
+export type OverageTerms = z.infer<typeof overageSchema>;
+
+export const cycleInputSchema = z.object({
+  cycleEnd: dateField,
+  name: line(80),
+  downMbps: wholeNumber,
+  upMbps: wholeNumber,
+  allowanceGb: wholeNumber,
+  overage: overageSchema.nullish(),
+});
+
+export async function putCycle(
+  locked: LockedAccount,
+  cycleStart: CalendarDate,
+  input: z.infer<typeof cycleInputSchema>,
+) {
+  const {tx, account} = locked;
+  const length = daysBetween(cycleStart, input.cycleEnd) + 1;
+  if (length < 1 || length > MAX_CYCLE_DAYS) {
+    throw invalidField('cycleEnd', `A cycle lasts from 1 to ${MAX_CYCLE_DAYS} days.`);
+  }
+  const touching = await cyclesTouching(locked, cycleStart, input.cycleEnd);
+  const other = touching.find(cycle => cycle.cycleStart !== cycleStart);
+  if (other) {
+    throw invalidField(
+      other.cycleStart < cycleStart ? 'cycleStart' : 'cycleEnd',
+      `This overlaps the cycle from ${other.cycleStart} to ${other.cycleEnd}, so a day would count twice.`,
+    );
+  }
+  const facts = {
+    ...input,
+    overage: input.overage ? JSON.stringify(input.overage) : null,
+    startsAt: instantOf(cycleStart, 0, account.timeZone),
+  };
+  const blank = {usedHundredths: 0, reportedDays: 0, sumOfSquares: 0, alertedPercent: 0};
+  await (touching.length > 0
+    ? tx
+        .updateTable('cycles')
+        .set(facts)
+        .where('accountId', '=', account.id)
+        .where('cycleStart', '=', cycleStart)
+        .execute()
+    : tx
+        .insertInto('cycles')
+        .values({accountId: account.id, cycleStart, ...facts, ...blank})
+        .execute());
+  await refreshTotals(locked, cycleStart, input.cycleEnd);
+}

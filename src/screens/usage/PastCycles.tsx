@@ -1,0 +1,56 @@
+import {useState} from 'react';
+import {formatPeriod, periodMonth} from '../../../common/dates';
+import {type CycleSummary, formatGb} from '../../../common/usage';
+import {countOf} from '../../../common/words';
+import {Button} from '../../components/basics/Button';
+import {Copy} from '../../components/basics/Copy';
+import {Column, Line} from '../../components/basics/Layout';
+import {PillBar} from '../../components/basics/PillBar';
+import {Tappable} from '../../components/basics/Tappable';
+import {Card} from '../../components/cards/Card';
+import {useNav} from '../../navigation/routes';
+import {styles} from './styles';
+import {LEVELS} from './UsageBar';
+
+const SHOWN_AT_FIRST = 6;
+
+export function PastCycles({cycles}: {cycles: CycleSummary[]}) {
+  const navigation = useNav();
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? cycles : cycles.slice(0, SHOWN_AT_FIRST);
+  const largestGb = Math.max(1, ...shown.map(cycle => cycle.usedGb));
+  return shown.length > 0 ? (
+    <Card title={`Last ${countOf(shown.length, 'cycle')}`}>
+      <Column gap="none">
+        {shown.map(({cycleStart, cycleEnd, usedGb, percent, level, reportedDays}) => {
+          const total = reportedDays > 0 ? `${formatGb(usedGb, 0)} GB` : 'No data';
+          const share = percent === null ? 'Unlimited' : `${percent}%`;
+          return (
+            <Tappable
+              key={cycleStart}
+              label={`${formatPeriod(cycleStart, cycleEnd)}: ${total}, ${share}`}
+              onPress={() => navigation.navigate('Cycle', {cycleStart})}
+              style={styles.cycle}>
+              <Line>
+                <Copy style={styles.month}>{periodMonth(cycleStart, cycleEnd, 'MMM')}</Copy>
+                <Column grow aria-hidden>
+                  <PillBar
+                    label={share}
+                    percent={percent ?? (usedGb / largestGb) * 100}
+                    fill={LEVELS[level].fill}
+                  />
+                </Column>
+                <Copy kind="strong" style={styles.total}>
+                  {total}
+                </Copy>
+              </Line>
+            </Tappable>
+          );
+        })}
+      </Column>
+      {shown.length < cycles.length && (
+        <Button look="link" label="Show earlier cycles" onPress={() => setShowsAll(true)} />
+      )}
+    </Card>
+  ) : null;
+}

@@ -1,0 +1,63 @@
+import {formatDateTime} from '../../../common/dates';
+import {Failure} from '../../components/cards/Callout';
+import {Card} from '../../components/cards/Card';
+import {DataScreen} from '../../components/frame/DataScreen';
+import {EmptyView} from '../../components/states/StateViews';
+import type {RouteProps} from '../../navigation/routes';
+import {useExport, useUsage} from './api';
+import {DailyChart} from './DailyChart';
+import {OutlookCard, PaceWarning} from './Outlook';
+import {PastCycles} from './PastCycles';
+import {TotalCard} from './TotalCard';
+
+export function UsageScreen({navigation}: RouteProps<'Usage'>) {
+  const query = useUsage();
+  const exporting = useExport();
+  const {plan, days = []} = query.data ?? {};
+  return (
+    <DataScreen
+      query={query}
+      what="your usage"
+      title="Usage"
+      overlap
+      subtitle={plan ? `${plan.name}: ${plan.downMbps} Mbps down, ${plan.upMbps} up` : undefined}
+      actions={[
+        plan && {
+          label: 'Day by day',
+          icon: 'table',
+          onPress: () => navigation.navigate('Cycle', {cycleStart: plan.cycleStart}),
+        },
+        plan && {label: 'Export', icon: 'download', onPress: () => exporting.mutate(days)},
+      ]}>
+      {usage => (
+        <>
+          {plan ? (
+            <>
+              <TotalCard
+                cycle={{...usage, ...plan}}
+                note={
+                  usage.measuredThrough
+                    ? `Measured through ${formatDateTime(usage.measuredThrough)}`
+                    : 'Nothing measured yet'
+                }
+              />
+              <Failure error={exporting.error} />
+              <PaceWarning forecast={usage.forecast} />
+              <DailyChart days={days} />
+              <OutlookCard forecast={usage.forecast} overage={usage.overage} />
+            </>
+          ) : (
+            <Card>
+              <EmptyView
+                icon="chart-line"
+                title="No cycle covers today"
+                message="This cycle's use will show here once it is being measured. Check back tomorrow."
+              />
+            </Card>
+          )}
+          <PastCycles cycles={usage.cycles} />
+        </>
+      )}
+    </DataScreen>
+  );
+}
