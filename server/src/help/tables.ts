@@ -1,1 +1,13 @@
-export interface HelpTables {}
+export interface ArticleRow {
+  id: string;
+  /** JSON. Null once withdrawn: the row stays, so that a starter guide does not come back. */
+  content: string | null;
+  updatedAt: number;
+}
+
+export interface HelpTables {
+  articles: ArticleRow;
+  /** One row. Its version changes with any article, and updating it is the library's lock. */
+  help_library: {id: number; version: string};
+  article_votes: {articleId: string; accountId: string; helpful: number};
+}

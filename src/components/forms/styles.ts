@@ -1,5 +1,5 @@
 import {themedStyles} from '../../theme/themedStyles';
-import {radius, space, typeScale, welcome} from '../../theme/tokens';
+import {fills, radius, space, typeScale, welcome} from '../../theme/tokens';
 
 export const useFormStyles = themedStyles(palette => ({
   box: {
@@ -33,5 +33,16 @@ export const useFormStyles = themedStyles(palette => ({
     color: palette.callouts.bad.text,
     backgroundColor: palette.callouts.bad.fill,
   },
+  pills: {flexWrap: 'wrap'},
+  pill: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: palette.track,
+    backgroundColor: palette.surface,
+  },
+  chosenPill: {borderColor: fills.general, backgroundColor: fills.general},
   toggle: {flexDirection: 'row', alignItems: 'center', gap: space.md},
 }));

@@ -1,3 +1,32 @@
 import type {Domain} from '../../navigation/domain';
+import {LibraryKeeper} from './api';
 
-export const help: Domain = {screens: {}};
+declare module '../../navigation/routes' {
+  interface Routes {
+    Help: undefined;
+    Guide: {articleId: string};
+    OutsideLink: {url: string};
+  }
+}
+
+export const help: Domain = {
+  screens: {
+    Help: {
+      title: 'Help',
+      path: 'help',
+      menuIcon: 'book-open-variant',
+      load: async () => (await import('./HelpScreen')).HelpScreen,
+    },
+    Guide: {
+      title: 'Guide',
+      path: 'help/:articleId',
+      load: async () => (await import('./GuideScreen')).GuideScreen,
+    },
+    OutsideLink: {
+      title: 'Outside link',
+      path: 'outside',
+      load: async () => (await import('./OutsideLinkScreen')).OutsideLinkScreen,
+    },
+  },
+  Background: LibraryKeeper,
+};

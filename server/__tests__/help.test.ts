@@ -1,0 +1,81 @@
+import {client, sender} from '../../testing/http';
+import {SECRETS} from '../../testing/secrets';
+import {cleanHtml} from '../src/help/clean';
+import {readStarterLibrary} from '../src/help/starterLibrary';
+import {withStack} from './support/stack';
+
+const {stack, world} = withStack();
+const editor = () => client(sender(`${stack.url}/admin/v1`, SECRETS.EDITOR_TOKEN));
+const publish = (bodyHtml: string, id = 'test') =>
+  editor().put(`/articles/${id}`, {service: 'tv', title: 'A title', bodyHtml});
+
+test('scripts, handlers, frames and javascript: links are removed, and the reply says so', async () => {
+  const reply = await publish(
+    '<p onclick="a()">Hi <a href="javascript:b()">there</a></p><script>c()</script><iframe src="https://example.com"></iframe>',
+  );
+  expect(reply.removed).toEqual(
+    expect.arrayContaining(['onclick attribute', 'link to javascript:b()', '<script>', '<iframe>']),
+  );
+  const {items} = await (await world.subscriber()).get('/v1/help/articles');
+  expect(items.find(article => article.id === 'test').bodyHtml).toBe('<p>Hi there</p>');
+});
+
+test('lists, tables and images pasted from Word or Google Docs survive', async () => {
+  const item = (marker, text) =>
+    `<p class=MsoListParagraph style='mso-list:l0 level1 lfo1'><![if !supportLists]><span>${marker}<span>&nbsp;</span></span><![endif]>${text}<o:p></o:p></p>`;
+  const word = `<h1>Title</h1>${item('1.', 'One')}\n${item('2.', 'Two')}${item('·', 'Dot')}<table class=MsoTableGrid><tr><td colspan=2>Cell</td></tr></table>`;
+  expect((await publish(word)).bodyHtml).toBe(
+    '<h2>Title</h2><ol><li>One</li><li>Two</li></ol><ul><li>Dot</li></ul><table><tr><td colspan="2">Cell</td></tr></table>',
+  );
+  const docs =
+    '<b style="font-weight:normal"><p><span style="font-weight:700">Bold</span><span style="font-weight:400"> plain</span></p><img src="https://example.com/a.png" alt="A modem" width=9></b>';
+  expect((await publish(docs)).bodyHtml).toBe(
+    '<p><strong>Bold</strong> plain</p><img src="https://example.com/a.png" alt="A modem" />',
+  );
+});
+
+test('an oversized article is refused clearly', async () => {
+  await expect(publish(`<p>${'word '.repeat(30_000)}</p>`)).rejects.toThrow(
+    /413.*over 100000 characters/,
+  );
+});
+
+test("an editor's changes and removals outlive a restart, and only a change moves the version", async () => {
+  const person = await world.subscriber();
+  const version = async () => (await person.get('/v1/help/version')).version;
+  const first = await version();
+  await publish('<p>Ours</p>', 'voicemail');
+  await editor().delete('/articles/moving');
+  const changed = await version();
+  await publish('<p>Ours</p>', 'voicemail');
+  await stack.restart();
+  const {items} = await person.get('/v1/help/articles');
+  expect(items.filter(article => ['voicemail', 'moving'].includes(article.id))).toMatchObject([
+    {bodyHtml: '<p>Ours</p>'},
+  ]);
+  expect([changed === first, await version()]).toEqual([false, changed]);
+});
+
+test("each account's latest vote counts once in the editor's totals", async () => {
+  const [first, second] = [await world.subscriber(), await world.subscriber()];
+  for (const [person, helpful] of [
+    [first, true],
+    [first, false],
+    [second, true],
+  ] as const) {
+    await person.put('/v1/help/articles/recordings/vote', {helpful});
+  }
+  expect(
+    (await editor().get('/articles')).items.find(article => article.id === 'recordings'),
+  ).toMatchObject({helpful: 1, notHelpful: 1});
+});
+
+test('every link in the starter guides survives cleaning and leads to a guide or a screen', () => {
+  const guides = readStarterLibrary();
+  for (const {id, bodyHtml} of guides) {
+    const missing = [...bodyHtml.matchAll(/href="guide:([^"]+)"/g)].filter(
+      ([, target]) => !guides.some(guide => guide.id === target),
+    );
+    expect([id, cleanHtml(bodyHtml).removed, missing]).toEqual([id, [], []]);
+  }
+});

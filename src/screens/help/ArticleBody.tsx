@@ -1,0 +1,50 @@
+import {useMemo} from 'react';
+import {useWindowDimensions} from 'react-native';
+import RenderHtml, {defaultFallbackFonts, defaultSystemFonts} from 'react-native-render-html';
+import {readLink} from '../../../common/help';
+import {useNav} from '../../navigation/routes';
+import {usePalette} from '../../theme/appearance';
+import {CONTENT_WIDTH, space} from '../../theme/tokens';
+import {articleStyles} from './styles';
+
+const NONE: never[] = [];
+const MARGINS = 4 * space.lg;
+
+export function ArticleBody({html}: {html: string}) {
+  const navigation = useNav();
+  const palette = usePalette();
+  const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH) - MARGINS;
+  const styles = useMemo(() => articleStyles(palette), [palette]);
+  const source = useMemo(() => ({html}), [html]);
+  const renderersProps = useMemo(() => {
+    function onPress(_event: unknown, _resolved: string, {href = ''}: Record<string, string>) {
+      const link = readLink(href);
+      if (link?.kind === 'guide') {
+        navigation.push('Guide', {articleId: link.articleId});
+      } else if (link?.kind === 'app') {
+        navigation.navigate(link.screen);
+      } else if (link) {
+        navigation.navigate('OutsideLink', {url: link.url});
+      }
+    }
+    return {a: {onPress}};
+  }, [navigation]);
+
+  // React 19 ignores this library's default props; without them bold and lists vanish on phones.
+  return (
+    <RenderHtml
+      source={source}
+      contentWidth={width}
+      enableUserAgentStyles
+      enableCSSInlineProcessing
+      emSize={16}
+      baseStyle={styles.base}
+      systemFonts={defaultSystemFonts}
+      fallbackFonts={defaultFallbackFonts}
+      ignoredDomTags={NONE}
+      ignoredStyles={NONE}
+      tagsStyles={styles.tags}
+      renderersProps={renderersProps}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import {useState} from 'react';
+import type {Service} from '../../../common/accounts';
+import type {Article} from '../../../common/help';
+import {countOf} from '../../../common/words';
+import {Button} from '../../components/basics/Button';
+import {OptionRow} from '../../components/cards/OptionRow';
+import {useNav} from '../../navigation/routes';
+import {splitGuide} from './steps';
+
+const LOOKS = {
+  internet: {icon: 'wifi', fill: 'brand'},
+  tv: {icon: 'television', fill: 'violet'},
+  phone: {icon: 'phone', fill: 'confirm'},
+} as const;
+const CHARACTERS_A_MINUTE = 1200;
+const MORE_AT_ONCE = 30;
+
+export function describeLength({bodyHtml}: Article): string {
+  const {steps} = splitGuide(bodyHtml);
+  return steps.length > 0
+    ? countOf(steps.length, 'step')
+    : `${Math.ceil(bodyHtml.length / CHARACTERS_A_MINUTE)} minute read`;
+}
+
+export function ArticleRow({
+  article,
+  service,
+  snippet,
+}: {
+  article: Article;
+  service?: Service;
+  snippet?: string;
+}) {
+  const navigation = useNav();
+  return (
+    <OptionRow
+      {...LOOKS[service ?? article.service]}
+      label={article.title}
+      detail={snippet || describeLength(article)}
+      onPress={() => navigation.navigate('Guide', {articleId: article.id})}
+    />
+  );
+}
+
+export function ArticleList({
+  articles,
+  service,
+  atFirst,
+}: {
+  articles: Article[];
+  service: Service;
+  atFirst: number;
+}) {
+  const [more, setMore] = useState(0);
+  const shown = articles.slice(0, atFirst + more);
+  return (
+    <>
+      {shown.map(article => (
+        <ArticleRow key={article.id} article={article} service={service} />
+      ))}
+      {shown.length < articles.length && (
+        <Button
+          look="link"
+          label={`More (${articles.length - shown.length})`}
+          onPress={() => setMore(more + MORE_AT_ONCE)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import {useState} from 'react';
+import {siteOf} from '../../../common/help';
+import {useOnline} from '../../api/useOnline';
+import {Screen} from '../../components/frame/Screen';
+import {EmptyView, OfflineView} from '../../components/states/StateViews';
+import {OutsidePage} from '../../device/OutsidePage';
+import type {RouteProps} from '../../navigation/routes';
+
+export function OutsideLinkScreen({route}: RouteProps<'OutsideLink'>) {
+  const url = route.params?.url ?? '';
+  const [shownUrl, setShownUrl] = useState(url);
+  const page = useOnline() ? (
+    <OutsidePage url={url} onNavigate={setShownUrl} />
+  ) : (
+    <OfflineView what="this page" />
+  );
+  return (
+    <Screen title="Outside link" subtitle={siteOf(shownUrl) ?? undefined} fixed>
+      {siteOf(url) ? (
+        page
+      ) : (
+        <EmptyView
+          icon="link-off"
+          title="This link cannot be opened"
+          message="Only web pages open here."
+        />
+      )}
+    </Screen>
+  );
+}
