@@ -25,6 +25,11 @@ const checks: Check[] = [
       !findProgram('mariadbd', 'mysqld') &&
       'install MariaDB or MySQL (apt-get install mariadb-server), or set TEST_DATABASE_URL',
   },
+  {
+    name: 'snmp',
+    command: 'jest --selectProjects snmp',
+    missing: !findProgram('snmpd') && 'install snmpd (apt-get install snmpd)',
+  },
   {name: 'app', command: 'jest --selectProjects ios android'},
   {name: 'bundles', command: 'tsx scripts/checkPhoneBundles.ts'},
   {

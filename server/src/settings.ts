@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {snmpSettings} from './equipment/settings';
 
 export const requiredSetting = z.string('is missing');
 const secret = requiredSetting.min(16, 'must be at least 16 characters');
@@ -38,6 +39,7 @@ export const settingsSchema = storageSettingsSchema.extend({
     .string()
     .default('')
     .transform(text => text.split(/\n|\|/).flatMap(notice => notice.trim() || [])),
+  ...snmpSettings,
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

@@ -1,3 +1,28 @@
 import type {Domain} from '../../navigation/domain';
+import {devicesQuery} from './api';
+import {SupportTile} from './SupportTile';
 
-export const equipment: Domain = {screens: {}};
+declare module '../../navigation/routes' {
+  interface Routes {
+    Support: undefined;
+    Equipment: undefined;
+  }
+}
+
+export const equipment: Domain = {
+  screens: {
+    Support: {
+      title: 'Support',
+      path: 'support',
+      load: async () => (await import('./SupportScreen')).SupportScreen,
+    },
+    Equipment: {
+      title: 'Equipment',
+      path: 'equipment',
+      menuIcon: 'router-wireless',
+      load: async () => (await import('./EquipmentScreen')).EquipmentScreen,
+    },
+  },
+  HomeTile: SupportTile,
+  prefetch: client => client.prefetchQuery(devicesQuery),
+};

@@ -11,7 +11,7 @@ import {usePalette} from '../../theme/appearance';
 import {noteOn} from './api';
 import {styles} from './styles';
 
-const FONT = Platform.OS === 'web' ? 'system-ui, Roboto, sans-serif' : undefined;
+const FONT = Platform.OS === 'web' ? '-apple-system, "Segoe UI", Roboto, sans-serif' : undefined;
 
 export const describeDay = (day: UsageDay) =>
   [day.gb !== null && `${formatGb(day.gb)} GB`, noteOn(day)].filter(Boolean).join(', ');

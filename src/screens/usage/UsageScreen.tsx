@@ -1,4 +1,4 @@
-import {formatDateTime} from '../../../common/dates';
+import {formatDay, formatTime} from '../../../common/dates';
 import {Failure} from '../../components/cards/Callout';
 import {Card} from '../../components/cards/Card';
 import {DataScreen} from '../../components/frame/DataScreen';
@@ -20,7 +20,7 @@ export function UsageScreen({navigation}: RouteProps<'Usage'>) {
       what="your usage"
       title="Usage"
       overlap
-      subtitle={plan ? `${plan.name}: ${plan.downMbps} Mbps down, ${plan.upMbps} up` : undefined}
+      subtitle={plan ? `${plan.name}: ${plan.downMbps} down, ${plan.upMbps} up (Mbps)` : undefined}
       actions={[
         plan && {
           label: 'Day by day',
@@ -37,7 +37,7 @@ export function UsageScreen({navigation}: RouteProps<'Usage'>) {
                 cycle={{...usage, ...plan}}
                 note={
                   usage.measuredThrough
-                    ? `Measured through ${formatDateTime(usage.measuredThrough)}`
+                    ? `Measured through ${formatDay(usage.measuredThrough)}, ${formatTime(usage.measuredThrough)}`
                     : 'Nothing measured yet'
                 }
               />

@@ -1,0 +1,164 @@
+import {z} from 'zod';
+import {deviceTypeSchema, REFRESH_DEADLINE, refreshSchema} from '../../../common/equipment';
+import {line, listOf} from '../../../common/fields';
+import {type LockedAccount, withAccountNumber} from '../accounts/lock';
+import {byAccountNumber, byId} from '../http/params';
+import {found, invalidField, Problem} from '../http/problem';
+import {route} from '../http/route';
+import {newId} from '../ids';
+import {advance, findRefresh} from './refreshes';
+import {mayManage, type SnmpSettings} from './settings';
+
+const MAX_DEVICES = 50;
+
+export const macField = z
+  .string()
+  .overwrite(text => text.replace(/[\s:.-]/g, '').toUpperCase())
+  .regex(/^[\dA-F]{12}$/, 'Give a MAC address of 12 hex digits.')
+  .overwrite(digits => digits.replace(/(..)(?=.)/g, '$1:'));
+
+export const deviceInputSchema = z.object({
+  type: deviceTypeSchema,
+  model: line(80),
+  online: z.boolean(),
+  label: line(60).nullish(),
+  managementAddress: z.union([z.ipv4(), z.ipv6()], 'Give an IP address.').nullish(),
+});
+
+const devicesOf = ({tx, account}: LockedAccount) =>
+  tx.selectFrom('devices').select(['id', 'mac']).where('accountId', '=', account.id).execute();
+
+export async function putDevice(
+  locked: LockedAccount,
+  settings: SnmpSettings,
+  mac: string,
+  input: z.infer<typeof deviceInputSchema>,
+) {
+  const {tx, account} = locked;
+  const {type, model, label = null, managementAddress = null} = input;
+  if (managementAddress && (type !== 'modem' || !mayManage(settings, managementAddress))) {
+    throw invalidField(
+      'managementAddress',
+      'Only a modem inside SNMP_RANGES, with SNMP credentials set, can have one.',
+    );
+  }
+  const facts = {type, model, label, managementAddress, online: Number(input.online)};
+  const devices = await devicesOf(locked);
+  const known = devices.find(device => device.mac === mac);
+  if (!known && devices.length >= MAX_DEVICES) {
+    throw invalidField('mac', `An account has at most ${MAX_DEVICES} devices.`);
+  }
+  await (known
+    ? tx.updateTable('devices').set(facts).where('id', '=', known.id).execute()
+    : tx
+        .insertInto('devices')
+        .values({id: newId(), accountId: account.id, mac, ...facts})
+        .execute());
+}
+
+const deviceRoute = {
+  path: '/admin/v1/accounts/:number/devices/:mac',
+  access: 'admin',
+  params: byAccountNumber.extend({mac: macField}),
+} as const;
+
+export const claimSchema = z.object({
+  id: z.string(),
+  accountNumber: z.string(),
+  mac: z.string(),
+  type: deviceTypeSchema,
+  expiresAt: z.string(),
+});
+
+export const adminRoutes = [
+  route({
+    ...deviceRoute,
+    method: 'put',
+    summary: 'Add a device, or report its details and status',
+    body: deviceInputSchema,
+    handle: ({params, body}, services) =>
+      withAccountNumber(services, params.number, locked =>
+        putDevice(locked, services.settings, params.mac, body),
+      ),
+  }),
+  route({
+    ...deviceRoute,
+    method: 'delete',
+    summary: 'Remove a device and withdraw its refreshes',
+    handle: ({params}, services) =>
+      withAccountNumber(services, params.number, async locked => {
+        const id = (await devicesOf(locked)).find(device => device.mac === params.mac)?.id ?? '';
+        await locked.tx.deleteFrom('refreshes').where('deviceId', '=', id).execute();
+        await locked.tx.deleteFrom('devices').where('id', '=', id).execute();
+      }),
+  }),
+  route({
+    method: 'post',
+    path: '/admin/v1/refreshes/claims',
+    summary: 'Claim queued refreshes, oldest first; each is handed out once',
+    access: 'admin',
+    body: z.object({limit: z.int().min(1).max(500).default(100)}),
+    reply: listOf(claimSchema),
+    handle: ({body}, {db, clock}) =>
+      db.write(async tx => {
+        const queued = await tx
+          .selectFrom('refreshes')
+          .innerJoin('devices', 'devices.id', 'refreshes.deviceId')
+          .innerJoin('accounts', 'accounts.id', 'refreshes.accountId')
+          .select(['refreshes.id', 'accountNumber', 'mac', 'type', 'requestedAt'])
+          .where('queued', '=', 1)
+          .where('requestedAt', '>', clock() - REFRESH_DEADLINE)
+          .orderBy('requestedAt')
+          .limit(body.limit)
+          .execute();
+        const items = [];
+        for (const {requestedAt, ...claim} of queued) {
+          const taken = await tx
+            .updateTable('refreshes')
+            .set({queued: null})
+            .where('id', '=', claim.id)
+            .where('queued', '=', 1)
+            .executeTakeFirst();
+          if (taken.numUpdatedRows > 0) {
+            items.push({
+              ...claim,
+              expiresAt: new Date(requestedAt + REFRESH_DEADLINE).toISOString(),
+            });
+          }
+        }
+        return {items};
+      }),
+  }),
+  route({
+    method: 'put',
+    path: '/admin/v1/refreshes/:id',
+    summary: 'Report progress. Report rebooting first, and restart the device only on a 200',
+    access: 'admin',
+    params: byId,
+    body: z.object({status: z.enum(['rebooting', 'done', 'failed'])}),
+    reply: refreshSchema.pick({id: true, status: true}),
+    async handle({params, body: {status}}, services) {
+      const row = found(await findRefresh(services.db.read, params.id), 'refresh');
+      const {refresh} = await advance(
+        services,
+        row,
+        status === 'failed' ? {status, failure: 'refused'} : {status},
+      );
+      if (status === 'rebooting' && refresh.status !== 'rebooting') {
+        throw new Problem(
+          409,
+          'refresh_withdrawn',
+          'This refresh is over. Do not restart the device.',
+        );
+      }
+      if (status === 'done' && refresh.orderedAt === null) {
+        throw new Problem(
+          409,
+          'not_restarted',
+          'A refresh is done only after it was reported as rebooting.',
+        );
+      }
+      return {id: refresh.id, status: refresh.status};
+    },
+  }),
+];

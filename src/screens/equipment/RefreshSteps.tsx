@@ -1,0 +1,73 @@
+import {formatTime, MINUTE} from '../../../common/dates';
+import {type Device, type Refresh, USUAL_DOWNTIME} from '../../../common/equipment';
+import {countOf} from '../../../common/words';
+import {Copy} from '../../components/basics/Copy';
+import {Icon} from '../../components/basics/Icon';
+import {Column, Line} from '../../components/basics/Layout';
+import {PillBar} from '../../components/basics/PillBar';
+import {Callout} from '../../components/cards/Callout';
+import {usePalette} from '../../theme/appearance';
+
+const MARKS = {
+  finished: {icon: 'check-circle', ink: 'good'},
+  'under way': {icon: 'progress-clock', ink: 'link'},
+  waiting: {icon: 'circle-outline', ink: 'muted'},
+} as const;
+
+function Step({title, detail, state}: {title: string; detail: string; state: keyof typeof MARKS}) {
+  const {icon, ink} = MARKS[state];
+  return (
+    <Line accessible role="group" aria-label={`${title}, ${state}. ${detail}`}>
+      <Icon name={icon} color={usePalette()[ink]} />
+      <Column grow gap="none">
+        <Copy kind="strong">{title}</Copy>
+        <Copy kind="small">{detail}</Copy>
+      </Column>
+    </Line>
+  );
+}
+
+interface RefreshStepsProps {
+  device: Device;
+  refresh: Refresh;
+  now: number;
+  /** The phone cannot reach the server just now. */
+  cutOff: boolean;
+}
+
+export function RefreshSteps({device, refresh, now, cutOff}: RefreshStepsProps) {
+  const rebooting = refresh.status === 'rebooting';
+  const elapsed = now - Date.parse(refresh.requestedAt);
+  const minutesLeft = Math.ceil((USUAL_DOWNTIME - elapsed) / MINUTE);
+  const timeLeft =
+    minutesLeft > 0 ? `About ${countOf(minutesLeft, 'minute')} left` : 'Taking longer than usual';
+  const waiting = device.online ? 'Starting shortly' : 'Queued until the device can be reached';
+  const isModem = device.type === 'modem';
+  return (
+    <Column>
+      <PillBar
+        label="Refresh progress"
+        percent={rebooting ? Math.min(95, 15 + (80 * elapsed) / USUAL_DOWNTIME) : 8}
+      />
+      <Step title="Request sent" detail={formatTime(refresh.requestedAt)} state="finished" />
+      <Step
+        title="Rebooting"
+        detail={rebooting ? timeLeft : waiting}
+        state={rebooting ? 'under way' : 'waiting'}
+      />
+      <Step title="Back online" detail="We will tell you when it is done" state="waiting" />
+      {(isModem || cutOff) && (
+        <Callout
+          tone="info"
+          icon="wifi-off"
+          title={isModem ? 'Your Wi-Fi drops while the modem restarts' : 'The refresh carries on'}
+          message={
+            cutOff
+              ? 'This picks up again as soon as you are back online.'
+              : 'You can leave this screen.'
+          }
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,24 @@
+import {OptionRow} from '../../components/cards/OptionRow';
+import {Screen} from '../../components/frame/Screen';
+import type {RouteProps} from '../../navigation/routes';
+
+export function SupportScreen({navigation}: RouteProps<'Support'>) {
+  return (
+    <Screen title="Support" subtitle="Fix it without a call">
+      <OptionRow
+        label="Equipment"
+        detail="Refresh your modem or cable box"
+        icon="router-wireless"
+        fill="brand"
+        onPress={() => navigation.navigate('Equipment')}
+      />
+      <OptionRow
+        label="Help"
+        detail="Guides and answers, offline too"
+        icon="book-open-variant"
+        fill="violet"
+        onPress={() => navigation.navigate('Help')}
+      />
+    </Screen>
+  );
+}

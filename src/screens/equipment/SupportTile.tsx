@@ -1,0 +1,16 @@
+import {Tile} from '../../components/cards/Tile';
+import {useNav} from '../../navigation/routes';
+
+export function SupportTile() {
+  const navigation = useNav();
+  return (
+    <Tile
+      title="Support"
+      summary="Refresh equipment, read guides"
+      icon="lifebuoy"
+      fill="sky"
+      gradient="support"
+      onPress={() => navigation.navigate('Support')}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import {queryOptions, useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useEffect, useState} from 'react';
+import {SECOND} from '../../../common/dates';
+import {type DeviceList, isUnderWay, type Refresh} from '../../../common/equipment';
+import {api} from '../../api/client';
+
+export const devicesQuery = queryOptions({
+  queryKey: ['devices'],
+  queryFn: () => api.get<DeviceList>('/v1/devices'),
+});
+
+export const useDevices = () =>
+  useQuery({
+    ...devicesQuery,
+    refetchInterval: query =>
+      (query.state.data?.items.some(device => isUnderWay(device.lastRefresh)) ? 2 : 30) * SECOND,
+  });
+
+/** The server's time, ticking each second, whatever the phone's clock is set to. */
+export function useServerNow(list: DeviceList, receivedAt: number): number {
+  const [phoneNow, setPhoneNow] = useState(Date.now);
+  useEffect(() => {
+    const ticking = setInterval(() => setPhoneNow(Date.now()), SECOND);
+    return () => clearInterval(ticking);
+  }, []);
+  return Date.parse(list.now) + Math.max(0, phoneNow - receivedAt);
+}
+
+export function useRequestRefresh(deviceId: string) {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: () => api.post<Refresh>(`/v1/devices/${deviceId}/refreshes`),
+    // Kept at once, since the Wi-Fi may drop before the list can be read again.
+    onSuccess: lastRefresh =>
+      client.setQueryData(
+        devicesQuery.queryKey,
+        list =>
+          list && {
+            now: lastRefresh.requestedAt,
+            items: list.items.map(device =>
+              device.id === deviceId ? {...device, lastRefresh} : device,
+            ),
+          },
+      ),
+    onSettled() {
+      client.invalidateQueries(devicesQuery);
+    },
+  });
+}
+
+export function useAnswer(refreshId: string) {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (fixed: boolean) => api.put(`/v1/refreshes/${refreshId}/outcome`, {fixed}),
+    onSuccess: () => client.invalidateQueries(devicesQuery),
+  });
+}
