@@ -33,6 +33,8 @@ export const accountSchema = z.object({
   services: z.array(serviceSchema),
   balanceCents: z.int(),
   dueDate: z.string().nullable(),
+  textEnrolled: z.boolean(),
+  textNumber: z.string().nullable(),
 });
 export type Account = z.infer<typeof accountSchema>;
 

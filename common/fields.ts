@@ -11,6 +11,13 @@ export const line = (max: number) =>
     // eslint-disable-next-line no-control-regex
     .refine(text => !/[\u0000-\u001f\u007f]/.test(text), 'Keep this to one line of plain text.');
 
+/** Free text, which may be empty and may have line breaks. */
+export const paragraphs = (max: number) =>
+  z
+    .string('Enter some text.')
+    .trim()
+    .refine(text => characterCount(text) <= max, `Use at most ${max} characters.`);
+
 const digits = (pattern: RegExp, message: string) =>
   z
     .string(message)

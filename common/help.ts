@@ -23,6 +23,11 @@ export const LINKABLE_SCREENS = [
   'Activity',
   'Usage',
   'Equipment',
+  'Outages',
+  'Appointments',
+  'Contact',
+  'Centers',
+  'AddOns',
 ] as const;
 
 export type ArticleLink =

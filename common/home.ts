@@ -1,3 +1,4 @@
+import {appointmentSchema} from './appointments';
 import {outageSchema} from './outages';
 import {usageSummarySchema} from './usage';
 import {z} from 'zod';
@@ -13,5 +14,6 @@ export const homeSchema = z.object({
   unreadCount: z.int(),
   usage: usageSummarySchema.nullable(),
   outages: z.array(outageSchema),
+  nextAppointment: appointmentSchema.nullable(),
 });
 export type Home = z.infer<typeof homeSchema>;

@@ -43,7 +43,7 @@ export function createWorld(stack: Pick<ForkedStack, 'url' | 'sandboxUrl' | 'now
       ...overrides,
     };
     const {id} = await admin.put(path, facts);
-    const email = `pat${accountsMade}@example.com`;
+    const email = `pat${Number(accountNumber) % 1e6}@example.com`;
     return {
       id,
       accountNumber,

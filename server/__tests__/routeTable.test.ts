@@ -39,6 +39,8 @@ test('only these routes are public', () => {
   ).toEqual([
     'GET /card-entry/:id',
     'GET /card-entry/:id/done',
+    'GET /v1/outages',
+    'GET /v1/payment-centers',
     'POST /v1/password-resets',
     'POST /v1/password-resets/confirm',
     'POST /v1/registrations',
@@ -53,7 +55,7 @@ test.each(table(route => route.access !== 'public'))(
   '%s %s refuses a missing token and the wrong kind',
   async (method, pattern, route) => {
     const wrongKind = isForSubscribers(route) ? SECRETS.ADMIN_TOKEN : person.tokens.accessToken;
-    const otherRoles = ['editor']
+    const otherRoles = ['editor', 'agent']
       .filter(role => role !== route.access)
       .map(role => SECRETS[`${role.toUpperCase()}_TOKEN`]);
     for (const token of [
@@ -103,7 +105,8 @@ async function everyRow() {
 test.each(table(route => route.body?.shape))(
   '%s %s names each field of the wrong type, and changes nothing',
   async (method, pattern, route) => {
-    const token = isForSubscribers(route) ? person.tokens.accessToken : SECRETS.ADMIN_TOKEN;
+    const roleToken = route.access === 'agent' ? SECRETS.AGENT_TOKEN : SECRETS.ADMIN_TOKEN;
+    const token = isForSubscribers(route) ? person.tokens.accessToken : roleToken;
     const send = body =>
       sender(stack.url, token)(method, fill(pattern, {number: person.accountNumber}), body);
     const fields = Object.keys((route.body as any).shape);

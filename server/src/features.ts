@@ -1,3 +1,9 @@
+import {profile} from './profile';
+import {chat} from './chat';
+import {contact} from './contact';
+import {addOns} from './addOns';
+import {centers} from './centers';
+import {appointments} from './appointments';
 import {help} from './help';
 import {equipment} from './equipment';
 import {outages} from './outages';
@@ -26,6 +32,12 @@ export const features: Feature[] = [
   outages,
   equipment,
   help,
+  appointments,
+  centers,
+  addOns,
+  contact,
+  chat,
+  profile,
 ];
 
 export const routes = features.flatMap(feature => feature.routes ?? []);

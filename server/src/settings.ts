@@ -28,6 +28,7 @@ export const settingsSchema = storageSettingsSchema.extend({
   PUBLIC_URL: webAddressSetting.optional(),
   TOKEN_SECRET: secret,
   ADMIN_TOKEN: secret,
+  AGENT_TOKEN: secret.optional(),
   EDITOR_TOKEN: secret.optional(),
   PAYMENTS_URL: webAddressSetting,
   PAYMENTS_API_KEY: requiredSetting,
@@ -40,6 +41,7 @@ export const settingsSchema = storageSettingsSchema.extend({
     .default('')
     .transform(text => text.split(/\n|\|/).flatMap(notice => notice.trim() || [])),
   ...snmpSettings,
+  TRUSTED_PROXIES: z.coerce.number('must be a count').int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

@@ -1,11 +1,7 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import timeZoneAt from '@photostructure/tz-lookup';
-
-export interface Place {
-  lat: number;
-  lng: number;
-}
+import type {Place} from '../../../common/centers';
 
 let places: Map<string, Place> | undefined;
 

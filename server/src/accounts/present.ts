@@ -14,5 +14,7 @@ export function presentAccount(row: AccountRow): Account {
     services: servicesOf(row),
     balanceCents: row.balanceCents,
     dueDate: duesOf(row)[0]?.dueDate ?? null,
+    textEnrolled: row.textNumber !== null,
+    textNumber: row.textNumber,
   };
 }

@@ -4,6 +4,7 @@ import {emailField, line, phoneLast4Field} from '../../../common/fields';
 import type {Tx} from '../db/database';
 import {invalidField} from '../http/problem';
 import {newId} from '../ids';
+import {notify} from '../notifications/notify';
 import {findAccountByNumber, lockAccount} from './lock';
 import {isTimeZone, timeZoneOfZip} from './places';
 import type {AccountRow} from './tables';
@@ -48,12 +49,21 @@ export async function putAccount(
   const facts = accountFacts(input);
   const existing = await findAccountByNumber(tx, accountNumber);
   if (!existing) {
-    const blank = {balanceCents: 0, dues: '[]', recentTotals: '[]', lockCount: 0};
+    const blank = {balanceCents: 0, dues: '[]', recentTotals: '[]', lockCount: 0, textNumber: null};
     const account = {id: newId(), accountNumber, ...facts, ...blank};
     await tx.insertInto('accounts').values(account).execute();
     return account;
   }
-  const {account} = await lockAccount(tx, existing.id, now);
+  const locked = await lockAccount(tx, existing.id, now);
+  const {account} = locked;
   await tx.updateTable('accounts').set(facts).where('id', '=', account.id).execute();
+  if (facts.status !== account.status) {
+    await notify(locked, {
+      key: `status:${account.lockCount}`,
+      type: 'account',
+      title: `Your account is ${facts.status === 'active' ? 'active again' : facts.status}`,
+      body: 'Contact us if you have any question about it.',
+    });
+  }
   return {...account, ...facts};
 }

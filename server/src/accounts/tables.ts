@@ -14,6 +14,7 @@ export interface AccountRow {
   phoneLast4: string;
   timeZone: string;
   contactEmail: string | null;
+  textNumber: string | null;
   /** The ledger's sum. This and the next two are rewritten with every posting, for Home. */
   balanceCents: number;
   /** JSON: what is unpaid, soonest first. */

@@ -3,6 +3,8 @@ export interface UserRow {
   accountId: string;
   email: string;
   passwordHash: string;
+  /** JSON. Null until a toggle is changed. */
+  notificationPrefs: string | null;
   createdAt: number;
 }
 

@@ -1,3 +1,9 @@
+import type {ProfileTables} from '../profile/tables';
+import type {ChatTables} from '../chat/tables';
+import type {ContactTables} from '../contact/tables';
+import type {AddOnTables} from '../addOns/tables';
+import type {CenterTables} from '../centers/tables';
+import type {AppointmentTables} from '../appointments/tables';
 import type {HelpTables} from '../help/tables';
 import type {EquipmentTables} from '../equipment/tables';
 import type {OutageTables} from '../outages/tables';
@@ -23,6 +29,12 @@ export interface Tables
     UsageTables,
     OutageTables,
     EquipmentTables,
-    HelpTables {
+    HelpTables,
+    AppointmentTables,
+    CenterTables,
+    AddOnTables,
+    ContactTables,
+    ChatTables,
+    ProfileTables {
   migrations: {name: string};
 }

@@ -1,3 +1,4 @@
+import {nextAppointmentSection} from '../appointments/homeSection';
 import {outagesSection} from '../outages/homeSection';
 import {usageSection} from '../usage/homeSection';
 import {type Home, homeSchema} from '../../../common/home';
@@ -17,6 +18,7 @@ const sections: {[Name in keyof Home]: HomeSection<Home[Name]>} = {
   billing: billingSection,
   pendingPayment: pendingPaymentSection,
   unreadCount: unreadSection,
+  nextAppointment: nextAppointmentSection,
   outages: outagesSection,
   usage: usageSection,
 };

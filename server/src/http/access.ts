@@ -16,6 +16,8 @@ export interface Caller {
   admin: undefined;
   /** The help editor's token, which opens nothing else, or the admin's. */
   editor: undefined;
+  /** The agent console's token, which opens nothing else. */
+  agent: undefined;
 }
 export type Access = keyof Caller;
 
@@ -49,4 +51,5 @@ export const guards: {[Who in Access]: Guard<Who>} = {
   accessToken: (req, services) => ({sessionId: sessionIdOf(req, services)}),
   admin: (req, {settings}) => requireToken(req, [settings.ADMIN_TOKEN]),
   editor: (req, {settings}) => requireToken(req, [settings.EDITOR_TOKEN, settings.ADMIN_TOKEN]),
+  agent: (req, {settings}) => requireToken(req, [settings.AGENT_TOKEN]),
 };

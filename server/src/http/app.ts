@@ -21,7 +21,7 @@ const health = route({
 /** The middleware in front of every route. */
 export function baseApp({settings}: Services): Express {
   const app = express();
-  app.set('etag', false);
+  app.set('etag', false).set('trust proxy', settings.TRUSTED_PROXIES);
   app.use(
     helmet({
       contentSecurityPolicy: {useDefaults: false, directives: {defaultSrc: ["'none'"]}},

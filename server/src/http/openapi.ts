@@ -11,6 +11,7 @@ const SECURITY_SCHEMES: Record<Access, string | null> = {
   accessToken: 'accessToken',
   admin: 'adminToken',
   editor: 'editorToken',
+  agent: 'agentToken',
 };
 
 const problem = problemSchema.meta({id: 'Problem'});

@@ -24,7 +24,7 @@ export function webApp(): Router {
     )
     .use('/assets', express.static(`${WEB_BUILD_DIR}/assets`, {immutable: true, maxAge: '1y'}))
     .use(express.static(WEB_BUILD_DIR))
-    .get(/^\/(?!(v1|admin|assets|webhooks)\/)[^.]*$/, (_req, res, next) =>
+    .get(/^\/(?!(v1|admin|agent|assets|webhooks)\/)[^.]*$/, (_req, res, next) =>
       res.sendFile('index.html', {root: WEB_BUILD_DIR}, error => error && next()),
     );
 }

@@ -12,6 +12,7 @@ function presentNotification(row: NotificationRow, timeZone: string): Notificati
   return {
     id,
     userId,
+    key: row.noticeKey,
     type,
     title,
     body,

@@ -1,5 +1,9 @@
 import type {Feature} from '../feature';
+import {deviceRoutes} from './deviceRoutes';
 import {sendEmails} from './emails';
 import {inboxRoutes} from './inboxRoutes';
 
-export const notifications: Feature = {routes: inboxRoutes, sweeps: {sendEmails}};
+export const notifications: Feature = {
+  routes: [...inboxRoutes, ...deviceRoutes],
+  sweeps: {sendEmails},
+};

@@ -1,8 +1,9 @@
-import type {NoticeLink, Notification} from '../../../common/notifications';
+import {isWanted, type NoticeLink, type Notification} from '../../../common/notifications';
 import type {LockedAccount} from '../accounts/lock';
 import {findUserOfAccount} from '../auth/users';
 import {newId} from '../ids';
 import {queueEmail} from './emails';
+import {prefsOf} from './prefs';
 
 export interface Notice {
   /** Names the event. A second notice with the same key is dropped. */
@@ -47,7 +48,7 @@ export async function notify(locked: LockedAccount, notice: Notice): Promise<voi
       createdAt: now,
     })
     .execute();
-  if (EMAILED_TYPES.includes(type)) {
+  if (EMAILED_TYPES.includes(type) && isWanted(prefsOf(user), type)) {
     await queueEmail(locked, {recipient: user.email, subject: title, body});
   }
 }

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {instantField, line, referenceField, zipField} from '../../../common/fields';
+import {instantField, line, listOf, referenceField, zipField} from '../../../common/fields';
 import {outageSchema} from '../../../common/outages';
 import {timeZoneOfZip} from '../accounts/places';
 import {retryOnDuplicate} from '../db/retryOnDuplicate';
@@ -8,6 +8,7 @@ import {route} from '../http/route';
 import type {Storage} from '../services';
 import {presentOutage} from './present';
 import type {OutageRow} from './tables';
+import {restoreNotices, watchRoutes} from './watches';
 
 const outageInputSchema = outageSchema.pick({service: true, status: true}).extend({
   zip: zipField,
@@ -15,6 +16,11 @@ const outageInputSchema = outageSchema.pick({service: true, status: true}).exten
   startedAt: instantField,
   etaAt: instantField.nullish(),
 });
+
+/** The ZIP list lacks the Caribbean and Pacific territories, whose prefixes give their zones. */
+const zoneOf = (zip: string) =>
+  timeZoneOfZip(zip) ??
+  ((/^00[6-9]/.test(zip) && 'America/Puerto_Rico') || (/^969/.test(zip) && 'Pacific/Guam') || null);
 
 function putOutage({db, clock}: Storage, id: string, input: z.infer<typeof outageInputSchema>) {
   return db.write(async tx => {
@@ -33,12 +39,38 @@ function putOutage({db, clock}: Storage, id: string, input: z.infer<typeof outag
     await (before
       ? tx.updateTable('outages').set(row).where('id', '=', id).execute()
       : tx.insertInto('outages').values(row).execute());
+    await tx
+      .updateTable('outage_watches')
+      .set({notifyAt: row.resolvedAt})
+      .where('outageId', '=', id)
+      .execute();
     return row;
   });
 }
 
 export const outages: Feature = {
+  sweeps: {restoreNotices},
   routes: [
+    route({
+      method: 'get',
+      path: '/v1/outages',
+      summary: 'Outages under way in a ZIP code',
+      access: 'public',
+      query: z.object({zip: zipField}),
+      reply: listOf(outageSchema).extend({knownZip: z.boolean()}),
+      async handle({query: {zip}}, {db, clock}) {
+        const rows = await db.read
+          .selectFrom('outages')
+          .selectAll()
+          .where('zip', '=', zip)
+          .where('resolvedAt', 'is', null)
+          .where('startedAt', '<=', clock())
+          .execute();
+        const zone = zoneOf(zip);
+        return {items: rows.map(row => presentOutage(row, zone ?? 'UTC')), knownZip: zone !== null};
+      },
+    }),
+    ...watchRoutes,
     route({
       method: 'put',
       path: '/admin/v1/outages/:id',
@@ -49,7 +81,7 @@ export const outages: Feature = {
       reply: outageSchema,
       async handle({params, body}, services) {
         const row = await retryOnDuplicate(() => putOutage(services, params.id, body));
-        return presentOutage(row, timeZoneOfZip(row.zip) ?? 'UTC');
+        return presentOutage(row, zoneOf(row.zip) ?? 'UTC');
       },
     }),
   ],

@@ -11,4 +11,5 @@ export interface OutageRow extends Pick<
 
 export interface OutageTables {
   outages: OutageRow;
+  outage_watches: {id: string; outageId: string; accountId: string; notifyAt: number | null};
 }

@@ -1,7 +1,7 @@
 import {addDays, type CalendarDate} from '../../../common/dates';
 import {morningOf} from '../notifications/daytime';
 
-const DAYS_BEFORE_DUE = [3, 0];
+export const DAYS_BEFORE_DUE = [3, 0];
 
 /** The morning of the first reminder day that is not before `from`. */
 export function firstReminderAt(

@@ -4,10 +4,21 @@ import {statementMonth} from '../../../common/statements';
 import {countOf} from '../../../common/words';
 import {type LockedAccount, withAccount} from '../accounts/lock';
 import {morningAfterNight} from '../notifications/daytime';
-import {notify} from '../notifications/notify';
+import {type Notice, notify} from '../notifications/notify';
 import {sweepDueRows} from '../sweeps/sweep';
 import {firstReminderAt} from './reminderTimes';
 import type {StatementRow} from './tables';
+
+export function dueNotice(statement: StatementRow, daysLeft: number): Notice {
+  const dueDate = statement.remainingDueDate ?? statement.dueDate;
+  return {
+    key: `due:${statement.id}:${dueDate}:${daysLeft === 0 ? 'today' : 'soon'}`,
+    type: 'due_date',
+    title: `Your bill is due ${daysLeft === 0 ? 'today' : `in ${countOf(daysLeft, 'day')}`}`,
+    body: `${formatMoney(statement.remainingCents)} of your ${statementMonth(statement)} statement is due ${formatDate(dueDate)}.`,
+    link: {screen: 'Billing'},
+  };
+}
 
 /** Sends the reminder that is due, if any, and returns the time of the next. */
 async function remind(locked: LockedAccount, statement: StatementRow): Promise<number | null> {
@@ -25,13 +36,7 @@ async function remind(locked: LockedAccount, statement: StatementRow): Promise<n
   if (morning) {
     return morning;
   }
-  await notify(locked, {
-    key: `due:${statement.id}:${dueDate}:${daysLeft === 0 ? 'today' : 'soon'}`,
-    type: 'due_date',
-    title: `Your bill is due ${daysLeft === 0 ? 'today' : `in ${countOf(daysLeft, 'day')}`}`,
-    body: `${formatMoney(statement.remainingCents)} of your ${statementMonth(statement)} statement is due ${formatDate(dueDate)}.`,
-    link: {screen: 'Billing'},
-  });
+  await notify(locked, dueNotice(statement, daysLeft));
   return firstReminderAt(dueDate, addDays(today, 1), account.timeZone);
 }
 

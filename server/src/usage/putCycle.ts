@@ -1,9 +1,11 @@
 import {z} from 'zod';
-import {type CalendarDate, daysBetween} from '../../../common/dates';
+import {addDays, type CalendarDate, daysBetween, formatDate} from '../../../common/dates';
 import {centsField, dateField, line} from '../../../common/fields';
 import type {LockedAccount} from '../accounts/lock';
 import {invalidField} from '../http/problem';
+import {notify} from '../notifications/notify';
 import {instantOf} from '../time';
+import type {CycleRow} from './tables';
 import {cyclesTouching, refreshTotals} from './totals';
 
 const MAX_CYCLE_DAYS = 92;
@@ -29,6 +31,9 @@ export const cycleInputSchema = z.object({
   overage: overageSchema.nullish(),
 });
 
+const describePlan = (plan: Pick<CycleRow, 'name' | 'downMbps' | 'upMbps' | 'allowanceGb'>) =>
+  `${plan.name}, ${plan.downMbps} Mbps down and ${plan.upMbps} up, with ${plan.allowanceGb ? `${plan.allowanceGb} GB of` : 'unlimited'} data`;
+
 export async function putCycle(
   locked: LockedAccount,
   cycleStart: CalendarDate,
@@ -47,6 +52,8 @@ export async function putCycle(
       `This overlaps the cycle from ${other.cycleStart} to ${other.cycleEnd}, so a day would count twice.`,
     );
   }
+  const before =
+    touching[0] ?? (await cyclesTouching(locked, addDays(cycleStart, -1), cycleStart))[0];
   const facts = {
     ...input,
     overage: input.overage ? JSON.stringify(input.overage) : null,
@@ -65,4 +72,13 @@ export async function putCycle(
         .values({accountId: account.id, cycleStart, ...facts, ...blank})
         .execute());
   await refreshTotals(locked, cycleStart, input.cycleEnd);
+  if (before && describePlan(before) !== describePlan(input) && input.cycleEnd >= locked.today) {
+    await notify(locked, {
+      key: `plan:${account.lockCount}`,
+      type: 'account',
+      title: 'Your Internet plan has changed',
+      body: `From ${formatDate(cycleStart)}: ${describePlan(input)}.`,
+      link: {screen: 'Usage'},
+    });
+  }
 }

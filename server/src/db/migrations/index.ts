@@ -1,3 +1,4 @@
+import {services} from './services';
 import {help} from './help';
 import {equipment} from './equipment';
 import {outages} from './outages';
@@ -14,4 +15,5 @@ export const migrations: Record<string, Migration> = {
   '004-outages': outages,
   '005-equipment': equipment,
   '006-help': help,
+  '007-services': services,
 };

@@ -1,0 +1,16 @@
+import type {AddOnOrder} from '../../../common/addOns';
+
+export interface OrderRow extends Omit<AddOnOrder, 'createdAt'> {
+  /** The add-on unless the order failed. Being unique in the account, it allows one order. */
+  heldAddOnId: string | null;
+  /** The name, price and terms are copied, as a record of what was agreed to. */
+  name: string;
+  terms: string;
+  createdAt: number;
+}
+
+export interface AddOnTables {
+  add_ons: {id: string; name: string; monthlyCents: number; terms: string};
+  add_on_zips: {zip: string; addOnId: string};
+  add_on_orders: OrderRow;
+}

@@ -1,0 +1,4 @@
+export interface CenterTables {
+  /** `facts` is JSON. */
+  payment_centers: {id: string; facts: string};
+}

@@ -1,0 +1,82 @@
+// The other side may have reached another process, so all delivery goes through the database.
+import type {ChatStanding, ServerEvent} from '../../../common/chat';
+import {MINUTE} from '../../../common/dates';
+import type {Storage} from '../services';
+import {messagesAfter} from './chats';
+import type {ChatRow} from './tables';
+
+const AGENT_TIMEOUT = MINUTE;
+
+export interface Listener {
+  chatId: string;
+  sessionId: string;
+  /** The last message, and the last standing, that it has been sent. */
+  after: number;
+  standing?: string;
+  send(event: ServerEvent): void;
+  close(): void;
+}
+
+function standingOf(chat: ChatRow, queue: string[], agentsOnline: boolean): ChatStanding {
+  if (chat.status === 'queued') {
+    return {type: 'queue', position: Math.max(1, queue.indexOf(chat.id) + 1), agentsOnline};
+  }
+  return chat.status === 'active'
+    ? {type: 'agent_joined', name: chat.agentName ?? ''}
+    : {type: 'ended'};
+}
+
+/** Sends each listener what is new, in four queries for all of them when nothing is. */
+export async function deliver({db: {read}, clock}: Storage, listeners: Listener[]): Promise<void> {
+  const chats = await read
+    .selectFrom('chats')
+    .selectAll()
+    .where(
+      'id',
+      'in',
+      listeners.map(each => each.chatId),
+    )
+    .execute();
+  const sessions = await read
+    .selectFrom('sessions')
+    .select('id')
+    .where(
+      'id',
+      'in',
+      listeners.map(each => each.sessionId),
+    )
+    .execute();
+  const queue = (
+    await read
+      .selectFrom('chats')
+      .select('id')
+      .where('status', '=', 'queued')
+      .orderBy('id')
+      .execute()
+  ).map(row => row.id);
+  const {seenAt} = await read
+    .selectFrom('agent_presence')
+    .select('seenAt')
+    .executeTakeFirstOrThrow();
+  const chatsById = new Map(chats.map(chat => [chat.id, chat]));
+  const signedIn = new Set(sessions.map(session => session.id));
+
+  for (const listener of listeners) {
+    const chat = chatsById.get(listener.chatId);
+    if (!chat || !signedIn.has(listener.sessionId)) {
+      listener.close();
+      continue;
+    }
+    for (const message of chat.lastSequence > listener.after
+      ? await messagesAfter(read, chat.id, listener.after)
+      : []) {
+      listener.send({type: 'message', ...message});
+      listener.after = message.sequence;
+    }
+    const standing = standingOf(chat, queue, clock() - seenAt < AGENT_TIMEOUT);
+    if (JSON.stringify(standing) !== listener.standing) {
+      listener.standing = JSON.stringify(standing);
+      listener.send(standing);
+    }
+  }
+}

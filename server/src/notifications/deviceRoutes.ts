@@ -1,0 +1,82 @@
+import {addDays} from '../../../common/dates';
+import {listOf} from '../../../common/fields';
+import {
+  notificationPrefsSchema,
+  type Reminder,
+  reminderSchema,
+} from '../../../common/notifications';
+import {upcomingAppointments} from '../appointments/read';
+import {appointmentNotice, dayBeforeAt} from '../appointments/reminders';
+import type {Subscriber} from '../auth/subscriber';
+import {findUserOfAccount} from '../auth/users';
+import type {Reader} from '../db/database';
+import {route} from '../http/route';
+import {dueNotice} from '../statements/reminders';
+import {DAYS_BEFORE_DUE} from '../statements/reminderTimes';
+import {serviceTime} from '../time';
+import {morningOf} from './daytime';
+import {prefsOf} from './prefs';
+
+async function upcomingReminders(db: Reader, caller: Subscriber): Promise<Reminder[]> {
+  const {id, timeZone} = caller.account;
+  const unpaid = await db
+    .selectFrom('statements')
+    .selectAll()
+    .where('accountId', '=', id)
+    .where('remainingDueDate', '>=', caller.today)
+    .execute();
+  const visits = (await upcomingAppointments(db, caller)).filter(row => row.status === 'scheduled');
+  return [
+    ...unpaid.flatMap(statement =>
+      DAYS_BEFORE_DUE.map(days => ({
+        ...dueNotice(statement, days),
+        at: morningOf(addDays(statement.remainingDueDate ?? '', -days), timeZone),
+      })),
+    ),
+    ...visits.map(row => ({
+      ...appointmentNotice(row, timeZone),
+      at: dayBeforeAt(row.windowStart, timeZone),
+    })),
+  ]
+    .filter(({at}) => at > caller.now)
+    .map(({at, link = null, ...notice}) => ({...notice, link, at: serviceTime(at, timeZone)}));
+}
+
+const prefsRoute = {
+  path: '/v1/notification-prefs',
+  access: 'subscriber',
+  reply: notificationPrefsSchema,
+} as const;
+
+export const deviceRoutes = [
+  route({
+    ...prefsRoute,
+    method: 'get',
+    summary: 'Which notices reach the device and email',
+    handle: async ({caller}, {db}) => prefsOf(await findUserOfAccount(db.read, caller.account.id)),
+  }),
+  route({
+    ...prefsRoute,
+    method: 'put',
+    summary: 'Set the four toggles; the inbox gets everything regardless',
+    body: notificationPrefsSchema,
+    async handle({caller, body}, {db}) {
+      await db.write(tx =>
+        tx
+          .updateTable('users')
+          .set({notificationPrefs: JSON.stringify(body)})
+          .where('id', '=', caller.userId)
+          .execute(),
+      );
+      return body;
+    },
+  }),
+  route({
+    method: 'get',
+    path: '/v1/reminders',
+    summary: 'Due-date and appointment reminders still to come, for the phone to schedule',
+    access: 'subscriber',
+    reply: listOf(reminderSchema),
+    handle: async ({caller}, {db}) => ({items: await upcomingReminders(db.read, caller)}),
+  }),
+];

@@ -1,0 +1,33 @@
+import type {LockedAccount} from '../accounts/lock';
+import {findUserOfAccount} from '../auth/users';
+import {retireCard} from '../cards/wallet';
+import {setTextNumber} from '../contact/texts';
+
+/** Removes the login, its cards, chats and preferences. Billing records stay. */
+export async function removeLogin(locked: LockedAccount): Promise<void> {
+  const {tx, account} = locked;
+  const userId = (await findUserOfAccount(tx, account.id))?.id ?? '';
+  const cards = await tx
+    .selectFrom('payment_methods')
+    .selectAll()
+    .where('accountId', '=', account.id)
+    .where('standing', '!=', 'retired')
+    .execute();
+  for (const card of cards) {
+    await retireCard(locked, {...card, isDefault: 0});
+  }
+  // A form that is still open may yet take a card, which must not be saved for the next login.
+  await tx.updateTable('card_forms').set({save: 0}).where('accountId', '=', account.id).execute();
+  await setTextNumber(locked, null);
+  await tx
+    .deleteFrom('chat_messages')
+    .where('chatId', 'in', tx.selectFrom('chats').select('id').where('accountId', '=', account.id))
+    .execute();
+  for (const table of ['chats', 'outage_watches', 'article_votes', 'emails'] as const) {
+    await tx.deleteFrom(table).where('accountId', '=', account.id).execute();
+  }
+  for (const table of ['sessions', 'notifications'] as const) {
+    await tx.deleteFrom(table).where('userId', '=', userId).execute();
+  }
+  await tx.deleteFrom('users').where('id', '=', userId).execute();
+}

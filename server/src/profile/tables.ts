@@ -1,0 +1,10 @@
+export interface ProfileTables {
+  deletion_requests: {
+    id: string;
+    accountId: string;
+    /** The account until the request is completed. */
+    openAccountId: string | null;
+    status: 'requested' | 'completed';
+    createdAt: number;
+  };
+}
