@@ -1,4 +1,4 @@
-import {waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {MINUTE} from '../common/dates';
 import {modemOwner} from '../testing/equipment';
 import {phone, withServer} from './support/phone';
@@ -78,4 +78,7 @@ test('a failure gives the steps by hand, and a third refresh in a day says to st
   }
   await phone.setOnline(false);
   await phone.cannotTap('Refresh Modem');
+  await phone.setOnline(true);
+  await phone.tap('Chat with an agent');
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue(/CM8200[^]*Failed[^]*Done/);
 });

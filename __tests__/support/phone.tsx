@@ -11,6 +11,7 @@ import {loadScreen} from '../../src/navigation/LazyScreen';
 import {files} from './native/blobUtil';
 import {entries as keychain} from './native/keychain';
 import {setConnected} from './native/netinfo';
+import {tray} from './native/notifyKit';
 import {network} from './network';
 
 /** One real stack for the file, and a phone with nothing on it for each test. */
@@ -32,6 +33,7 @@ export function withServer(options: StackOptions = {}) {
     setConnected(true);
     keychain.clear();
     files.clear();
+    Object.assign(tray, {shown: [], scheduled: []});
     await AsyncStorage.clear();
     await stack.setTime();
     await world.chargesWill('by_card');

@@ -11,6 +11,10 @@ jest.mock('@react-native-community/netinfo', () => require('./native/netinfo'));
 jest.mock('react-native-blob-util', () => require('./native/blobUtil'));
 jest.mock('react-native-keychain', () => require('./native/keychain'));
 jest.mock('react-native-linear-gradient', () => 'LinearGradient');
+jest.mock('react-native-geolocation-service', () => ({getCurrentPosition: jest.fn()}));
+jest.mock('react-native-maps', () => ({__esModule: true, default: 'MapView', Marker: 'Marker'}));
+jest.mock('react-native-notify-kit', () => require('./native/notifyKit'));
+jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock(
   'react-native-safe-area-context',
@@ -19,6 +23,7 @@ jest.mock(
 jest.mock('react-native-share', () => ({open: jest.fn(async () => ({success: true}))}));
 jest.mock('react-native-webview', () => ({WebView: 'WebView'}));
 jest.mocked(Linking.openURL).mockResolvedValue(undefined);
+globalThis.WebSocket = require('ws').WebSocket;
 
 // Real replies arrive when they will, outside any `act`, and React warns about each one.
 const logError = console.error;

@@ -32,6 +32,8 @@ function subscribe(listener: () => void) {
 
 export const useSession = () => useSyncExternalStore(subscribe, () => state);
 
+export const isSignedIn = () => current !== null;
+
 export async function restoreSession(): Promise<void> {
   try {
     const [tokens, owner] = await Promise.all([tokenVault.read(), loadOwner()]);

@@ -1,3 +1,10 @@
+import {profile} from '../screens/profile';
+import {centers} from '../screens/centers';
+import {addOns} from '../screens/addOns';
+import {chat} from '../screens/chat';
+import {contact} from '../screens/contact';
+import {appointments} from '../screens/appointments';
+import {outages} from '../screens/outages';
 import {help} from '../screens/help';
 import {equipment} from '../screens/equipment';
 import {usage} from '../screens/usage';
@@ -10,7 +17,23 @@ import type {Domain, ScreenEntry} from './domain';
 import type {RouteName} from './routes';
 
 /** In the order of the menu and of Home's tiles. */
-export const domains: Domain[] = [home, billing, payments, usage, equipment, help, inbox, access];
+export const domains: Domain[] = [
+  home,
+  billing,
+  payments,
+  usage,
+  outages,
+  appointments,
+  equipment,
+  help,
+  contact,
+  chat,
+  addOns,
+  centers,
+  inbox,
+  profile,
+  access,
+];
 
 export const screens = Object.assign({}, ...domains.map(domain => domain.screens)) as Record<
   RouteName,

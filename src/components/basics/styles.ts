@@ -1,5 +1,5 @@
 import {themedStyles} from '../../theme/themedStyles';
-import {radius, space, TARGET} from '../../theme/tokens';
+import {fills, radius, space, TARGET} from '../../theme/tokens';
 
 export const useBasicStyles = themedStyles(palette => ({
   target: {minHeight: TARGET, minWidth: TARGET},
@@ -20,6 +20,20 @@ export const useBasicStyles = themedStyles(palette => ({
     paddingVertical: space.sm,
     borderRadius: radius.control,
     borderWidth: 2,
+  },
+  map: {
+    height: 200,
+    borderRadius: radius.card,
+    backgroundColor: palette.selected,
+    overflow: 'hidden',
+  },
+  pin: {
+    position: 'absolute',
+    width: 32,
+    height: 32,
+    margin: -16,
+    borderRadius: radius.pill,
+    backgroundColor: fills.brand,
   },
   badge: {paddingHorizontal: 10, paddingVertical: space.xs, borderRadius: radius.control},
   badgeText: {fontSize: 12, lineHeight: 18, fontWeight: '700'},

@@ -8,6 +8,7 @@ import {TotalRow} from '../../components/cards/Rows';
 import {Screen} from '../../components/frame/Screen';
 import {EmptyView} from '../../components/states/StateViews';
 import {callSupport} from '../../device/dialer';
+import {useNav} from '../../navigation/routes';
 
 const ADVICE = {
   suspended:
@@ -18,6 +19,7 @@ const ADVICE = {
 /** Stands in for every screen while the account is suspended or closed. */
 export function BlockedNotice({block: {accountStatus, balanceCents}}: {block: AccountBlock}) {
   const home = useHome();
+  const navigation = useNav();
   return (
     <Screen
       title={`Account ${accountStatus}`}
@@ -34,6 +36,12 @@ export function BlockedNotice({block: {accountStatus, balanceCents}}: {block: Ac
         {balanceCents > 0 && <TotalRow label="Amount owed" value={formatMoney(balanceCents)} />}
       </Card>
       <Button {...callSupport} />
+      <Button
+        look="outline"
+        label="Contact"
+        icon="headset"
+        onPress={() => navigation.navigate('Contact')}
+      />
       <Button look="outline" label="Sign out" icon="logout" onPress={signOut} />
     </Screen>
   );

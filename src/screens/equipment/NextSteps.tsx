@@ -1,9 +1,10 @@
 import type {Device} from '../../../common/equipment';
+import {useOnline} from '../../api/useOnline';
 import {Button} from '../../components/basics/Button';
 import {Copy} from '../../components/basics/Copy';
 import {Column} from '../../components/basics/Layout';
-import {callSupport} from '../../device/dialer';
 import {useNav} from '../../navigation/routes';
+import {describeAttempts} from './wording';
 
 const GUIDES = {modem: 'no-internet', cable_box: 'black-or-frozen-picture'};
 
@@ -34,6 +35,7 @@ export function UnplugSteps({device}: {device: Device}) {
 /** Where to go when restarting is not helping. */
 export function NextSteps({device}: {device: Device}) {
   const navigation = useNav();
+  const online = useOnline();
   return (
     <Column gap="sm">
       <Button
@@ -42,7 +44,13 @@ export function NextSteps({device}: {device: Device}) {
         label="Follow the guide"
         onPress={() => navigation.navigate('Guide', {articleId: GUIDES[device.type]})}
       />
-      <Button look="link" {...callSupport} />
+      <Button
+        look="outline"
+        icon="chat-outline"
+        label="Chat with an agent"
+        disabled={!online}
+        onPress={() => navigation.navigate('Chat', {context: describeAttempts(device)})}
+      />
     </Column>
   );
 }

@@ -1,6 +1,14 @@
 import {Button} from '../../components/basics/Button';
-import {callSupport} from '../../device/dialer';
+import {useNav} from '../../navigation/routes';
 
 export function StillStuck() {
-  return <Button look="outline" {...callSupport} />;
+  const navigation = useNav();
+  return (
+    <Button
+      look="outline"
+      icon="headset"
+      label="Contact us"
+      onPress={() => navigation.navigate('Contact')}
+    />
+  );
 }

@@ -32,7 +32,7 @@ export function HomeScreen({navigation}: RouteProps<'Home'>) {
       subtitle={account && `Account ${maskAccountNumber(account.accountNumber)}`}
       accessory={<Bell unreadCount={query.data?.unreadCount ?? 0} />}
       actions={[
-        {label: 'Activity', icon: 'history', onPress: () => navigation.navigate('Activity')},
+        {label: 'Contact', icon: 'headset', onPress: () => navigation.navigate('Contact')},
         // A browser has no pull-to-refresh.
         Platform.OS === 'web' && {label: 'Reload', icon: 'refresh', onPress: query.refetch},
       ]}>

@@ -12,6 +12,7 @@ import {DataScreen} from '../../components/frame/DataScreen';
 import {ShowOlder} from '../../components/states/ShowOlder';
 import {EmptyView} from '../../components/states/StateViews';
 import {openLink} from '../../navigation/navigationRef';
+import type {RouteProps} from '../../navigation/routes';
 import {useInbox, useMarkRead, useMarkReadThrough} from './api';
 import {useInboxStyles} from './styles';
 
@@ -48,7 +49,7 @@ function NoticeCard({notice}: {notice: Notification}) {
   );
 }
 
-export function InboxScreen() {
+export function InboxScreen({navigation}: RouteProps<'Inbox'>) {
   const query = useInbox();
   const online = useOnline();
   const markAll = useMarkReadThrough();
@@ -61,6 +62,11 @@ export function InboxScreen() {
       title="Notifications"
       subtitle={unreadCount > 0 ? `${unreadCount} unread` : 'Nothing unread'}
       actions={[
+        {
+          label: 'Settings',
+          icon: 'cog-outline',
+          onPress: () => navigation.navigate('NoticeSettings'),
+        },
         newest &&
           unreadCount > 0 && {
             label: 'Mark all read',

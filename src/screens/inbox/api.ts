@@ -1,5 +1,11 @@
-import {useInfiniteQuery, useMutation, useQueryClient} from '@tanstack/react-query';
-import type {Notification} from '../../../common/notifications';
+import {
+  queryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import type {Notification, NotificationPrefs, Reminder} from '../../../common/notifications';
 import {api} from '../../api/client';
 import {pagedQuery} from '../../api/pages';
 import {HOME_KEY} from '../../api/queryCache';
@@ -23,3 +29,25 @@ export const useMarkRead = () => useMarking(id => api.put(`/v1/notifications/${i
 
 export const useMarkReadThrough = () =>
   useMarking(through => api.put('/v1/notifications/read', {through}));
+
+const PREFS = '/v1/notification-prefs';
+
+export const prefsQuery = queryOptions({
+  queryKey: ['notificationPrefs'],
+  queryFn: () => api.get<NotificationPrefs>(PREFS),
+});
+
+export const remindersQuery = queryOptions({
+  queryKey: ['reminders'],
+  queryFn: async () => (await api.get<{items: Reminder[]}>('/v1/reminders')).items,
+});
+
+export const usePrefs = () => useQuery(prefsQuery);
+
+export function useSavePrefs() {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (prefs: NotificationPrefs) => api.put<NotificationPrefs>(PREFS, prefs),
+    onSuccess: prefs => client.setQueryData(prefsQuery.queryKey, prefs),
+  });
+}

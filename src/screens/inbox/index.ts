@@ -1,9 +1,11 @@
 import type {Domain} from '../../navigation/domain';
 import {inboxQuery} from './api';
+import {NoticeKeeper} from './push/NoticeKeeper';
 
 declare module '../../navigation/routes' {
   interface Routes {
     Inbox: undefined;
+    NoticeSettings: undefined;
   }
 }
 
@@ -15,6 +17,12 @@ export const inbox: Domain = {
       menuIcon: 'bell-outline',
       load: async () => (await import('./InboxScreen')).InboxScreen,
     },
+    NoticeSettings: {
+      title: 'Notification settings',
+      path: 'notification-settings',
+      load: async () => (await import('./NoticeSettingsScreen')).NoticeSettingsScreen,
+    },
   },
+  Background: NoticeKeeper,
   prefetch: client => client.prefetchInfiniteQuery(inboxQuery),
 };

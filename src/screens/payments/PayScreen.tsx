@@ -6,7 +6,7 @@ import type {RouteProps} from '../../navigation/routes';
 import {useCardForm, useCards} from './cardsApi';
 import {PayForm} from './PayForm';
 
-export function PayScreen({route}: RouteProps<'Pay'>) {
+export function PayScreen({route, navigation}: RouteProps<'Pay'>) {
   const home = useHome();
   const entered = useCardForm(route.params?.cardFormId).data?.method;
   const {dueDate, balanceCents = 0} = home.data?.account ?? {};
@@ -15,6 +15,13 @@ export function PayScreen({route}: RouteProps<'Pay'>) {
       query={both(home, useCards())}
       what="your cards"
       title="Pay"
+      actions={[
+        {
+          label: 'Pay in person',
+          icon: 'map-marker-outline',
+          onPress: () => navigation.navigate('Centers'),
+        },
+      ]}
       subtitle={dueDate ? `${formatMoney(balanceCents)} due ${formatDay(dueDate)}` : undefined}>
       {([loadedHome, saved]) => <PayForm home={loadedHome} saved={saved} entered={entered} />}
     </DataScreen>

@@ -34,7 +34,15 @@ export const useRecentTwin = (amountCents: number) =>
 
 /** Reloads all that a payment can change. */
 export function reloadMoney(client: QueryClient): Promise<unknown> {
-  const names = ['home', 'statements', 'activity', 'recentPayments', 'inbox', 'cardForm'];
+  const names = [
+    'home',
+    'statements',
+    'activity',
+    'recentPayments',
+    'inbox',
+    'reminders',
+    'cardForm',
+  ];
   return client.invalidateQueries({predicate: query => names.includes(String(query.queryKey[0]))});
 }
 

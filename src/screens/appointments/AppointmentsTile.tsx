@@ -1,0 +1,18 @@
+import {formatWindow} from '../../../common/appointments';
+import type {Home} from '../../../common/home';
+import {Tile} from '../../components/cards/Tile';
+import {useNav} from '../../navigation/routes';
+
+export function AppointmentsTile({home: {nextAppointment: next}}: {home: Home}) {
+  const navigation = useNav();
+  return (
+    <Tile
+      title="Appointments"
+      summary={next ? formatWindow(next) : 'None booked'}
+      icon="calendar-clock"
+      fill="violet"
+      gradient="appointments"
+      onPress={() => navigation.navigate('Appointments')}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import {themedStyles} from '../../theme/themedStyles';
+import {CONTENT_WIDTH, fills, radius, space} from '../../theme/tokens';
+
+export const useChatStyles = themedStyles(palette => ({
+  page: {
+    flex: 1,
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    alignSelf: 'center',
+    padding: space.lg,
+    gap: space.sm,
+  },
+  thread: {gap: space.sm},
+  bubble: {
+    maxWidth: '85%',
+    alignSelf: 'flex-start',
+    padding: space.md,
+    borderRadius: radius.card,
+    backgroundColor: palette.inset,
+  },
+  own: {alignSelf: 'flex-end', backgroundColor: fills.general},
+  composer: {alignItems: 'flex-end'},
+}));

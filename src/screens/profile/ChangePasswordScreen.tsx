@@ -1,0 +1,57 @@
+import {useState} from 'react';
+import {passwordChangeSchema} from '../../../common/profile';
+import {useOnline} from '../../api/useOnline';
+import {Button} from '../../components/basics/Button';
+import {Callout, Failure} from '../../components/cards/Callout';
+import {Card} from '../../components/cards/Card';
+import {Field} from '../../components/forms/Field';
+import {useServerForm} from '../../components/forms/useServerForm';
+import {Screen} from '../../components/frame/Screen';
+import {NEW_PASSWORD_FIELD} from '../access/fieldPresets';
+import {changePassword} from './api';
+
+export function ChangePasswordScreen() {
+  const online = useOnline();
+  const [changed, setChanged] = useState(false);
+  const form = useServerForm(passwordChangeSchema, {currentPassword: '', password: ''}, change =>
+    changePassword(change).then(() => setChanged(true)),
+  );
+  return (
+    <Screen title="Change password">
+      {changed ? (
+        <Callout
+          tone="good"
+          title="Your password is changed"
+          message="Every other device has been signed out."
+          announce
+        />
+      ) : (
+        <Card>
+          <Field
+            control={form.control}
+            name="currentPassword"
+            label="Current password"
+            icon="lock-outline"
+            secret
+            autoComplete="current-password"
+          />
+          <Field
+            {...NEW_PASSWORD_FIELD}
+            look="plain"
+            control={form.control}
+            name="password"
+            label="New password"
+            onSubmitEditing={form.submit}
+          />
+          <Failure error={form.failure} />
+          <Button
+            label="Save password"
+            busy={form.sending}
+            disabled={!online}
+            onPress={form.submit}
+          />
+        </Card>
+      )}
+    </Screen>
+  );
+}

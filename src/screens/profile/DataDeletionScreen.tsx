@@ -1,0 +1,61 @@
+import {useState} from 'react';
+import {formatDate} from '../../../common/dates';
+import {useOnline} from '../../api/useOnline';
+import {Button} from '../../components/basics/Button';
+import {Copy} from '../../components/basics/Copy';
+import {Callout, Failure} from '../../components/cards/Callout';
+import {Card} from '../../components/cards/Card';
+import {ConfirmSheet} from '../../components/frame/ConfirmSheet';
+import {DataScreen} from '../../components/frame/DataScreen';
+import {useProfile, useRequestDeletion} from './api';
+
+export function DataDeletionScreen() {
+  const online = useOnline();
+  const request = useRequestDeletion();
+  const [confirming, setConfirming] = useState(false);
+  const stopConfirming = () => setConfirming(false);
+  return (
+    <DataScreen query={useProfile()} what="your request" title="Data deletion">
+      {({deletionRequestedAt}) => (
+        <>
+          <Card title="What is deleted">
+            <Copy>Your login, saved cards, chats and preferences.</Copy>
+            <Copy>
+              Billing records that the law requires stay with us. This does not cancel your service
+              or what you owe.
+            </Copy>
+          </Card>
+          <Failure error={request.error} />
+          {deletionRequestedAt ? (
+            <Callout
+              tone="good"
+              title={`We have your request of ${formatDate(deletionRequestedAt)}`}
+              message="Your login will stop working once it is carried out."
+              announce
+            />
+          ) : (
+            <Button
+              look="destroy"
+              label="Request deletion"
+              disabled={!online}
+              onPress={() => setConfirming(true)}
+            />
+          )}
+          {confirming && (
+            <ConfirmSheet
+              title="Request deletion?"
+              confirm={{
+                look: 'destroy',
+                label: 'Send request',
+                busy: request.isPending,
+                onPress: () => request.mutate(undefined, {onSettled: stopConfirming}),
+              }}
+              onCancel={stopConfirming}>
+              <Copy>Once it is carried out, it cannot be undone.</Copy>
+            </ConfirmSheet>
+          )}
+        </>
+      )}
+    </DataScreen>
+  );
+}
