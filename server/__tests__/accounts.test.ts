@@ -149,11 +149,10 @@ describe('sessions', () => {
     );
   });
 
-  test('right sign-ins are never throttled', async () => {
+  test('right sign-ins are never throttled, even in a burst', async () => {
     const {email} = await world.subscriber();
-    for (let count = 0; count < 12; count += 1) {
-      expect((await signIn(email)).status).toBe(200);
-    }
+    const replies = await times(30, () => signIn(email));
+    expect(replies.map(reply => reply.status)).toEqual(Array(30).fill(200));
   });
 });
 

@@ -36,17 +36,11 @@ export async function resetPassword(
 ): Promise<Tokens> {
   const {db, throttles} = services;
   requireUncommon(password);
-  const user = await throttles.guess(
-    [
-      ['address', `reset:${ip}`],
-      ['target', `reset:${email}:${ip}`],
-    ],
-    async () => {
-      const candidate = await findUserByEmail(db.read, email);
-      const valid = await findCode(services, db.read, codeSubject(candidate?.id ?? ''), code);
-      return valid && candidate;
-    },
-  );
+  const user = await throttles.guess([['address', `reset:${ip}`]], async () => {
+    const candidate = await findUserByEmail(db.read, email);
+    const valid = await findCode(services, db.read, codeSubject(candidate?.id ?? ''), code);
+    return valid && candidate;
+  });
   if (!user) {
     throw wrongCode();
   }

@@ -16,6 +16,9 @@ const LIMITS = {
   action: 60,
 };
 
+/** Below every limit, so that a burst of right guesses waits its turn and is never refused. */
+const GUESSES_AT_ONCE = 4;
+
 /** A limit, and the thing that it counts against. */
 export type Counter = [limit: keyof typeof LIMITS, key: string];
 
@@ -43,19 +46,32 @@ export async function createThrottles(db: Database) {
     });
   }
 
-  /**
-   * Runs a guess, which returns nothing when it is wrong. It is counted before it runs, so
-   * that guesses sent together cannot outrun the limit, and uncounted if it was right.
-   */
-  async function guess<Right>(counters: Counter[], check: () => Promise<Right | undefined>) {
-    for (const counter of counters) {
-      await count(counter);
+  /** It is counted before it runs, so that guesses sent together cannot outrun the limit. */
+  async function countedGuess<Right>(counters: Counter[], check: () => Promise<Right | undefined>) {
+    const counted: Counter[] = [];
+    let wasWrong = false;
+    try {
+      for (const counter of counters) {
+        counted.push(counter);
+        await count(counter);
+      }
+      const right = await check();
+      wasWrong = !right;
+      return right;
+    } finally {
+      if (!wasWrong) {
+        await Promise.all(counted.map(([limit, key]) => limiters[limit].reward(storedKey(key))));
+      }
     }
-    const right = await check();
-    if (right) {
-      await Promise.all(counters.map(([limit, key]) => limiters[limit].reward(storedKey(key))));
-    }
-    return right;
+  }
+
+  const lanes: Promise<unknown>[] = Array.from({length: GUESSES_AT_ONCE}, async () => {});
+
+  /** Runs a guess, which returns nothing when it is wrong. Only wrong ones stay counted. */
+  function guess<Right>(counters: Counter[], check: () => Promise<Right | undefined>) {
+    const result = Promise.resolve(lanes.shift()).then(() => countedGuess(counters, check));
+    lanes.push(result.catch(() => {}));
+    return result;
   }
 
   async function forgive([limit, key]: Counter): Promise<void> {
