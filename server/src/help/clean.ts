@@ -23,7 +23,7 @@ const NUMBERED = /^\(?(\d+|[a-z]{1,4})[.)]/i;
 /** Word pastes a list as paragraphs that each begin with a typed bullet or number. */
 function restoreWordLists(html: string): string {
   const asItems = html.replace(
-    /<p\b[^<>]*mso-list[^<>]*>([^]{0,8000}?)<\/p>/gi,
+    /<p\b[^<>]{0,500}?mso-list[^<>]{0,500}>([^]{0,8000}?)<\/p>/gi,
     (_paragraph, inner: string) => {
       const marker = sanitizeHtml(inner.match(WORD_BULLET)?.[0] ?? '', {allowedTags: []}).trim();
       const list = NUMBERED.test(marker) ? 'ol' : 'ul';
