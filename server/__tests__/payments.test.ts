@@ -153,6 +153,15 @@ describe('webhooks', () => {
     return fetch(`${stack.url}/webhooks/payments`, {method: 'POST', headers, body});
   }
 
+  test('a decline that the processor later turns into a success is credited once', async () => {
+    const person = await world.debtor(CARDS.declined);
+    const {providerPaymentId: id} = await person.pay(12000, person.methodId);
+    await world.sandbox.post('/control/charges/settle', {outcome: 'completed', id});
+    await times(3, () => sendEvent(id, 'succeeded'));
+    expect(await person.balance()).toBe(0);
+    expect((await person.notices())[0].body).toContain('went through after all');
+  });
+
   test('an event is only a reason to retrieve, however it repeats or lies', async () => {
     const {person, payment, reread} = await pendingPayment();
     await sendEvent(payment.providerPaymentId, 'succeeded');

@@ -45,14 +45,16 @@ async function describeCoverage({tx}: LockedAccount, dues: Due[], amountCents: n
 
 async function credit(locked: LockedAccount, payment: PaymentRow) {
   const appliedTo = await describeCoverage(locked, duesOf(locked.account), payment.amountCents);
+  const reference = entryReference(payment);
   const entry = await post(locked, {
-    reference: entryReference(payment),
+    // An earlier credit, set by the operator, may have been withdrawn.
+    reference: (await findEntry(locked, reference)) ? `${reference}:again` : reference,
     kind: 'payment',
     description: `Payment with ${cardName(payment)}`,
     amountCents: -payment.amountCents,
     paymentId: payment.id,
   });
-  return {appliedTo, balanceAfterCents: entry.balanceCents, failureReason: null};
+  return {appliedTo, balanceAfterCents: entry.balanceCents, failureReason: null, reversedCents: 0};
 }
 
 /** Takes back the credit of a payment that an operator marked completed by mistake. */
@@ -96,12 +98,14 @@ async function announce(locked: LockedAccount, payment: PaymentRow, result: Resu
 
 /**
  * The one function that gives a payment its result. `payment` must have been read under
- * the lock. A certain result is final, and it overrules a presumed one.
+ * the lock. A certain result overrules a presumed one, and a certain success overrules even
+ * a decline, since the money has then been taken.
  */
 export async function settle(locked: LockedAccount, payment: PaymentRow, result: Result) {
   const {tx, now} = locked;
-  const isPresumed = payment.recheckUntil !== null;
-  if (payment.status !== 'pending' && !(isPresumed && result.certain)) {
+  const isOpenToDoubt =
+    payment.recheckUntil !== null || (payment.status === 'failed' && result.status === 'completed');
+  if (payment.status !== 'pending' && !(isOpenToDoubt && result.certain)) {
     return payment;
   }
   const changes: Partial<PaymentRow> = {

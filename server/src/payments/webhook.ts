@@ -25,7 +25,7 @@ export const webhookRoute = route({
     if (event.id) {
       const payment = await findPaymentBy(db.read, 'providerPaymentId', event.id);
       const form = payment ? undefined : await findForm(db.read, event.id);
-      if (payment && (payment.status === 'pending' || payment.recheckUntil)) {
+      if (payment && (payment.status !== 'completed' || payment.recheckUntil)) {
         await retrievePayment(services, payment);
       } else if (form) {
         await checkForm(services, form);

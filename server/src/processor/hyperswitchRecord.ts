@@ -60,7 +60,7 @@ export function toRecord(response: PaymentResponse): ProcessorRecord {
     case 'succeeded':
       return {
         state: 'succeeded',
-        amountCents: response.amount_received ?? response.amount,
+        amountCents: response.amount_received || response.amount,
         card: cardOf(response),
       };
     case 'failed':
