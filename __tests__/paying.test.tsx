@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import Share from 'react-native-share';
 import {CARDS} from '../testing/world';
 import {files} from './support/native/blobUtil';
@@ -169,9 +169,10 @@ test('a past receipt reopens from Activity and is shared as a PDF', async () => 
   await phone.tap(/^Payment with Visa.*Balance \$70.00$/);
   await phone.sees(confirmationId);
   await phone.tap('Share');
-  await phone.tap('Share');
-  expect(Share.open).toHaveBeenCalledWith(
-    expect.objectContaining({filename: `receipt-${confirmationId}.pdf`}),
+  await waitFor(() =>
+    expect(Share.open).toHaveBeenCalledWith(
+      expect.objectContaining({filename: `receipt-${confirmationId}.pdf`}),
+    ),
   );
 });
 

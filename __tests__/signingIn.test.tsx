@@ -79,11 +79,14 @@ test.each([
 ])('%s on refresh never ends the session', async (_, fault) => {
   await phone.signIn(await world.debtor());
   await phone.sees('$120.00');
-  await stack.advance(16 * MINUTE);
   network.on(/sessions\/refresh/, fault);
+  await stack.advance(16 * MINUTE);
   await expect(api.get('/v1/home')).rejects.toThrow();
   network.mend();
-  expect(await api.get('/v1/home')).toMatchObject({account: {balanceCents: 12000}});
+  // A faulted refresh from a background request may still be in flight.
+  await waitFor(async () =>
+    expect(await api.get('/v1/home')).toMatchObject({account: {balanceCents: 12000}}),
+  );
 });
 
 describe('when the session expires on Billing', () => {
