@@ -1,4 +1,4 @@
-import {addDays, DAY} from '../../common/dates';
+import {addDays, DAY, HOUR} from '../../common/dates';
 import {meteredSubscriber} from '../../testing/usage';
 import {withStack} from './support/stack';
 
@@ -90,6 +90,48 @@ test('a new account has no forecast at first; earlier cycles supply one and temp
   await person.cycle(before);
   await person.read(Array(30).fill(1), before);
   expect((await person.usage()).forecast.likelyGb).toBeLessThan(60);
+});
+
+test("sending today's reading again does not make the meter look fresher", async () => {
+  const person = await metered([]);
+  const measuredAfter = async (gb: number) => {
+    await person.read([gb], '2027-04-10');
+    await stack.advance(HOUR);
+    return (await person.usage()).measuredThrough.slice(11, 13);
+  };
+  expect([await measuredAfter(4), await measuredAfter(4), await measuredAfter(5)]).toEqual([
+    '12',
+    '12',
+    '14',
+  ]);
+});
+
+test('a day that the meter left half measured is not taken for a whole one', async () => {
+  const person = await metered(Array(8).fill(20));
+  await world.admin.put(`${person.path}/usage`, {
+    days: [{date: '2027-04-08', gb: 10}],
+    measuredThrough: '2027-04-08T12:00:00-07:00',
+  });
+  expect((await person.usage()).forecast.likelyGb).toBeCloseTo(600, 1);
+});
+
+test("the forecast's range allows for gaps being filled in", async () => {
+  const gappy = await metered([20, ...Array(4).fill(null), ...Array(5).fill(20)]);
+  const gapless = await metered(Array(6).fill(20), {cycleEnd: '2027-04-25'});
+  const [withGaps, without] = [(await gappy.usage()).forecast, (await gapless.usage()).forecast];
+  expect([withGaps.likelyGb, without.likelyGb]).toEqual([520, 520]);
+  expect(withGaps.highGb - without.highGb).toBeCloseTo(4 * 20);
+});
+
+test('a change of plan is one account update, and the same plan again is none', async () => {
+  const person = await metered([5]);
+  await person.cycle(person.cycleStart);
+  expect(await person.notices()).toEqual([]);
+  await person.cycle(person.cycleStart, {downMbps: 1000});
+  await person.cycle(person.cycleStart, {downMbps: 1000});
+  expect(await person.notices()).toMatchObject([
+    {type: 'account', body: expect.stringContaining('1000 Mbps down')},
+  ]);
 });
 
 test('when no cycle covers today, the past still shows', async () => {

@@ -1,4 +1,4 @@
-import {addDays, DAY, daysBetween} from '../../../common/dates';
+import {addDays, type CalendarDate, daysBetween, MINUTE} from '../../../common/dates';
 import type {Forecast, Usage, UsageDay} from '../../../common/usage';
 import type {Subscriber} from '../auth/subscriber';
 import {instantOf} from '../time';
@@ -6,10 +6,14 @@ import {forecastRest, summarizeDays} from './forecast';
 import type {OverageTerms} from './putCycle';
 import type {CycleRow} from './tables';
 
-/** How much of today its reading leaves out. Half, when the meter does not say. */
-function restOfToday({account, today}: Subscriber, measuredThrough = 0): number {
-  const measured = (measuredThrough - instantOf(today, 0, account.timeZone)) / DAY;
-  return measured > 0 ? Math.max(0, 1 - measured) : 0.5;
+/** The share of a day that its reading leaves out. Half of today, when the meter does not say. */
+function unmeasuredShare({account, today}: Subscriber, date: CalendarDate, measuredThrough = 0) {
+  const start = instantOf(date, 0, account.timeZone);
+  const lastMinute = instantOf(addDays(date, 1), 0, account.timeZone) - MINUTE;
+  if (measuredThrough <= start) {
+    return date === today ? 0.5 : 0;
+  }
+  return Math.max(0, (lastMinute - measuredThrough) / (lastMinute - start));
 }
 
 export function forecastCycle(
@@ -20,10 +24,12 @@ export function forecastCycle(
 ): Forecast | null {
   const {today} = caller;
   const lastReported = days.findLast(day => day.gb !== null)?.date ?? addDays(cycle.cycleStart, -1);
-  const todayLeft = lastReported === today ? restOfToday(caller, measuredThrough) : 0;
-  const daysLeft = daysBetween(lastReported, cycle.cycleEnd) + todayLeft;
+  const lastDayLeft = unmeasuredShare(caller, lastReported, measuredThrough);
+  const daysLeft = daysBetween(lastReported, cycle.cycleEnd) + lastDayLeft;
+  const wholeDays = days.filter(({date}) => date !== lastReported || lastDayLeft === 0);
+  const gaps = days.filter(({date, gb}) => gb === null && date < lastReported).length;
   const rest = forecastRest(
-    summarizeDays(days.flatMap(({date, gb}) => (date < today && gb !== null ? gb : []))),
+    summarizeDays(wholeDays.flatMap(({gb}) => gb ?? [])),
     earlier.map(each => ({
       count: each.reportedDays,
       sum: each.usedHundredths / 100,
@@ -40,11 +46,12 @@ export function forecastCycle(
   const runsOutOn =
     hasRoom &&
     rest.likely >= leftGb &&
-    addDays(lastReported, Math.ceil(leftGb / rest.rate - todayLeft));
+    addDays(lastReported, Math.ceil(leftGb / rest.rate - lastDayLeft));
   return {
     lowGb: total(rest.low),
     likelyGb: total(rest.likely),
-    highGb: total(rest.high),
+    // A gap may yet be filled in, or may never be counted.
+    highGb: total(rest.high + gaps * rest.rate),
     runsOutOn: runsOutOn ? (runsOutOn < today ? today : runsOutOn) : null,
     dailyBudgetGb: hasRoom ? Math.floor((leftGb / Math.max(daysLeft, 1)) * 10) / 10 : null,
   };

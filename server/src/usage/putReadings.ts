@@ -11,21 +11,23 @@ const MAX_DAYS = 1200;
 const MAX_DAILY_GB = 150_000;
 const CLOCK_SKEW = 5 * MINUTE;
 
+export const readingSchema = z.object({
+  date: dateField,
+  gb: z
+    .number('Give the GB as a number.')
+    .min(0, 'A reading cannot be negative.')
+    .max(MAX_DAILY_GB, 'That is more than a line can carry in a day.'),
+});
+type Reading = z.infer<typeof readingSchema>;
+
 export const readingsInputSchema = z.object({
-  days: z
-    .array(
-      z.object({
-        date: dateField,
-        gb: z
-          .number('Give the GB as a number.')
-          .min(0, 'A reading cannot be negative.')
-          .max(MAX_DAILY_GB, 'That is more than a line can carry in a day.'),
-      }),
-    )
-    .max(MAX_DAYS, `Send at most ${MAX_DAYS} days at once.`),
+  days: z.array(readingSchema).max(MAX_DAYS, `Send at most ${MAX_DAYS} days at once.`),
   measuredThrough: instantField.optional(),
 });
 type ReadingsInput = z.infer<typeof readingsInputSchema>;
+
+/** Shifting by the exponent keeps 1.005 from rounding down as a binary fraction. */
+const toHundredths = (gb: number) => Math.round(Number(`${gb.toFixed(6)}e2`));
 
 function requireSound({now, today}: LockedAccount, {days, measuredThrough}: ReadingsInput): void {
   const seen = new Set<string>();
@@ -63,32 +65,51 @@ async function advanceMeter({tx, account}: LockedAccount, measuredThrough: numbe
   }
 }
 
-export async function putReadings(locked: LockedAccount, input: ReadingsInput): Promise<void> {
-  const {tx, account, now} = locked;
-  requireSound(locked, input);
-  const dates = input.days.map(day => day.date).sort();
-  const [first, last] = [dates[0], dates.at(-1)];
-  if (first && last) {
-    // Shifting by the exponent keeps 1.005 from rounding down as a binary fraction.
-    const rows = input.days.map(({date, gb}) => ({
-      accountId: account.id,
-      date,
-      hundredths: Math.round(Number(`${gb.toFixed(6)}e2`)),
-    }));
-    await tx
-      .deleteFrom('readings')
-      .where('accountId', '=', account.id)
-      .where('date', 'in', dates)
-      .execute();
-    await tx.insertInto('readings').values(rows).execute();
-    await refreshTotals(locked, first, last);
+/** When the readings reach to, if their sender does not say. Null when they tell nothing new. */
+async function impliedMeterTime({tx, account, now, today}: LockedAccount, last: Reading) {
+  if (last.date < today) {
+    return instantOf(addDays(last.date, 1), 0, account.timeZone) - MINUTE;
   }
-  if (input.measuredThrough) {
-    await advanceMeter(locked, Date.parse(input.measuredThrough));
-  } else if (last) {
-    await advanceMeter(
-      locked,
-      Math.min(now, instantOf(addDays(last, 1), 0, account.timeZone) - MINUTE),
-    );
+  const stored = await tx
+    .selectFrom('readings')
+    .select('hundredths')
+    .where('accountId', '=', account.id)
+    .where('date', '=', today)
+    .executeTakeFirst();
+  return stored?.hundredths === toHundredths(last.gb) ? null : now;
+}
+
+/** Checks and stores readings, and returns the dates that `refreshTotals` must then cover. */
+export async function writeReadings(locked: LockedAccount, input: ReadingsInput) {
+  const {tx, account} = locked;
+  requireSound(locked, input);
+  const days = input.days.toSorted((a, b) => (a.date < b.date ? -1 : 1));
+  const [first, last] = [days[0], days.at(-1)];
+  const measuredThrough = input.measuredThrough
+    ? Date.parse(input.measuredThrough)
+    : last && (await impliedMeterTime(locked, last));
+  if (measuredThrough) {
+    await advanceMeter(locked, measuredThrough);
+  }
+  if (!first || !last) {
+    return null;
+  }
+  const dates = days.map(day => day.date);
+  await tx
+    .deleteFrom('readings')
+    .where('accountId', '=', account.id)
+    .where('date', 'in', dates)
+    .execute();
+  await tx
+    .insertInto('readings')
+    .values(days.map(({date, gb}) => ({accountId: account.id, date, hundredths: toHundredths(gb)})))
+    .execute();
+  return {from: first.date, to: last.date};
+}
+
+export async function putReadings(locked: LockedAccount, input: ReadingsInput): Promise<void> {
+  const written = await writeReadings(locked, input);
+  if (written) {
+    await refreshTotals(locked, written.from, written.to);
   }
 }
