@@ -1,3 +1,4 @@
+import {addDays} from '../common/dates';
 import {meteredSubscriber} from '../testing/usage';
 import {expect, test} from './support/test';
 
@@ -19,4 +20,19 @@ test('acceptance check 6: 92% shows in red, and touching a point gives its day',
   await app.tap('Day by day');
   await app.sees('Daily average');
   await app.isAccessible();
+});
+
+test("at 320 wide, touching a past cycle's bar opens that cycle", async ({app, world, page}) => {
+  await page.setViewportSize({width: 320, height: 640});
+  const person = await meteredSubscriber(world, [1]);
+  const last = addDays(person.cycleStart, -30);
+  await person.cycle(last);
+  await person.read([400], last);
+  await app.signIn(person);
+  await app.tap(/^Usage/);
+  await app.sees('Last 1 cycle');
+  await app.isAccessible();
+  await page.getByLabel("Chart of each cycle's total").click();
+  await app.sees('Peak day');
+  await expect(page).toHaveURL(new RegExp(`/usage/${last}$`));
 });

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {Platform, View} from 'react-native';
 import {LineChart, type LineChartDotRenderProps} from 'react-native-chart-kit/v2';
 import {Circle, Rect} from 'react-native-svg';
 import {formatDay} from '../../../common/dates';
@@ -9,16 +8,13 @@ import {Copy} from '../../components/basics/Copy';
 import {Card} from '../../components/cards/Card';
 import {usePalette} from '../../theme/appearance';
 import {noteOn} from './api';
-import {styles} from './styles';
-
-const FONT = Platform.OS === 'web' ? '-apple-system, "Segoe UI", Roboto, sans-serif' : undefined;
+import {ChartFrame} from './ChartFrame';
 
 export const describeDay = (day: UsageDay) =>
   [day.gb !== null && `${formatGb(day.gb)} GB`, noteOn(day)].filter(Boolean).join(', ');
 
 export function DailyChart({days}: {days: UsageDay[]}) {
   const palette = usePalette();
-  const [width, setWidth] = useState(260);
   const [touched, setTouched] = useState<number>();
   const touchedDay = days[touched ?? -1];
   const heaviest = Math.max(1, ...days.map(day => day.gb ?? 0));
@@ -41,39 +37,29 @@ export function DailyChart({days}: {days: UsageDay[]}) {
 
   return (
     <Card title="Daily use (GB)">
-      <View
-        style={styles.chart}
-        onLayout={event => setWidth(event.nativeEvent.layout.width || width)}>
-        <LineChart
-          data={days.map(({date, gb}) => ({day: formatDay(date), gb}))}
-          xKey="day"
-          series={[{yKey: 'gb', color: palette.link, strokeWidth: 2}]}
-          width={width}
-          height={styles.chart.height}
-          yDomain={{min: 0, max: heaviest, nice: true}}
-          curve="linear"
-          connectNulls={false}
-          showDots
-          renderDot={drawDot}
-          showHorizontalGridLines
-          labelStrategy="skip"
-          labelMinGap={24}
-          legend={false}
-          tooltip={false}
-          crosshair
-          interaction={{mode: 'tap', onSelect: event => setTouched(event.index)}}
-          theme={{
-            background: palette.surface,
-            plotBackground: palette.surface,
-            grid: palette.track,
-            axis: palette.inputBorder,
-            text: palette.muted,
-            mutedText: palette.muted,
-            typography: {fontFamily: FONT, axisLabelSize: 12},
-          }}
-          accessibilityLabel="Chart of daily use. Day by day has the same figures as a table."
-        />
-      </View>
+      <ChartFrame>
+        {frame => (
+          <LineChart
+            {...frame}
+            data={days.map(({date, gb}) => ({day: formatDay(date), gb}))}
+            xKey="day"
+            series={[{yKey: 'gb', color: palette.link, strokeWidth: 2}]}
+            yDomain={{min: 0, max: heaviest, nice: true}}
+            curve="linear"
+            connectNulls={false}
+            showDots
+            renderDot={drawDot}
+            showHorizontalGridLines
+            labelStrategy="skip"
+            labelMinGap={24}
+            legend={false}
+            tooltip={false}
+            crosshair
+            interaction={{mode: 'tap', onSelect: event => setTouched(event.index)}}
+            accessibilityLabel="Chart of daily use. Day by day has the same figures as a table."
+          />
+        )}
+      </ChartFrame>
       <Copy kind={touchedDay ? 'strong' : 'small'} aria-live="polite">
         {touchedDay
           ? `${formatDay(touchedDay.date)}: ${describeDay(touchedDay)}`

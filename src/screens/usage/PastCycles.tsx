@@ -9,6 +9,7 @@ import {PillBar} from '../../components/basics/PillBar';
 import {Tappable} from '../../components/basics/Tappable';
 import {Card} from '../../components/cards/Card';
 import {useNav} from '../../navigation/routes';
+import {CycleBars} from './CycleBars';
 import {styles} from './styles';
 import {LEVELS} from './UsageBar';
 
@@ -21,6 +22,7 @@ export function PastCycles({cycles}: {cycles: CycleSummary[]}) {
   const largestGb = Math.max(1, ...shown.map(cycle => cycle.usedGb));
   return shown.length > 0 ? (
     <Card title={`Last ${countOf(shown.length, 'cycle')}`}>
+      <CycleBars cycles={shown} />
       <Column gap="none">
         {shown.map(({cycleStart, cycleEnd, usedGb, percent, level, reportedDays}) => {
           const total = reportedDays > 0 ? `${formatGb(usedGb, 0)} GB` : 'No data';

@@ -12,7 +12,7 @@ function summarize({usage, today}: Home): string {
   if (!usage) {
     return 'No current cycle';
   }
-  const used = formatGb(usage.usedGb, 0);
+  const used = formatGb(usage.usedGb);
   const left = countOf(daysBetween(today, usage.cycleEnd) + 1, 'day');
   return usage.allowanceGb
     ? `${used} of ${formatGb(usage.allowanceGb)} GB, ${left} left`
