@@ -1,30 +1,11 @@
-import {createHmac, randomUUID} from 'node:crypto';
-import {DAY, HOUR, MINUTE} from '../../common/dates';
-import {SECRETS} from '../../testing/secrets';
+import {randomUUID} from 'node:crypto';
+import {DAY, MINUTE} from '../../common/dates';
 import {CARDS} from '../../testing/world';
+import {paymentTools} from './support/payments';
 import {times, withStack} from './support/stack';
 
 const {stack, world} = withStack();
-
-const chargesOf = async payment =>
-  (await world.charges()).filter(charge => charge.id === payment.providerPaymentId);
-
-async function later(milliseconds: number) {
-  await stack.advance(milliseconds);
-  await stack.sweep();
-}
-
-async function pendingPayment(card?: string) {
-  const person = await world.debtor(card);
-  await world.chargesWill(card ? 'by_card' : 'pending');
-  const payment = await person.pay(12000, person.methodId);
-  await world.chargesWill('by_card');
-  expect(payment.status).toBe('pending');
-  return {person, payment, reread: () => person.get(`/v1/payments/${payment.id}`)};
-}
-
-// A wrong key makes the sandbox refuse every call, as an outage would.
-const cutOffProcessor = () => stack.restart({PAYMENTS_API_KEY: 'revoked'});
+const {chargesOf, later, pendingPayment, cutOffProcessor, sendEvent} = paymentTools(stack, world);
 
 test('acceptance check 4: paying $120.00 gives a confirmation ID and a $0.00 balance', async () => {
   const person = await world.debtor();
@@ -145,14 +126,6 @@ test('a payment settles though its card is deleted and the account suspended mea
 });
 
 describe('webhooks', () => {
-  function sendEvent(paymentId: string, status: string, key = SECRETS.PAYMENTS_WEBHOOK_KEY) {
-    const body = JSON.stringify({content: {object: {payment_id: paymentId, status}}});
-    const headers = {
-      'X-Webhook-Signature-512': createHmac('sha512', key).update(body).digest('hex'),
-    };
-    return fetch(`${stack.url}/webhooks/payments`, {method: 'POST', headers, body});
-  }
-
   test('a decline that the processor later turns into a success is credited once', async () => {
     const person = await world.debtor(CARDS.declined);
     const {providerPaymentId: id} = await person.pay(12000, person.methodId);
@@ -229,43 +202,4 @@ test('a charge stuck on a bank check is cancelled after 5 minutes, then fails', 
   await later(2 * MINUTE);
   expect((await reread()).status).toBe('failed');
   expect(await chargesOf(payment)).toMatchObject([{status: 'failed'}]);
-});
-
-describe('the operator', () => {
-  const stuckIds = async () =>
-    (await world.admin.get('/payments/stuck')).items.map(each => each.id);
-
-  test.each([
-    ['completed', 'completed', 0],
-    ['completed', 'failed', 12000],
-    ['failed', 'completed', 0],
-    ['failed', 'failed', 12000],
-  ])(
-    'resolves a stuck payment as %s; the processor says %s and wins',
-    async (said, truth, balance) => {
-      const {person, payment, reread} = await pendingPayment();
-      expect(await stuckIds()).not.toContain(payment.id);
-      await later(HOUR + MINUTE);
-      expect(await stuckIds()).toContain(payment.id);
-      await times(2, () => world.admin.put(`/payments/${payment.id}/resolution`, {status: said}));
-      expect(await person.balance()).toBe(said === 'completed' ? 0 : 12000);
-      expect(await stuckIds()).not.toContain(payment.id);
-      await world.settleCharges(truth);
-      await later(HOUR);
-      expect([(await reread()).status, await person.balance()]).toEqual([truth, balance]);
-      const alerts = (await world.admin.get('/alerts')).items.filter(
-        alert => alert.paymentId === payment.id,
-      );
-      expect(alerts).toHaveLength(said === truth ? 0 : 1);
-    },
-  );
-
-  test('cannot overrule the processor', async () => {
-    const {payment} = await pendingPayment();
-    await world.settleCharges('completed');
-    const reply = await world.admin.send('PUT', `/payments/${payment.id}/resolution`, {
-      status: 'failed',
-    });
-    expect(reply.body).toMatchObject({status: 409, code: 'already_settled'});
-  });
 });

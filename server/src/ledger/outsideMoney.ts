@@ -148,11 +148,15 @@ export async function recordReversal(
     );
   }
   if (payment.paymentId) {
-    await tx
+    const {numUpdatedRows} = await tx
       .updateTable('payments')
       .set({reversedCents: reversedCents + input.amountCents})
       .where('id', '=', payment.paymentId)
-      .execute();
+      .where('status', '=', 'completed')
+      .executeTakeFirst();
+    if (!numUpdatedRows) {
+      throw invalidField('payment', 'That payment failed, and its credit is already withdrawn.');
+    }
   }
   return postAndTell(locked, posting, 'A payment was reversed');
 }

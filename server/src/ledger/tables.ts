@@ -19,7 +19,7 @@ export interface LedgerRow {
   dueDate: string | null;
   statementId: string | null;
   paymentId: string | null;
-  /** For a reversal: the reference of the payment's entry. */
+  /** For a refund or a chargeback: the reference of the payment's entry. */
   reverses: string | null;
 }
 

@@ -13,7 +13,12 @@ const RESEND_PERIOD = 15 * MINUTE;
 const LAST_TRY_WAIT = 5 * MINUTE;
 const STUCK_LIMIT = 5 * MINUTE;
 
-const presumedFailure = (reason: string): Result => ({status: 'failed', reason, certain: false});
+/** No money was taken. That is only presumed, unless it must overrule an operator's "completed". */
+const notCharged = (payment: PaymentRow, reason: string): Result => ({
+  status: 'failed',
+  reason,
+  certain: payment.status === 'completed',
+});
 
 function resultOf(payment: PaymentRow, record: ProcessorRecord, askedAt: number): Result | null {
   switch (record.state) {
@@ -24,17 +29,14 @@ function resultOf(payment: PaymentRow, record: ProcessorRecord, askedAt: number)
     case 'declined':
       return {status: 'failed', reason: record.reason, certain: true};
     case 'cancelled':
-      return {
-        ...presumedFailure(
-          'Your bank asked for a check that could not be completed. Try another card.',
-        ),
-        // Against an operator's "completed", a cancellation is the processor's clear word.
-        certain: payment.status === 'completed',
-      };
+      return notCharged(
+        payment,
+        'Your bank asked for a check that could not be completed. Try another card.',
+      );
     case 'unknown':
       return askedAt >= payment.createdAt + RESEND_PERIOD &&
         askedAt >= payment.lastSentAt + LAST_TRY_WAIT
-        ? presumedFailure('The payment did not reach the card processor.')
+        ? notCharged(payment, 'The payment did not reach the card processor.')
         : null;
     default:
       return null;
@@ -101,7 +103,8 @@ async function updateUnlessSettled(
 
 async function pressOn(services: Services, payment: PaymentRow, record: ProcessorRecord) {
   const now = services.clock();
-  if (record.state === 'unknown' && now < payment.createdAt + RESEND_PERIOD) {
+  const maySend = payment.status === 'pending' && now < payment.createdAt + RESEND_PERIOD;
+  if (record.state === 'unknown' && maySend) {
     // Written first, so that no process gives up on a charge that is on its way.
     if (await updateUnlessSettled(services, payment, {lastSentAt: now})) {
       await sendPayment(services, payment);
@@ -114,11 +117,12 @@ async function pressOn(services: Services, payment: PaymentRow, record: Processo
   }
 }
 
-function nextCheck(payment: PaymentRow, now: number): number | null {
+/** Rechecks end only on an answer, so an outage cannot run the week out. */
+function nextCheck(payment: PaymentRow, now: number, wasAnswered: boolean): number | null {
   if (payment.status === 'pending') {
     return backOff(now, payment.createdAt, 2 * SECOND, MINUTE);
   }
-  return payment.recheckUntil && now < payment.recheckUntil
+  return payment.recheckUntil && (now < payment.recheckUntil || !wasAnswered)
     ? backOff(now, payment.settledAt ?? now, MINUTE, 6 * HOUR)
     : null;
 }
@@ -129,16 +133,17 @@ export const unsettledPayments = sweepDueRows({
   concurrency: 16,
   async work(services, due) {
     let payment = due;
+    let wasAnswered = false;
     try {
       const retrieved = await retrievePayment(services, due);
       payment = retrieved.payment;
-      if (payment.status === 'pending') {
-        await pressOn(services, payment, retrieved.record);
-      }
+      wasAnswered = true;
+      await pressOn(services, payment, retrieved.record);
     } catch (err) {
       // Someone may be watching this payment, so it is not left to wait out its lease.
       services.log.warn({err, paymentId: due.id}, 'a payment could not be checked');
     }
-    await updateUnlessSettled(services, payment, {checkAt: nextCheck(payment, services.clock())});
+    const checkAt = nextCheck(payment, services.clock(), wasAnswered);
+    await updateUnlessSettled(services, payment, {checkAt});
   },
 });

@@ -17,6 +17,7 @@ export type Result = ({status: 'completed'} | {status: 'failed'; reason: string}
 };
 
 const entryReference = (payment: PaymentRow) => `payment:${payment.confirmationId}`;
+const keptCents = (payment: PaymentRow) => payment.amountCents - payment.reversedCents;
 
 /** Names what a payment covers, such as `November and December statements`. */
 async function describeCoverage({tx}: LockedAccount, dues: Due[], amountCents: number) {
@@ -44,30 +45,29 @@ async function describeCoverage({tx}: LockedAccount, dues: Due[], amountCents: n
 }
 
 async function credit(locked: LockedAccount, payment: PaymentRow) {
-  const appliedTo = await describeCoverage(locked, duesOf(locked.account), payment.amountCents);
+  const appliedTo = await describeCoverage(locked, duesOf(locked.account), keptCents(payment));
   const reference = entryReference(payment);
   const entry = await post(locked, {
     // An earlier credit, set by the operator, may have been withdrawn.
     reference: (await findEntry(locked, reference)) ? `${reference}:again` : reference,
     kind: 'payment',
     description: `Payment with ${cardName(payment)}`,
-    amountCents: -payment.amountCents,
+    amountCents: -keptCents(payment),
     paymentId: payment.id,
   });
-  return {appliedTo, balanceAfterCents: entry.balanceCents, failureReason: null, reversedCents: 0};
+  return {appliedTo, balanceAfterCents: entry.balanceCents, failureReason: null};
 }
 
 /** Takes back the credit of a payment that an operator marked completed by mistake. */
 async function withdrawCredit(locked: LockedAccount, payment: PaymentRow): Promise<void> {
   const reference = entryReference(payment);
-  if (payment.amountCents > payment.reversedCents && (await findEntry(locked, reference))) {
+  if (keptCents(payment) > 0 && (await findEntry(locked, reference))) {
     await post(locked, {
       reference: `void:${payment.confirmationId}`,
       kind: 'reversal',
       description: `Payment with ${cardName(payment)} did not go through`,
-      amountCents: payment.amountCents - payment.reversedCents,
+      amountCents: keptCents(payment),
       paymentId: payment.id,
-      reverses: reference,
     });
   }
 }
@@ -81,7 +81,7 @@ async function announce(locked: LockedAccount, payment: PaymentRow, result: Resu
       ? `${what} went through${overruled ? ' after all' : ''}. Confirmation ID ${payment.confirmationId}.`
       : `${what} did not go through: ${result.reason.replace(/\.?$/, '.')}`;
   await notify(locked, {
-    key: `payment:${payment.id}:${result.status}`,
+    key: `payment:${payment.id}:${result.status}${overruled ? ':overruled' : ''}`,
     type: 'billing',
     title: result.status === 'completed' ? 'Payment received' : 'Payment failed',
     body: `${outcome} Your balance is ${formatBalance(account.balanceCents)}.`,
