@@ -34,6 +34,22 @@ test('lists, tables and images pasted from Word or Google Docs survive', async (
   );
 });
 
+test("Word's lists keep their nesting and their numbers", async () => {
+  const item = (level, marker, text) =>
+    `<p style='mso-list:l0 level${level} lfo1'><!--[if !supportLists]-->${marker}<!--[endif]-->${text}</p>\n`;
+  const word = [
+    item(1, '1.', 'One'),
+    item(2, 'o', 'Dot'),
+    item(1, '2.', 'Two'),
+    item(2, 'a.', 'Letter'),
+    '<p>Wait.</p>',
+    item(1, '3.', 'Three'),
+  ].join('');
+  expect((await publish(word)).bodyHtml.replaceAll('\n', '')).toBe(
+    '<ol><li>One<ul><li>Dot</li></ul></li><li>Two<ol><li>Letter</li></ol></li></ol><p>Wait.</p><ol start="3"><li>Three</li></ol>',
+  );
+});
+
 test('an oversized article is refused clearly', async () => {
   await expect(publish(`<p>${'word '.repeat(30_000)}</p>`)).rejects.toThrow(
     /413.*over 100000 characters/,

@@ -1,5 +1,6 @@
 import sanitizeHtml, {type Attributes} from 'sanitize-html';
 import {readLink} from '../../../common/help';
+import {restoreWordLists} from './wordLists';
 
 const TAGS =
   'h2 h3 h4 p br hr ul ol li strong em u sub sup code pre blockquote a img table caption thead tbody tfoot tr th td'.split(
@@ -15,25 +16,6 @@ const ATTRIBUTES: Record<string, string[]> = {
 const RENAMED: Record<string, string> = {h1: 'h2', h5: 'h4', h6: 'h4', b: 'strong', i: 'em'};
 const MAX_NESTING = 40;
 const IMAGE_SOURCE = /^(https:\/\/|data:image\/(png|jpeg|gif|webp);base64,)/i;
-
-const WORD_BULLET =
-  /<!(?:--)?\[if !supportLists\](?:--)?>([^]{0,2000}?)<!(?:--)?\[endif\](?:--)?>/gi;
-const NUMBERED = /^\(?(\d+|[a-z]{1,4})[.)]/i;
-
-/** Word pastes a list as paragraphs that each begin with a typed bullet or number. */
-function restoreWordLists(html: string): string {
-  const asItems = html.replace(
-    /<p\b[^<>]{0,500}?mso-list[^<>]{0,500}>([^]{0,8000}?)<\/p>/gi,
-    (_paragraph, inner: string) => {
-      const marker = sanitizeHtml(inner.match(WORD_BULLET)?.[0] ?? '', {allowedTags: []}).trim();
-      const list = NUMBERED.test(marker) ? 'ol' : 'ul';
-      return `<${list} data-word><li>${inner.replace(WORD_BULLET, '')}</li></${list} data-word>`;
-    },
-  );
-  return asItems
-    .replace(/<\/(ul|ol) data-word>\s*<\1 data-word>/g, '')
-    .replace(/ data-word>/g, '>');
-}
 
 /** Google Docs says bold and italic in styles, and wraps everything in a `b` that is not bold. */
 function tagFor(tag: string, {style = '', href = '', src = ''}: Attributes): string {

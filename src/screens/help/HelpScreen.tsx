@@ -10,6 +10,7 @@ import {EmptyView, LoadingView} from '../../components/states/StateViews';
 import type {RouteProps} from '../../navigation/routes';
 import {useLibrary} from './api';
 import {ArticleList, ArticleRow} from './ArticleList';
+import {splitGuide} from './steps';
 import {StillStuck} from './StillStuck';
 import {useSearch} from './useSearch';
 
@@ -25,10 +26,17 @@ const isUnder = (article: Article, service: Service | null) =>
 
 /** A service's own troubleshooting guides first, then its other articles, then shared ones. */
 const rankOf = ({alsoIn, bodyHtml}: Article) =>
-  alsoIn.length > 0 ? 2 : Number(!bodyHtml.includes('<h2>Step 1'));
+  alsoIn.length > 0 ? 2 : Number(splitGuide(bodyHtml).steps.length === 0);
 
 function Groups({articles, service}: {articles: Article[]; service: Service | null}) {
-  const ordered = useMemo(() => [...articles].sort((a, b) => rankOf(a) - rankOf(b)), [articles]);
+  const ordered = useMemo(
+    () =>
+      articles
+        .map(article => ({article, rank: rankOf(article)}))
+        .sort((a, b) => a.rank - b.rank)
+        .map(({article}) => article),
+    [articles],
+  );
   if (articles.length === 0) {
     return (
       <EmptyView
