@@ -18,6 +18,7 @@ test('without ever opening Help, a guide can be found and read offline after a r
   await app.isAccessible();
   await app.field('Search').fill('qzxv');
   await app.sees('Nothing fits that');
+  await app.sees(/^Call /);
   await app.field('Search').fill('internet is out');
   await app.tap(/^No Internet connection/);
   await app.sees('Check power and cables');
