@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 export const entryKindSchema = z.enum([
+  'opening',
   'statement',
   'correction',
   'payment',

@@ -1,12 +1,6 @@
 import {existsSync} from 'node:fs';
-import path from 'node:path';
 import {chromium} from '@playwright/test';
-
-/** The first of these programs that is installed. Debian keeps servers in /usr/sbin. */
-export function findProgram(...names: string[]): string | undefined {
-  const folders = [...(process.env.PATH ?? '').split(path.delimiter), '/usr/sbin'];
-  return names.flatMap(name => folders.map(folder => path.join(folder, name))).find(existsSync);
-}
+import {findProgram} from '../testing/findProgram';
 
 export function findChromium(): string | undefined {
   return (

@@ -1,6 +1,8 @@
 // Runs every check, or those named as arguments, and ends with a summary.
 import {spawnSync} from 'node:child_process';
-import {findChromium, findProgram} from './programs';
+import {findChromium} from './programs';
+import {findProgram} from '../testing/findProgram';
+import {findMysql, withMysql} from '../testing/mysqlServer';
 
 interface Check {
   name: string;
@@ -9,8 +11,7 @@ interface Check {
   missing?: string | false;
 }
 
-const hasDatabaseUrl = Boolean(process.env.TEST_DATABASE_URL);
-const withMysql = hasDatabaseUrl ? '' : 'bash scripts/with-mysql.sh ';
+const noMysql = !findMysql() && 'install MariaDB or MySQL (apt-get install mariadb-server)';
 
 const checks: Check[] = [
   {name: 'lint', command: 'npm run -s lint'},
@@ -19,12 +20,10 @@ const checks: Check[] = [
   {name: 'sqlite', command: 'jest --selectProjects unit sqlite'},
   {
     name: 'mysql',
-    command: `${withMysql}jest --selectProjects mysql`,
-    missing:
-      !hasDatabaseUrl &&
-      !findProgram('mariadbd', 'mysqld') &&
-      'install MariaDB or MySQL (apt-get install mariadb-server), or set TEST_DATABASE_URL',
+    command: 'jest --selectProjects mysql',
+    missing: !process.env.TEST_DATABASE_URL && noMysql,
   },
+  {name: 'cluster', command: 'jest --selectProjects cluster', missing: noMysql},
   {
     name: 'snmp',
     command: 'jest --selectProjects snmp',
@@ -41,12 +40,13 @@ const checks: Check[] = [
   },
 ];
 
-function outcomeOf({name, command, missing}: Check) {
+async function outcomeOf({name, command, missing}: Check) {
   if (missing) {
     return process.env.CI ? 'failed' : 'skipped';
   }
   console.log(`\n== ${name}: ${command}`);
-  return spawnSync(command, {shell: true, stdio: 'inherit'}).status === 0 ? 'passed' : 'failed';
+  const run = () => spawnSync(command, {shell: true, stdio: 'inherit'});
+  return (name === 'mysql' ? await withMysql(run) : run()).status === 0 ? 'passed' : 'failed';
 }
 
 const named = process.argv.slice(2);
@@ -57,16 +57,20 @@ if (unknown) {
   );
   process.exit(2);
 }
-const results = checks
-  .filter(check => named.length === 0 || named.includes(check.name))
-  .map(check => ({...check, outcome: outcomeOf(check)}));
-
-console.log();
-for (const {name, outcome, missing} of results) {
-  console.log(`${name.padEnd(9)}${outcome}${missing ? `: ${missing}` : ''}`);
+async function main() {
+  const results: (Check & {outcome: string})[] = [];
+  for (const check of checks.filter(({name}) => named.length === 0 || named.includes(name))) {
+    results.push({...check, outcome: await outcomeOf(check)});
+  }
+  console.log();
+  for (const {name, outcome, missing} of results) {
+    console.log(`${name.padEnd(9)}${outcome}${missing ? `: ${missing}` : ''}`);
+  }
+  const count = (outcome: string) => results.filter(result => result.outcome === outcome).length;
+  console.log(
+    `checks: ${count('passed')} passed, ${count('failed')} failed, ${count('skipped')} skipped`,
+  );
+  process.exitCode = count('failed') > 0 ? 1 : 0;
 }
-const count = (outcome: string) => results.filter(result => result.outcome === outcome).length;
-console.log(
-  `checks: ${count('passed')} passed, ${count('failed')} failed, ${count('skipped')} skipped`,
-);
-process.exitCode = count('failed') > 0 ? 1 : 0;
+
+main();

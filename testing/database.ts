@@ -8,7 +8,7 @@ export type DatabaseKind = 'sqlite' | 'mysql';
 
 async function onMysql(statement: string) {
   if (!process.env.TEST_DATABASE_URL) {
-    throw new Error('Set TEST_DATABASE_URL, or run this through scripts/with-mysql.sh.');
+    throw new Error('Set TEST_DATABASE_URL, or run this through npm test.');
   }
   const connection = await createConnection(process.env.TEST_DATABASE_URL);
   await connection.query(statement).finally(() => connection.end());

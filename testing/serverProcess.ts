@@ -12,11 +12,15 @@ export const runCli = (args: string[], settings: Environment) =>
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 
-/** `cable-account serve` as a process of its own, which keeps its port across kills. */
-export async function serverProcess() {
+export async function freePort(): Promise<string> {
   const probe = await listen(0, '127.0.0.1');
   await probe.close();
-  const {url} = probe;
+  return new URL(probe.url).port;
+}
+
+/** `cable-account serve` as a process of its own, which keeps its port across kills. */
+export async function serverProcess() {
+  const url = `http://127.0.0.1:${await freePort()}`;
   let child: ChildProcess | undefined;
   return {
     url,
@@ -29,9 +33,9 @@ export async function serverProcess() {
         await sleep(50);
       }
     },
-    async kill() {
-      if (child?.kill('SIGKILL')) {
-        await once(child, 'exit');
+    async kill(signal: NodeJS.Signals = 'SIGKILL') {
+      if (child?.kill(signal)) {
+        return (await once(child, 'exit'))[0];
       }
     },
   };

@@ -30,7 +30,7 @@ export async function startStack({database = 'sqlite', settings, live = false}: 
     sandboxUrl: sandbox.url,
     sandbox,
     logs,
-    environment: serverEnvironment,
+    environment: {...serverEnvironment, ...scratch.settings},
     get services() {
       return server.services;
     },

@@ -121,9 +121,9 @@ export function createWorld(stack: Pick<ForkedStack, 'url' | 'sandboxUrl' | 'now
 
   async function codeSentTo(address: string): Promise<string> {
     for (let tries = 0; tries < 50; tries += 1) {
-      const mail = (await mailTo(address)).findLast(({text}) => text.startsWith('Your code'));
+      const mail = (await mailTo(address)).findLast(({text}: any) => text.startsWith('Your code'));
       if (mail) {
-        return /Your code is (\w+)/.exec(mail.text)[1];
+        return /Your code is (\w+)/.exec(mail.text)![1]!;
       }
       await new Promise(resolve => setTimeout(resolve, 100));
     }

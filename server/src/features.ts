@@ -17,6 +17,9 @@ import {ledger} from './ledger';
 import {notifications} from './notifications';
 import {payments} from './payments';
 import {statements} from './statements';
+import {imports} from './imports';
+import {exportFeeds} from './exports';
+import {operation} from './operation';
 
 // Express tries routes in order, so the busiest comes first.
 export const features: Feature[] = [
@@ -38,6 +41,9 @@ export const features: Feature[] = [
   contact,
   chat,
   profile,
+  imports,
+  exportFeeds,
+  operation,
 ];
 
 export const routes = features.flatMap(feature => feature.routes ?? []);

@@ -14,6 +14,7 @@ import type {Services} from './services';
 import {type Environment, readSettings, settingsSchema} from './settings';
 import {scheduleSweeps} from './sweeps/scheduler';
 import type {Clock} from './time';
+import {createMetrics} from './operation/metrics';
 
 export interface ServerOptions {
   clock?: Clock;
@@ -48,6 +49,7 @@ export async function startServer(
     clock,
     throttles,
     log,
+    metrics: createMetrics({db, clock}),
     processor: createHyperswitch(settings),
     printer: createPrinter(log),
     accessTokens: createAccessTokens(settings.TOKEN_SECRET, clock),

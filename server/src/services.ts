@@ -7,6 +7,7 @@ import type {Printer} from './pdf/printer';
 import type {CardProcessor} from './processor/cardProcessor';
 import type {Settings} from './settings';
 import type {Clock} from './time';
+import type {Metrics} from './operation/metrics';
 
 /** All that storing and reading records needs; commands run with this much. */
 export interface Storage {
@@ -17,6 +18,7 @@ export interface Storage {
 export interface Services extends Storage {
   settings: Settings;
   log: Log;
+  metrics: Metrics;
   processor: CardProcessor;
   mailer: Transporter;
   printer: Printer;

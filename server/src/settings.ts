@@ -30,6 +30,7 @@ export const settingsSchema = storageSettingsSchema.extend({
   ADMIN_TOKEN: secret,
   AGENT_TOKEN: secret.optional(),
   EDITOR_TOKEN: secret.optional(),
+  METRICS_TOKEN: secret.optional(),
   PAYMENTS_URL: webAddressSetting,
   PAYMENTS_API_KEY: requiredSetting,
   PAYMENTS_WEBHOOK_KEY: requiredSetting,

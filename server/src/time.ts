@@ -36,7 +36,29 @@ export function serviceTime(instant: number, timeZone: string): ServiceTime {
   return `${wall}${offset < 0 ? '-' : '+'}${hoursAndMinutes}`;
 }
 
+const KEPT_INSTANTS = 5000;
+const instants = new Map<string, number>();
+
+/** Remembered, since a batch of accounts asks for the same few and each is slow to find. */
 export function instantOf(date: CalendarDate, hour: number, timeZone: string): number {
-  const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
-  return new TZDate(year, month - 1, day, hour, timeZone).getTime();
+  const key = `${date} ${hour} ${timeZone}`;
+  let instant = instants.get(key);
+  if (instant === undefined) {
+    const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
+    instant = new TZDate(year, month - 1, day, hour, timeZone).getTime();
+    if (instants.size === KEPT_INSTANTS) {
+      instants.clear();
+    }
+    instants.set(key, instant);
+  }
+  return instant;
+}
+
+/** An ISO time that has no offset is the wall clock in this zone. */
+export function withOffset(time: string, timeZone: string): ServiceTime {
+  const offset = serviceTime(
+    instantOf(time.slice(0, 10), Number(time.slice(11, 13)), timeZone),
+    timeZone,
+  ).slice(19);
+  return time.length === 19 ? time + offset : time;
 }

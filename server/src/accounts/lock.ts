@@ -16,14 +16,30 @@ export interface LockedAccount {
 }
 
 /** Updating the account's row is its lock, on either database. */
+const takeLock = (tx: Tx) =>
+  tx.updateTable('accounts').set(eb => ({lockCount: eb('lockCount', '+', 1)}));
+
+const asLocked = (tx: Tx, account: AccountRow, now: number): LockedAccount => ({
+  tx,
+  account,
+  now,
+  today: dateAt(now, account.timeZone),
+});
+
 export async function lockAccount(tx: Tx, accountId: string, now: number): Promise<LockedAccount> {
-  await tx
-    .updateTable('accounts')
-    .set(eb => ({lockCount: eb('lockCount', '+', 1)}))
-    .where('id', '=', accountId)
+  await takeLock(tx).where('id', '=', accountId).execute();
+  return asLocked(tx, await readAccount(tx, accountId), now);
+}
+
+/** Locks many accounts at once. A number that names none is left out. */
+export async function lockAccounts(tx: Tx, numbers: string[], now: number) {
+  await takeLock(tx).where('accountNumber', 'in', numbers).execute();
+  const accounts = await tx
+    .selectFrom('accounts')
+    .selectAll()
+    .where('accountNumber', 'in', numbers)
     .execute();
-  const account = await readAccount(tx, accountId);
-  return {tx, account, now, today: dateAt(now, account.timeZone)};
+  return accounts.map(account => asLocked(tx, account, now));
 }
 
 export function withAccount<Result>(

@@ -50,7 +50,7 @@ export async function putAccount(
   const existing = await findAccountByNumber(tx, accountNumber);
   if (!existing) {
     const blank = {balanceCents: 0, dues: '[]', recentTotals: '[]', lockCount: 0, textNumber: null};
-    const account = {id: newId(), accountNumber, ...facts, ...blank};
+    const account = {id: newId(), accountNumber, ...facts, ...blank, openedOn: null};
     await tx.insertInto('accounts').values(account).execute();
     return account;
   }

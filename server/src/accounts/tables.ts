@@ -15,6 +15,8 @@ export interface AccountRow {
   timeZone: string;
   contactEmail: string | null;
   textNumber: string | null;
+  /** The date of the opening balance, if there is one. */
+  openedOn: string | null;
   /** The ledger's sum. This and the next two are rewritten with every posting, for Home. */
   balanceCents: number;
   /** JSON: what is unpaid, soonest first. */

@@ -13,7 +13,6 @@ import {retryOnDuplicate} from '../db/retryOnDuplicate';
 import type {Feature} from '../feature';
 import {byId} from '../http/params';
 import {found} from '../http/problem';
-import {recordListRoute} from '../http/recordList';
 import {route} from '../http/route';
 import {findOrder, offeredAddOns, orderAddOn, settleOrder} from './orders';
 
@@ -72,11 +71,6 @@ export const addOns: Feature = {
           }),
         ),
     }),
-    recordListRoute(
-      'add-on-orders',
-      'Add-on orders, with the price and terms agreed to',
-      'add_on_orders',
-    ),
     route({
       method: 'put',
       path: '/admin/v1/add-on-orders/:id',

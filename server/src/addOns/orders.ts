@@ -116,7 +116,7 @@ export async function settleOrder(
   }
   await locked.tx
     .updateTable('add_on_orders')
-    .set({status, heldAddOnId: status === 'active' ? order.addOnId : null})
+    .set({status, heldAddOnId: status === 'active' ? order.addOnId : null, exportSequence: null})
     .where('id', '=', id)
     .execute();
   await announce(locked, {...order, status});

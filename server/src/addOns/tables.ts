@@ -1,6 +1,7 @@
 import type {AddOnOrder} from '../../../common/addOns';
+import type {Exported} from '../exports/tables';
 
-export interface OrderRow extends Omit<AddOnOrder, 'createdAt'> {
+export interface OrderRow extends Omit<AddOnOrder, 'createdAt'>, Exported {
   /** The add-on unless the order failed. Being unique in the account, it allows one order. */
   heldAddOnId: string | null;
   /** The name, price and terms are copied, as a record of what was agreed to. */

@@ -2,10 +2,10 @@ import {z} from 'zod';
 import {centerFactsSchema, centerSchema, type Place} from '../../../common/centers';
 import {listOf, referenceField, zipField} from '../../../common/fields';
 import {locateZip} from '../accounts/places';
-import {retryOnDuplicate} from '../db/retryOnDuplicate';
 import type {Feature} from '../feature';
 import {invalidField} from '../http/problem';
 import {route} from '../http/route';
+import {putCenter} from './putCenter';
 
 const LISTED = 10;
 const EARTH_RADIUS_MILES = 3958.8;
@@ -64,16 +64,7 @@ export const centers: Feature = {
       method: 'put',
       summary: 'Add or replace a payment center',
       body: centerFactsSchema,
-      handle: ({params: {id}, body}, {db}) =>
-        retryOnDuplicate(() =>
-          db.write(async tx => {
-            await tx.deleteFrom('payment_centers').where('id', '=', id).execute();
-            await tx
-              .insertInto('payment_centers')
-              .values({id, facts: JSON.stringify(body)})
-              .execute();
-          }),
-        ),
+      handle: ({params: {id}, body}, {db}) => db.write(tx => putCenter(tx, id, body)),
     }),
     route({
       ...centerRoute,

@@ -1,13 +1,18 @@
-import {Command} from 'commander';
+import {Argument, Command, Option} from 'commander';
 import {config as loadEnvFile} from 'dotenv';
-import {countOf} from '../../../common/words';
 import {version} from '../../../package.json';
 import {startSandbox} from '../sandbox/sandbox';
 import {startServer} from '../server';
 import {UsageError} from '../settings';
 import {startDemo} from './demo';
-import {verifyAccounts} from './verify';
-import {withStorage} from './withStorage';
+import {exportKindNames} from '../exports/kinds';
+import {Problem} from '../http/problem';
+import {describeFault, FaultyFile} from '../imports/faults';
+import {importKindNames} from '../imports/kinds';
+import {backupCommand, restoreCommand} from './backupCommands';
+import {exportCommand} from './exportCommand';
+import {importCommand} from './importCommand';
+import {verifyCommand} from './verifyCommand';
 
 function stopOnSignal(running: {stop(): Promise<void>}): void {
   let stopping: Promise<void> | undefined;
@@ -48,15 +53,48 @@ program
   });
 
 program
+  .command('import')
+  .description('load a CSV file; one with faults changes nothing')
+  .addArgument(new Argument('<kind>', 'what the file holds').choices(importKindNames))
+  .argument('<file>', 'the file, or - for standard input')
+  .option('--dry-run', 'check the file and write nothing')
+  .action(importCommand);
+
+program
+  .command('export')
+  .description("write CSV of what the provider's systems need back, oldest first")
+  .addArgument(new Argument('<kind>', 'what the file holds').choices(exportKindNames))
+  .addOption(
+    new Option('--after <cursor>', 'only what is new or changed since').conflicts('cursorFile'),
+  )
+  .option('--cursor-file <file>', 'resume from this file, and update it at the end')
+  .action(exportCommand);
+
+program
   .command('verify')
   .description("check every account's ledger, statements and payments against each other")
-  .action(async () => {
-    const {accounts, faults} = await withStorage(storage => verifyAccounts(storage, console.log));
-    console.log(`Checked ${countOf(accounts, 'account')}: ${countOf(faults, 'fault')}.`);
-    process.exitCode = faults > 0 ? 1 : 0;
-  });
+  .argument('[file]', "also compare balances with the provider's CSV: account_number,balance")
+  .action(verifyCommand);
+
+program
+  .command('backup')
+  .description('copy the SQLite database, while the server runs')
+  .argument('<file>')
+  .action(backupCommand);
+
+program
+  .command('restore')
+  .description('put a backup into an empty DATA_DIR')
+  .argument('<file>')
+  .action(restoreCommand);
 
 program.parseAsync().catch(error => {
-  console.error(error instanceof UsageError ? error.message : error);
+  if (error instanceof FaultyFile) {
+    error.faults.forEach(fault => console.error(describeFault(fault)));
+  }
+  // An error with a `syscall` is the system's word on a file, such as that it is missing.
+  const isMendable =
+    error.syscall || [UsageError, FaultyFile, Problem].some(kind => error instanceof kind);
+  console.error(isMendable ? error.message : error);
   process.exit(1);
 });

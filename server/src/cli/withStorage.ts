@@ -1,16 +1,24 @@
 import {existsSync} from 'node:fs';
+
 import {openDatabase} from '../db/database';
 import {sqliteFile} from '../db/dialects';
 import type {Storage} from '../services';
-import {readSettings, storageSettingsSchema, UsageError} from '../settings';
+import {readSettings, type StorageSettings, storageSettingsSchema, UsageError} from '../settings';
 
-/** Opens the database for a command that reads it, which must not pass on an empty new one. */
-export async function withStorage<Result>(work: (storage: Storage) => Promise<Result>) {
+/** A command that reads the database must not pass on an empty new one. */
+export function requireDatabase({DATABASE_URL, DATA_DIR}: StorageSettings): void {
+  if (!DATABASE_URL && !existsSync(sqliteFile(DATA_DIR))) {
+    throw new UsageError(`There is no database in ${DATA_DIR}. Set DATA_DIR or DATABASE_URL.`);
+  }
+}
+
+export async function withStorage<Result>(
+  work: (storage: Storage) => Promise<Result>,
+  {mayCreate = false} = {},
+) {
   const settings = readSettings(storageSettingsSchema, process.env);
-  if (!settings.DATABASE_URL && !existsSync(sqliteFile(settings.DATA_DIR))) {
-    throw new UsageError(
-      `There is no database in ${settings.DATA_DIR}. Set DATA_DIR or DATABASE_URL.`,
-    );
+  if (!mayCreate) {
+    requireDatabase(settings);
   }
   const db = await openDatabase(settings);
   return work({db, clock: Date.now}).finally(db.close);

@@ -2,7 +2,6 @@ import {feedbackSchema, textEnrollmentSchema, textStatusSchema} from '../../../c
 import {withAccount} from '../accounts/lock';
 import {presentAccount} from '../accounts/present';
 import type {Feature} from '../feature';
-import {recordListRoute} from '../http/recordList';
 import {route} from '../http/route';
 import {newId} from '../ids';
 import {requireUsMobile, setTextNumber} from './texts';
@@ -52,7 +51,5 @@ export const contact: Feature = {
         );
       },
     }),
-    recordListRoute('text-consents', 'Consents to texts, given and withdrawn', 'text_consents'),
-    recordListRoute('feedback', 'Feedback from subscribers', 'feedback'),
   ],
 };

@@ -1,6 +1,7 @@
 import type {Feedback} from '../../../common/contact';
+import type {Exported} from '../exports/tables';
 
-interface Submission {
+interface Submission extends Exported {
   id: string;
   accountId: string;
   createdAt: number;

@@ -1,7 +1,7 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import type {Compilable, Kysely, Transaction} from 'kysely';
-import type {StorageSettings} from '../settings';
-import {type Engine, isLockConflict, openMysql, openSqlite} from './dialects';
+import {type StorageSettings, UsageError} from '../settings';
+import {type Engine, isDatabaseDown, isLockConflict, openMysql, openSqlite} from './dialects';
 import {migrate} from './migrate';
 import {Slot} from './slot';
 import type {Tables} from './tables';
@@ -33,7 +33,9 @@ export async function openDatabase(settings: StorageSettings): Promise<Database>
     : await openSqlite(settings.DATA_DIR);
   await migrate(engine).catch(async error => {
     await engine.close();
-    throw error;
+    throw isDatabaseDown(error)
+      ? new UsageError(`Cannot open DATABASE_URL (${error.code}).`)
+      : error;
   });
 
   return {

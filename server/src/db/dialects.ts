@@ -44,12 +44,16 @@ export const isLockConflict = (error: unknown) =>
 export const isDuplicateKey = (error: unknown) =>
   /^(SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)|ER_DUP_ENTRY)$/.test(errorCode(error));
 
+/** mysql2 marks every error that costs it the connection as fatal. */
+export const isDatabaseDown = (error: unknown) =>
+  (error as {fatal?: boolean} | null)?.fatal === true || errorCode(error) === 'ER_SERVER_SHUTDOWN';
+
 /** MySQL commits each schema change alone, so a step that a kill split is met again. */
 export const isRepeatedSchemaChange = (error: unknown) =>
   /^ER_DUP_(KEYNAME|FIELDNAME)$/.test(errorCode(error));
 
 const LOCK_WAIT_MS = 30_000;
-const CACHED_STATEMENTS = 500;
+const CACHED_SQL_CHARACTERS = 200_000;
 
 /** SQLite's own wait would block the event loop, so the wait happens here. */
 async function whenUnlocked<Result>(attempt: () => Result | Promise<Result>): Promise<Result> {
@@ -83,11 +87,14 @@ async function connectSqlite(file: string, synchronous: string, timeout: number)
 
 function sqliteKysely(connection: Sqlite.Database) {
   const statements = new Map<string, Sqlite.Statement>();
+  let cachedCharacters = 0;
   const prepare = (text: string) => {
     let statement = statements.get(text);
     if (!statement) {
-      if (statements.size >= CACHED_STATEMENTS) {
+      cachedCharacters += text.length;
+      if (cachedCharacters > CACHED_SQL_CHARACTERS) {
         statements.clear();
+        cachedCharacters = text.length;
       }
       // Queries use MySQL's name for this function.
       statement = connection.prepare(text.replaceAll('json_arrayagg(', 'json_group_array('));

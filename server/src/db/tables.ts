@@ -15,6 +15,7 @@ import type {LedgerTables} from '../ledger/tables';
 import type {NotificationTables} from '../notifications/tables';
 import type {PaymentTables} from '../payments/tables';
 import type {StatementTables} from '../statements/tables';
+import type {ExportTables} from '../exports/tables';
 
 /** Dates are strings, instants are epoch milliseconds, flags are 0 or 1, and JSON is text. */
 export interface Tables
@@ -35,6 +36,7 @@ export interface Tables
     AddOnTables,
     ContactTables,
     ChatTables,
-    ProfileTables {
+    ProfileTables,
+    ExportTables {
   migrations: {name: string};
 }

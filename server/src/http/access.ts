@@ -18,6 +18,8 @@ export interface Caller {
   editor: undefined;
   /** The agent console's token, which opens nothing else. */
   agent: undefined;
+  /** The metrics scraper's token, which opens nothing else, or the admin's. */
+  monitor: undefined;
 }
 export type Access = keyof Caller;
 
@@ -52,4 +54,5 @@ export const guards: {[Who in Access]: Guard<Who>} = {
   admin: (req, {settings}) => requireToken(req, [settings.ADMIN_TOKEN]),
   editor: (req, {settings}) => requireToken(req, [settings.EDITOR_TOKEN, settings.ADMIN_TOKEN]),
   agent: (req, {settings}) => requireToken(req, [settings.AGENT_TOKEN]),
+  monitor: (req, {settings}) => requireToken(req, [settings.METRICS_TOKEN, settings.ADMIN_TOKEN]),
 };

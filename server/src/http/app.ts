@@ -1,28 +1,21 @@
 import cors from 'cors';
 import express, {type Express} from 'express';
 import helmet from 'helmet';
-import {z} from 'zod';
 import type {Services} from '../services';
 import {mountRoute} from './mount';
 import {describeApi} from './openapi';
 import {notFound, problemHandler} from './problem';
-import {route, type Route} from './route';
+import {type Route} from './route';
 import {webApp} from './webApp';
-
-const health = route({
-  method: 'get',
-  path: '/health',
-  summary: 'Whether the process is up',
-  access: 'public',
-  reply: z.object({status: z.literal('ok')}),
-  handle: async () => ({status: 'ok' as const}),
-});
+import {observeRequests} from './observe';
 
 /** The middleware in front of every route. */
-export function baseApp({settings}: Services): Express {
+export function baseApp(services: Services): Express {
+  const {settings} = services;
   const app = express();
   app.set('etag', false).set('trust proxy', settings.TRUSTED_PROXIES);
   app.use(
+    observeRequests(services),
     helmet({
       contentSecurityPolicy: {useDefaults: false, directives: {defaultSrc: ["'none'"]}},
       // The browser build keeps hold of the card window that it opens, to close it.
@@ -33,9 +26,8 @@ export function baseApp({settings}: Services): Express {
   return app;
 }
 
-export function createApp(services: Services, featureRoutes: Route[]): Express {
+export function createApp(services: Services, routes: Route[]): Express {
   const app = baseApp(services);
-  const routes = [...featureRoutes, health];
   routes.forEach(each => mountRoute(app, each, services));
   let description: object | undefined;
   app.get('/openapi.json', (_req, res) => res.json((description ??= describeApi(routes))));

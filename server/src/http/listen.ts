@@ -4,6 +4,9 @@ import type {AddressInfo} from 'node:net';
 import {UsageError} from '../settings';
 
 const DRAIN_MS = 20_000;
+const MAX_CONNECTIONS = 20_000;
+/** Longer than a proxy's usual 60 seconds, so that it never reuses a socket as it closes. */
+const KEEP_ALIVE_MS = 65_000;
 
 export interface Listener {
   http: Server;
@@ -13,7 +16,8 @@ export interface Listener {
 }
 
 export async function listen(port: number, host: string): Promise<Listener> {
-  const http = createServer().listen(port, host);
+  const http = createServer({keepAliveTimeout: KEEP_ALIVE_MS}).listen(port, host);
+  http.maxConnections = MAX_CONNECTIONS;
   await once(http, 'listening').catch(error => {
     throw new UsageError(`Cannot listen on ${host}:${port} (${error.code}). Set another PORT.`);
   });

@@ -29,7 +29,9 @@ export function mountRoute(app: Express, route: Route, services: Services): void
     const body = route.body && parseInput(route.body, req.body ?? {});
     res.status(successStatus(route));
     const reply = await route.handle({caller, params, query, body, req, res}, services);
-    if (reply instanceof Content) {
+    if (res.headersSent) {
+      res.end(`${JSON.stringify(reply)}\n`);
+    } else if (reply instanceof Content) {
       if (reply.filename) {
         res.attachment(reply.filename);
       }

@@ -12,16 +12,17 @@ const SECURITY_SCHEMES: Record<Access, string | null> = {
   admin: 'adminToken',
   editor: 'editorToken',
   agent: 'agentToken',
+  monitor: 'metricsToken',
 };
 
 const problem = problemSchema.meta({id: 'Problem'});
 
-function replyContent({reply}: Route) {
-  return typeof reply === 'string' ? {[reply]: {}} : reply && {'application/json': {schema: reply}};
-}
+const contentOf = (shape: Route['reply']) =>
+  typeof shape === 'string' ? {[shape]: {}} : shape && {'application/json': {schema: shape}};
 
 function describeRoute(route: Route): RouteConfig {
   const scheme = SECURITY_SCHEMES[route.access];
+  const bodyContent = contentOf(route.upload ?? route.body);
   return {
     method: route.method,
     path: route.path.replace(/:(\w+)/g, '{$1}'),
@@ -30,10 +31,10 @@ function describeRoute(route: Route): RouteConfig {
     request: {
       params: route.params,
       query: route.query,
-      body: route.body && {required: true, content: {'application/json': {schema: route.body}}},
+      body: bodyContent && {required: true, content: bodyContent},
     },
     responses: {
-      [successStatus(route)]: {description: 'Success', content: replyContent(route)},
+      [successStatus(route)]: {description: 'Success', content: contentOf(route.reply)},
       default: {description: 'A problem', content: {'application/problem+json': {schema: problem}}},
     },
   };

@@ -3,6 +3,7 @@ import type {ErrorRequestHandler} from 'express';
 import type {z} from 'zod';
 import type {ProblemBody} from '../../../common/problem';
 import type {Log} from '../log';
+import {isDatabaseDown} from '../db/dialects';
 
 /** A refusal with a stable code and a message fit to show a subscriber. */
 export class Problem extends Error {
@@ -73,13 +74,20 @@ export function problemHandler(log: Log): ErrorRequestHandler {
     let problem = error instanceof Problem ? error : fromExpress(error);
     if (!problem) {
       log.error({err: error, method: req.method, route: req.route?.path}, 'request failed');
-      problem = new Problem(500, 'server_error', 'Something went wrong on our side. Try again.');
-    }
-    if (res.headersSent) {
-      res.destroy();
-      return;
+      problem = isDatabaseDown(error)
+        ? new Problem(503, 'unavailable', 'We are briefly unavailable. Try again in a moment.', {
+            retryAfterSeconds: 5,
+          })
+        : new Problem(500, 'server_error', 'Something went wrong on our side. Try again.');
     }
     const {status, code, message: detail, members} = problem;
+    const title = STATUS_CODES[status] ?? 'Error';
+    const body: ProblemBody = {...members, type: 'about:blank', title, status, code, detail};
+    // A reply that streams its progress ends with the problem, as its last line.
+    if (res.headersSent) {
+      res.end(`${JSON.stringify(body)}\n`);
+      return;
+    }
     const {retryAfterSeconds} = members as {retryAfterSeconds?: number};
     if (retryAfterSeconds !== undefined) {
       res.set('Retry-After', String(retryAfterSeconds));
@@ -87,8 +95,6 @@ export function problemHandler(log: Log): ErrorRequestHandler {
     if (status === 401) {
       res.set('WWW-Authenticate', 'Bearer');
     }
-    const title = STATUS_CODES[status] ?? 'Error';
-    const body: ProblemBody = {...members, type: 'about:blank', title, status, code, detail};
     res.status(status).type('application/problem+json').json(body);
   };
 }

@@ -31,6 +31,8 @@ interface RouteSpec<Who extends Access, Params, Query, Body, Reply> {
   maxBodyBytes?: number;
   /** Hands the body over as bytes, in `req.body`, such as to check a signature. */
   rawBody?: boolean;
+  /** The media type of a body that the handler streams from `req` itself. */
+  upload?: MediaType;
   /** A schema for JSON, a media type for `Content`, or nothing for a 204. */
   reply?: Reply;
   status?: number;

@@ -1,9 +1,9 @@
-import type {CalendarDate} from '../../../common/dates';
 import type {Due} from './dues';
 import type {LedgerRow} from './tables';
+import type {StatementRow} from '../statements/tables';
 
 type Entry = Pick<LedgerRow, 'kind' | 'amountCents' | 'dueDate' | 'statementId'>;
-type StatementDates = {periodStart: CalendarDate; dueDate: CalendarDate};
+type Billed = Pick<StatementRow, 'periodStart' | 'dueDate' | 'totalCents' | 'inOpening'>;
 
 interface Debt extends Due {
   paidCents: number;
@@ -62,7 +62,7 @@ class Book {
   }
 }
 
-function debtOf(entry: Entry, statement: StatementDates | undefined): Debt {
+function debtOf(entry: Entry, statement: Billed | undefined): Debt {
   const dates = [entry.dueDate, statement?.dueDate].flatMap(date => date ?? []);
   return {
     cents: entry.amountCents,
@@ -73,12 +73,28 @@ function debtOf(entry: Entry, statement: StatementDates | undefined): Debt {
   };
 }
 
+/** An opening balance is what was unpaid of the statements before it, which is the newest. */
+function openingDebts(entry: Entry, statements: Map<string, Billed>): Debt[] {
+  let left = entry.amountCents;
+  const debts = [...statements]
+    .filter(([, statement]) => statement.inOpening && statement.totalCents > 0)
+    .sort(([, a], [, b]) => b.periodStart.localeCompare(a.periodStart))
+    .map(([statementId, statement]) => {
+      const amountCents = Math.min(left, statement.totalCents);
+      left -= amountCents;
+      return debtOf({...entry, amountCents, statementId}, statement);
+    });
+  return [...debts, debtOf({...entry, amountCents: left}, undefined)];
+}
+
 /** Replays an account's ledger, in the order posted, into what is still unpaid, soonest first. */
-export function allocate(entries: Entry[], statements: Map<string, StatementDates>): Due[] {
+export function allocate(entries: Entry[], statements: Map<string, Billed>): Due[] {
   const book = new Book();
   for (const entry of entries) {
     if (entry.kind === 'reversal') {
       book.takeBack(entry.amountCents);
+    } else if (entry.kind === 'opening' && entry.amountCents > 0) {
+      openingDebts(entry, statements).forEach(debt => book.owe(debt));
     } else if (entry.amountCents > 0) {
       const debt = debtOf(entry, statements.get(entry.statementId ?? ''));
       book.owe(debt);

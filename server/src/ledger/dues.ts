@@ -1,7 +1,7 @@
 import type {CalendarDate} from '../../../common/dates';
 import type {AccountRow} from '../accounts/tables';
 
-/** An unpaid part of the balance. One without a statement is a debit adjustment. */
+/** An unpaid part of the balance. One without a statement is an adjustment or an opening balance. */
 export interface Due {
   cents: number;
   dueDate: CalendarDate;

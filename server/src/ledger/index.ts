@@ -14,6 +14,7 @@ import {
   reversalSchema,
 } from './outsideMoney';
 import type {LedgerRow} from './tables';
+import {openingBalanceSchema, recordOpeningBalance} from './opening';
 
 function presentEntry(row: LedgerRow): ActivityEntry {
   const {kind, description, date, amountCents, balanceCents, statementId, paymentId} = row;
@@ -62,6 +63,19 @@ export const ledger: Feature = {
           .execute();
         return toPage(rows.map(presentEntry));
       },
+    }),
+    route({
+      method: 'put',
+      path: '/admin/v1/accounts/:number/opening-balance',
+      summary: 'Start the ledger from a dated balance; earlier statements are then history',
+      access: 'admin',
+      params: byAccountNumber,
+      body: openingBalanceSchema,
+      reply: activityEntrySchema,
+      handle: ({params, body}, services) =>
+        withAccountNumber(services, params.number, locked =>
+          recordOpeningBalance(locked, body),
+        ).then(presentEntry),
     }),
     recordingRoute(
       'outside-payments',

@@ -5,9 +5,11 @@ import {centsField, dateField, line, referenceField} from '../../../common/field
 import {formatBalance, formatMoney, sumCents} from '../../../common/money';
 import type {LockedAccount} from '../accounts/lock';
 import {invalidField, Problem} from '../http/problem';
-import {notify} from '../notifications/notify';
+import {isNews, notify} from '../notifications/notify';
 import {findEntry, post, type Posting, soonestDueDate} from './post';
 import type {LedgerRow} from './tables';
+import {findAppPayment} from './appPayment';
+import {requireAfterOpening} from './opening';
 
 const positiveCents = centsField.positive('Give an amount above zero.');
 
@@ -15,6 +17,9 @@ export const outsidePaymentSchema = z.object({
   amountCents: positiveCents,
   paidOn: dateField,
   channel: z.enum(['payment_center', 'mail', 'phone', 'bank', 'other']).default('other'),
+  confirmationId: line(64)
+    .optional()
+    .describe('Of a payment made in the app, which is not counted again.'),
 });
 
 export const adjustmentSchema = z.object({
@@ -22,6 +27,7 @@ export const adjustmentSchema = z.object({
     .refine(cents => cents !== 0, 'Give an amount other than zero.')
     .describe('Positive is a charge; negative is a credit.'),
   description: line(200),
+  postedOn: dateField.optional().describe('Today, unless given.'),
   dueDate: dateField.optional(),
 });
 
@@ -56,6 +62,9 @@ async function findRepeat(locked: LockedAccount, posting: Posting): Promise<Ledg
 
 async function postAndTell(locked: LockedAccount, posting: Posting, title: string) {
   const entry = await post(locked, posting);
+  if (!isNews(entry.date, locked.today)) {
+    return entry;
+  }
   const amount = formatMoney(Math.abs(entry.amountCents));
   const due = entry.dueDate ? `, due ${formatDate(entry.dueDate)}` : '';
   await notify(locked, {
@@ -73,9 +82,15 @@ export async function recordOutsidePayment(
   reference: string,
   input: z.infer<typeof outsidePaymentSchema>,
 ): Promise<LedgerRow> {
+  const names = [reference, input.confirmationId ?? reference];
+  const own = await findAppPayment(locked, names, input.amountCents);
+  if (own) {
+    return own;
+  }
   if (input.paidOn > locked.today) {
     throw invalidField('paidOn', 'A payment cannot be dated in the future.');
   }
+  requireAfterOpening(locked, input.paidOn);
   const posting: Posting = {
     reference: `outside:${reference}`,
     kind: 'outside_payment',
@@ -89,8 +104,14 @@ export async function recordOutsidePayment(
 export async function recordAdjustment(
   locked: LockedAccount,
   reference: string,
-  {amountCents, description, dueDate = ''}: z.infer<typeof adjustmentSchema>,
+  {amountCents, description, postedOn, dueDate = ''}: z.infer<typeof adjustmentSchema>,
 ): Promise<LedgerRow> {
+  if (postedOn) {
+    if (postedOn > locked.today) {
+      throw invalidField('postedOn', 'An adjustment cannot be dated in the future.');
+    }
+    requireAfterOpening(locked, postedOn);
+  }
   const soonest = soonestDueDate(locked.today);
   const isCharge = amountCents > 0;
   const posting: Posting = {
@@ -99,6 +120,7 @@ export async function recordAdjustment(
     description,
     amountCents,
     dueDate: isCharge ? (dueDate > soonest ? dueDate : soonest) : null,
+    ...(postedOn && {date: postedOn}),
   };
   const title = isCharge ? 'A charge was added to your account' : 'You received a credit';
   return (await findRepeat(locked, posting)) ?? postAndTell(locked, posting, title);
@@ -150,7 +172,7 @@ export async function recordReversal(
   if (payment.paymentId) {
     const {numUpdatedRows} = await tx
       .updateTable('payments')
-      .set({reversedCents: reversedCents + input.amountCents})
+      .set({reversedCents: reversedCents + input.amountCents, exportSequence: null})
       .where('id', '=', payment.paymentId)
       .where('status', '=', 'completed')
       .executeTakeFirst();

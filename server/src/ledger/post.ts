@@ -17,6 +17,17 @@ export const findEntry = ({tx, account}: LockedAccount, reference: string) =>
     .where('reference', '=', reference)
     .executeTakeFirst();
 
+/** Whether the provider has posted anything, as opposed to the subscriber paying ahead. */
+export const hasProviderEntries = async ({tx, account}: LockedAccount) =>
+  undefined !==
+  (await tx
+    .selectFrom('ledger')
+    .select('position')
+    .where('accountId', '=', account.id)
+    .where('kind', '!=', 'payment')
+    .limit(1)
+    .executeTakeFirst());
+
 /** The one way that a balance changes. */
 export async function post(locked: LockedAccount, posting: Posting): Promise<LedgerRow> {
   const {tx, account, now, today} = locked;

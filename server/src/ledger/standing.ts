@@ -16,7 +16,7 @@ export async function deriveStanding(db: Reader, accountId: string) {
   const stored = await db
     .selectFrom('statements')
     .select(['id', 'periodStart', 'periodEnd', 'totalCents', 'dueDate'])
-    .select(['remainingCents', 'remainingDueDate'])
+    .select(['remainingCents', 'remainingDueDate', 'inOpening'])
     .where('accountId', '=', accountId)
     .orderBy('periodStart', 'desc')
     .execute();

@@ -39,11 +39,11 @@ export async function findLedgerFaults(db: Reader, account: AccountRow): Promise
 
   const statements = await db
     .selectFrom('statements')
-    .select(['id', 'periodStart', 'totalCents'])
+    .select(['id', 'periodStart', 'totalCents', 'inOpening'])
     .where('accountId', '=', account.id)
     .execute();
-  for (const {id, periodStart, totalCents} of statements) {
-    if (sumWhere(entry => entry.statementId === id) !== totalCents) {
+  for (const {id, periodStart, totalCents, inOpening} of statements) {
+    if (sumWhere(entry => entry.statementId === id) !== (inOpening ? 0 : totalCents)) {
       faults.push(`the statement from ${periodStart} differs from its ledger entries`);
     }
   }

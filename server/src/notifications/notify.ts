@@ -4,6 +4,7 @@ import {findUserOfAccount} from '../auth/users';
 import {newId} from '../ids';
 import {queueEmail} from './emails';
 import {prefsOf} from './prefs';
+import {type CalendarDate, daysBetween} from '../../../common/dates';
 
 export interface Notice {
   /** Names the event. A second notice with the same key is dropped. */
@@ -16,6 +17,9 @@ export interface Notice {
 
 // With no push service a closed app hears nothing, and these cost money to miss.
 const EMAILED_TYPES: Notice['type'][] = ['billing', 'due_date'];
+
+/** What is over a week old is history being loaded, and nobody is told of it. */
+export const isNews = (date: CalendarDate, today: CalendarDate) => daysBetween(date, today) <= 7;
 
 /** Puts a notice in the inbox of the account's user, in the transaction that caused it. */
 export async function notify(locked: LockedAccount, notice: Notice): Promise<void> {

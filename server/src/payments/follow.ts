@@ -132,7 +132,7 @@ export const unsettledPayments = sweepDueRows({
   dueAt: 'checkAt',
   concurrency: 16,
   async work(services, due) {
-    let payment = due;
+    let payment: PaymentRow = due;
     let wasAnswered = false;
     try {
       const retrieved = await retrievePayment(services, due);

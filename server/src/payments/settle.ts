@@ -124,7 +124,7 @@ export async function settle(locked: LockedAccount, payment: PaymentRow, result:
         balanceAfterCents: null,
       });
     }
-    Object.assign(changes, {status: result.status, settledAt: now});
+    Object.assign(changes, {status: result.status, settledAt: now, exportSequence: null});
     await announce(locked, payment, result);
   }
   await tx.updateTable('payments').set(changes).where('id', '=', payment.id).execute();

@@ -1,6 +1,7 @@
 import type {Payment} from '../../../common/payments';
+import type {Exported} from '../exports/tables';
 
-export interface PaymentRow {
+export interface PaymentRow extends Exported {
   id: string;
   accountId: string;
   idempotencyKey: string;

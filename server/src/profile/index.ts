@@ -1,13 +1,12 @@
 import {z} from 'zod';
 import {passwordChangeSchema, profileSchema} from '../../../common/profile';
-import {type LockedAccount, withAccount} from '../accounts/lock';
+import {type LockedAccount, withAccount, withAccountNumber} from '../accounts/lock';
 import {presentAccount} from '../accounts/present';
 import {findUserOfAccount} from '../auth/users';
 import type {Reader} from '../db/database';
 import type {Feature} from '../feature';
-import {byId} from '../http/params';
+import {byAccountNumber, byId} from '../http/params';
 import {found} from '../http/problem';
-import {recordListRoute} from '../http/recordList';
 import {route} from '../http/route';
 import {newId} from '../ids';
 import {notify} from '../notifications/notify';
@@ -77,7 +76,14 @@ export const profile: Feature = {
       access: 'anySubscriber',
       handle: ({caller}, services) => withAccount(services, caller.account.id, requestDeletion),
     }),
-    recordListRoute('deletion-requests', 'Requests for data deletion', 'deletion_requests'),
+    route({
+      method: 'delete',
+      path: '/admin/v1/accounts/:number/login',
+      summary: 'Free an account that the wrong person claimed, so that its holder can register',
+      access: 'admin',
+      params: byAccountNumber,
+      handle: ({params}, services) => withAccountNumber(services, params.number, removeLogin),
+    }),
     route({
       method: 'put',
       path: '/admin/v1/deletion-requests/:id',
@@ -91,11 +97,6 @@ export const profile: Feature = {
           // A repeat must not remove a login that was registered since.
           if ((await findRequestBy(locked.tx, 'id', id))?.status === 'requested') {
             await removeLogin(locked);
-            await locked.tx
-              .updateTable('deletion_requests')
-              .set({status: 'completed', openAccountId: null})
-              .where('id', '=', id)
-              .execute();
           }
         });
       },

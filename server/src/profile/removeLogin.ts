@@ -29,5 +29,11 @@ export async function removeLogin(locked: LockedAccount): Promise<void> {
   for (const table of ['sessions', 'notifications'] as const) {
     await tx.deleteFrom(table).where('userId', '=', userId).execute();
   }
+  // Left open, the request could later be carried out on the next person's login.
+  await tx
+    .updateTable('deletion_requests')
+    .set({status: 'completed', openAccountId: null, exportSequence: null})
+    .where('openAccountId', '=', account.id)
+    .execute();
   await tx.deleteFrom('users').where('id', '=', userId).execute();
 }

@@ -1,5 +1,7 @@
+import type {Exported} from '../exports/tables';
+
 export interface ProfileTables {
-  deletion_requests: {
+  deletion_requests: Exported & {
     id: string;
     accountId: string;
     /** The account until the request is completed. */

@@ -11,7 +11,11 @@ export interface AccountSummary {
   amountDueCents: number;
 }
 
-export async function summarizeAccount(db: Reader, statement: Statement): Promise<AccountSummary> {
+/** Null for a statement from before the opening balance, when the balance is not known. */
+export async function summarizeAccount(
+  db: Reader,
+  statement: Statement,
+): Promise<AccountSummary | null> {
   const entries = await db
     .selectFrom('ledger')
     .selectAll()
@@ -19,8 +23,11 @@ export async function summarizeAccount(db: Reader, statement: Statement): Promis
     .orderBy('position')
     .execute();
   const own = entries.findIndex(entry => entry.statementId === statement.id);
-  const earlier = entries.slice(0, Math.max(own, 0));
-  const previous = earlier.findLastIndex(entry => entry.kind === 'statement');
+  if (own < 0) {
+    return null;
+  }
+  const earlier = entries.slice(0, own);
+  const previous = earlier.findLastIndex(entry => ['statement', 'opening'].includes(entry.kind));
   const previousBalanceCents = earlier[previous]?.balanceCents ?? 0;
   const between = earlier.slice(previous + 1);
   const carriedCents = previousBalanceCents + sumCents(between, entry => entry.amountCents);

@@ -6,9 +6,10 @@ import type {Feature} from '../feature';
 import {byAccountNumber, byId} from '../http/params';
 import {Content, route} from '../http/route';
 import {summarizeAccount} from './accountSummary';
-import {putStatement, statementInputSchema} from './putStatement';
+import {putStatement} from './putStatement';
 import {listStatements, readStatement} from './read';
 import {dueDateReminders} from './reminders';
+import {statementInputSchema} from './statementInput';
 
 export const statements: Feature = {
   routes: [

@@ -1,8 +1,6 @@
-import {z} from 'zod';
-import {type CalendarDate, formatDate} from '../../../common/dates';
-import {centsField, dateField} from '../../../common/fields';
+import {addDays, type CalendarDate, formatDate} from '../../../common/dates';
 import {formatBalance, formatMoney, sumCents} from '../../../common/money';
-import {lineItemSchema, statementMonth} from '../../../common/statements';
+import {statementMonth} from '../../../common/statements';
 import type {LockedAccount} from '../accounts/lock';
 import {invalidField} from '../http/problem';
 import {newId} from '../ids';
@@ -10,35 +8,52 @@ import {post, soonestDueDate} from '../ledger/post';
 import {refreshStanding} from '../ledger/standing';
 import {notify} from '../notifications/notify';
 import type {StatementRow} from './tables';
+import type {StatementInput} from './statementInput';
 
-const MAX_LINE_ITEMS = 500;
-
-export const statementInputSchema = z.object({
-  periodEnd: dateField,
-  lineItems: z.array(lineItemSchema).max(MAX_LINE_ITEMS, `Use at most ${MAX_LINE_ITEMS} lines.`),
-  taxCents: centsField,
-  dueDate: dateField,
-});
-export type StatementInput = z.infer<typeof statementInputSchema>;
+/** A statement is issued at most this long before its period starts. */
+const MAX_DAYS_IN_ADVANCE = 31;
 
 type Facts = Pick<
   StatementRow,
   'periodStart' | 'periodEnd' | 'lineItems' | 'taxCents' | 'totalCents' | 'dueDate'
 >;
 
-async function issue(locked: LockedAccount, facts: Facts): Promise<string> {
+function isInOpening({account: {openedOn}}: LockedAccount, facts: Facts, issuedOn?: CalendarDate) {
+  if (!openedOn || issuedOn) {
+    return Boolean(openedOn && issuedOn && issuedOn <= openedOn);
+  }
+  if (facts.dueDate > openedOn && facts.periodStart <= addDays(openedOn, MAX_DAYS_IN_ADVANCE)) {
+    throw invalidField(
+      'issuedOn',
+      `Say when this was issued, since the opening balance of ${formatDate(openedOn)} may already count it.`,
+    );
+  }
+  return facts.dueDate <= openedOn;
+}
+
+async function issue(
+  locked: LockedAccount,
+  facts: Facts,
+  issuedOn?: CalendarDate,
+): Promise<string> {
   const {tx, account, today} = locked;
   const id = newId();
+  const inOpening = isInOpening(locked, facts, issuedOn) ? 1 : null;
   await tx
     .insertInto('statements')
-    .values({...facts, id, accountId: account.id, revision: 0, remainingCents: 0})
+    .values({...facts, id, accountId: account.id, revision: 0, remainingCents: 0, inOpening})
     .execute();
+  if (inOpening) {
+    await refreshStanding(locked);
+    return id;
+  }
+  const date = issuedOn ?? facts.periodEnd;
   await post(locked, {
     reference: `statement:${facts.periodStart}`,
     kind: 'statement',
     description: `${statementMonth(facts, 'MMMM yyyy')} statement`,
     amountCents: facts.totalCents,
-    date: facts.periodEnd < today ? facts.periodEnd : today,
+    date: date < today ? date : today,
     statementId: id,
   });
   // One that is already past due is being loaded late, and is no news.
@@ -65,7 +80,7 @@ async function correct(locked: LockedAccount, before: StatementRow, facts: Facts
     .where('id', '=', before.id)
     .execute();
   const deltaCents = facts.totalCents - before.totalCents;
-  if (deltaCents === 0) {
+  if (deltaCents === 0 || before.inOpening) {
     await refreshStanding(locked);
     return;
   }
@@ -90,7 +105,7 @@ async function correct(locked: LockedAccount, before: StatementRow, facts: Facts
 export async function putStatement(
   locked: LockedAccount,
   periodStart: CalendarDate,
-  input: StatementInput,
+  {issuedOn, ...input}: StatementInput,
 ): Promise<string> {
   for (const field of ['periodEnd', 'dueDate'] as const) {
     if (input[field] < periodStart) {
@@ -110,7 +125,7 @@ export async function putStatement(
     .where('periodStart', '=', periodStart)
     .executeTakeFirst();
   if (!before) {
-    return issue(locked, facts);
+    return issue(locked, facts, issuedOn);
   }
   if (Object.entries(facts).some(([fact, value]) => before[fact as keyof Facts] !== value)) {
     await correct(locked, before, facts);

@@ -8,7 +8,7 @@ import type {AccountSummary} from './accountSummary';
 export interface StatementDocument {
   account: Account;
   statement: Statement;
-  summary: AccountSummary;
+  summary: AccountSummary | null;
   notices: string[];
 }
 
@@ -17,9 +17,7 @@ function noteOf({explanation, promotionEnds}: LineItem): string {
   return [explanation, promotion].filter(Boolean).join(' ');
 }
 
-export function statementPdf({account, statement, summary, notices}: StatementDocument) {
-  const period = formatPeriod(statement.periodStart, statement.periodEnd);
-  const paper = new Paper(`Statement for ${period}`, account);
+function addSummary(paper: Paper, statement: Statement, summary: AccountSummary): void {
   const amountDue = formatBalance(summary.amountDueCents);
   paper.letterhead({
     label: 'Amount due',
@@ -39,6 +37,21 @@ export function statementPdf({account, statement, summary, notices}: StatementDo
   paper.row('New charges', formatMoney(statement.totalCents));
   paper.row('Amount due', amountDue, {bold: true});
   paper.paragraph('Payments made after this statement was issued are in the app, under Activity.');
+}
+
+export function statementPdf({account, statement, summary, notices}: StatementDocument) {
+  const period = formatPeriod(statement.periodStart, statement.periodEnd);
+  const paper = new Paper(`Statement for ${period}`, account);
+  if (summary) {
+    addSummary(paper, statement, summary);
+  } else {
+    paper.letterhead({
+      label: 'New charges',
+      value: formatMoney(statement.totalCents),
+      note: `Due ${formatDate(statement.dueDate)}`,
+    });
+    paper.paragraph("This copy shows the period's charges only. Your balance is in the app.");
+  }
 
   paper.heading('New charges');
   for (const {name, items} of groupLineItems(statement.lineItems)) {

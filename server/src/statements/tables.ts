@@ -7,6 +7,8 @@ export interface StatementRow {
   taxCents: number;
   totalCents: number;
   dueDate: string;
+  /** 1 when the opening balance already counts it, so that it has no ledger entry. */
+  inOpening: number | null;
   /** How many times it has been corrected. */
   revision: number;
   /** This and the next are derived from the ledger. */

@@ -11,9 +11,10 @@ export function scheduleSweeps(services: Services, sweeps: [string, Sweep][]) {
   const jobs = sweeps.map(
     ([name, sweep]) =>
       new Cron(EVERY_TWO_SECONDS, {protect: true}, () => {
-        const run = sweep(services, stopping.signal).catch(err =>
-          services.log.error({err, sweep: name}, 'sweep failed'),
-        );
+        const run = sweep(services, stopping.signal).catch(err => {
+          services.metrics.sweepFailures.inc({sweep: name});
+          services.log.error({err, sweep: name}, 'sweep failed');
+        });
         latestRuns.set(name, run);
         return run;
       }),

@@ -6,7 +6,7 @@ import type {Feature} from '../feature';
 import {byAccountNumber} from '../http/params';
 import {route} from '../http/route';
 import {cycleInputSchema, putCycle} from './putCycle';
-import {putReadings, readingsInputSchema} from './putReadings';
+import {putReadings, readingsInputSchema, requireSound} from './putReadings';
 import {readCycle, readUsage} from './read';
 
 export const usage: Feature = {
@@ -48,7 +48,9 @@ export const usage: Feature = {
       params: byAccountNumber,
       body: readingsInputSchema,
       handle: ({params, body}, services) =>
-        withAccountNumber(services, params.number, locked => putReadings(locked, body)),
+        withAccountNumber(services, params.number, locked =>
+          putReadings(locked.tx, [requireSound({...body, locked})]),
+        ),
     }),
   ],
 };

@@ -3,7 +3,7 @@ import {addDays, type CalendarDate, daysBetween, formatDate} from '../../../comm
 import {centsField, dateField, line} from '../../../common/fields';
 import type {LockedAccount} from '../accounts/lock';
 import {invalidField} from '../http/problem';
-import {notify} from '../notifications/notify';
+import {isNews, notify} from '../notifications/notify';
 import {instantOf} from '../time';
 import type {CycleRow} from './tables';
 import {cyclesTouching, refreshTotals} from './totals';
@@ -15,7 +15,7 @@ const wholeNumber = z
   .min(0, 'This cannot be negative.')
   .max(1_000_000, 'Give at most 1,000,000.');
 
-const overageSchema = z.object({
+export const overageSchema = z.object({
   blockGb: wholeNumber.min(1),
   blockCents: centsField.positive(),
   capCents: centsField.positive(),
@@ -71,8 +71,9 @@ export async function putCycle(
         .insertInto('cycles')
         .values({accountId: account.id, cycleStart, ...facts, ...blank})
         .execute());
-  await refreshTotals(locked, cycleStart, input.cycleEnd);
-  if (before && describePlan(before) !== describePlan(input) && input.cycleEnd >= locked.today) {
+  await refreshTotals(tx, [locked], cycleStart, input.cycleEnd);
+  const isCurrent = touching[0] ? input.cycleEnd >= locked.today : isNews(cycleStart, locked.today);
+  if (before && isCurrent && describePlan(before) !== describePlan(input)) {
     await notify(locked, {
       key: `plan:${account.lockCount}`,
       type: 'account',

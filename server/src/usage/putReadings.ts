@@ -1,7 +1,10 @@
 import {z} from 'zod';
-import {addDays, MINUTE} from '../../../common/dates';
+
+import {addDays, type CalendarDate, MINUTE} from '../../../common/dates';
 import {dateField, instantField} from '../../../common/fields';
 import type {LockedAccount} from '../accounts/lock';
+import type {Tx} from '../db/database';
+import {replaceRows} from '../db/replaceRows';
 import {invalidField, invalidFields} from '../http/problem';
 import {instantOf} from '../time';
 import {refreshTotals} from './totals';
@@ -24,48 +27,36 @@ export const readingsInputSchema = z.object({
   days: z.array(readingSchema).max(MAX_DAYS, `Send at most ${MAX_DAYS} days at once.`),
   measuredThrough: instantField.optional(),
 });
-type ReadingsInput = z.infer<typeof readingsInputSchema>;
+type Report = z.infer<typeof readingsInputSchema> & {locked: LockedAccount};
 
-/** Shifting by the exponent keeps 1.005 from rounding down as a binary fraction. */
-const toHundredths = (gb: number) => Math.round(Number(`${gb.toFixed(6)}e2`));
+/** Rounding to millionths first keeps 1.005 from rounding down as a binary fraction. */
+const toHundredths = (gb: number) => Math.round(Math.round(gb * 1e6) / 1e4);
 
-function requireSound({now, today}: LockedAccount, {days, measuredThrough}: ReadingsInput): void {
+export const futureDateFault = (date: CalendarDate, today: CalendarDate) =>
+  date > today && `${date} is in the future.`;
+
+export function requireSound(report: Report): Report {
+  const {locked, days, measuredThrough} = report;
   const seen = new Set<string>();
   const faults = days.flatMap(({date}, index) => {
     const message =
-      (date > today && `${date} is in the future.`) ||
-      (seen.has(date) && `${date} is given twice.`);
+      futureDateFault(date, locked.today) || (seen.has(date) && `${date} is given twice.`);
     seen.add(date);
     return message ? {field: `days.${index}.date`, message} : [];
   });
   if (faults.length > 0) {
     throw invalidFields(faults);
   }
-  if (measuredThrough && Date.parse(measuredThrough) > now + CLOCK_SKEW) {
+  if (measuredThrough && Date.parse(measuredThrough) > locked.now + CLOCK_SKEW) {
     throw invalidField('measuredThrough', 'This time is in the future.');
   }
+  return report;
 }
 
-/** Never moves back, since an old day may be sent again long after newer ones. */
-async function advanceMeter({tx, account}: LockedAccount, measuredThrough: number): Promise<void> {
-  const accountId = account.id;
-  const meter = await tx
-    .selectFrom('meters')
-    .selectAll()
-    .where('accountId', '=', accountId)
-    .executeTakeFirst();
-  if (!meter) {
-    await tx.insertInto('meters').values({accountId, measuredThrough}).execute();
-  } else if (measuredThrough > meter.measuredThrough) {
-    await tx
-      .updateTable('meters')
-      .set({measuredThrough})
-      .where('accountId', '=', accountId)
-      .execute();
-  }
-}
+const latestOf = (days: Reading[]) =>
+  days.reduce((latest, day) => (day.date > latest.date ? day : latest));
 
-/** When the readings reach to, if their sender does not say. Null when they tell nothing new. */
+/** When the readings reach to, if their sender does not say. Zero when they tell nothing new. */
 async function impliedMeterTime({tx, account, now, today}: LockedAccount, last: Reading) {
   if (last.date < today) {
     return instantOf(addDays(last.date, 1), 0, account.timeZone) - MINUTE;
@@ -76,40 +67,50 @@ async function impliedMeterTime({tx, account, now, today}: LockedAccount, last: 
     .where('accountId', '=', account.id)
     .where('date', '=', today)
     .executeTakeFirst();
-  return stored?.hundredths === toHundredths(last.gb) ? null : now;
+  return stored?.hundredths === toHundredths(last.gb) ? 0 : now;
 }
 
-/** Checks and stores readings, and returns the dates that `refreshTotals` must then cover. */
-export async function writeReadings(locked: LockedAccount, input: ReadingsInput) {
-  const {tx, account} = locked;
-  requireSound(locked, input);
-  const days = input.days.toSorted((a, b) => (a.date < b.date ? -1 : 1));
-  const [first, last] = [days[0], days.at(-1)];
-  const measuredThrough = input.measuredThrough
-    ? Date.parse(input.measuredThrough)
-    : last && (await impliedMeterTime(locked, last));
-  if (measuredThrough) {
-    await advanceMeter(locked, measuredThrough);
-  }
-  if (!first || !last) {
-    return null;
-  }
-  const dates = days.map(day => day.date);
-  await tx
-    .deleteFrom('readings')
-    .where('accountId', '=', account.id)
-    .where('date', 'in', dates)
+/** A meter never moves back, since an old day may be sent again long after newer ones. */
+async function advanceMeters(tx: Tx, reports: Report[]): Promise<void> {
+  const meters = await tx
+    .selectFrom('meters')
+    .selectAll()
+    .where(
+      'accountId',
+      'in',
+      reports.map(report => report.locked.account.id),
+    )
     .execute();
-  await tx
-    .insertInto('readings')
-    .values(days.map(({date, gb}) => ({accountId: account.id, date, hundredths: toHundredths(gb)})))
-    .execute();
-  return {from: first.date, to: last.date};
+  const before = new Map(meters.map(meter => [meter.accountId, meter.measuredThrough]));
+  const values = [];
+  for (const {locked, days, measuredThrough} of reports) {
+    const reached = measuredThrough
+      ? Date.parse(measuredThrough)
+      : days.length && (await impliedMeterTime(locked, latestOf(days)));
+    if (reached > (before.get(locked.account.id) ?? 0)) {
+      values.push(locked.account.id, reached);
+    }
+  }
+  await replaceRows(tx, 'meters', ['accountId', 'measuredThrough'], values);
 }
 
-export async function putReadings(locked: LockedAccount, input: ReadingsInput): Promise<void> {
-  const written = await writeReadings(locked, input);
-  if (written) {
-    await refreshTotals(locked, written.from, written.to);
+/** Stores sound readings, for any number of accounts that this transaction has locked. */
+export async function putReadings(tx: Tx, reports: Report[]): Promise<void> {
+  await advanceMeters(tx, reports);
+  const values = [];
+  let [from, to] = ['9999', ''];
+  for (const {locked, days} of reports) {
+    for (const {date, gb} of days) {
+      values.push(locked.account.id, date, toHundredths(gb));
+      from = date < from ? date : from;
+      to = date > to ? date : to;
+    }
   }
+  await replaceRows(tx, 'readings', ['accountId', 'date', 'hundredths'], values);
+  await refreshTotals(
+    tx,
+    reports.map(report => report.locked),
+    from,
+    to,
+  );
 }

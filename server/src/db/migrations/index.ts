@@ -6,6 +6,7 @@ import {usage} from './usage';
 import type {Migration} from '../schemaBuilder';
 import {accounts} from './accounts';
 import {billing} from './billing';
+import {operator} from './operator';
 
 /** Applied in this order. A released migration is never edited: add another. */
 export const migrations: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const migrations: Record<string, Migration> = {
   '005-equipment': equipment,
   '006-help': help,
   '007-services': services,
+  '008-operator': operator,
 };

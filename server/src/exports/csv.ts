@@ -1,0 +1,29 @@
+import {stringify} from 'csv-stringify/sync';
+
+import {formatMoney} from '../../../common/money';
+import {columnName} from '../imports/columns';
+import type {ExportKind} from './kinds';
+
+const fieldsOf = (kind: ExportKind) => [
+  'id',
+  'accountNumber',
+  'createdAt',
+  ...Object.keys(kind.fields),
+];
+
+export const csvHeader = (kind: ExportKind) =>
+  stringify([fieldsOf(kind).map(field => columnName(field.replace(/Cents$/, '')))]);
+
+/** Money is in dollars, as in imports. Text that a spreadsheet would run gains an apostrophe. */
+export const csvRows = (kind: ExportKind, items: Record<string, unknown>[]) =>
+  stringify(
+    items.map(item =>
+      fieldsOf(kind).map(field =>
+        field.endsWith('Cents')
+          ? formatMoney(Number(item[field])).replace(/[$,]/g, '')
+          : item[field],
+      ),
+    ),
+    // A spreadsheet set to semicolons or tabs would start a new cell at one.
+    {escape_formulas: true, quoted_match: /[;\t\r]/},
+  );

@@ -1,0 +1,115 @@
+import {findAccountByNumber, lockAccount, type LockedAccount} from '../accounts/lock';
+import type {Reader, Tx} from '../db/database';
+import type {SnmpSettings} from '../equipment/settings';
+import {Problem} from '../http/problem';
+import {columnName, type Columns, type RowOf} from './columns';
+import type {Fault} from './faults';
+import type {Group} from './spool';
+
+/** What one batch of rows came to. */
+export class Findings {
+  readonly faults: Fault[] = [];
+  /** Rows of money that the ledger already has by another way. */
+  alreadyCounted = 0;
+
+  constructor(private readonly columns: Columns) {}
+
+  fault(row: {line: number}, field: string, message: string): void {
+    const key = field.replace(/^.*\.|Cents$/g, '');
+    const column = key in this.columns ? columnName(key) : null;
+    this.faults.push({line: row.line, column, message});
+  }
+
+  unknownAccount({key, rows}: Group<{line: number}>): void {
+    this.fault(
+      rows[0],
+      'accountNumber',
+      `There is no account ${key}. Import it first, and check that the number kept its leading zeros.`,
+    );
+  }
+
+  /** Runs an admin route's rule, and records its refusal against this row. */
+  async attempt(row: {line: number}, work: () => Promise<unknown>): Promise<void> {
+    try {
+      await work();
+    } catch (error) {
+      if (!(error instanceof Problem)) {
+        throw error;
+      }
+      const {errors = [{field: '', message: error.message}]} = error.members as {
+        errors?: {field: string; message: string}[];
+      };
+      if (error.code === 'already_counted') {
+        this.alreadyCounted += 1;
+      } else {
+        errors.forEach(({field, message}) => this.fault(row, field, message));
+      }
+    }
+  }
+
+  /** Drops rows that repeat an earlier one. Two that disagree about one record are a fault. */
+  distinct<Row extends {line: number}>(rows: Row[], field?: keyof Row & string): Row[] {
+    const firsts = new Map<unknown, Row>();
+    for (const row of rows) {
+      const id = field && row[field];
+      const first = firsts.get(id);
+      if (first) {
+        this.requireAgreement(first, row, Object.keys(row) as (keyof Row & string)[]);
+      } else {
+        firsts.set(id, row);
+      }
+    }
+    return [...firsts.values()];
+  }
+
+  requireAgreement<Row extends {line: number}>(
+    first: Row,
+    row: Row,
+    fields: (keyof Row & string)[],
+  ) {
+    const differing = fields.find(
+      field => field !== 'line' && String(first[field]) !== String(row[field]),
+    );
+    if (differing) {
+      this.fault(row, differing, `Line ${first.line} gives another value for the same record.`);
+    }
+  }
+}
+
+interface Context {
+  now: number;
+  settings: SnmpSettings;
+  findings: Findings;
+}
+
+type WriteContext = Context & {tx: Tx};
+
+export interface ImportKind<Shape extends Columns = Columns> {
+  columns: Shape;
+  /** Rows that share this column are written in one transaction. It is their group's key. */
+  groupBy?: string;
+  /** About as many rows as can be written in 20 ms, which is how long a payment may wait. */
+  batchRows: number;
+  write(groups: Group<RowOf<Shape>>[], context: WriteContext): Promise<void>;
+  /** Finds what `write` would refuse. Without it, `write` is run and rolled back. */
+  check?(groups: Group<RowOf<Shape>>[], context: Context & {db: Reader}): Promise<void>;
+}
+
+export const importKind = <Shape extends Columns>(kind: ImportKind<Shape>) =>
+  kind as unknown as ImportKind;
+
+/** A `write` that takes one account at a time, under its lock. */
+export function byAccount<Row extends {line: number}>(
+  write: (locked: LockedAccount, rows: Group<Row>['rows'], context: Context) => Promise<void>,
+) {
+  return async (groups: Group<Row>[], context: WriteContext) => {
+    for (const group of groups) {
+      const account = await findAccountByNumber(context.tx, group.key);
+      if (account) {
+        await write(await lockAccount(context.tx, account.id, context.now), group.rows, context);
+      } else {
+        context.findings.unknownAccount(group);
+      }
+    }
+  };
+}

@@ -1,0 +1,58 @@
+import {findAccountByNumber} from '../../accounts/lock';
+import {accountInputSchema, putAccount} from '../../accounts/putAccount';
+import type {Reader} from '../../db/database';
+import {invalidField} from '../../http/problem';
+import * as cells from '../cells';
+import {accountNumber, optional, orStored, required} from '../columns';
+import {importKind} from '../kind';
+
+const rules = accountInputSchema.shape;
+const address = rules.serviceAddress.shape;
+
+/** A number that lost a leading zero may still be long enough, and would make a second account. */
+async function requireNoLongerTwin(db: Reader, number: string): Promise<void> {
+  for (let padded = `0${number}`; padded.length <= 12; padded = `0${padded}`) {
+    if (await findAccountByNumber(db, padded)) {
+      throw invalidField('accountNumber', `This is account ${padded} without its leading zeros.`);
+    }
+  }
+}
+
+export const accounts = importKind({
+  columns: {
+    accountNumber,
+    name: required(cells.text, rules.name),
+    status: required(cells.word, rules.status),
+    line1: required(cells.text, address.line1),
+    city: required(cells.text, address.city),
+    state: required(cells.text, address.state),
+    zip: required(cells.zip, address.zip),
+    services: required(cells.words, rules.services),
+    phone: required(cells.phoneLast4, rules.phoneLast4),
+    contactEmail: optional(cells.text, rules.contactEmail),
+    timeZone: optional(cells.text, rules.timeZone),
+  },
+  batchRows: 100,
+  async write(groups, {tx, now, findings}) {
+    for (const {key, rows} of groups) {
+      for (const row of findings.distinct(rows)) {
+        const {name, status, line1, city, state, zip, services, phone} = row;
+        const stored = await findAccountByNumber(tx, key);
+        await findings.attempt(row, async () => {
+          if (!stored) {
+            await requireNoLongerTwin(tx, key);
+          }
+          await putAccount(tx, now, key, {
+            name,
+            status,
+            serviceAddress: {line1, city, state, zip},
+            services,
+            phoneLast4: phone,
+            contactEmail: orStored(row.contactEmail, stored?.contactEmail),
+            timeZone: orStored(row.timeZone, stored?.zip === zip ? stored.timeZone : null),
+          });
+        });
+      }
+    }
+  },
+});

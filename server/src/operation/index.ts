@@ -1,0 +1,38 @@
+import {z} from 'zod';
+
+import type {Feature} from '../feature';
+import {Content, route} from '../http/route';
+
+const statusSchema = z.object({status: z.literal('ok')});
+
+export const operation: Feature = {
+  routes: [
+    route({
+      method: 'get',
+      path: '/health',
+      summary: 'Whether the process is up',
+      access: 'public',
+      reply: statusSchema,
+      handle: async () => ({status: 'ok' as const}),
+    }),
+    route({
+      method: 'get',
+      path: '/ready',
+      summary: 'Whether the process can reach its database; 503 if not',
+      access: 'public',
+      reply: statusSchema,
+      async handle(_, {db}) {
+        await db.read.selectFrom('migrations').select('name').limit(1).execute();
+        return {status: 'ok' as const};
+      },
+    }),
+    route({
+      method: 'get',
+      path: '/metrics',
+      summary: 'Prometheus metrics',
+      access: 'monitor',
+      reply: 'text/plain; version=0.0.4',
+      handle: async (_, {metrics}) => new Content(await metrics.render()),
+    }),
+  ],
+};
