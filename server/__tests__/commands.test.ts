@@ -1,20 +1,12 @@
-import {spawnSync} from 'node:child_process';
 import {scratchDatabase} from '../../testing/database';
 import {client, sender} from '../../testing/http';
 import {startDemo} from '../src/cli/demo';
 import {openDatabase} from '../src/db/database';
 import {DEMO_PASSWORD} from '../src/sandbox/demo/households';
 import {times, withStack} from './support/stack';
+import {cli} from './support/cli';
 
 const {stack, world} = withStack();
-
-function cli(args: string[], settings = {}) {
-  const command = ['-r', 'tsx/cjs', 'server/src/cli/main.ts', ...args];
-  return spawnSync(process.execPath, command, {
-    env: {PATH: process.env.PATH, ...settings},
-    encoding: 'utf8',
-  });
-}
 
 test('serve names every setting that is missing or wrong', () => {
   const {status, stderr} = cli(['serve'], {PORT: 'eighty', ADMIN_TOKEN: 'short'});

@@ -2,11 +2,11 @@
 import {randomUUID} from 'node:crypto';
 import {readdirSync} from 'node:fs';
 import path from 'node:path';
-import {sql} from 'kysely';
 import {sender} from '../../testing/http';
 import {SECRETS} from '../../testing/secrets';
 import {routes} from '../src/features';
 import {withStack} from './support/stack';
+import {everyRow} from './support/everyRow';
 
 const {stack, world} = withStack();
 
@@ -39,6 +39,8 @@ test('only these routes are public', () => {
   ).toEqual([
     'GET /card-entry/:id',
     'GET /card-entry/:id/done',
+    'GET /health',
+    'GET /ready',
     'GET /v1/outages',
     'GET /v1/payment-centers',
     'POST /v1/password-resets',
@@ -93,15 +95,6 @@ test("another account's card and payment key are not found", async () => {
   expect((await person.get(`/v1/payments?idempotencyKey=${idempotencyKey}`)).items).toEqual([]);
 });
 
-async function everyRow() {
-  const db = stack.services.db.read as any;
-  const tables = await db.introspection.getTables();
-  const stored = tables.map(each => each.name).filter(name => name !== 'throttles');
-  return Promise.all(
-    stored.map(async name => (await sql`select * from ${sql.table(name)}`.execute(db)).rows),
-  );
-}
-
 test.each(table(route => route.body?.shape))(
   '%s %s names each field of the wrong type, and changes nothing',
   async (method, pattern, route) => {
@@ -110,14 +103,14 @@ test.each(table(route => route.body?.shape))(
     const send = body =>
       sender(stack.url, token)(method, fill(pattern, {number: person.accountNumber}), body);
     const fields = Object.keys((route.body as any).shape);
-    const before = await everyRow();
+    const before = await everyRow(stack);
     const reply = await send(Object.fromEntries(fields.map(field => [field, [[{}]]])));
     expect(reply.status).toBe(400);
     for (const field of fields) {
       expect(reply.body.detail).toContain(field);
     }
     expect((await send([])).status).toBe(400);
-    expect(await everyRow()).toEqual(before);
+    expect(await everyRow(stack)).toEqual(before);
   },
 );
 

@@ -70,7 +70,9 @@ test.each(['(415) 555-2671', '+1 415 555 2671'])(
       textNumber: '4155552671',
     });
     await person.delete('/v1/text-enrollment');
-    expect((await world.admin.get('/text-consents')).items.slice(0, 2)).toMatchObject([
+    expect(
+      (await world.admin.get('/exports/text-consents')).items.reverse().slice(0, 2),
+    ).toMatchObject([
       {status: 'withdrawn'},
       {status: 'given', number: '4155552671', wording: TEXT_CONSENT, createdAt: expect.any(String)},
     ]);
@@ -92,7 +94,7 @@ test('a comment of 1,000 characters with emoji is kept whole, even from a suspen
   await person.update({status: 'suspended'});
   const feedback = {rating: 4, category: 'app', comment: '😀'.repeat(1000)};
   await person.post('/v1/feedback', feedback);
-  expect((await world.admin.get('/feedback')).items[0]).toMatchObject(feedback);
+  expect((await world.admin.get('/exports/feedback')).items.at(-1)).toMatchObject(feedback);
   await expect(
     person.post('/v1/feedback', {...feedback, comment: `${feedback.comment}!`}),
   ).rejects.toThrow('at most 1000');
@@ -148,7 +150,7 @@ test('a completed deletion takes the login, cards and chats, and leaves the bill
   await person.pay(2000, person.methodId);
   const {conversationId} = await person.post('/v1/chats');
   await times(2, () => person.post('/v1/deletion-requests'));
-  const {items} = await world.admin.get('/deletion-requests');
+  const {items} = await world.admin.get('/exports/deletion-requests');
   const complete = () =>
     world.admin.put(`/deletion-requests/${items[0].id}`, {status: 'completed'});
   await complete();
