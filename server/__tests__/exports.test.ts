@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import {parse} from 'csv-parse/sync';
+import Papa from 'papaparse';
 
 import {importer} from '../../testing/imports';
 import {CARDS} from '../../testing/world';
@@ -9,6 +9,8 @@ import {cli} from './support/cli';
 import {times, withStack} from './support/stack';
 
 const {stack, world} = withStack();
+
+const parse = (csv: string) => Papa.parse(csv, {header: true, skipEmptyLines: true}).data;
 
 function follow(kind: string, limit = 500) {
   let after = '0';
@@ -57,7 +59,7 @@ test('a payment is exported once it has moved money, and again when that changes
   expect(await news()).toMatchObject([{confirmationId, reversedCents: 1000}]);
 
   const exported = cli(['export', 'payments'], stack.environment).stdout;
-  expect(parse(exported, {columns: true})).toMatchObject([{amount: '50.00', reversed: '10.00'}]);
+  expect(parse(exported)).toMatchObject([{amount: '50.00', reversed: '10.00'}]);
   const report = await importer(stack).load('payments', exported.replace(/^id/, 'reference'));
   expect([report.alreadyCounted, await person.balance()]).toEqual([1, 8000]);
 });
@@ -83,11 +85,11 @@ test('the command resumes from its cursor file, and a formula stays text', async
     cli(['export', kind, '--cursor-file', cursorFile], stack.environment);
   run('feedback');
   const person = await world.subscriber();
-  const comments = ['=HYPERLINK("x")', '+1', '@a', '-2', 'a,"b"\nc;=1'];
+  const comments = ['=HYPERLINK("x")', '+1\n+2', '@a', '-2', 'a,"b"\nc;=1'];
   for (const comment of comments) {
     await person.post('/v1/feedback', {rating: 1, category: 'app', comment});
   }
-  expect(parse(run('feedback').stdout, {columns: true}).map((row: any) => row.comment)).toEqual([
+  expect(parse(run('feedback').stdout).map((row: any) => row.comment)).toEqual([
     ...comments.slice(0, 4).map(comment => `'${comment}`),
     comments[4],
   ]);

@@ -1,5 +1,4 @@
-import {stringify} from 'csv-stringify/sync';
-import {parse} from 'csv-parse/sync';
+import Papa from 'papaparse';
 
 import {importer, sample} from '../../testing/imports';
 import {client, sender} from '../../testing/http';
@@ -39,11 +38,13 @@ test('the samples load, and a subscriber then sees them', async () => {
   expect((await api.get('/v1/payment-centers?zip=02134')).items[0].name).toBe('Allston kiosk');
 });
 
-const table = (rows: string[][], options = {}) => stringify(rows, options);
+const parse = (csv: string) => Papa.parse<string[]>(csv, {skipEmptyLines: true}).data;
+const table = (rows: string[][], options = {}) => Papa.unparse(rows, {newline: '\n', ...options});
 const asSaved: Record<string, (rows: string[][]) => string> = {
   again: table,
-  'with a byte-order mark and CRLF': rows => table(rows, {bom: true, record_delimiter: 'windows'}),
+  'with a byte-order mark and CRLF': rows => `\uFEFF${table(rows, {newline: '\r\n'})}`,
   'with semicolons': rows => `sep=;\n${table(rows, {delimiter: ';'})}`,
+  'with a space after each comma': rows => table(rows, {delimiter: ', ', quotes: true}),
   'with tabs': rows => table(rows, {delimiter: '\t'}),
   'with a title, blank rows and a repeated header': ([header, ...rows]) =>
     table([['Export, "nightly"'], [], header, header.map(() => ''), ...rows, [], header]),
@@ -94,6 +95,14 @@ test.each([
   ['usage', 'account_number;date;gb\n849574123456;2027-01-04;1,204', 2, 'gb', /thousands or/],
   ['usage', `Usage\naccount_number,date\n${good}`, 2, null, /lacks these columns: gb/],
   ['usage', 'account_number,date,gb,GB\n', 1, null, /gb twice/],
+  ['usage', `${USAGE_HEADER}${good}"1,${good.repeat(9000)}`, 3, null, /never closed/],
+  [
+    'usage',
+    `${USAGE_HEADER}${good.repeat(9000)}1,2027-01-03,1`.replaceAll('\n', '\r\n'),
+    9002,
+    'account_number',
+    /9 to 12/,
+  ],
   ['usage', '', 1, null, /lacks these columns/],
   [
     'usage',

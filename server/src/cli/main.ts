@@ -1,10 +1,7 @@
 import {Argument, Command, Option} from 'commander';
 import {config as loadEnvFile} from 'dotenv';
 import {version} from '../../../package.json';
-import {startSandbox} from '../sandbox/sandbox';
-import {startServer} from '../server';
 import {UsageError} from '../settings';
-import {startDemo} from './demo';
 import {exportKindNames} from '../exports/kinds';
 import {Problem} from '../http/problem';
 import {describeFault, FaultyFile} from '../imports/faults';
@@ -25,10 +22,12 @@ loadEnvFile({quiet: true});
 
 const program = new Command('cable-account').version(version).showHelpAfterError();
 
+// The first three load their code when they run, so that the short commands start quickly.
 program
   .command('serve')
   .description('run the API, the browser app and the timed work')
   .action(async () => {
+    const {startServer} = await import('../server');
     const server = await startServer(process.env);
     stopOnSignal(server);
     server.services.log.info({url: server.url}, 'listening');
@@ -38,6 +37,7 @@ program
   .command('sandbox')
   .description('run a stand-in card processor and mailbox on loopback')
   .action(async () => {
+    const {startSandbox} = await import('../sandbox/sandbox');
     const sandbox = await startSandbox(process.env);
     stopOnSignal(sandbox);
     console.log(`PAYMENTS_URL=${sandbox.url}\nSMTP_URL=${sandbox.smtpUrl}`);
@@ -47,6 +47,7 @@ program
   .command('demo')
   .description('run the server and the sandbox with demo data')
   .action(async () => {
+    const {startDemo} = await import('./demo');
     const demo = await startDemo(process.env);
     stopOnSignal(demo);
     console.log(demo.description);

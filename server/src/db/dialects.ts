@@ -119,6 +119,8 @@ export const sqliteFile = (dataDir: string) => path.join(dataDir, 'cable-account
 export async function openSqlite(dataDir: string): Promise<Engine> {
   mkdirSync(dataDir, {recursive: true, mode: 0o700});
   const writing = await connectSqlite(sqliteFile(dataDir), 'FULL', 0);
+  // An insert of many rows keeps an undo log, which would otherwise be a file.
+  writing.pragma('temp_store = MEMORY');
   const reading = await connectSqlite(sqliteFile(dataDir), 'FULL', 5000);
   reading.pragma('query_only = ON');
   // The limiter blocks while it waits for a lock, so it has a file of its own.

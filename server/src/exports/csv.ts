@@ -1,8 +1,18 @@
-import {stringify} from 'csv-stringify/sync';
+import Papa from 'papaparse';
 
 import {formatMoney} from '../../../common/money';
 import {columnName} from '../imports/columns';
 import type {ExportKind} from './kinds';
+
+function stringify(rows: unknown[][]): string {
+  const options = {
+    // The library's own pattern lets through a formula that has a line break.
+    escapeFormulae: /^[=+\-@\t\r]/,
+    // A spreadsheet set to semicolons or tabs would start a new cell at one.
+    quotes: (value: unknown) => /[;\t]/.test(String(value)),
+  };
+  return rows.map(row => `${Papa.unparse([row], options)}\n`).join('');
+}
 
 const fieldsOf = (kind: ExportKind) => [
   'id',
@@ -24,6 +34,4 @@ export const csvRows = (kind: ExportKind, items: Record<string, unknown>[]) =>
           : item[field],
       ),
     ),
-    // A spreadsheet set to semicolons or tabs would start a new cell at one.
-    {escape_formulas: true, quoted_match: /[;\t\r]/},
   );

@@ -6,7 +6,7 @@ import {route} from '../http/route';
 import {perServer} from '../services';
 import {describeFault, FaultyFile} from './faults';
 import {importKindNames, importKinds} from './kinds';
-import {fileTooLarge, MAX_FILE_BYTES} from './readRows';
+import {fileTooLarge, MAX_FILE_BYTES} from './records';
 import {importReportSchema, type Progress, runImport} from './runImport';
 
 const MAX_IMPORTS_AT_ONCE = 4;

@@ -90,6 +90,8 @@ export interface ImportKind<Shape extends Columns = Columns> {
   groupBy?: string;
   /** About as many rows as can be written in 20 ms, which is how long a payment may wait. */
   batchRows: number;
+  /** For a kind in which an account costs far more than a row. */
+  batchGroups?: number;
   write(groups: Group<RowOf<Shape>>[], context: WriteContext): Promise<void>;
   /** Finds what `write` would refuse. Without it, `write` is run and rolled back. */
   check?(groups: Group<RowOf<Shape>>[], context: Context & {db: Reader}): Promise<void>;

@@ -1,27 +1,20 @@
-import {pipeline} from 'node:stream/promises';
-import {setImmediate} from 'node:timers/promises';
-
-import {CsvError, parse} from 'csv-parse';
-
-import {Problem} from '../http/problem';
 import {columnName, type Columns} from './columns';
 import {CellFault, type Fault, FaultyFile, MAX_FAULTS} from './faults';
-import {csvOptions, findHeader, type Header, MAX_ROW_BYTES, NOT_UTF8} from './header';
+import {findHeader, type Header, NOT_UTF8} from './header';
+import {forEachRecord, textOf} from './records';
 
-export const MAX_FILE_BYTES = 2 * 1024 ** 3;
 const REMEMBERED_CELLS = 10_000;
 
 export type Row = Record<string, unknown> & {line: number};
 
-export const fileTooLarge = () =>
-  new Problem(413, 'too_large', 'The file is over the limit of 2 GiB. Split it by account.');
-
 /** Dates and amounts repeat down a column, so each distinct cell is read once. */
 function cellReader({key, index, column}: Header['placed'][number], delimiter: string) {
   const known = new Map<string, unknown>();
-  function read(cell: string): unknown {
-    let value = known.get(cell);
+  function read(slice: string): unknown {
+    let value = known.get(slice);
     if (value === undefined) {
+      // A copy, since a remembered slice would keep its whole piece of the file in memory.
+      const cell = Buffer.from(slice).toString();
       if (cell.includes('\uFFFD')) {
         throw new CellFault(NOT_UTF8);
       }
@@ -79,72 +72,32 @@ function rowReader(header: Header, faults: Fault[]) {
   };
 }
 
-const lineBreaksIn = (cell: string) =>
-  cell.includes('\n') || cell.includes('\r') ? cell.split(/\r\n|\n|\r/).length - 1 : 0;
-
-/** The file in pieces, the first of which is long enough to hold the header. */
-async function* piecesOf(source: AsyncIterable<Buffer>) {
-  let head: Buffer[] | null = [];
-  let bytes = 0;
-  for await (const piece of source) {
-    bytes += piece.length;
-    if (bytes > MAX_FILE_BYTES) {
-      throw fileTooLarge();
-    }
-    head?.push(piece);
-    if (bytes >= MAX_ROW_BYTES) {
-      yield head ? Buffer.concat(head) : piece;
-      head = null;
-      // A fast upload never waits, and would keep other requests out.
-      await setImmediate();
-    }
-  }
-  if (head) {
-    yield Buffer.concat(head);
-  }
-}
-
 /** Hands over each row of a CSV file, and returns the columns that it has no use for. */
 export async function readRows(
   source: AsyncIterable<Buffer>,
   columns: Columns,
   take: (row: Row) => void,
 ): Promise<string[]> {
-  const pieces = piecesOf(source);
+  const text = textOf(source);
+  const head = (await text.next()).value ?? '';
   const faults: Fault[] = [];
-  let line = 1;
   let records = 0;
   try {
-    const head = (await pieces.next()).value as Buffer;
     const header = findHeader(head, columns);
     const readRow = rowReader(header, faults);
-    const parser = parse(csvOptions(header.delimiter)).on('data', (cells: string[]) => {
-      try {
-        const row = (records += 1) > header.depth && readRow(cells, line);
-        if (row) {
-          take(row);
-        }
-        line += cells.reduce((lines, cell) => lines + lineBreaksIn(cell), 1);
-        if (faults.length >= MAX_FAULTS) {
-          throw new FaultyFile(faults);
-        }
-      } catch (error) {
-        parser.destroy(error as Error);
+    await forEachRecord(head, text, header.delimiter, (cells, line) => {
+      const row = (records += 1) > header.depth && readRow(cells, line);
+      if (row) {
+        take(row);
+      } else if (faults.length >= MAX_FAULTS) {
+        throw new FaultyFile(faults);
       }
     });
-    parser.write(head);
-    await pipeline(pieces, parser);
-    if (faults.length === 0) {
-      return header.ignored;
+    if (faults.length > 0) {
+      throw new FaultyFile(faults);
     }
-  } catch (error) {
-    if (!(error instanceof CsvError)) {
-      throw error;
-    }
-    const message = 'A quote opens here and is never closed, or the line is over 64 KiB.';
-    faults.push({line, column: null, message});
+    return header.ignored;
   } finally {
-    await pieces.return();
+    await text.return();
   }
-  throw new FaultyFile(faults);
 }

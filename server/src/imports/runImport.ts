@@ -78,7 +78,7 @@ export async function runImport(
     Object.assign(progress, {stage, rows: 0});
     const faults: Fault[] = [];
     let alreadyCounted = 0;
-    for (const groups of spool.batches(kind.batchRows)) {
+    for (const groups of spool.batches(kind.batchRows, kind.batchGroups)) {
       const findings = await work(groups);
       faults.push(...findings.faults.slice(0, MAX_FAULTS));
       if (faults.length >= (stage === 'writing' ? 1 : MAX_FAULTS)) {

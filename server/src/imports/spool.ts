@@ -60,7 +60,7 @@ export function openSpool(groupBy: string) {
     },
 
     /** Whole groups, about `rowCount` rows at a time. */
-    *batches(rowCount: number): Generator<Group[]> {
+    *batches(rowCount: number, groupCount = rowCount): Generator<Group[]> {
       flush();
       let batch: Group[] = [];
       let held = 0;
@@ -68,7 +68,7 @@ export function openSpool(groupBy: string) {
         const last = batch.at(-1);
         if (last?.key !== key) {
           held += last?.rows.length ?? 0;
-          if (held >= rowCount) {
+          if (held >= rowCount || batch.length === groupCount) {
             yield batch;
             [batch, held] = [[], 0];
           }

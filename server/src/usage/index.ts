@@ -6,8 +6,9 @@ import type {Feature} from '../feature';
 import {byAccountNumber} from '../http/params';
 import {route} from '../http/route';
 import {cycleInputSchema, putCycle} from './putCycle';
-import {putReadings, readingsInputSchema, requireSound} from './putReadings';
+import {putReadings} from './putReadings';
 import {readCycle, readUsage} from './read';
+import {readingsInputSchema, requireSound} from './readingsInput';
 
 export const usage: Feature = {
   routes: [

@@ -6,7 +6,7 @@ import {invalidField} from '../http/problem';
 import {isNews, notify} from '../notifications/notify';
 import {instantOf} from '../time';
 import type {CycleRow} from './tables';
-import {cyclesTouching, refreshTotals} from './totals';
+import {cyclesTouching, readingsOf, saveCycles, tally} from './totals';
 
 const MAX_CYCLE_DAYS = 92;
 
@@ -44,34 +44,29 @@ export async function putCycle(
   if (length < 1 || length > MAX_CYCLE_DAYS) {
     throw invalidField('cycleEnd', `A cycle lasts from 1 to ${MAX_CYCLE_DAYS} days.`);
   }
-  const touching = await cyclesTouching(locked, cycleStart, input.cycleEnd);
-  const other = touching.find(cycle => cycle.cycleStart !== cycleStart);
+  const near = await cyclesTouching(locked, addDays(cycleStart, -1), input.cycleEnd);
+  const touching = near.filter(each => each.cycleEnd >= cycleStart);
+  const other = touching.find(each => each.cycleStart !== cycleStart);
   if (other) {
     throw invalidField(
       other.cycleStart < cycleStart ? 'cycleStart' : 'cycleEnd',
       `This overlaps the cycle from ${other.cycleStart} to ${other.cycleEnd}, so a day would count twice.`,
     );
   }
-  const before =
-    touching[0] ?? (await cyclesTouching(locked, addDays(cycleStart, -1), cycleStart))[0];
-  const facts = {
+  const before = touching[0] ?? near[0];
+  const cycle: CycleRow = {
     ...input,
+    accountId: account.id,
+    cycleStart,
     overage: input.overage ? JSON.stringify(input.overage) : null,
     startsAt: instantOf(cycleStart, 0, account.timeZone),
+    usedHundredths: 0,
+    reportedDays: 0,
+    sumOfSquares: 0,
+    alertedPercent: touching[0]?.alertedPercent ?? 0,
   };
-  const blank = {usedHundredths: 0, reportedDays: 0, sumOfSquares: 0, alertedPercent: 0};
-  await (touching.length > 0
-    ? tx
-        .updateTable('cycles')
-        .set(facts)
-        .where('accountId', '=', account.id)
-        .where('cycleStart', '=', cycleStart)
-        .execute()
-    : tx
-        .insertInto('cycles')
-        .values({accountId: account.id, cycleStart, ...facts, ...blank})
-        .execute());
-  await refreshTotals(tx, [locked], cycleStart, input.cycleEnd);
+  (await readingsOf(tx, cycle)).forEach(reading => tally(cycle, reading.hundredths));
+  await saveCycles(tx, [[locked, cycle]]);
   const isCurrent = touching[0] ? input.cycleEnd >= locked.today : isNews(cycleStart, locked.today);
   if (before && isCurrent && describePlan(before) !== describePlan(input)) {
     await notify(locked, {

@@ -1,116 +1,106 @@
-import {z} from 'zod';
-
-import {addDays, type CalendarDate, MINUTE} from '../../../common/dates';
-import {dateField, instantField} from '../../../common/fields';
+import {addDays, MINUTE} from '../../../common/dates';
 import type {LockedAccount} from '../accounts/lock';
 import type {Tx} from '../db/database';
 import {replaceRows} from '../db/replaceRows';
-import {invalidField, invalidFields} from '../http/problem';
 import {instantOf} from '../time';
-import {refreshTotals} from './totals';
-
-const MAX_DAYS = 1200;
-/** More than a 10 Gbps line can carry in a day. */
-const MAX_DAILY_GB = 150_000;
-const CLOCK_SKEW = 5 * MINUTE;
-
-export const readingSchema = z.object({
-  date: dateField,
-  gb: z
-    .number('Give the GB as a number.')
-    .min(0, 'A reading cannot be negative.')
-    .max(MAX_DAILY_GB, 'That is more than a line can carry in a day.'),
-});
-type Reading = z.infer<typeof readingSchema>;
-
-export const readingsInputSchema = z.object({
-  days: z.array(readingSchema).max(MAX_DAYS, `Send at most ${MAX_DAYS} days at once.`),
-  measuredThrough: instantField.optional(),
-});
-type Report = z.infer<typeof readingsInputSchema> & {locked: LockedAccount};
+import {saveCycles, tally} from './totals';
+import type {Report} from './readingsInput';
+import type {CycleRow} from './tables';
 
 /** Rounding to millionths first keeps 1.005 from rounding down as a binary fraction. */
 const toHundredths = (gb: number) => Math.round(Math.round(gb * 1e6) / 1e4);
 
-export const futureDateFault = (date: CalendarDate, today: CalendarDate) =>
-  date > today && `${date} is in the future.`;
-
-export function requireSound(report: Report): Report {
-  const {locked, days, measuredThrough} = report;
-  const seen = new Set<string>();
-  const faults = days.flatMap(({date}, index) => {
-    const message =
-      futureDateFault(date, locked.today) || (seen.has(date) && `${date} is given twice.`);
-    seen.add(date);
-    return message ? {field: `days.${index}.date`, message} : [];
-  });
-  if (faults.length > 0) {
-    throw invalidFields(faults);
-  }
-  if (measuredThrough && Date.parse(measuredThrough) > locked.now + CLOCK_SKEW) {
-    throw invalidField('measuredThrough', 'This time is in the future.');
-  }
-  return report;
+/** A report, with what is already stored for its account from its first day to its last. */
+interface Work extends Report {
+  readings: Map<string, number>;
+  cycles: CycleRow[];
+  meter: number;
 }
 
-const latestOf = (days: Reading[]) =>
-  days.reduce((latest, day) => (day.date > latest.date ? day : latest));
-
-/** When the readings reach to, if their sender does not say. Zero when they tell nothing new. */
-async function impliedMeterTime({tx, account, now, today}: LockedAccount, last: Reading) {
-  if (last.date < today) {
-    return instantOf(addDays(last.date, 1), 0, account.timeZone) - MINUTE;
-  }
-  const stored = await tx
+/** Accounts whose reports span the same dates share three queries. */
+async function withStored(tx: Tx, reports: Report[], from: string, to: string): Promise<Work[]> {
+  const byId = new Map<string, Work>(
+    reports.map(report => [
+      report.locked.account.id,
+      {...report, readings: new Map(), cycles: [], meter: 0},
+    ]),
+  );
+  const ids = [...byId.keys()];
+  const readings = await tx
     .selectFrom('readings')
-    .select('hundredths')
-    .where('accountId', '=', account.id)
-    .where('date', '=', today)
-    .executeTakeFirst();
-  return stored?.hundredths === toHundredths(last.gb) ? 0 : now;
+    .selectAll()
+    .where('accountId', 'in', ids)
+    .where(eb => eb.between('date', from, to))
+    .execute();
+  const cycles = await tx
+    .selectFrom('cycles')
+    .selectAll()
+    .where('accountId', 'in', ids)
+    .where('cycleStart', '<=', to)
+    .where('cycleEnd', '>=', from)
+    .execute();
+  const meters = await tx.selectFrom('meters').selectAll().where('accountId', 'in', ids).execute();
+  readings.forEach(row => byId.get(row.accountId)!.readings.set(row.date, row.hundredths));
+  cycles.forEach(row => byId.get(row.accountId)!.cycles.push(row));
+  meters.forEach(row => (byId.get(row.accountId)!.meter = row.measuredThrough));
+  return [...byId.values()];
 }
 
-/** A meter never moves back, since an old day may be sent again long after newer ones. */
-async function advanceMeters(tx: Tx, reports: Report[]): Promise<void> {
-  const meters = await tx
-    .selectFrom('meters')
-    .selectAll()
-    .where(
-      'accountId',
-      'in',
-      reports.map(report => report.locked.account.id),
-    )
-    .execute();
-  const before = new Map(meters.map(meter => [meter.accountId, meter.measuredThrough]));
-  const values = [];
-  for (const {locked, days, measuredThrough} of reports) {
-    const reached = measuredThrough
-      ? Date.parse(measuredThrough)
-      : days.length && (await impliedMeterTime(locked, latestOf(days)));
-    if (reached > (before.get(locked.account.id) ?? 0)) {
-      values.push(locked.account.id, reached);
+/** When a report's readings reach to. Zero when they tell nothing new. */
+function meterTime({locked, days, measuredThrough, readings}: Work, lastDate: string): number {
+  if (measuredThrough || days.length === 0) {
+    return measuredThrough ? Date.parse(measuredThrough) : 0;
+  }
+  if (lastDate < locked.today) {
+    return instantOf(addDays(lastDate, 1), 0, locked.account.timeZone) - MINUTE;
+  }
+  const today = days.find(day => day.date === lastDate)!;
+  return readings.get(lastDate) === toHundredths(today.gb) ? 0 : locked.now;
+}
+
+async function putSpan(tx: Tx, reports: Report[], from: string, to: string): Promise<void> {
+  const newReadings = [];
+  const newMeters = [];
+  const changedCycles: [LockedAccount, CycleRow][] = [];
+  for (const work of await withStored(tx, reports, from, to)) {
+    const {locked, cycles} = work;
+    for (const {date, gb} of work.days) {
+      const [before, hundredths] = [work.readings.get(date), toHundredths(gb)];
+      if (hundredths !== before) {
+        newReadings.push(locked.account.id, date, hundredths);
+        const cycle = cycles.find(each => each.cycleStart <= date && date <= each.cycleEnd);
+        if (cycle) {
+          tally(cycle, before ?? 0, before === undefined ? 0 : -1);
+          tally(cycle, hundredths);
+        }
+      }
+    }
+    cycles.forEach(cycle => changedCycles.push([locked, cycle]));
+    // A meter never moves back, since an old day may be sent again long after newer ones.
+    const reached = meterTime(work, to);
+    if (reached > work.meter) {
+      newMeters.push(locked.account.id, reached);
     }
   }
-  await replaceRows(tx, 'meters', ['accountId', 'measuredThrough'], values);
+  await replaceRows(tx, 'readings', ['accountId', 'date', 'hundredths'], newReadings);
+  await replaceRows(tx, 'meters', ['accountId', 'measuredThrough'], newMeters);
+  await saveCycles(tx, changedCycles);
 }
 
 /** Stores sound readings, for any number of accounts that this transaction has locked. */
 export async function putReadings(tx: Tx, reports: Report[]): Promise<void> {
-  await advanceMeters(tx, reports);
-  const values = [];
-  let [from, to] = ['9999', ''];
-  for (const {locked, days} of reports) {
-    for (const {date, gb} of days) {
-      values.push(locked.account.id, date, toHundredths(gb));
+  const spans = new Map<string, {from: string; to: string; reports: Report[]}>();
+  for (const report of reports) {
+    let [from, to] = ['9999', ''];
+    for (const {date} of report.days) {
       from = date < from ? date : from;
       to = date > to ? date : to;
     }
+    const span = spans.get(from + to) ?? {from, to, reports: []};
+    spans.set(from + to, span);
+    span.reports.push(report);
   }
-  await replaceRows(tx, 'readings', ['accountId', 'date', 'hundredths'], values);
-  await refreshTotals(
-    tx,
-    reports.map(report => report.locked),
-    from,
-    to,
-  );
+  for (const span of spans.values()) {
+    await putSpan(tx, span.reports, span.from, span.to);
+  }
 }

@@ -5,7 +5,6 @@ import type {Reader, Tx} from '../db/database';
 import {notify} from '../notifications/notify';
 import {summarizeCycle} from './summary';
 import type {CycleRow} from './tables';
-import {sql} from 'kysely';
 import {replaceRows} from '../db/replaceRows';
 
 const ALERT_PERCENTS = [100, 90, 75];
@@ -66,28 +65,18 @@ async function alert(locked: LockedAccount, cycle: CycleRow): Promise<number> {
   return passed;
 }
 
-/** Sums up again each cycle of these accounts that touches these dates. */
-export async function refreshTotals(tx: Tx, accounts: LockedAccount[], from: string, to: string) {
-  const byId = new Map(accounts.map(locked => [locked.account.id, locked]));
-  const rows = await tx
-    .selectFrom('cycles')
-    .selectAll()
-    .select(
-      sql<string>`(select json_array(count(*), sum(hundredths), sum(hundredths * hundredths))
-        from readings where readings.accountId = cycles.accountId
-        and date between cycleStart and cycleEnd)`.as('sums'),
-    )
-    .where('accountId', 'in', [...byId.keys()])
-    .where('cycleStart', '<=', to)
-    .where('cycleEnd', '>=', from)
-    .execute();
+/** Counts one day's reading into a cycle's totals, or with a sign of -1 takes it out. */
+export function tally(cycle: CycleRow, hundredths: number, sign = 1): void {
+  cycle.reportedDays += sign;
+  cycle.usedHundredths += sign * hundredths;
+  cycle.sumOfSquares += sign * hundredths ** 2;
+}
+
+/** Stores cycles whose totals have changed, and sends any alert that they have earned. */
+export async function saveCycles(tx: Tx, cycles: [LockedAccount, CycleRow][]): Promise<void> {
   const values = [];
-  for (const cycle of rows) {
-    const [count, sum, sumOfSquares] = JSON.parse(cycle.sums);
-    cycle.reportedDays = count;
-    cycle.usedHundredths = sum ?? 0;
-    cycle.sumOfSquares = sumOfSquares ?? 0;
-    cycle.alertedPercent = await alert(byId.get(cycle.accountId)!, cycle);
+  for (const [locked, cycle] of cycles) {
+    cycle.alertedPercent = await alert(locked, cycle);
     values.push(...CYCLE_COLUMNS.map(column => cycle[column]));
   }
   await replaceRows(tx, 'cycles', CYCLE_COLUMNS, values);

@@ -3,7 +3,8 @@ import {lockAccounts} from '../../accounts/lock';
 import {parseInput} from '../../http/problem';
 import {dateAt} from '../../time';
 import {cycleInputSchema, overageSchema, putCycle} from '../../usage/putCycle';
-import {futureDateFault, putReadings, readingSchema} from '../../usage/putReadings';
+import {putReadings} from '../../usage/putReadings';
+import {futureDateFault, readingSchema} from '../../usage/readingsInput';
 import {cyclesTouching} from '../../usage/totals';
 import * as cells from '../cells';
 import {accountNumber, optional, required, type RowOf} from '../columns';
@@ -72,7 +73,8 @@ function soundDays({rows}: Readings, today: string, findings: Findings) {
 /** The largest kind by far, so a whole batch of accounts shares each query. */
 export const usage = importKind({
   columns: readingColumns,
-  batchRows: 2000,
+  batchRows: 5000,
+  batchGroups: 500,
   async check(groups, {db, now, findings}) {
     const accounts = await db
       .selectFrom('accounts')
