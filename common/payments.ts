@@ -28,6 +28,10 @@ export const paymentRequestSchema = z.object({
   amountCents: paymentCentsField,
   methodId: idField,
   idempotencyKey: idempotencyKeyField,
+  seenBalanceCents: z
+    .int()
+    .optional()
+    .describe('With AutoPay on, the payment is refused if the balance has fallen below this.'),
 });
 export type PaymentRequest = z.infer<typeof paymentRequestSchema>;
 

@@ -17,7 +17,14 @@ export async function startStack({database = 'sqlite', settings, live = false}: 
   let shift = 0;
   const clock = () => Date.now() + shift;
   const options = {clock, timers: live, logDestination: {write: (line: string) => logs.push(line)}};
-  const environment = {...SECRETS, ...scratch.settings, PORT: '0', SANDBOX_PORT: '0', ...settings};
+  const environment = {
+    ...SECRETS,
+    ...scratch.settings,
+    PORT: '0',
+    SANDBOX_PORT: '0',
+    AUTOPAY: 'on',
+    ...settings,
+  };
   const {sandbox, serverEnvironment, ...pair} = await startPair(environment, options);
   let {server} = pair;
   const {url} = server;

@@ -20,6 +20,7 @@ import {statements} from './statements';
 import {imports} from './imports';
 import {exportFeeds} from './exports';
 import {operation} from './operation';
+import {autopay} from './autopay';
 
 // Express tries routes in order, so the busiest comes first.
 export const features: Feature[] = [
@@ -30,6 +31,7 @@ export const features: Feature[] = [
   ledger,
   cards,
   payments,
+  autopay,
   notifications,
   usage,
   outages,

@@ -41,6 +41,7 @@ export const settingsSchema = storageSettingsSchema.extend({
     .string()
     .default('')
     .transform(text => text.split(/\n|\|/).flatMap(notice => notice.trim() || [])),
+  AUTOPAY: z.enum(['on', 'off'], 'must be on or off').optional(),
   ...snmpSettings,
   TRUSTED_PROXIES: z.coerce.number('must be a count').int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

@@ -15,12 +15,14 @@ import {inbox} from '../screens/inbox';
 import {payments} from '../screens/payments';
 import type {Domain, ScreenEntry} from './domain';
 import type {RouteName} from './routes';
+import {autopay} from '../screens/autopay';
 
 /** In the order of the menu and of Home's tiles. */
 export const domains: Domain[] = [
   home,
   billing,
   payments,
+  autopay,
   usage,
   outages,
   appointments,

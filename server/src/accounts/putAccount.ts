@@ -8,6 +8,7 @@ import {notify} from '../notifications/notify';
 import {findAccountByNumber, lockAccount} from './lock';
 import {isTimeZone, timeZoneOfZip} from './places';
 import type {AccountRow} from './tables';
+import {turnOffAutopay} from '../autopay/turnOff';
 
 export const accountInputSchema = z.object({
   name: line(120),
@@ -21,10 +22,14 @@ export const accountInputSchema = z.object({
     .refine(isTimeZone, 'Give an IANA time zone, such as America/Puerto_Rico.')
     .nullish(),
   contactEmail: emailField.nullish(),
+  autopayElsewhere: z
+    .boolean('Give true or false.')
+    .optional()
+    .describe('It already pays automatically another way. Left out, it stays as it was.'),
 });
 export type AccountInput = z.infer<typeof accountInputSchema>;
 
-function accountFacts(input: AccountInput) {
+function accountFacts(input: AccountInput, before?: AccountRow) {
   const timeZone = input.timeZone ?? timeZoneOfZip(input.serviceAddress.zip);
   if (!timeZone) {
     throw invalidField('timeZone', 'We do not know this ZIP code, so give its time zone.');
@@ -37,6 +42,7 @@ function accountFacts(input: AccountInput) {
     phoneLast4: input.phoneLast4,
     timeZone,
     contactEmail: input.contactEmail ?? null,
+    autopayElsewhere: Number(input.autopayElsewhere ?? before?.autopayElsewhere ?? 0),
   };
 }
 
@@ -46,17 +52,27 @@ export async function putAccount(
   accountNumber: string,
   input: AccountInput,
 ): Promise<AccountRow> {
-  const facts = accountFacts(input);
   const existing = await findAccountByNumber(tx, accountNumber);
   if (!existing) {
     const blank = {balanceCents: 0, dues: '[]', recentTotals: '[]', lockCount: 0, textNumber: null};
-    const account = {id: newId(), accountNumber, ...facts, ...blank, openedOn: null};
+    const account = {
+      id: newId(),
+      accountNumber,
+      ...accountFacts(input),
+      ...blank,
+      openedOn: null,
+      autopayId: null,
+    };
     await tx.insertInto('accounts').values(account).execute();
     return account;
   }
   const locked = await lockAccount(tx, existing.id, now);
   const {account} = locked;
+  const facts = accountFacts(input, account);
   await tx.updateTable('accounts').set(facts).where('id', '=', account.id).execute();
+  if (facts.autopayElsewhere) {
+    await turnOffAutopay(locked, 'Your account now pays automatically another way.');
+  }
   if (facts.status !== account.status) {
     await notify(locked, {
       key: `status:${account.lockCount}`,

@@ -15,6 +15,10 @@ export interface AccountRow {
   timeZone: string;
   contactEmail: string | null;
   textNumber: string | null;
+  /** The AutoPay authorization in force. */
+  autopayId: string | null;
+  /** 1 when the provider already collects automatically by another way. */
+  autopayElsewhere: number | null;
   /** The date of the opening balance, if there is one. */
   openedOn: string | null;
   /** The ledger's sum. This and the next two are rewritten with every posting, for Home. */

@@ -8,6 +8,8 @@ import {morningOf} from '../notifications/daytime';
 import type {ProcessorCard} from '../processor/cardProcessor';
 import {firstOfExpiryMonth, isExpired} from './present';
 import type {CardFormRow, CardRow} from './tables';
+import {findTerms} from '../autopay/terms';
+import {turnOffAutopay} from '../autopay/turnOff';
 
 const SLOTS = Array.from({length: MAX_SAVED_CARDS}, (_, index) => index + 1);
 const UNUSED_CARD_LIFETIME = HOUR;
@@ -61,6 +63,9 @@ export async function makeDefault({tx, account}: LockedAccount, card: CardRow): 
 /** Takes a card out of use. A sweep removes it at the processor once no payment needs it. */
 export async function retireCard(locked: LockedAccount, card: CardRow): Promise<void> {
   const {tx, account, now} = locked;
+  if ((await findTerms(tx, account))?.methodId === card.id) {
+    await turnOffAutopay(locked, `Its card, ${cardName(card)}, was deleted.`);
+  }
   await tx
     .updateTable('payment_methods')
     .set({standing: 'retired', slot: null, isDefault: 0, removeAt: now, remindAt: null})

@@ -27,7 +27,7 @@ program
   .command('serve')
   .description('run the API, the browser app and the timed work')
   .action(async () => {
-    const {startServer} = await import('../server');
+    const {startServer} = require('../server') as typeof import('../server');
     const server = await startServer(process.env);
     stopOnSignal(server);
     server.services.log.info({url: server.url}, 'listening');
@@ -37,7 +37,7 @@ program
   .command('sandbox')
   .description('run a stand-in card processor and mailbox on loopback')
   .action(async () => {
-    const {startSandbox} = await import('../sandbox/sandbox');
+    const {startSandbox} = require('../sandbox/sandbox') as typeof import('../sandbox/sandbox');
     const sandbox = await startSandbox(process.env);
     stopOnSignal(sandbox);
     console.log(`PAYMENTS_URL=${sandbox.url}\nSMTP_URL=${sandbox.smtpUrl}`);
@@ -47,7 +47,7 @@ program
   .command('demo')
   .description('run the server and the sandbox with demo data')
   .action(async () => {
-    const {startDemo} = await import('./demo');
+    const {startDemo} = require('./demo') as typeof import('./demo');
     const demo = await startDemo(process.env);
     stopOnSignal(demo);
     console.log(demo.description);

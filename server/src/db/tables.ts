@@ -16,6 +16,7 @@ import type {NotificationTables} from '../notifications/tables';
 import type {PaymentTables} from '../payments/tables';
 import type {StatementTables} from '../statements/tables';
 import type {ExportTables} from '../exports/tables';
+import type {AutopayTables} from '../autopay/tables';
 
 /** Dates are strings, instants are epoch milliseconds, flags are 0 or 1, and JSON is text. */
 export interface Tables
@@ -37,6 +38,7 @@ export interface Tables
     ContactTables,
     ChatTables,
     ProfileTables,
-    ExportTables {
+    ExportTables,
+    AutopayTables {
   migrations: {name: string};
 }

@@ -11,12 +11,14 @@ import {pendingPaymentSection} from '../payments/homeSection';
 import {perServer} from '../services';
 import {billingSection} from '../statements/homeSection';
 import type {HomeSection} from './section';
+import {autopaySection} from '../autopay/homeSection';
 
 const sections: {[Name in keyof Home]: HomeSection<Home[Name]>} = {
   account: {present: (_, {account}) => presentAccount(account)},
   today: {present: (_, {today}) => today},
   billing: billingSection,
   pendingPayment: pendingPaymentSection,
+  autopay: autopaySection,
   unreadCount: unreadSection,
   nextAppointment: nextAppointmentSection,
   outages: outagesSection,

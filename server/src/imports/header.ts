@@ -35,7 +35,7 @@ export function findHeader(head: string, columns: Columns): Header {
     });
   }
   const {delimiter, depth, cells} = best;
-  if (head.includes('\0')) {
+  if ((best.known === 0 ? head : cells.join()).includes('\0')) {
     refuse(1, NOT_UTF8);
   }
   const named = cells.map(cell => keys.get(simplify(cell)));

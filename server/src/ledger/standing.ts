@@ -4,6 +4,7 @@ import type {LockedAccount} from '../accounts/lock';
 import type {Reader} from '../db/database';
 import {firstReminderAt} from '../statements/reminderTimes';
 import {allocate} from './allocate';
+import {planAutopay} from '../autopay/plan';
 
 /** Works out from the ledger everything that is stored about what an account owes. */
 export async function deriveStanding(db: Reader, accountId: string) {
@@ -46,7 +47,8 @@ export async function deriveStanding(db: Reader, accountId: string) {
 }
 
 /** Rewrites the stored figures, in the transaction that changed the ledger or a statement. */
-export async function refreshStanding({tx, account, today}: LockedAccount): Promise<void> {
+export async function refreshStanding(locked: LockedAccount): Promise<void> {
+  const {tx, account, today} = locked;
   const standing = await deriveStanding(tx, account.id);
   for (const {id, ...remaining} of standing.outdatedStatements) {
     const remindAt = firstReminderAt(remaining.remainingDueDate, today, account.timeZone);
@@ -58,4 +60,5 @@ export async function refreshStanding({tx, account, today}: LockedAccount): Prom
   }
   await tx.updateTable('accounts').set(standing.account).where('id', '=', account.id).execute();
   Object.assign(account, standing.account);
+  await planAutopay(locked);
 }

@@ -16,6 +16,7 @@ import {DAYS_BEFORE_DUE} from '../statements/reminderTimes';
 import {serviceTime} from '../time';
 import {morningOf} from './daytime';
 import {prefsOf} from './prefs';
+import {autopayNote} from '../autopay/terms';
 
 async function upcomingReminders(db: Reader, caller: Subscriber): Promise<Reminder[]> {
   const {id, timeZone} = caller.account;
@@ -25,11 +26,14 @@ async function upcomingReminders(db: Reader, caller: Subscriber): Promise<Remind
     .where('accountId', '=', id)
     .where('remainingDueDate', '>=', caller.today)
     .execute();
+  const notes = await Promise.all(
+    unpaid.map(each => autopayNote(db, caller.account, each.remainingDueDate ?? '')),
+  );
   const visits = (await upcomingAppointments(db, caller)).filter(row => row.status === 'scheduled');
   return [
-    ...unpaid.flatMap(statement =>
+    ...unpaid.flatMap((statement, index) =>
       DAYS_BEFORE_DUE.map(days => ({
-        ...dueNotice(statement, days),
+        ...dueNotice(statement, days, notes[index] ?? ''),
         at: morningOf(addDays(statement.remainingDueDate ?? '', -days), timeZone),
       })),
     ),

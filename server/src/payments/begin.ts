@@ -1,5 +1,5 @@
 import {SECOND} from '../../../common/dates';
-import {formatMoney} from '../../../common/money';
+import {formatBalance, formatMoney} from '../../../common/money';
 import type {PaymentRequest} from '../../../common/payments';
 import type {LockedAccount} from '../accounts/lock';
 import {requireActive} from '../auth/subscriber';
@@ -30,7 +30,8 @@ export function requireSameAttempt(earlier: PaymentRow, request: PaymentRequest)
 /** Records a pending payment with the processor's ID for it. The caller then sends it. */
 export async function beginPayment(
   locked: LockedAccount,
-  request: PaymentRequest,
+  {seenBalanceCents, ...request}: PaymentRequest,
+  {isAutopay = false} = {},
 ): Promise<PaymentRow> {
   const {tx, account, now} = requireActive(locked);
   const card = found(await findCard(tx, account.id, request.methodId), 'card');
@@ -41,6 +42,14 @@ export async function beginPayment(
       'payment_pending',
       `A payment of ${formatMoney(pending.amountCents)} is still being processed. Nothing more was charged.`,
       {payment: presentPayment(pending, account.timeZone)},
+    );
+  }
+  // AutoPay may have charged while the subscriber was looking at the confirm sheet.
+  if (account.autopayId && account.balanceCents < (seenBalanceCents ?? -Infinity)) {
+    throw new Problem(
+      409,
+      'balance_changed',
+      `Your balance has just changed to ${formatBalance(account.balanceCents)}, so this payment was not made.`,
     );
   }
   requireUnexpired(card, locked);
@@ -60,6 +69,7 @@ export async function beginPayment(
     appliedTo: null,
     balanceAfterCents: null,
     reversedCents: 0,
+    isAutopay: Number(isAutopay),
     createdAt: now,
     lastSentAt: now,
     stuckSince: null,

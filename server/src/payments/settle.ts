@@ -51,7 +51,7 @@ async function credit(locked: LockedAccount, payment: PaymentRow) {
     // An earlier credit, set by the operator, may have been withdrawn.
     reference: (await findEntry(locked, reference)) ? `${reference}:again` : reference,
     kind: 'payment',
-    description: `Payment with ${cardName(payment)}`,
+    description: `${payment.isAutopay ? 'AutoPay' : 'Payment'} with ${cardName(payment)}`,
     amountCents: -keptCents(payment),
     paymentId: payment.id,
   });
@@ -75,11 +75,11 @@ async function withdrawCredit(locked: LockedAccount, payment: PaymentRow): Promi
 async function announce(locked: LockedAccount, payment: PaymentRow, result: Result): Promise<void> {
   const {tx, account, now} = locked;
   const overruled = payment.status !== 'pending';
-  const what = `Your ${formatMoney(payment.amountCents)} payment with ${cardName(payment)}`;
+  const what = `Your ${formatMoney(payment.amountCents)} ${payment.isAutopay ? 'AutoPay ' : ''}payment with ${cardName(payment)}`;
   const outcome =
     result.status === 'completed'
       ? `${what} went through${overruled ? ' after all' : ''}. Confirmation ID ${payment.confirmationId}.`
-      : `${what} did not go through: ${result.reason.replace(/\.?$/, '.')}`;
+      : `${what} did not go through: ${result.reason.replace(/\.?$/, '.')}${payment.isAutopay ? ' AutoPay will not try again for this date, so please pay it yourself.' : ''}`;
   await notify(locked, {
     key: `payment:${payment.id}:${result.status}${overruled ? ':overruled' : ''}`,
     type: 'billing',

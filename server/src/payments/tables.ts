@@ -21,6 +21,7 @@ export interface PaymentRow extends Exported {
   appliedTo: string | null;
   balanceAfterCents: number | null;
   reversedCents: number;
+  isAutopay: number | null;
   createdAt: number;
   lastSentAt: number;
   /** Since when the processor has been waiting for a person to act. */

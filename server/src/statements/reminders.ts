@@ -8,14 +8,15 @@ import {type Notice, notify} from '../notifications/notify';
 import {sweepDueRows} from '../sweeps/sweep';
 import {firstReminderAt} from './reminderTimes';
 import type {StatementRow} from './tables';
+import {autopayNote} from '../autopay/terms';
 
-export function dueNotice(statement: StatementRow, daysLeft: number): Notice {
+export function dueNotice(statement: StatementRow, daysLeft: number, autopay: string): Notice {
   const dueDate = statement.remainingDueDate ?? statement.dueDate;
   return {
     key: `due:${statement.id}:${dueDate}:${daysLeft === 0 ? 'today' : 'soon'}`,
     type: 'due_date',
     title: `Your bill is due ${daysLeft === 0 ? 'today' : `in ${countOf(daysLeft, 'day')}`}`,
-    body: `${formatMoney(statement.remainingCents)} of your ${statementMonth(statement)} statement is due ${formatDate(dueDate)}.`,
+    body: `${formatMoney(statement.remainingCents)} of your ${statementMonth(statement)} statement is due ${formatDate(dueDate)}. ${autopay}`.trim(),
     link: {screen: 'Billing'},
   };
 }
@@ -36,7 +37,10 @@ async function remind(locked: LockedAccount, statement: StatementRow): Promise<n
   if (morning) {
     return morning;
   }
-  await notify(locked, dueNotice(statement, daysLeft));
+  await notify(
+    locked,
+    dueNotice(statement, daysLeft, await autopayNote(locked.tx, account, dueDate)),
+  );
   return firstReminderAt(dueDate, addDays(today, 1), account.timeZone);
 }
 

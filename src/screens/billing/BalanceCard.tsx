@@ -1,5 +1,5 @@
 import type {Home} from '../../../common/home';
-import {formatBalance} from '../../../common/money';
+import {formatBalance, formatMoney} from '../../../common/money';
 import {Button} from '../../components/basics/Button';
 import {Copy} from '../../components/basics/Copy';
 import {Column, Line} from '../../components/basics/Layout';
@@ -9,12 +9,14 @@ import {PaymentUnderWay} from '../payments/PaymentUnderWay';
 import {useCanPay} from '../payments/useCanPay';
 import {styles} from './styles';
 import {describeDue} from './wording';
+import {AutopayCallout} from '../autopay/AutopayCallout';
 
 /** The balance with its Pay button, and any payment that has not finished. */
 export function BalanceCard({home}: {home: Home}) {
   const navigation = useNav();
   const canPay = useCanPay(home);
   const {balanceCents} = home.account;
+  const rest = balanceCents - (home.autopay?.next?.amountCents ?? 0);
   return (
     <>
       <Card>
@@ -27,7 +29,7 @@ export function BalanceCard({home}: {home: Home}) {
             </Copy>
           </Column>
           <Button
-            look={balanceCents > 0 ? 'confirm' : 'outline'}
+            look={balanceCents > 0 && !home.autopay?.next?.willCharge ? 'confirm' : 'outline'}
             label="Pay"
             disabled={!canPay}
             onPress={() => navigation.navigate('Pay')}
@@ -36,6 +38,17 @@ export function BalanceCard({home}: {home: Home}) {
         </Line>
       </Card>
       <PaymentUnderWay home={home} />
+      {!home.pendingPayment && (
+        <AutopayCallout
+          autopay={home.autopay}
+          note={
+            rest > 0
+              ? `That leaves ${formatMoney(rest)} of your balance.`
+              : 'There is no need to pay it yourself.'
+          }
+          onPress={() => navigation.navigate('Autopay')}
+        />
+      )}
     </>
   );
 }

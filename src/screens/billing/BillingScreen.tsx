@@ -10,6 +10,7 @@ import {ChargesCard} from './ChargesCard';
 import {PastStatements} from './PastStatements';
 import {PromotionWarnings} from './PromotionWarnings';
 import {useStatementFrame} from './useStatementFrame';
+import {AutopayRow} from '../autopay/AutopayRow';
 
 export function BillingScreen({navigation}: RouteProps<'Billing'>) {
   const statements = useStatements();
@@ -45,6 +46,7 @@ export function BillingScreen({navigation}: RouteProps<'Billing'>) {
               message="Your first one will show here, and we will email you when it does."
             />
           )}
+          <AutopayRow />
           <OptionRow
             label="Activity"
             detail="Every charge, payment and receipt"

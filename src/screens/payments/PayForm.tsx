@@ -53,9 +53,14 @@ export function PayForm({home, saved, entered}: PayFormProps) {
     setReview(chosen && {amountCents: amount, card: chosen, key: uuid(), home});
   });
 
-  function pay({amountCents, card, key}: NonNullable<typeof review>) {
+  function pay({amountCents, card, key, home: seen}: NonNullable<typeof review>) {
     send.mutate(
-      {amountCents, methodId: card.id, idempotencyKey: key},
+      {
+        amountCents,
+        methodId: card.id,
+        idempotencyKey: key,
+        seenBalanceCents: seen.account.balanceCents,
+      },
       {
         onSettled(payment) {
           setReview(undefined);

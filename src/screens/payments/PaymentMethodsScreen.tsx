@@ -18,11 +18,14 @@ import type {RouteProps} from '../../navigation/routes';
 import {useCards, useDeleteCard, useMakeDefault} from './cardsApi';
 import {CardSummary, spokenCardName} from './CardSummary';
 import {usePaymentStyles} from './styles';
+import {AutopayRow} from '../autopay/AutopayRow';
+import {useHome} from '../../api/home';
 
 function SavedCard({card, hasOthers}: {card: PaymentMethod; hasOthers: boolean}) {
   const styles = usePaymentStyles();
   const online = useOnline();
   const makeDefault = useMakeDefault();
+  const paysAutopay = useHome().data?.autopay?.methodId === card.id;
   const remove = useDeleteCard();
   const [confirming, setConfirming] = useState(false);
   return (
@@ -62,6 +65,13 @@ function SavedCard({card, hasOthers}: {card: PaymentMethod; hasOthers: boolean})
             {cardName(card)} will be removed from your account.
             {card.isDefault && hasOthers ? ' Your newest remaining card becomes the default.' : ''}
           </Copy>
+          {paysAutopay && (
+            <Callout
+              tone="warning"
+              title="This turns AutoPay off"
+              message="It pays with this card. You would need to pay each bill yourself."
+            />
+          )}
         </ConfirmSheet>
       )}
     </Card>
@@ -97,6 +107,7 @@ export function PaymentMethodsScreen({navigation}: RouteProps<'PaymentMethods'>)
             disabled={isFull || !online}
             onPress={() => navigation.navigate('CardEntry', {purpose: 'save'})}
           />
+          <AutopayRow />
         </>
       )}
     </DataScreen>

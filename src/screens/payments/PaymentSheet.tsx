@@ -7,6 +7,7 @@ import {Row, Rows} from '../../components/cards/Rows';
 import {ConfirmSheet} from '../../components/frame/ConfirmSheet';
 import {useRecentTwin} from './api';
 import {useCanPay} from './useCanPay';
+import {AutopayCallout} from '../autopay/AutopayCallout';
 
 interface PaymentSheetProps {
   home: Home;
@@ -27,6 +28,7 @@ export function PaymentSheet({
 }: PaymentSheetProps) {
   const canPay = useCanPay(home);
   const twin = useRecentTwin(amountCents);
+  const isCovered = amountCents >= home.account.balanceCents;
   const amount = formatMoney(amountCents);
   return (
     <ConfirmSheet
@@ -45,6 +47,12 @@ export function PaymentSheet({
           title={`You already paid ${amount}`}
           message={`That was on ${formatDateTime(twin.createdAt)}. This would be a second payment.`}
           announce
+        />
+      )}
+      {home.autopay?.next?.willCharge && (
+        <AutopayCallout
+          autopay={home.autopay}
+          note={`If you pay now, AutoPay will charge ${isCovered ? 'nothing' : 'only what is left'} for this bill.`}
         />
       )}
       <Rows>

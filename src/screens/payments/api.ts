@@ -42,6 +42,7 @@ export function reloadMoney(client: QueryClient): Promise<unknown> {
     'inbox',
     'reminders',
     'cardForm',
+    'autopay',
   ];
   return client.invalidateQueries({predicate: query => names.includes(String(query.queryKey[0]))});
 }
@@ -59,6 +60,8 @@ export function notePayment(client: QueryClient, payment: Payment): void {
     const balanceCents = payment.balanceAfterCents;
     return {
       ...home,
+      // The server says what is left for AutoPay.
+      autopay: home.autopay?.next ? null : home.autopay,
       account: {
         ...home.account,
         balanceCents,

@@ -9,7 +9,8 @@ import {useId} from 'react';
 import type {CardForm, PaymentMethod} from '../../../common/cards';
 import {SECOND} from '../../../common/dates';
 import {api} from '../../api/client';
-import {HOME_KEY, UNSAVED} from '../../api/queryCache';
+import {UNSAVED} from '../../api/queryCache';
+import {reloadMoney} from './api';
 
 export const cardsQuery = queryOptions({
   queryKey: ['cards'],
@@ -24,7 +25,7 @@ function useCardChange(change: (id: string) => Promise<unknown>) {
     mutationFn: change,
     // Also after a failure, since a reply that was lost may hide a change that was made.
     onSettled() {
-      client.invalidateQueries({queryKey: HOME_KEY});
+      reloadMoney(client);
       return client.invalidateQueries(cardsQuery);
     },
   });

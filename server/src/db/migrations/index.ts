@@ -7,6 +7,7 @@ import type {Migration} from '../schemaBuilder';
 import {accounts} from './accounts';
 import {billing} from './billing';
 import {operator} from './operator';
+import {autopay} from './autopay';
 
 /** Applied in this order. A released migration is never edited: add another. */
 export const migrations: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const migrations: Record<string, Migration> = {
   '006-help': help,
   '007-services': services,
   '008-operator': operator,
+  '009-autopay': autopay,
 };

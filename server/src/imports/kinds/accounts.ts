@@ -31,6 +31,7 @@ export const accounts = importKind({
     phone: required(cells.phoneLast4, rules.phoneLast4),
     contactEmail: optional(cells.text, rules.contactEmail),
     timeZone: optional(cells.text, rules.timeZone),
+    autopayElsewhere: optional(cells.flag, rules.autopayElsewhere),
   },
   batchRows: 100,
   async write(groups, {tx, now, findings}) {
@@ -48,6 +49,7 @@ export const accounts = importKind({
             serviceAddress: {line1, city, state, zip},
             services,
             phoneLast4: phone,
+            autopayElsewhere: row.autopayElsewhere === null ? false : row.autopayElsewhere,
             contactEmail: orStored(row.contactEmail, stored?.contactEmail),
             timeZone: orStored(row.timeZone, stored?.zip === zip ? stored.timeZone : null),
           });

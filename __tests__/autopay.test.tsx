@@ -1,0 +1,58 @@
+import {DAY} from '../common/dates';
+import {phone, withServer} from './support/phone';
+
+const {stack, world} = withServer({live: false});
+const PROMISE = /^AutoPay will charge \$120.00 to Visa •••• 4242 on /;
+
+async function enrolled() {
+  const person = await world.debtor();
+  await person.put('/v1/autopay', {methodId: person.methodId, consent: true});
+  await phone.signIn(person);
+  await phone.sees(PROMISE);
+  return person;
+}
+
+test('it is turned on by agreeing to the stored words, and off in one tap', async () => {
+  const person = await world.debtor();
+  await phone.signIn(person);
+  await phone.menu('Billing');
+  await phone.tap(/^AutoPay\. Off/);
+  await phone.sees(/^It starts \w+ \d+, with \$120.00$/);
+  await phone.tap('I agree', 'checkbox');
+  await phone.type('Limit (optional)', '100');
+  await phone.sees(/is over this limit/);
+  await phone.cannotTap('Turn on AutoPay');
+  await phone.type('Limit (optional)', '$150');
+  await phone.tap('I agree', 'checkbox');
+  await phone.tap('Turn on AutoPay');
+  await phone.sees(PROMISE);
+  expect(await person.get('/v1/autopay')).toMatchObject({
+    maxCents: 15000,
+    authorization: {wording: expect.stringContaining('over $150.00')},
+  });
+  await phone.tap('Turn off AutoPay');
+  await phone.sees('AutoPay is off');
+  expect((await person.get('/v1/autopay')).state).toBe('off');
+});
+
+test('the confirm sheet says what AutoPay will do, and cannot pay a bill that it just paid', async () => {
+  const person = await enrolled();
+  await phone.tap('Pay');
+  await phone.tap('Review payment');
+  await phone.sees('If you pay now, AutoPay will charge nothing for this bill.');
+  await stack.advance(15 * DAY);
+  await stack.sweep();
+  await phone.tap('Pay $120.00');
+  await phone.sees(/Your balance has just changed to \$0.00/);
+  expect(await person.balance()).toBe(0);
+});
+
+test('deleting its card warns, and turns it off', async () => {
+  const person = await enrolled();
+  await phone.menu('Payment Methods');
+  await phone.tap('Delete Visa ending in 4242');
+  await phone.sees('This turns AutoPay off');
+  await phone.tap('Delete card');
+  await phone.control(/^AutoPay\. Off/);
+  expect((await person.get('/v1/autopay')).state).toBe('off');
+});

@@ -1,0 +1,44 @@
+import {authorizationWording, type AutopayRequest} from '../../../common/autopay';
+import {formatDateTime} from '../../../common/dates';
+import type {LockedAccount} from '../accounts/lock';
+import {requireActive} from '../auth/subscriber';
+import {requireSavedCard, requireUnexpired} from '../cards/wallet';
+import {Problem} from '../http/problem';
+import {newId} from '../ids';
+import {notify} from '../notifications/notify';
+import {serviceTime} from '../time';
+import {planAutopay} from './plan';
+import {PAYS_ELSEWHERE, readAutopay} from './read';
+import {findTerms} from './terms';
+import {replaceAuthorization} from './turnOff';
+
+/** Turns AutoPay on, or changes its card or limit. Charges already announced keep their dates. */
+export async function turnOnAutopay(locked: LockedAccount, request: AutopayRequest) {
+  const {tx, account, now} = requireActive(locked);
+  const {methodId, maxCents = null} = request;
+  if (account.autopayElsewhere) {
+    throw new Problem(409, 'autopay_elsewhere', PAYS_ELSEWHERE);
+  }
+  const card = requireUnexpired(await requireSavedCard(locked, methodId), locked);
+  const before = await findTerms(tx, account);
+  if (before?.methodId === methodId && before.maxCents === maxCents) {
+    return readAutopay(tx, locked);
+  }
+  const id = newId();
+  const wording = authorizationWording(card, maxCents);
+  await tx
+    .insertInto('autopay_authorizations')
+    .values({id, accountId: account.id, methodId, maxCents, wording, createdAt: now})
+    .execute();
+  await replaceAuthorization(locked, id);
+  await planAutopay(locked);
+  const autopay = await readAutopay(tx, locked);
+  await notify(locked, {
+    key: `autopay-on:${id}`,
+    type: 'billing',
+    title: before ? 'AutoPay was changed' : 'AutoPay is on',
+    body: `${autopay.message} On ${formatDateTime(serviceTime(now, account.timeZone))} you agreed: "${wording}"`,
+    link: {screen: 'Autopay'},
+  });
+  return autopay;
+}
