@@ -1,6 +1,6 @@
 import {createContext, type ReactNode, useContext, useEffect, useMemo, useState} from 'react';
 import {useColorScheme} from 'react-native';
-import {MD3DarkTheme, MD3LightTheme, PaperProvider} from 'react-native-paper';
+import {DefaultTheme, PaperProvider} from 'react-native-paper';
 import {deviceStorage} from '../api/storage';
 import {type Palette, palettes} from './tokens';
 
@@ -14,9 +14,10 @@ export const usePalette = (): Palette => useContext(Appearance).palette;
 export const useChooseScheme = () => useContext(Appearance).chooseScheme;
 
 function paperTheme(palette: Palette) {
-  const base = palette.dark ? MD3DarkTheme : MD3LightTheme;
-  const {link: primary, surface, background, heading: onSurface, bad: error} = palette;
-  return {...base, colors: {...base.colors, primary, surface, background, onSurface, error}};
+  const {dark, link: primary, surface, background, heading: onSurface, bad: error} = palette;
+  const colors = {primary, surface, background, onSurface, error, outlineVariant: palette.border};
+  // Paper's Babel plugin knows no path for MD3DarkTheme, so importing it bundles all of Paper.
+  return {...DefaultTheme, dark, colors: {...DefaultTheme.colors, ...colors}};
 }
 
 /** Follows the system's light or dark setting until the subscriber chooses one. */
