@@ -11,7 +11,7 @@ export default defineConfig({
       manifest: false,
       injectRegister: 'script-defer',
       workbox: {
-        globPatterns: ['**/*.{js,html,ttf,png}'],
+        globPatterns: ['**/*.{js,html,ttf,png,svg}'],
         navigateFallbackDenylist: [/^\/(v1|admin|card-entry|health|ready|metrics|openapi\.json)/],
         clientsClaim: true,
       },

@@ -6,6 +6,7 @@ import notifee, {
   TriggerType,
 } from 'react-native-notify-kit';
 import type {NoticeLink, Reminder} from '../../common/notifications';
+import {fills} from '../theme/tokens';
 import type {DeviceNotice} from './deviceNotice';
 
 const CHANNEL = {id: 'account', name: 'Your account'};
@@ -15,7 +16,13 @@ const toNative = ({key, title, body, link}: DeviceNotice): Notification => ({
   title,
   body,
   data: {link: JSON.stringify(link)},
-  android: {channelId: CHANNEL.id, pressAction: {id: 'default'}},
+  android: {
+    channelId: CHANNEL.id,
+    pressAction: {id: 'default'},
+    // The status bar keeps only an icon's outline, which would make the launcher's a blank disc.
+    smallIcon: 'ic_notice',
+    color: fills.brand,
+  },
 });
 
 let onOpened: ((link: NoticeLink) => void) | undefined;

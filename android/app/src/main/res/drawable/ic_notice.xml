@@ -1,0 +1,16 @@
+<!-- Made by scripts/icons. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="24dp"
+    android:height="24dp"
+    android:viewportWidth="64"
+    android:viewportHeight="64">
+    <group android:translateX="0" android:translateY="0">
+        <path
+            android:pathData="M6 29L32 8l26 21M13 25v31h38V25M21 34a16 16 0 0 1 22 0M26 41a9 9 0 0 1 12 0"
+            android:strokeColor="#FFFFFF"
+            android:strokeLineCap="round"
+            android:strokeLineJoin="round"
+            android:strokeWidth="4" />
+        <path android:pathData="M29.2 47.5a2.8 2.8 0 0 0 5.6 0a2.8 2.8 0 0 0 -5.6 0z" android:fillColor="#FFFFFF" />
+    </group>
+</vector>
