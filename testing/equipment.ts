@@ -1,8 +1,8 @@
 import type {World} from './world';
 
 /** A subscriber with one modem, and the calls that a provisioning system makes about it. */
-export async function modemOwner(world: World, device = {}) {
-  const person = await world.subscriber();
+export async function modemOwner(world: World, device = {}, account = {}) {
+  const person = await world.subscriber(account);
   await world.admin.put(`${person.path}/devices/0200.0000.00ab`, {
     type: 'modem',
     model: 'CM8200',
@@ -21,7 +21,7 @@ export async function modemOwner(world: World, device = {}) {
     status: async () => (await modem()).lastRefresh?.status,
     claims: async () =>
       (await world.admin.post('/refreshes/claims', {})).items.filter(
-        claim => claim.accountNumber === person.accountNumber,
+        (claim: {accountNumber: string}) => claim.accountNumber === person.accountNumber,
       ),
   };
 }

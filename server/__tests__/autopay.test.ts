@@ -151,6 +151,27 @@ test('a reversed payment is never collected again, this month or later', async (
 });
 
 test.each([
+  ["April's bill is corrected down", person => person.bill(3000, APRIL), 3000],
+  ["March's bill is corrected down", person => person.bill(2000, MARCH), 5000],
+  [
+    'a credit cancels the returned debt',
+    person =>
+      world.admin.put(`${person.path}/adjustments/C`, {amountCents: -12000, description: 'Credit'}),
+    5000,
+  ],
+])("when March's payment is returned and %s, it takes just April's bill", async (_, act, cents) => {
+  const person = await enrolled();
+  await sweepAt(MORNING);
+  const [{confirmationId}] = (await person.get('/v1/payments?withinDays=1')).items;
+  await person.bill(5000, APRIL);
+  const reversal = {payment: confirmationId, amountCents: 12000, reason: 'refund'};
+  await world.admin.put(`${person.path}/reversals/R`, reversal);
+  await act(person);
+  await sweepAt('2027-04-15T16:00:00Z');
+  expect(await person.taken()).toEqual([12000, cents]);
+});
+
+test.each([
   ['completed', 7000],
   ['failed', 12000],
 ])('it waits for a pending payment, which then has %s', async (outcome, cents) => {

@@ -4,24 +4,14 @@ import type {LockedAccount} from '../accounts/lock';
 import type {Reader} from '../db/database';
 import {firstReminderAt} from '../statements/reminderTimes';
 import {allocate} from './allocate';
+import {readBooks} from './books';
 import {planAutopay} from '../autopay/plan';
 
 /** Works out from the ledger everything that is stored about what an account owes. */
 export async function deriveStanding(db: Reader, accountId: string) {
-  const entries = await db
-    .selectFrom('ledger')
-    .select(['kind', 'amountCents', 'dueDate', 'statementId'])
-    .where('accountId', '=', accountId)
-    .orderBy('position')
-    .execute();
-  const stored = await db
-    .selectFrom('statements')
-    .select(['id', 'periodStart', 'periodEnd', 'totalCents', 'dueDate'])
-    .select(['remainingCents', 'remainingDueDate', 'inOpening'])
-    .where('accountId', '=', accountId)
-    .orderBy('periodStart', 'desc')
-    .execute();
-  const dues = allocate(entries, new Map(stored.map(statement => [statement.id, statement])));
+  const {entries, statements} = await readBooks(db, accountId);
+  const stored = [...statements.values()];
+  const dues = allocate(entries, statements);
   const recentTotals: PeriodTotal[] = stored
     .slice(0, 2)
     .map(({periodStart, periodEnd, totalCents}) => ({periodStart, periodEnd, totalCents}));
