@@ -72,7 +72,7 @@ test("an editor's changes and removals outlive a restart, and only a change move
   expect([changed === first, await version()]).toEqual([false, changed]);
 });
 
-test("each account's latest vote counts once in the editor's totals", async () => {
+test("each account's latest vote counts once in the editor's totals, until its login goes", async () => {
   const [first, second] = [await world.subscriber(), await world.subscriber()];
   for (const [person, helpful] of [
     [first, true],
@@ -81,9 +81,12 @@ test("each account's latest vote counts once in the editor's totals", async () =
   ] as const) {
     await person.put('/v1/help/articles/recordings/vote', {helpful});
   }
-  expect(
-    (await editor().get('/articles')).items.find(article => article.id === 'recordings'),
-  ).toMatchObject({helpful: 1, notHelpful: 1});
+  const totals = async () =>
+    (await editor().get('/articles')).items.find(article => article.id === 'recordings');
+  expect(await totals()).toMatchObject({helpful: 1, notHelpful: 1});
+
+  await world.admin.delete(`${second.path}/login`);
+  expect(await totals()).toMatchObject({helpful: 0, notHelpful: 1});
 });
 
 test('every link in the starter guides survives cleaning and leads to a guide or a screen', () => {

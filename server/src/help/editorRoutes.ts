@@ -6,6 +6,7 @@ import {found, invalidField, Problem} from '../http/problem';
 import {route} from '../http/route';
 import {cleanHtml} from './clean';
 import {readLibrary, storeArticle} from './library';
+import {voteTotals} from './votes';
 
 /** Word's markup is many times the size of its text, so more is taken than is kept. */
 const MAX_PASTED = 500_000;
@@ -72,21 +73,7 @@ export const editorRoutes = [
     access: 'editor',
     reply: listOf(articleSchema.extend({helpful: z.int(), notHelpful: z.int()})),
     async handle(_, services) {
-      const votes = await services.db.read
-        .selectFrom('article_votes')
-        .select(eb => [
-          'articleId',
-          eb.fn.countAll<number>().as('count'),
-          eb.fn.sum<number>('helpful').as('helpful'),
-        ])
-        .groupBy('articleId')
-        .execute();
-      const totals = new Map(
-        votes.map(({articleId, count, helpful}) => [
-          articleId,
-          {helpful, notHelpful: count - helpful},
-        ]),
-      );
+      const totals = await voteTotals(services.db.read);
       const {items} = await readLibrary(services);
       return {
         items: items.map(article => ({

@@ -3,10 +3,10 @@ import {librarySchema} from '../../../common/help';
 import {withAccount} from '../accounts/lock';
 import type {Feature} from '../feature';
 import {byId} from '../http/params';
-import {found} from '../http/problem';
 import {route} from '../http/route';
 import {editorRoutes} from './editorRoutes';
-import {addStarterGuides, findArticle, libraryVersion, readLibrary} from './library';
+import {addStarterGuides, libraryVersion, readLibrary} from './library';
+import {castVote} from './votes';
 
 export const help: Feature = {
   start: addStarterGuides,
@@ -34,19 +34,10 @@ export const help: Feature = {
       access: 'subscriber',
       params: byId,
       body: z.object({helpful: z.boolean()}),
-      handle: ({caller, params: {id: articleId}, body}, services) =>
-        withAccount(services, caller.account.id, async ({tx, account: {id: accountId}}) => {
-          found((await findArticle(tx, articleId))?.content, 'article');
-          await tx
-            .deleteFrom('article_votes')
-            .where('articleId', '=', articleId)
-            .where('accountId', '=', accountId)
-            .execute();
-          await tx
-            .insertInto('article_votes')
-            .values({articleId, accountId, helpful: Number(body.helpful)})
-            .execute();
-        }),
+      handle: ({caller, params, body}, services) =>
+        withAccount(services, caller.account.id, locked =>
+          castVote(locked, params.id, body.helpful),
+        ),
     }),
     ...editorRoutes,
   ],

@@ -3,6 +3,9 @@ export interface ArticleRow {
   /** JSON. Null once withdrawn: the row stays, so that a starter guide does not come back. */
   content: string | null;
   updatedAt: number;
+  /** Running totals of `article_votes`. Null until the first vote. */
+  votes: number | null;
+  helpfulVotes: number | null;
 }
 
 export interface HelpTables {

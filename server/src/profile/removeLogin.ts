@@ -2,6 +2,7 @@ import type {LockedAccount} from '../accounts/lock';
 import {findUserOfAccount} from '../auth/users';
 import {retireCard} from '../cards/wallet';
 import {setTextNumber} from '../contact/texts';
+import {withdrawVotes} from '../help/votes';
 
 /** Removes the login, its cards, chats and preferences. Billing records stay. */
 export async function removeLogin(locked: LockedAccount): Promise<void> {
@@ -23,7 +24,8 @@ export async function removeLogin(locked: LockedAccount): Promise<void> {
     .deleteFrom('chat_messages')
     .where('chatId', 'in', tx.selectFrom('chats').select('id').where('accountId', '=', account.id))
     .execute();
-  for (const table of ['chats', 'outage_watches', 'article_votes', 'emails'] as const) {
+  await withdrawVotes(locked);
+  for (const table of ['chats', 'outage_watches', 'emails'] as const) {
     await tx.deleteFrom(table).where('accountId', '=', account.id).execute();
   }
   for (const table of ['sessions', 'notifications'] as const) {

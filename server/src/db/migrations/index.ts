@@ -8,6 +8,7 @@ import {accounts} from './accounts';
 import {billing} from './billing';
 import {operator} from './operator';
 import {autopay} from './autopay';
+import {voteTotals} from './voteTotals';
 
 /** Applied in this order. A released migration is never edited: add another. */
 export const migrations: Record<string, Migration> = {
@@ -20,4 +21,5 @@ export const migrations: Record<string, Migration> = {
   '007-services': services,
   '008-operator': operator,
   '009-autopay': autopay,
+  '010-vote-totals': voteTotals,
 };
