@@ -1,6 +1,7 @@
 import {MINUTE} from '../../common/dates';
 import {sender} from '../../testing/http';
 import {PASSWORD} from '../../testing/world';
+import {MAX_WAITING_GUESSES} from '../src/auth/throttles';
 import {times, withStack} from './support/stack';
 
 const {stack, world} = withStack();
@@ -153,6 +154,22 @@ describe('sessions', () => {
     const {email} = await world.subscriber();
     const replies = await times(30, () => signIn(email));
     expect(replies.map(reply => reply.status)).toEqual(Array(30).fill(200));
+  });
+
+  test('a full queue refuses a sign-in at once, and takes it when the queue has moved', async () => {
+    const {email} = await world.subscriber();
+    let release;
+    const held = new Promise(resolve => (release = resolve));
+    const queue = times(MAX_WAITING_GUESSES, () => stack.services.throttles.guess([], () => held));
+    const refused = await signIn(email);
+    release(true);
+    await queue;
+    expect([refused.status, refused.body.code, refused.headers.get('retry-after')]).toEqual([
+      503,
+      'busy',
+      '5',
+    ]);
+    expect((await signIn(email)).status).toBe(200);
   });
 });
 

@@ -2,7 +2,7 @@ import {createHash} from 'node:crypto';
 import {type RateLimiterAbstract, RateLimiterRes} from 'rate-limiter-flexible';
 import {countOf} from '../../../common/words';
 import type {Database} from '../db/database';
-import {Problem} from '../http/problem';
+import {busy, Problem} from '../http/problem';
 
 const WINDOW_SECONDS = 15 * 60;
 
@@ -16,8 +16,13 @@ const LIMITS = {
   action: 60,
 };
 
-/** Below every limit, so that a burst of right guesses waits its turn and is never refused. */
-const GUESSES_AT_ONCE = 4;
+/**
+ * Below every limit, so that a burst of right guesses waits its turn and is never throttled.
+ * It also leaves one of Node's four worker threads free of hashing, for payments' DNS look-ups.
+ */
+const GUESSES_AT_ONCE = 3;
+/** The last in line waits about ten seconds, which the app's timeout allows. */
+export const MAX_WAITING_GUESSES = 1000;
 
 /** A limit, and the thing that it counts against. */
 export type Counter = [limit: keyof typeof LIMITS, key: string];
@@ -66,11 +71,16 @@ export async function createThrottles(db: Database) {
   }
 
   const lanes: Promise<unknown>[] = Array.from({length: GUESSES_AT_ONCE}, async () => {});
+  let waiting = 0;
 
   /** Runs a guess, which returns nothing when it is wrong. Only wrong ones stay counted. */
-  function guess<Right>(counters: Counter[], check: () => Promise<Right | undefined>) {
+  async function guess<Right>(counters: Counter[], check: () => Promise<Right | undefined>) {
+    if (waiting >= MAX_WAITING_GUESSES) {
+      throw busy('Many people are signing in just now.');
+    }
+    waiting += 1;
     const result = Promise.resolve(lanes.shift()).then(() => countedGuess(counters, check));
-    lanes.push(result.catch(() => {}));
+    lanes.push(result.catch(() => {}).then(() => (waiting -= 1)));
     return result;
   }
 

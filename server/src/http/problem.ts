@@ -21,6 +21,10 @@ export class Problem extends Error {
 export const notFound = (what: string) =>
   new Problem(404, 'not_found', `We could not find that ${what}.`);
 
+/** The quick refusal of a queue that is full. */
+export const busy = (reason: string) =>
+  new Problem(503, 'busy', `${reason} Try again in a moment.`, {retryAfterSeconds: 5});
+
 /** Returns the record, or refuses with a 404. */
 export function found<Record>(record: Record | null | undefined, what: string): Record {
   if (record === null || record === undefined) {

@@ -1,7 +1,7 @@
 import {availableParallelism} from 'node:os';
 import {Piscina} from 'piscina';
 import {MINUTE} from '../../../common/dates';
-import {Problem} from '../http/problem';
+import {busy} from '../http/problem';
 import type {Log} from '../log';
 import {PDF_WORKER_FILE} from '../paths';
 import type {Documents} from '../pdfWorker';
@@ -22,8 +22,7 @@ export function createPrinter(log: Log) {
   return {
     async print<Name extends keyof Documents>(name: Name, input: Parameters<Documents[Name]>[0]) {
       if (pool.queueSize >= MAX_WAITING) {
-        const detail = 'Many documents are being made just now. Try again in a moment.';
-        throw new Problem(503, 'busy', detail, {retryAfterSeconds: 5});
+        throw busy('Many documents are being made just now.');
       }
       return Buffer.from((await pool.run({name, input})) as Uint8Array);
     },
