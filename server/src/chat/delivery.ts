@@ -17,9 +17,9 @@ export interface Listener {
   close(): void;
 }
 
-function standingOf(chat: ChatRow, queue: string[], agentsOnline: boolean): ChatStanding {
+function standingOf(chat: ChatRow, position: number, agentsOnline: boolean): ChatStanding {
   if (chat.status === 'queued') {
-    return {type: 'queue', position: Math.max(1, queue.indexOf(chat.id) + 1), agentsOnline};
+    return {type: 'queue', position, agentsOnline};
   }
   return chat.status === 'active'
     ? {type: 'agent_joined', name: chat.agentName ?? ''}
@@ -46,19 +46,18 @@ export async function deliver({db: {read}, clock}: Storage, listeners: Listener[
       listeners.map(each => each.sessionId),
     )
     .execute();
-  const queue = (
-    await read
-      .selectFrom('chats')
-      .select('id')
-      .where('status', '=', 'queued')
-      .orderBy('id')
-      .execute()
-  ).map(row => row.id);
+  const queue = await read
+    .selectFrom('chats')
+    .select('id')
+    .where('status', '=', 'queued')
+    .orderBy('id')
+    .execute();
   const {seenAt} = await read
     .selectFrom('agent_presence')
     .select('seenAt')
     .executeTakeFirstOrThrow();
   const chatsById = new Map(chats.map(chat => [chat.id, chat]));
+  const positions = new Map(queue.map((chat, index) => [chat.id, index + 1]));
   const signedIn = new Set(sessions.map(session => session.id));
 
   for (const listener of listeners) {
@@ -73,7 +72,11 @@ export async function deliver({db: {read}, clock}: Storage, listeners: Listener[
       listener.send({type: 'message', ...message});
       listener.after = message.sequence;
     }
-    const standing = standingOf(chat, queue, clock() - seenAt < AGENT_TIMEOUT);
+    const standing = standingOf(
+      chat,
+      positions.get(chat.id) ?? 1,
+      clock() - seenAt < AGENT_TIMEOUT,
+    );
     if (JSON.stringify(standing) !== listener.standing) {
       listener.standing = JSON.stringify(standing);
       listener.send(standing);
