@@ -5,12 +5,7 @@ import {expect, test} from './support/test';
 async function register(app: App, facts) {
   await app.open();
   await app.tap('Register');
-  await app.field('Account number').fill(facts.accountNumber);
-  await app.field('Service ZIP code').fill(facts.zip);
-  await app.field('Last 4 digits of your phone').fill(facts.phoneLast4);
-  await app.field('Email').fill(facts.email);
-  await app.page.getByLabel('Password', {exact: true}).fill(facts.password);
-  await app.tap('Register');
+  await app.submitRegistration(facts);
 }
 
 test('acceptance check 1: a closed account is refused with "Account not active"', async ({

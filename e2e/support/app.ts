@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {expect, type Page} from '@playwright/test';
+import type {Registration} from '../../common/auth';
 import {PASSWORD} from '../../testing/world';
 
 /** The things that a person does in the app, by the labels that a screen reader has. */
@@ -9,9 +10,13 @@ export function driver(page: Page, url: string) {
   const text = (words: string | RegExp) => page.getByText(words).filter({visible: true}).first();
   const tap = (name: string | RegExp) => button(name).click();
 
-  async function submitLogin(email: string, password = PASSWORD) {
+  async function fillLogin(email: string, password: string) {
     await field('Email').fill(email);
     await page.getByLabel('Password', {exact: true}).fill(password);
+  }
+
+  async function submitLogin(email: string, password = PASSWORD) {
+    await fillLogin(email, password);
     await tap('Sign in');
     await expect(button('Menu')).toBeVisible();
   }
@@ -24,11 +29,19 @@ export function driver(page: Page, url: string) {
     tap,
     submitLogin,
     open: (path = '/') => page.goto(url + path),
+    check: (name: string | RegExp) => page.getByRole('checkbox', {name}).click(),
     sees: (words: string | RegExp) => expect(text(words)).toBeVisible(),
     async signIn({email}: {email: string}) {
       await page.goto(url);
       await tap('Sign in');
       await submitLogin(email);
+    },
+    async submitRegistration(facts: Registration) {
+      await field('Account number').fill(facts.accountNumber);
+      await field('Service ZIP code').fill(facts.zip);
+      await field('Last 4 digits of your phone').fill(facts.phoneLast4);
+      await fillLogin(facts.email, facts.password);
+      await tap('Register');
     },
     async menu(destination: string) {
       await tap('Menu');
@@ -60,3 +73,11 @@ export function driver(page: Page, url: string) {
 }
 
 export type App = ReturnType<typeof driver>;
+
+/** Lends a test the app, and fails it if the page threw an uncaught error meanwhile. */
+export async function drive(page: Page, url: string, test: (app: App) => Promise<void>) {
+  const crashes: string[] = [];
+  page.on('pageerror', error => crashes.push(error.message));
+  await test(driver(page, url));
+  expect(crashes).toEqual([]);
+}

@@ -1,7 +1,7 @@
 import {test as base, expect} from '@playwright/test';
 import {type Stack, startStack} from '../../testing/stack';
 import {createWorld, type World} from '../../testing/world';
-import {type App, driver} from './app';
+import {type App, drive} from './app';
 
 export {expect};
 
@@ -21,10 +21,5 @@ export const test = base.extend<{app: App; world: World}, {stack: Stack}>({
     await stack.setTime();
     await world.chargesWill('by_card');
   },
-  async app({page, stack}, provide) {
-    const crashes: string[] = [];
-    page.on('pageerror', error => crashes.push(error.message));
-    await provide(driver(page, stack.url));
-    expect(crashes).toEqual([]);
-  },
+  app: ({page, stack}, provide) => drive(page, stack.url, provide),
 });
