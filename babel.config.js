@@ -3,6 +3,8 @@ module.exports = api => ({
   plugins: [
     // zod uses `export * as`, which React Native's preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
+    // render-html imports all of Ramda for one function.
+    'ramda',
     ...(api.env('test')
       ? ['@babel/plugin-transform-dynamic-import']
       : ['react-native-paper/babel']),

@@ -1,9 +1,11 @@
 // All that can be proven of the phone builds without their SDKs.
 import {execFileSync} from 'node:child_process';
-import {mkdtempSync, rmSync, statSync} from 'node:fs';
+import {existsSync, mkdtempSync, rmSync, statSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {devDependencies} from '../package.json';
+
+const MAX_BYTECODE_BYTES = 6_000_000;
 
 const HERMES_BINARIES: Record<string, string> = {
   linux: 'linux64-bin/hermesc',
@@ -20,8 +22,7 @@ const reactNative = (...args: string[]) => run('node', 'node_modules/react-nativ
 function checkAutolinking(): void {
   const linked = JSON.parse(reactNative('config')).dependencies;
   const hasNativeCode = (name: string) =>
-    name !== 'react-native' &&
-    statSync(`node_modules/${name}/android/build.gradle`, {throwIfNoEntry: false});
+    ['gradle', 'gradle.kts'].some(kind => existsSync(`node_modules/${name}/android/build.${kind}`));
   const libraries = Object.keys(devDependencies).filter(hasNativeCode);
   const unlinked = libraries.filter(
     name => !linked[name]?.platforms.ios || !linked[name]?.platforms.android,
@@ -38,6 +39,7 @@ function checkCodegen(platform: string): void {
   console.log(`${platform}: codegen ran`);
 }
 
+/** With the flags of a release build, which keeps the source map apart. */
 function compileBundle(platform: string): void {
   const bundle = path.join(scratch, `${platform}.js`);
   const flags = {
@@ -50,8 +52,13 @@ function compileBundle(platform: string): void {
   };
   reactNative('bundle', ...Object.entries(flags).flatMap(([name, value]) => [`--${name}`, value]));
   run(hermesc, '-O', '-w', '-emit-binary', '-output-source-map', '-out', `${bundle}.hbc`, bundle);
-  const megabytes = statSync(`${bundle}.hbc`).size / 1e6;
-  console.log(`${platform}: ${megabytes.toFixed(2)} MB of Hermes bytecode`);
+  const {size} = statSync(`${bundle}.hbc`);
+  const [bytes, limit] = [size, MAX_BYTECODE_BYTES].map(count => count.toLocaleString('en-US'));
+  console.log(`${platform}: ${bytes} bytes of Hermes bytecode (limit ${limit})`);
+  if (size >= MAX_BYTECODE_BYTES) {
+    console.error(`${platform}: the bundle is too large. See "Bundle size" in docs/phones.md.`);
+    process.exitCode = 1;
+  }
 }
 
 try {
