@@ -90,6 +90,11 @@ export function number(cell: string, delimiter: string): number {
       'This comma could mark thousands or decimals. Leave it out, or use a period.',
     );
   }
+  if (/\dE\+\d+$/i.test(signed)) {
+    throw new CellFault(
+      'This is in scientific notation, which may have rounded it. Format the column as numbers and save it again.',
+    );
+  }
   if (!/^[+-]?(\d+|[1-9]\d{0,2}(,\d{3})+|(?=\.\d))(\.\d*)?(E-\d+)?$/i.test(signed)) {
     throw new CellFault('Give a number with a period before its decimals, such as 12.5.');
   }

@@ -13,9 +13,10 @@ const DATE_PATTERNS: [shape: RegExp, patterns: string[]][] = [
 /** Two-digit years fall from 1990 to 2089. */
 const CENTURY_MIDDLE = new Date(2040, 0, 1);
 const TIME = /[T ](\d\d?):(\d\d)(?::(\d\d)(?:\.\d+)?)?\s?([AP]M)? ?(Z|[+-]\d\d:?\d\d)?$/i;
+const DAY_COUNT = /^\d{5}(\.\d+)?$/;
 
 function causeOf(cell: string): string {
-  if (/^\d{5}(\.\d+)?$/.test(cell)) {
+  if (DAY_COUNT.test(cell)) {
     return "This is a spreadsheet's day count. Format the column as dates and save it again.";
   }
   return /^(1[3-9]|[23]\d)[/-]\d\d?[/-]|^\d\d?\.\d\d?\./.test(cell)
@@ -41,7 +42,9 @@ export const date = (cell: string) => calendarDate(cell.replace(TIME, ''));
 export function dateAndTime(cell: string): string {
   const [, hour, minute, second = '00', half, offset = ''] = TIME.exec(cell) ?? [];
   if (!hour) {
-    throw new CellFault('Give a date and a time, such as 1/20/2027 9:00 AM.');
+    throw new CellFault(
+      DAY_COUNT.test(cell) ? causeOf(cell) : 'Give a date and a time, such as 1/20/2027 9:00 AM.',
+    );
   }
   const hours = half ? (Number(hour) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hour);
   const zone = offset.toUpperCase().replace(/(\d\d):?(\d\d)/, '$1:$2');
