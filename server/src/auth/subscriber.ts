@@ -1,8 +1,9 @@
+import type {AliasedRawBuilder} from 'kysely';
 import type {AccountBlock} from '../../../common/accounts';
 import type {CalendarDate} from '../../../common/dates';
 import type {AccountRow} from '../accounts/tables';
 import type {Reader} from '../db/database';
-import {slot} from '../db/slot';
+import {sharedLookup} from '../db/sharedLookup';
 import {Problem} from '../http/problem';
 import {perServer, type Services} from '../services';
 import {dateAt} from '../time';
@@ -17,33 +18,43 @@ export interface Subscriber {
   today: CalendarDate;
 }
 
-/** Reading the session on every request makes a sign-out or suspension bite at once. */
-export const subscriberQuery = (db: Reader) =>
+const signedInAccounts = (db: Reader) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .innerJoin('accounts', 'accounts.id', 'users.accountId')
-    .where('sessions.id', '=', slot<string>('sessionId'))
     .selectAll('accounts')
-    .select('sessions.userId');
+    .select(['sessions.id as lookupKey', 'sessions.userId']);
 
-export function toSubscriber(
-  row: (AccountRow & {userId: string}) | undefined,
-  sessionId: string,
-  now: number,
-): Subscriber {
-  if (!row) {
-    throw sessionExpired();
-  }
-  return {userId: row.userId, sessionId, account: row, now, today: dateAt(now, row.timeZone)};
-}
+/**
+ * Finds a session's subscriber, with any further `columns` on the account's row.
+ * Reading the session on every request makes a sign-out or suspension bite at once.
+ */
+export const subscriberFinder = (columns: AliasedRawBuilder<unknown, string>[] = []) =>
+  perServer(services => {
+    const lookUp = sharedLookup(services, keys =>
+      signedInAccounts(services.db.read).select(columns).where('sessions.id', 'in', keys),
+    );
+    return async (sessionId: string): Promise<Subscriber> => {
+      const account = await lookUp(sessionId);
+      if (!account) {
+        throw sessionExpired();
+      }
+      const now = services.clock();
+      return {
+        userId: account.userId,
+        sessionId,
+        account,
+        now,
+        today: dateAt(now, account.timeZone),
+      };
+    };
+  });
 
-const preparedSubscriber = perServer(({db}) => db.prepare(subscriberQuery(db.read)));
+const plainFinder = subscriberFinder();
 
-export async function findSubscriber(services: Services, sessionId: string): Promise<Subscriber> {
-  const [row] = await preparedSubscriber(services)({sessionId});
-  return toSubscriber(row, sessionId, services.clock());
-}
+export const findSubscriber = (services: Services, sessionId: string) =>
+  plainFinder(services)(sessionId);
 
 export function requireActive<Holder extends {account: AccountRow}>(holder: Holder): Holder {
   const {status, balanceCents} = holder.account;

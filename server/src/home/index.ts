@@ -3,12 +3,11 @@ import {outagesSection} from '../outages/homeSection';
 import {usageSection} from '../usage/homeSection';
 import {type Home, homeSchema} from '../../../common/home';
 import {presentAccount} from '../accounts/present';
-import {requireActive, subscriberQuery, toSubscriber} from '../auth/subscriber';
+import {requireActive, subscriberFinder} from '../auth/subscriber';
 import type {Feature} from '../feature';
 import {route} from '../http/route';
 import {unreadSection} from '../notifications/homeSection';
 import {pendingPaymentSection} from '../payments/homeSection';
-import {perServer} from '../services';
 import {billingSection} from '../statements/homeSection';
 import type {HomeSection} from './section';
 import {autopaySection} from '../autopay/homeSection';
@@ -31,11 +30,7 @@ const parts = Object.entries<HomeSection<unknown>>(sections).map(([name, section
   ...section,
 }));
 
-const homeQuery = perServer(({db}) =>
-  db.prepare(
-    subscriberQuery(db.read).select(parts.flatMap(part => part.column?.as(part.alias) ?? [])),
-  ),
-);
+const homeFinder = subscriberFinder(parts.flatMap(part => part.column?.as(part.alias) ?? []));
 
 export const home: Feature = {
   routes: [
@@ -46,10 +41,8 @@ export const home: Feature = {
       access: 'accessToken',
       reply: homeSchema,
       async handle({caller: {sessionId}}, services) {
-        const now = services.clock();
-        const [row] = await homeQuery(services)({sessionId, now});
-        const subscriber = requireActive(toSubscriber(row, sessionId, now));
-        const columns = row as Record<string, string | null>;
+        const subscriber = requireActive(await homeFinder(services)(sessionId));
+        const columns = subscriber.account as unknown as Record<string, string | null>;
         const reply: Record<string, unknown> = {};
         for (const {name, alias, present} of parts) {
           reply[name] = present(columns[alias] ?? null, subscriber, services.settings);
