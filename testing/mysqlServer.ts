@@ -1,7 +1,7 @@
 import {type ChildProcess, execFileSync, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {mkdtempSync, readFileSync, rmSync} from 'node:fs';
-import {tmpdir, userInfo} from 'node:os';
+import {tmpdir, totalmem, userInfo} from 'node:os';
 import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 
@@ -28,7 +28,8 @@ export async function startMysql() {
   }
   options.push('--bind-address=127.0.0.1', `--port=${port}`, `--socket=${dir}/socket`);
   options.push(`--pid-file=${dir}/pid`, `--log-error=${dir}/log.err`);
-  options.push('--max-connections=500', '--innodb-buffer-pool-size=2G');
+  // The pool takes memory only as it fills, and the largest benchmark fills several gigabytes.
+  options.push('--max-connections=500', `--innodb-buffer-pool-size=${Math.round(totalmem() / 3)}`);
   let child: ChildProcess;
 
   const answers = () =>
