@@ -48,6 +48,12 @@ module.exports = {
   },
   overrides: [
     {files: ['*.ts', '*.tsx'], rules: {'@typescript-eslint/no-explicit-any': 'error'}},
+    {
+      files: ['{server,common,bench,testing}/**'],
+      rules: {
+        'import/order': ['error', {alphabetize: {order: 'asc'}, 'newlines-between': 'never'}],
+      },
+    },
     {files: ['*.mts'], parser: '@typescript-eslint/parser'},
     {files: ['App.tsx', 'src/**'], excludedFiles: 'src/device/**', rules: forbid(nativeLibraries)},
     {

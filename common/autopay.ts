@@ -1,5 +1,4 @@
 import {z} from 'zod';
-
 import provider from '../provider.json';
 import {cardName} from './cards';
 import {idField} from './fields';

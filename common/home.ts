@@ -1,11 +1,11 @@
-import {appointmentSchema} from './appointments';
-import {outageSchema} from './outages';
-import {usageSummarySchema} from './usage';
 import {z} from 'zod';
 import {accountSchema} from './accounts';
+import {appointmentSchema} from './appointments';
+import {autopaySummarySchema} from './autopay';
+import {outageSchema} from './outages';
 import {pendingPaymentSchema} from './payments';
 import {billingSummarySchema} from './statements';
-import {autopaySummarySchema} from './autopay';
+import {usageSummarySchema} from './usage';
 
 export const homeSchema = z.object({
   account: accountSchema,

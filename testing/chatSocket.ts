@@ -1,6 +1,5 @@
 import {once} from 'node:events';
 import {setTimeout as sleep} from 'node:timers/promises';
-
 import {WebSocket} from 'ws';
 
 /** A subscriber's end of a chat. `hears` waits for an event with these fields. */

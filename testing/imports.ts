@@ -1,5 +1,4 @@
 import {readFileSync} from 'node:fs';
-
 import {importKindNames} from '../server/src/imports/kinds';
 import {SECRETS} from './secrets';
 

@@ -4,9 +4,7 @@ import {mkdtempSync, readFileSync, rmSync} from 'node:fs';
 import {tmpdir, totalmem, userInfo} from 'node:os';
 import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
-
 import {createConnection} from 'mysql2/promise';
-
 import {findProgram} from './findProgram';
 import {freePort} from './serverProcess';
 

@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-
 import {CARDS} from '../../testing/world';
 import {startServer} from '../src/server';
 import {times, withStack} from './support/stack';

@@ -1,7 +1,7 @@
+import {joinChat} from '../../testing/chatSocket';
 import {agentOf} from '../../testing/services';
 import {startServer} from '../src/server';
 import {withStack} from './support/stack';
-import {joinChat} from '../../testing/chatSocket';
 
 const {stack, world} = withStack();
 

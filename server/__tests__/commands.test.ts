@@ -2,8 +2,8 @@ import {scratchDatabase} from '../../testing/database';
 import {client, sender} from '../../testing/http';
 import {startDemo} from '../src/cli/demo';
 import {DEMO_PASSWORD} from '../src/sandbox/demo/households';
-import {withStack} from './support/stack';
 import {cli} from './support/cli';
+import {withStack} from './support/stack';
 
 const {stack, world} = withStack();
 

@@ -1,7 +1,5 @@
 import path from 'node:path';
-
 import Papa from 'papaparse';
-
 import {importer} from '../../testing/imports';
 import {CARDS} from '../../testing/world';
 import {newId} from '../src/ids';

@@ -1,7 +1,6 @@
 import Papa from 'papaparse';
-
-import {importer, sample} from '../../testing/imports';
 import {client, sender} from '../../testing/http';
+import {importer, sample} from '../../testing/imports';
 import {PASSWORD} from '../../testing/world';
 import {importKindNames} from '../src/imports/kinds';
 import {everyRow} from './support/everyRow';

@@ -1,5 +1,4 @@
 import {Readable} from 'node:stream';
-
 import {importer} from '../../testing/imports';
 import {pdfPages} from '../../testing/pdfText';
 import {CARDS, PASSWORD} from '../../testing/world';

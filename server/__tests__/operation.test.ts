@@ -2,7 +2,6 @@ import {once} from 'node:events';
 import {writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
-
 import {DAY, MINUTE} from '../../common/dates';
 import {scratchDatabase} from '../../testing/database';
 import {sender} from '../../testing/http';

@@ -5,8 +5,8 @@ import path from 'node:path';
 import {sender} from '../../testing/http';
 import {SECRETS} from '../../testing/secrets';
 import {routes} from '../src/features';
-import {withStack} from './support/stack';
 import {everyRow} from './support/everyRow';
+import {withStack} from './support/stack';
 
 const {stack, world} = withStack();
 

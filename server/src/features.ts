@@ -1,26 +1,26 @@
-import {profile} from './profile';
+import {accounts} from './accounts';
+import {addOns} from './addOns';
+import {appointments} from './appointments';
+import {auth} from './auth';
+import {autopay} from './autopay';
+import {cards} from './cards';
+import {centers} from './centers';
 import {chat} from './chat';
 import {contact} from './contact';
-import {addOns} from './addOns';
-import {centers} from './centers';
-import {appointments} from './appointments';
-import {help} from './help';
 import {equipment} from './equipment';
-import {outages} from './outages';
-import {usage} from './usage';
-import {accounts} from './accounts';
-import {auth} from './auth';
-import {cards} from './cards';
+import {exportFeeds} from './exports';
 import type {Feature} from './feature';
+import {help} from './help';
 import {home} from './home';
+import {imports} from './imports';
 import {ledger} from './ledger';
 import {notifications} from './notifications';
-import {payments} from './payments';
-import {statements} from './statements';
-import {imports} from './imports';
-import {exportFeeds} from './exports';
 import {operation} from './operation';
-import {autopay} from './autopay';
+import {outages} from './outages';
+import {payments} from './payments';
+import {profile} from './profile';
+import {statements} from './statements';
+import {usage} from './usage';
 
 // Express tries routes in order, so the busiest comes first.
 export const features: Feature[] = [

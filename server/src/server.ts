@@ -8,13 +8,13 @@ import {features, routes, sweeps} from './features';
 import {createApp} from './http/app';
 import {listen} from './http/listen';
 import {createLog} from './log';
+import {createMetrics} from './operation/metrics';
 import {createPrinter} from './pdf/printer';
 import {createHyperswitch} from './processor/hyperswitch';
 import type {Services} from './services';
 import {type Environment, readSettings, settingsSchema} from './settings';
 import {scheduleSweeps} from './sweeps/scheduler';
 import type {Clock} from './time';
-import {createMetrics} from './operation/metrics';
 
 export interface ServerOptions {
   clock?: Clock;

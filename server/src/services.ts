@@ -1,13 +1,13 @@
 import type {Transporter} from 'nodemailer';
-import type {Throttles} from './auth/throttles';
 import type {AccessTokens} from './auth/accessTokens';
+import type {Throttles} from './auth/throttles';
 import type {Database} from './db/database';
 import type {Log} from './log';
+import type {Metrics} from './operation/metrics';
 import type {Printer} from './pdf/printer';
 import type {CardProcessor} from './processor/cardProcessor';
 import type {Settings} from './settings';
 import type {Clock} from './time';
-import type {Metrics} from './operation/metrics';
 
 /** All that storing and reading records needs; commands run with this much. */
 export interface Storage {

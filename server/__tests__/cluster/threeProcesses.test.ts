@@ -1,7 +1,6 @@
 // Three real server processes share one database, which this test owns and so may kill.
 import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
-
 import {joinChat} from '../../../testing/chatSocket';
 import {scratchDatabase} from '../../../testing/database';
 import {client, sender} from '../../../testing/http';

@@ -1,5 +1,4 @@
 import {sql} from 'kysely';
-
 import type {Stack} from '../../../testing/stack';
 
 /** All that is stored, by table, to show that something changed nothing. */

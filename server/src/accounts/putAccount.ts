@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {accountStatusSchema, addressSchema, serviceSchema} from '../../../common/accounts';
 import {emailField, line, phoneLast4Field} from '../../../common/fields';
+import {turnOffAutopay} from '../autopay/turnOff';
 import type {Tx} from '../db/database';
 import {invalidField} from '../http/problem';
 import {newId} from '../ids';
@@ -8,7 +9,6 @@ import {notify} from '../notifications/notify';
 import {findAccountByNumber, lockAccount} from './lock';
 import {isTimeZone, timeZoneOfZip} from './places';
 import type {AccountRow} from './tables';
-import {turnOffAutopay} from '../autopay/turnOff';
 
 export const accountInputSchema = z.object({
   name: line(120),

@@ -4,9 +4,9 @@ import {withAccountNumber} from '../accounts/lock';
 import type {Feature} from '../feature';
 import {byAccountNumber} from '../http/params';
 import {route} from '../http/route';
+import {appointmentInputSchema, putAppointment} from './putAppointment';
 import {presentAppointment, upcomingAppointments} from './read';
 import {appointmentReminders} from './reminders';
-import {appointmentInputSchema, putAppointment} from './putAppointment';
 
 export const appointments: Feature = {
   routes: [

@@ -1,5 +1,4 @@
 import {sql} from 'kysely';
-
 import type {Home} from '../../../common/home';
 import type {HomeSection} from '../home/section';
 import {summarizeAutopay} from './read';

@@ -1,6 +1,8 @@
 import {cardExpiry, cardName, MAX_SAVED_CARDS} from '../../../common/cards';
 import {HOUR} from '../../../common/dates';
 import type {LockedAccount} from '../accounts/lock';
+import {findTerms} from '../autopay/terms';
+import {turnOffAutopay} from '../autopay/turnOff';
 import type {Reader} from '../db/database';
 import {found, Problem} from '../http/problem';
 import {newId} from '../ids';
@@ -8,8 +10,6 @@ import {morningOf} from '../notifications/daytime';
 import type {ProcessorCard} from '../processor/cardProcessor';
 import {firstOfExpiryMonth, isExpired} from './present';
 import type {CardFormRow, CardRow} from './tables';
-import {findTerms} from '../autopay/terms';
-import {turnOffAutopay} from '../autopay/turnOff';
 
 const SLOTS = Array.from({length: MAX_SAVED_CARDS}, (_, index) => index + 1);
 const UNUSED_CARD_LIFETIME = HOUR;

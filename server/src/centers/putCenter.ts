@@ -1,5 +1,4 @@
 import type {z} from 'zod';
-
 import type {centerFactsSchema} from '../../../common/centers';
 import type {Tx} from '../db/database';
 import {replaceRows} from '../db/replaceRows';

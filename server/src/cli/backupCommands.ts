@@ -7,9 +7,7 @@ import {
   renameSync,
   writeFileSync,
 } from 'node:fs';
-
 import Sqlite from 'better-sqlite3';
-
 import {sqliteFile} from '../db/dialects';
 import {readSettings, storageSettingsSchema, UsageError} from '../settings';
 import {requireDatabase} from './withStorage';

@@ -1,6 +1,5 @@
 import {existsSync, readFileSync, renameSync, writeFileSync} from 'node:fs';
 import {promisify} from 'node:util';
-
 import {csvHeader, csvRows} from '../exports/csv';
 import {type ExportKindName, exportKinds} from '../exports/kinds';
 import {cursorField, readExportPage} from '../exports/readPage';

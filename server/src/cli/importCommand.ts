@@ -1,5 +1,4 @@
 import {z} from 'zod';
-
 import {groupThousands} from '../../../common/money';
 import {countOf} from '../../../common/words';
 import {snmpSettings} from '../equipment/settings';

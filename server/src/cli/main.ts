@@ -1,11 +1,11 @@
 import {Argument, Command, Option} from 'commander';
 import {config as loadEnvFile} from 'dotenv';
 import {version} from '../../../package.json';
-import {UsageError} from '../settings';
 import {exportKindNames} from '../exports/kinds';
 import {Problem} from '../http/problem';
 import {describeFault, FaultyFile} from '../imports/faults';
 import {importKindNames} from '../imports/kinds';
+import {UsageError} from '../settings';
 import {backupCommand, restoreCommand} from './backupCommands';
 import {exportCommand} from './exportCommand';
 import {importCommand} from './importCommand';

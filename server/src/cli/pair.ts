@@ -1,5 +1,5 @@
-import {type ServerOptions, startServer} from '../server';
 import {startSandbox} from '../sandbox/sandbox';
+import {type ServerOptions, startServer} from '../server';
 import type {Environment} from '../settings';
 
 /** Starts the sandbox, and a server that uses it as its processor and mail server. */

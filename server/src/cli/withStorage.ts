@@ -1,5 +1,4 @@
 import {existsSync} from 'node:fs';
-
 import {openDatabase} from '../db/database';
 import {sqliteFile} from '../db/dialects';
 import type {Storage} from '../services';

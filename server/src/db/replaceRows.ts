@@ -1,5 +1,4 @@
 import {CompiledQuery} from 'kysely';
-
 import type {Tx} from './database';
 import type {Tables} from './tables';
 

@@ -1,22 +1,22 @@
-import type {ProfileTables} from '../profile/tables';
+import type {AccountTables} from '../accounts/tables';
+import type {AddOnTables} from '../addOns/tables';
+import type {AppointmentTables} from '../appointments/tables';
+import type {AuthTables} from '../auth/tables';
+import type {AutopayTables} from '../autopay/tables';
+import type {CardTables} from '../cards/tables';
+import type {CenterTables} from '../centers/tables';
 import type {ChatTables} from '../chat/tables';
 import type {ContactTables} from '../contact/tables';
-import type {AddOnTables} from '../addOns/tables';
-import type {CenterTables} from '../centers/tables';
-import type {AppointmentTables} from '../appointments/tables';
-import type {HelpTables} from '../help/tables';
 import type {EquipmentTables} from '../equipment/tables';
-import type {OutageTables} from '../outages/tables';
-import type {UsageTables} from '../usage/tables';
-import type {AccountTables} from '../accounts/tables';
-import type {AuthTables} from '../auth/tables';
-import type {CardTables} from '../cards/tables';
+import type {ExportTables} from '../exports/tables';
+import type {HelpTables} from '../help/tables';
 import type {LedgerTables} from '../ledger/tables';
 import type {NotificationTables} from '../notifications/tables';
+import type {OutageTables} from '../outages/tables';
 import type {PaymentTables} from '../payments/tables';
+import type {ProfileTables} from '../profile/tables';
 import type {StatementTables} from '../statements/tables';
-import type {ExportTables} from '../exports/tables';
-import type {AutopayTables} from '../autopay/tables';
+import type {UsageTables} from '../usage/tables';
 
 /** Dates are strings, instants are epoch milliseconds, flags are 0 or 1, and JSON is text. */
 export interface Tables

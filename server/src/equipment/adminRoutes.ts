@@ -5,8 +5,8 @@ import {withAccountNumber} from '../accounts/lock';
 import {byAccountNumber, byId} from '../http/params';
 import {found, Problem} from '../http/problem';
 import {route} from '../http/route';
-import {advance, findRefresh} from './refreshes';
 import {deviceInputSchema, devicesOf, macField, putDevice} from './putDevice';
+import {advance, findRefresh} from './refreshes';
 
 const deviceRoute = {
   path: '/admin/v1/accounts/:number/devices/:mac',

@@ -1,5 +1,4 @@
 import Papa from 'papaparse';
-
 import {formatMoney} from '../../../common/money';
 import {columnName} from '../imports/columns';
 import type {ExportKind} from './kinds';

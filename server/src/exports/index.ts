@@ -1,5 +1,4 @@
 import {z} from 'zod';
-
 import type {Feature} from '../feature';
 import {route} from '../http/route';
 import {exportKindNames, exportKinds} from './kinds';

@@ -1,5 +1,4 @@
 import type {Selectable} from 'kysely';
-
 import type {Reader} from '../db/database';
 import type {Tables} from '../db/tables';
 import {dateAt} from '../time';

@@ -1,5 +1,4 @@
 import {z} from 'zod';
-
 import type {Storage} from '../services';
 import {serviceTime} from '../time';
 import type {ExportKind} from './kinds';

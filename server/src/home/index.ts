@@ -1,16 +1,16 @@
-import {nextAppointmentSection} from '../appointments/homeSection';
-import {outagesSection} from '../outages/homeSection';
-import {usageSection} from '../usage/homeSection';
 import {type Home, homeSchema} from '../../../common/home';
 import {presentAccount} from '../accounts/present';
+import {nextAppointmentSection} from '../appointments/homeSection';
 import {requireActive, subscriberFinder} from '../auth/subscriber';
+import {autopaySection} from '../autopay/homeSection';
 import type {Feature} from '../feature';
 import {route} from '../http/route';
 import {unreadSection} from '../notifications/homeSection';
+import {outagesSection} from '../outages/homeSection';
 import {pendingPaymentSection} from '../payments/homeSection';
 import {billingSection} from '../statements/homeSection';
+import {usageSection} from '../usage/homeSection';
 import type {HomeSection} from './section';
-import {autopaySection} from '../autopay/homeSection';
 
 const sections: {[Name in keyof Home]: HomeSection<Home[Name]>} = {
   account: {present: (_, {account}) => presentAccount(account)},

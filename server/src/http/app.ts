@@ -3,11 +3,11 @@ import express, {type Express} from 'express';
 import helmet from 'helmet';
 import type {Services} from '../services';
 import {mountRoute} from './mount';
+import {observeRequests} from './observe';
 import {describeApi} from './openapi';
 import {notFound, problemHandler} from './problem';
 import {type Route} from './route';
 import {webApp} from './webApp';
-import {observeRequests} from './observe';
 
 /** The middleware in front of every route. */
 export function baseApp(services: Services): Express {

@@ -1,5 +1,4 @@
 import type {RequestHandler} from 'express';
-
 import {SECOND} from '../../../common/dates';
 import type {Services} from '../services';
 

@@ -2,8 +2,8 @@ import {STATUS_CODES} from 'node:http';
 import type {ErrorRequestHandler} from 'express';
 import type {z} from 'zod';
 import type {ProblemBody} from '../../../common/problem';
-import type {Log} from '../log';
 import {isDatabaseDown} from '../db/dialects';
+import type {Log} from '../log';
 
 /** A refusal with a stable code and a message fit to show a subscriber. */
 export class Problem extends Error {

@@ -1,5 +1,4 @@
 import type {z} from 'zod';
-
 import {accountNumberField} from '../../../common/fields';
 import * as cells from './cells';
 import {CellFault} from './faults';

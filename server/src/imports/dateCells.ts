@@ -1,5 +1,4 @@
 import {format, isValid, parse} from 'date-fns';
-
 import {CellFault} from './faults';
 
 // Numeric dates are read month first, as in the US. Two-digit years come before four-digit ones.

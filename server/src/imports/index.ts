@@ -1,5 +1,4 @@
 import {z} from 'zod';
-
 import type {Feature} from '../feature';
 import {Problem} from '../http/problem';
 import {route} from '../http/route';

@@ -1,9 +1,7 @@
 // Turns a file's bytes into records, a piece at a time.
 import {Readable} from 'node:stream';
 import {setImmediate} from 'node:timers/promises';
-
 import Papa from 'papaparse';
-
 import {Problem} from '../http/problem';
 import {FaultyFile} from './faults';
 

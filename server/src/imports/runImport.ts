@@ -1,7 +1,5 @@
 import {setImmediate, setTimeout as sleep} from 'node:timers/promises';
-
 import {z} from 'zod';
-
 import type {SnmpSettings} from '../equipment/settings';
 import type {Storage} from '../services';
 import {type Fault, FaultyFile, MAX_FAULTS} from './faults';

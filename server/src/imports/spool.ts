@@ -1,5 +1,4 @@
 import Sqlite from 'better-sqlite3';
-
 import {FaultyFile} from './faults';
 import type {Row} from './readRows';
 

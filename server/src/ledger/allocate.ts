@@ -1,6 +1,6 @@
+import type {StatementRow} from '../statements/tables';
 import type {Due} from './dues';
 import type {LedgerRow} from './tables';
-import type {StatementRow} from '../statements/tables';
 
 type Entry = Pick<LedgerRow, 'kind' | 'amountCents' | 'dueDate' | 'statementId'>;
 type Billed = Pick<StatementRow, 'periodStart' | 'dueDate' | 'totalCents' | 'inOpening'>;

@@ -5,6 +5,7 @@ import {type LockedAccount, withAccountNumber} from '../accounts/lock';
 import type {Feature} from '../feature';
 import {byAccountNumber, PAGE_SIZE, toPage} from '../http/params';
 import {route} from '../http/route';
+import {openingBalanceSchema, recordOpeningBalance} from './opening';
 import {
   adjustmentSchema,
   outsidePaymentSchema,
@@ -14,7 +15,6 @@ import {
   reversalSchema,
 } from './outsideMoney';
 import type {LedgerRow} from './tables';
-import {openingBalanceSchema, recordOpeningBalance} from './opening';
 
 function presentEntry(row: LedgerRow): ActivityEntry {
   const {kind, description, date, amountCents, balanceCents, statementId, paymentId} = row;

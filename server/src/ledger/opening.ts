@@ -1,5 +1,4 @@
 import {z} from 'zod';
-
 import {type CalendarDate, formatDate} from '../../../common/dates';
 import {centsField, dateField} from '../../../common/fields';
 import {formatMoney} from '../../../common/money';

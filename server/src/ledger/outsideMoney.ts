@@ -6,10 +6,10 @@ import {formatBalance, formatMoney, sumCents} from '../../../common/money';
 import type {LockedAccount} from '../accounts/lock';
 import {invalidField, Problem} from '../http/problem';
 import {isNews, notify} from '../notifications/notify';
-import {findEntry, post, type Posting, soonestDueDate} from './post';
-import type {LedgerRow} from './tables';
 import {findAppPayment} from './appPayment';
 import {requireAfterOpening} from './opening';
+import {findEntry, post, type Posting, soonestDueDate} from './post';
+import type {LedgerRow} from './tables';
 
 const positiveCents = centsField.positive('Give an amount above zero.');
 

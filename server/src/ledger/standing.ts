@@ -1,11 +1,11 @@
 import {sumCents} from '../../../common/money';
 import type {PeriodTotal} from '../../../common/statements';
 import type {LockedAccount} from '../accounts/lock';
+import {planAutopay} from '../autopay/plan';
 import type {Reader} from '../db/database';
 import {firstReminderAt} from '../statements/reminderTimes';
 import {allocate} from './allocate';
 import {readBooks} from './books';
-import {planAutopay} from '../autopay/plan';
 
 /** Works out from the ledger everything that is stored about what an account owes. */
 export async function deriveStanding(db: Reader, accountId: string) {

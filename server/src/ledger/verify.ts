@@ -1,6 +1,6 @@
+import {sumCents} from '../../../common/money';
 import type {AccountRow} from '../accounts/tables';
 import type {Reader} from '../db/database';
-import {sumCents} from '../../../common/money';
 import {deriveStanding} from './standing';
 
 /** What is wrong with one account's books; empty when every invariant holds. */

@@ -9,14 +9,14 @@ import {upcomingAppointments} from '../appointments/read';
 import {appointmentNotice, dayBeforeAt} from '../appointments/reminders';
 import type {Subscriber} from '../auth/subscriber';
 import {findUserOfAccount} from '../auth/users';
+import {autopayNote} from '../autopay/terms';
 import type {Reader} from '../db/database';
 import {route} from '../http/route';
-import {dueNotice} from '../statements/reminders';
 import {DAYS_BEFORE_DUE} from '../statements/reminderTimes';
+import {dueNotice} from '../statements/reminders';
 import {serviceTime} from '../time';
 import {morningOf} from './daytime';
 import {prefsOf} from './prefs';
-import {autopayNote} from '../autopay/terms';
 
 async function upcomingReminders(db: Reader, caller: Subscriber): Promise<Reminder[]> {
   const {id, timeZone} = caller.account;

@@ -1,10 +1,10 @@
+import {type CalendarDate, daysBetween} from '../../../common/dates';
 import {isWanted, type NoticeLink, type Notification} from '../../../common/notifications';
 import type {LockedAccount} from '../accounts/lock';
 import {findUserOfAccount} from '../auth/users';
 import {newId} from '../ids';
 import {queueEmail} from './emails';
 import {prefsOf} from './prefs';
-import {type CalendarDate, daysBetween} from '../../../common/dates';
 
 export interface Notice {
   /** Names the event. A second notice with the same key is dropped. */

@@ -1,5 +1,4 @@
 import {z} from 'zod';
-
 import type {Feature} from '../feature';
 import {Content, route} from '../http/route';
 

@@ -1,5 +1,4 @@
 import {collectDefaultMetrics, Counter, Gauge, Histogram, Registry} from 'prom-client';
-
 import {SECOND} from '../../../common/dates';
 import type {Storage} from '../services';
 

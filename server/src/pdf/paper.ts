@@ -2,8 +2,8 @@ import {readFileSync} from 'node:fs';
 import {buffer} from 'node:stream/consumers';
 import {create as parseFont} from 'fontkit';
 import PdfDocument from 'pdfkit';
-import provider from '../../../provider.json';
 import type {Account} from '../../../common/accounts';
+import provider from '../../../provider.json';
 
 /** Parsed once for the thread: parsing takes longer than laying out a statement. */
 function openFont(name: string) {

@@ -7,8 +7,8 @@ import {newId} from '../ids';
 import {post, soonestDueDate} from '../ledger/post';
 import {refreshStanding} from '../ledger/standing';
 import {notify} from '../notifications/notify';
-import type {StatementRow} from './tables';
 import type {StatementInput} from './statementInput';
+import type {StatementRow} from './tables';
 
 /** A statement is issued at most this long before its period starts. */
 const MAX_DAYS_IN_ADVANCE = 31;

@@ -3,12 +3,12 @@ import {formatMoney} from '../../../common/money';
 import {statementMonth} from '../../../common/statements';
 import {countOf} from '../../../common/words';
 import {type LockedAccount, withAccount} from '../accounts/lock';
+import {autopayNote} from '../autopay/terms';
 import {morningAfterNight} from '../notifications/daytime';
 import {type Notice, notify} from '../notifications/notify';
 import {sweepDueRows} from '../sweeps/sweep';
 import {firstReminderAt} from './reminderTimes';
 import type {StatementRow} from './tables';
-import {autopayNote} from '../autopay/terms';
 
 export function dueNotice(statement: StatementRow, daysLeft: number, autopay: string): Notice {
   const dueDate = statement.remainingDueDate ?? statement.dueDate;

@@ -3,9 +3,9 @@ import type {LockedAccount} from '../accounts/lock';
 import type {Tx} from '../db/database';
 import {replaceRows} from '../db/replaceRows';
 import {instantOf} from '../time';
-import {saveCycles, tally} from './totals';
 import type {Report} from './readingsInput';
 import type {CycleRow} from './tables';
+import {saveCycles, tally} from './totals';
 
 /** Rounding to millionths first keeps 1.005 from rounding down as a binary fraction. */
 const toHundredths = (gb: number) => Math.round(Math.round(gb * 1e6) / 1e4);

@@ -2,10 +2,10 @@ import {formatDate} from '../../../common/dates';
 import {formatGb} from '../../../common/usage';
 import type {LockedAccount} from '../accounts/lock';
 import type {Reader, Tx} from '../db/database';
+import {replaceRows} from '../db/replaceRows';
 import {notify} from '../notifications/notify';
 import {summarizeCycle} from './summary';
 import type {CycleRow} from './tables';
-import {replaceRows} from '../db/replaceRows';
 
 const ALERT_PERCENTS = [100, 90, 75];
 

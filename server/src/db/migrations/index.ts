@@ -1,13 +1,13 @@
-import {services} from './services';
-import {help} from './help';
-import {equipment} from './equipment';
-import {outages} from './outages';
-import {usage} from './usage';
 import type {Migration} from '../schemaBuilder';
 import {accounts} from './accounts';
-import {billing} from './billing';
-import {operator} from './operator';
 import {autopay} from './autopay';
+import {billing} from './billing';
+import {equipment} from './equipment';
+import {help} from './help';
+import {operator} from './operator';
+import {outages} from './outages';
+import {services} from './services';
+import {usage} from './usage';
 import {voteTotals} from './voteTotals';
 
 /** Applied in this order. A released migration is never edited: add another. */

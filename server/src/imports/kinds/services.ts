@@ -1,5 +1,4 @@
 import {z} from 'zod';
-
 import {centerFactsSchema} from '../../../../common/centers';
 import {referenceField} from '../../../../common/fields';
 import {appointmentInputSchema, putAppointment} from '../../appointments/putAppointment';

@@ -1,5 +1,4 @@
 import {z} from 'zod';
-
 import {centsField, dateField} from '../../../../common/fields';
 import {formatMoney, sumCents} from '../../../../common/money';
 import {lineItemSchema} from '../../../../common/statements';
