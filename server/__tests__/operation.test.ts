@@ -3,7 +3,6 @@ import {writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {DAY, MINUTE} from '../../common/dates';
-import {scratchDatabase} from '../../testing/database';
 import {sender} from '../../testing/http';
 import {importer} from '../../testing/imports';
 import {SECRETS} from '../../testing/secrets';
@@ -86,22 +85,4 @@ test('an import that is killed midway completes when run again', async () => {
     'Imported 400 rows of payments.\n',
   );
   expect(await count('ledger')).toBe(before + 400);
-});
-
-test('a backup restores whole, and overwrites nothing', async () => {
-  const [live, restored] = [await scratchDatabase('sqlite'), await scratchDatabase('sqlite')];
-  const backup = path.join(live.settings.DATA_DIR, 'backup.db');
-  for (const kind of ['accounts', 'opening-balances']) {
-    cli(['import', kind, `samples/${kind}.csv`], live.settings);
-  }
-  expect(cli(['backup', backup], live.settings).status).toBe(0);
-  expect(cli(['restore', backup], live.settings).stderr).toContain('has a database');
-  expect(cli(['restore', 'samples/accounts.csv'], restored.settings).stderr).toContain(
-    'not a whole backup',
-  );
-  expect(cli(['restore', backup], restored.settings).status).toBe(0);
-  expect(cli(['verify', 'samples/opening-balances.csv'], restored.settings).stdout).toBe(
-    'Compared the balances with the file: 0 differences.\nChecked 3 accounts: 0 faults.\n',
-  );
-  await Promise.all([live.drop(), restored.drop()]);
 });

@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 import type {Stack} from '../../../testing/stack';
 
 /** All that is stored, by table, to show that something changed nothing. */
-export async function everyRow(stack: Stack) {
+export async function everyRow(stack: Pick<Stack, 'services'>) {
   const db = stack.services.db.read as any;
   const stored = {};
   for (const {name} of await db.introspection.getTables()) {

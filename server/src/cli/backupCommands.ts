@@ -8,23 +8,20 @@ import {
   writeFileSync,
 } from 'node:fs';
 import Sqlite from 'better-sqlite3';
+import {copyFromSqlite} from '../db/copyFromSqlite';
 import {sqliteFile} from '../db/dialects';
+import {migrations} from '../db/migrations';
 import {readSettings, storageSettingsSchema, UsageError} from '../settings';
-import {requireDatabase} from './withStorage';
+import {requireDatabase, withStorage} from './withStorage';
 
-function sqliteSettings() {
+/** A consistent copy, taken while the server runs. */
+export function backupCommand(file: string) {
   const settings = readSettings(storageSettingsSchema, process.env);
   if (settings.DATABASE_URL) {
     throw new UsageError(
       'This is for SQLite. With DATABASE_URL, use mysqldump --single-transaction.',
     );
   }
-  return settings;
-}
-
-/** A consistent copy, taken while the server runs. */
-export function backupCommand(file: string) {
-  const settings = sqliteSettings();
   requireDatabase(settings);
   if (existsSync(file)) {
     throw new UsageError(`${file} already exists.`);
@@ -41,10 +38,7 @@ export function backupCommand(file: string) {
 function isWholeBackup(file: string): boolean {
   const db = new Sqlite(file, {readonly: true});
   try {
-    return (
-      db.pragma('quick_check', {simple: true}) === 'ok' &&
-      !!db.prepare('select 1 from migrations').get()
-    );
+    return db.pragma('quick_check', {simple: true}) === 'ok' && migrationsOf(db).length > 0;
   } catch {
     return false;
   } finally {
@@ -52,18 +46,44 @@ function isWholeBackup(file: string): boolean {
   }
 }
 
-export function restoreCommand(file: string) {
-  const {DATA_DIR} = sqliteSettings();
-  const target = sqliteFile(DATA_DIR);
+const migrationsOf = (db: Sqlite.Database) =>
+  db.prepare('select name from migrations order by name').pluck().all();
+
+function restoreToFolder(file: string, dataDir: string) {
+  const target = sqliteFile(dataDir);
   // A leftover write-ahead log would be replayed onto the restored file, and corrupt it.
   if (existsSync(target) || existsSync(`${target}-wal`)) {
-    throw new UsageError(`${DATA_DIR} has a database. Stop the server and move that folder aside.`);
+    throw new UsageError(`${dataDir} has a database. Stop the server and move that folder aside.`);
   }
+  mkdirSync(dataDir, {recursive: true, mode: 0o700});
+  copyFileSync(file, target, constants.COPYFILE_EXCL);
+  chmodSync(target, 0o600);
+}
+
+/** One transaction, so that a restore that is cut short leaves the database empty. */
+async function restoreToMysql(file: string) {
+  const source = new Sqlite(file, {readonly: true});
+  if (String(migrationsOf(source)) !== String(Object.keys(migrations))) {
+    throw new UsageError(
+      `${file} is from another release. Run this release on its data, then back it up again.`,
+    );
+  }
+  await withStorage(({db}) =>
+    db.write(async tx => {
+      if (await tx.selectFrom('accounts').select('id').limit(1).executeTakeFirst()) {
+        throw new UsageError('DATABASE_URL already has accounts. Name an empty database.');
+      }
+      await copyFromSqlite(source, tx);
+    }),
+  );
+  source.close();
+}
+
+export async function restoreCommand(file: string) {
+  const {DATA_DIR, DATABASE_URL} = readSettings(storageSettingsSchema, process.env);
   if (!existsSync(file) || !isWholeBackup(file)) {
     throw new UsageError(`${file} is not a whole backup.`);
   }
-  mkdirSync(DATA_DIR, {recursive: true, mode: 0o700});
-  copyFileSync(file, target, constants.COPYFILE_EXCL);
-  chmodSync(target, 0o600);
-  console.log(`Restored ${file} to ${DATA_DIR}.`);
+  await (DATABASE_URL ? restoreToMysql(file) : restoreToFolder(file, DATA_DIR));
+  console.log(`Restored ${file} to ${DATABASE_URL ? 'DATABASE_URL' : DATA_DIR}.`);
 }

@@ -85,7 +85,7 @@ program
 
 program
   .command('restore')
-  .description('put a backup into an empty DATA_DIR')
+  .description('put a backup into an empty DATA_DIR, or an empty database at DATABASE_URL')
   .argument('<file>')
   .action(restoreCommand);
 
