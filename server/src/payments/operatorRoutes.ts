@@ -1,3 +1,4 @@
+import type {NotNull} from 'kysely';
 import {z} from 'zod';
 import {HOUR} from '../../../common/dates';
 import {idField, line, listOf, pageOf} from '../../../common/fields';
@@ -31,13 +32,15 @@ export const operatorRoutes = [
     async handle(_, {db, clock}) {
       const rows = await db.read
         .selectFrom('payments')
-        .innerJoin('accounts', 'accounts.id', 'payments.pendingAccountId')
+        // Given an inner join, SQLite would start from every account.
+        .leftJoin('accounts', 'accounts.id', 'payments.accountId')
         .selectAll('payments')
         .select(['accountNumber', 'timeZone'])
         .where('pendingAccountId', '>', '')
         .where('createdAt', '<', clock() - HOUR)
         .orderBy('createdAt')
         .limit(MAX_LISTED)
+        .$narrowType<{accountNumber: NotNull; timeZone: NotNull}>()
         .execute();
       return {
         items: rows.map(row => ({
