@@ -3,7 +3,7 @@ import {idField, paragraphs} from './fields';
 
 export const CHAT_SOCKET_PATH = '/v1/chat';
 
-export const chatTextField = paragraphs(2000).refine(text => text !== '', 'Type a message.');
+const chatTextField = paragraphs(2000).refine(text => text !== '', 'Type a message.');
 
 export const chatMessageSchema = z.object({
   id: z.string().describe('Chosen by the sender, so that a message sent twice is stored once.'),

@@ -30,7 +30,7 @@ export const LINKABLE_SCREENS = [
   'AddOns',
 ] as const;
 
-export type ArticleLink =
+type ArticleLink =
   | {kind: 'guide'; articleId: string}
   | {kind: 'app'; screen: (typeof LINKABLE_SCREENS)[number]}
   | {kind: 'web'; url: string; site: string};

@@ -23,7 +23,7 @@ export function sumCents<T>(items: readonly T[], centsOf: (item: T) => number): 
   return items.reduce((sum, item) => sum + centsOf(item), 0);
 }
 
-export type ParsedDollars = {cents: number} | {problem: string};
+type ParsedDollars = {cents: number} | {problem: string};
 
 /** Reads dollars as a person types them, without passing through a float. */
 export function parseDollars(typed: string): ParsedDollars {

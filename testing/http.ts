@@ -1,11 +1,11 @@
-export interface Reply {
+interface Reply {
   status: number;
   headers: Headers;
   /** Parsed JSON, or the bytes of anything else. */
   body: any;
 }
 
-export type Send = (method: string, path: string, body?: unknown) => Promise<Reply>;
+type Send = (method: string, path: string, body?: unknown) => Promise<Reply>;
 
 // Taken now, since app tests replace the global to play network faults.
 const directFetch = globalThis.fetch;

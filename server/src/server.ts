@@ -23,7 +23,7 @@ export interface ServerOptions {
   timers?: boolean;
 }
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   services: Services;
   /** Runs every sweep once, in turn. */

@@ -50,7 +50,7 @@ export function withAccount<Result>(
   return db.write(async tx => work(await lockAccount(tx, accountId, clock())));
 }
 
-export const readAccount = (db: Reader, accountId: string) =>
+const readAccount = (db: Reader, accountId: string) =>
   db.selectFrom('accounts').selectAll().where('id', '=', accountId).executeTakeFirstOrThrow();
 
 export const findAccountByNumber = (db: Reader, accountNumber: string) =>

@@ -14,7 +14,7 @@ const deviceRoute = {
   params: byAccountNumber.extend({mac: macField}),
 } as const;
 
-export const claimSchema = z.object({
+const claimSchema = z.object({
   id: z.string(),
   accountNumber: z.string(),
   mac: z.string(),

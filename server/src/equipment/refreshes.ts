@@ -107,7 +107,7 @@ export async function requestRefresh(
   return presentRefresh(refresh, now, account.timeZone);
 }
 
-export type Progress =
+type Progress =
   | {status: 'rebooting'; uptimeBeforeMs?: number}
   | {status: 'done'}
   | {status: 'failed'; failure: 'refused'};

@@ -5,7 +5,7 @@ import {perServer, type Services, type Storage} from '../services';
 import {cleanHtml} from './clean';
 import {readStarterLibrary} from './starterLibrary';
 
-export type ArticleContent = Omit<Article, 'id' | 'updatedAt'>;
+type ArticleContent = Omit<Article, 'id' | 'updatedAt'>;
 
 const serialize = ({service, alsoIn, title, keywords, bodyHtml}: ArticleContent) =>
   JSON.stringify({service, alsoIn, title, keywords, bodyHtml});

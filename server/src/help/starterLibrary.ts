@@ -19,7 +19,7 @@ const frontMatterSchema = z.strictObject({
   keywords: z.array(keyword).default([]),
 });
 
-export type StarterArticle = z.infer<typeof frontMatterSchema> & {id: string; bodyHtml: string};
+type StarterArticle = z.infer<typeof frontMatterSchema> & {id: string; bodyHtml: string};
 
 export function parseGuide(id: string, source: string): StarterArticle {
   const [, frontMatter, markdown] = FRONT_MATTER.exec(source) ?? [];

@@ -8,7 +8,7 @@ const MAX_CONNECTIONS = 20_000;
 /** Longer than a proxy's usual 60 seconds, so that it never reuses a socket as it closes. */
 const KEEP_ALIVE_MS = 65_000;
 
-export interface Listener {
+interface Listener {
   http: Server;
   url: string;
   /** Stops accepting connections and waits for the requests in flight. */

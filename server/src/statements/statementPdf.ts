@@ -5,7 +5,7 @@ import {groupLineItems, type LineItem, type Statement} from '../../../common/sta
 import {Paper} from '../pdf/paper';
 import type {AccountSummary} from './accountSummary';
 
-export interface StatementDocument {
+interface StatementDocument {
   account: Account;
   statement: Statement;
   summary: AccountSummary | null;

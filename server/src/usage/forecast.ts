@@ -1,5 +1,5 @@
 /** Whole days of use, summed up. Any unit will do, so long as it is the same throughout. */
-export interface DaysSummary {
+interface DaysSummary {
   count: number;
   sum: number;
   sumOfSquares: number;
