@@ -2,6 +2,7 @@ import {once} from 'node:events';
 import {writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
 import {DAY, MINUTE} from '../../common/dates';
 import {sender} from '../../testing/http';
 import {importer} from '../../testing/imports';
@@ -33,13 +34,25 @@ test('metrics give the age of the oldest pending payment, and name no account', 
   expect(await world.visitor.get('/ready')).toEqual({status: 'ok'});
 });
 
-test('old sessions and codes are cleared', async () => {
+async function countThrottles() {
+  if (globalThis.TEST_DATABASE === 'mysql') {
+    return count('throttles');
+  }
+  const counters = new Sqlite(path.join(stack.environment.DATA_DIR, 'throttles.db'));
+  const {length} = counters.prepare('select * from throttles').all();
+  counters.close();
+  return length;
+}
+
+test('old sessions, codes and counters are cleared', async () => {
   const {email} = await world.subscriber();
   await world.visitor.post('/v1/password-resets', {email});
-  expect([await count('sessions'), await count('codes')]).not.toContain(0);
-  await stack.advance(400 * DAY);
+  const counts = () => Promise.all([count('sessions'), count('codes'), countThrottles()]);
   await stack.sweep();
-  expect([await count('sessions'), await count('codes')]).toEqual([0, 0]);
+  expect(await counts()).not.toContain(0);
+  const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 400 * DAY);
+  await stack.sweep().finally(() => later.mockRestore());
+  expect(await counts()).toEqual([0, 0, 0]);
 });
 
 test('a shutdown lets a request in flight finish', async () => {

@@ -75,11 +75,12 @@ export const auth: Feature = {
     }),
   ],
   sweeps: {
-    expiredCredentials: atMostEvery(10 * MINUTE, ({db, clock}) =>
-      db.write(async tx => {
+    expiredCredentials: atMostEvery(10 * MINUTE, async ({db, clock}) => {
+      await db.clearOldCounters();
+      await db.write(async tx => {
         await tx.deleteFrom('sessions').where('expiresAt', '<', clock()).execute();
         await tx.deleteFrom('codes').where('expiresAt', '<', clock()).execute();
-      }),
-    ),
+      });
+    }),
   },
 };

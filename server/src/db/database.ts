@@ -12,7 +12,7 @@ export type Reader = Pick<Kysely<Tables>, 'selectFrom'>;
 
 export type PreparedQuery<Row> = (values: Record<string, string | number>) => Promise<Row[]>;
 
-export interface Database {
+export interface Database extends Pick<Engine, 'createLimiter' | 'clearOldCounters' | 'close'> {
   read: Reader;
   /**
    * The one way to write. A deadlock runs `work` again, so it must have no outside
@@ -21,8 +21,6 @@ export interface Database {
   write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
   /** Compiles a hot query once. Its `slot`s are filled by name on each run. */
   prepare<Row>(query: Compilable<Row>): PreparedQuery<Row>;
-  createLimiter: Engine['createLimiter'];
-  close(): Promise<void>;
 }
 
 const DEADLOCK_RETRIES = 5;
@@ -64,6 +62,7 @@ export async function openDatabase(settings: StorageSettings): Promise<Database>
         ) as Promise<Row[]>;
     },
     createLimiter: engine.createLimiter,
+    clearOldCounters: engine.clearOldCounters,
     close: engine.close,
   };
 }

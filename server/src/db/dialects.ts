@@ -26,6 +26,8 @@ export interface Engine {
   /** Runs a query as a prepared statement, skipping the query builder. */
   runPrepared(text: string, parameters: (string | number)[]): Promise<unknown[]>;
   createLimiter(rule: LimiterRule): Promise<RateLimiterAbstract>;
+  /** In place of the limiter's own timer, which ends the process if its query fails on SQLite. */
+  clearOldCounters(): Promise<unknown>;
   tableOptions: RawBuilder<unknown>;
   close(): Promise<void>;
 }
@@ -53,6 +55,8 @@ export const isRepeatedSchemaChange = (error: unknown) =>
   /^ER_DUP_(KEYNAME|FIELDNAME)$/.test(errorCode(error));
 
 const LOCK_WAIT_MS = 30_000;
+/** The limiter keeps the real time, so this is given `Date.now()` and not the server's clock. */
+const CLEAR_COUNTERS = 'delete from throttles where expire < ?';
 const CACHED_SQL_CHARACTERS = 200_000;
 
 /** SQLite's own wait would block the event loop, so the wait happens here. */
@@ -137,10 +141,11 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
       new Promise((resolve, reject) => {
         const store = {storeClient: counting, storeType: 'better-sqlite3', tableName: 'throttles'};
         const limiter = new RateLimiterSQLite(
-          {...rule, ...store, clearExpiredByTimeout: true},
+          {...rule, ...store, clearExpiredByTimeout: false},
           error => (error ? reject(error) : resolve(limiter)),
         );
       }),
+    clearOldCounters: async () => counting.prepare(CLEAR_COUNTERS).run(Date.now()),
     tableOptions: sql``,
     close: async () => [reading, counting, writing].forEach(connection => connection.close()),
   };
@@ -193,9 +198,10 @@ export function openMysql(url: string): Engine {
         ...rule,
         ...store,
         tableCreated: true,
-        clearExpiredByTimeout: true,
+        clearExpiredByTimeout: false,
       });
     },
+    clearOldCounters: () => promisedPool.query(CLEAR_COUNTERS, [Date.now()]),
     tableOptions: sql`engine=InnoDB default charset=utf8mb4 collate=utf8mb4_bin`,
     close: () => promisedPool.end(),
   };
