@@ -20,10 +20,15 @@ export async function removeLogin(locked: LockedAccount): Promise<void> {
   // A form that is still open may yet take a card, which must not be saved for the next login.
   await tx.updateTable('card_forms').set({save: 0}).where('accountId', '=', account.id).execute();
   await setTextNumber(locked, null);
-  await tx
-    .deleteFrom('chat_messages')
-    .where('chatId', 'in', tx.selectFrom('chats').select('id').where('accountId', '=', account.id))
+  // Given a subquery, MariaDB would read every message in order to delete these.
+  const chats = await tx
+    .selectFrom('chats')
+    .select('id')
+    .where('accountId', '=', account.id)
     .execute();
+  for (const chat of chats) {
+    await tx.deleteFrom('chat_messages').where('chatId', '=', chat.id).execute();
+  }
   await withdrawVotes(locked);
   for (const table of ['chats', 'outage_watches', 'emails'] as const) {
     await tx.deleteFrom(table).where('accountId', '=', account.id).execute();
