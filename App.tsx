@@ -8,6 +8,7 @@ import {watchConnection} from './src/device/connection';
 import {startCrashReports} from './src/device/crashReports';
 import {Root} from './src/navigation/Root';
 import {AppearanceProvider} from './src/theme/appearance';
+import {TextSizeProvider} from './src/theme/textSize';
 
 startCrashReports();
 
@@ -22,9 +23,11 @@ export default function App() {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle="light-content" />
         <AppearanceProvider>
-          <CrashBoundary>
-            <Root />
-          </CrashBoundary>
+          <TextSizeProvider>
+            <CrashBoundary>
+              <Root />
+            </CrashBoundary>
+          </TextSizeProvider>
         </AppearanceProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,4 +1,4 @@
-import {DAY} from '../common/dates';
+import {addDays, DAY} from '../common/dates';
 import {phone, withServer} from './support/phone';
 
 const {stack, world} = withServer({live: false});
@@ -17,10 +17,11 @@ test('it is turned on by agreeing to the stored words, and off in one tap', asyn
   await phone.signIn(person);
   await phone.menu('Billing');
   await phone.tap(/^AutoPay\. Off/);
-  await phone.sees(/^It starts \w+ \d+, with \$120.00$/);
+  await phone.sees(/^The first charge will be \$120.00 on \w+ \d+$/);
   await phone.tap('I agree', 'checkbox');
   await phone.type('Limit (optional)', '100');
   await phone.sees(/is over this limit/);
+  await phone.sees(/please agree again/);
   await phone.cannotTap('Turn on AutoPay');
   await phone.type('Limit (optional)', '$150');
   await phone.tap('I agree', 'checkbox');
@@ -45,6 +46,30 @@ test('the confirm sheet says what AutoPay will do, and cannot pay a bill that it
   await phone.tap('Pay $120.00');
   await phone.sees(/Your balance has just changed to \$0.00/);
   expect(await person.balance()).toBe(0);
+});
+
+test('lowering the limit under the coming charge warns before it is saved, and after', async () => {
+  await enrolled();
+  await phone.tap(PROMISE);
+  await phone.tap('Change card or limit');
+  await phone.type('Limit (optional)', '100');
+  await phone.sees(/^The \$120.00 due .* is over this limit$/);
+  await phone.tap('I agree', 'checkbox');
+  await phone.tap('Save changes');
+  await phone.sees('Please pay this bill yourself.');
+});
+
+test('someone who is overdue is told to pay, whether or not a charge is planned', async () => {
+  const person = await world.subscriber();
+  const today = await world.today();
+  await person.bill(5000, {periodStart: addDays(today, -70), dueDate: addDays(today, -10)});
+  await person.put('/v1/autopay', {methodId: await person.addCard(), consent: true});
+  await phone.signIn(person);
+  await phone.control(/no charge planned.* Please pay this bill yourself/);
+  await person.bill(12000);
+  await phone.launch();
+  await phone.sees('$50.00 is overdue, so please pay that part now.');
+  await phone.lacks(/no need to pay/);
 });
 
 test('deleting its card warns, and turns it off', async () => {

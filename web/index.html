@@ -13,11 +13,14 @@
         font-display: block;
       }
       html, body, #root { height: 100%; margin: 0; }
+      html { color-scheme: light dark; }
       #root { display: flex; }
+      #announcements { position: fixed; top: 0; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); white-space: nowrap; }
     </style>
   </head>
   <body>
     <div id="root"></div>
+    <div id="announcements" role="log" aria-live="polite"></div>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

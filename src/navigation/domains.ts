@@ -1,21 +1,21 @@
-import {profile} from '../screens/profile';
-import {centers} from '../screens/centers';
+import {access} from '../screens/access';
 import {addOns} from '../screens/addOns';
+import {appointments} from '../screens/appointments';
+import {autopay} from '../screens/autopay';
+import {billing} from '../screens/billing';
+import {centers} from '../screens/centers';
 import {chat} from '../screens/chat';
 import {contact} from '../screens/contact';
-import {appointments} from '../screens/appointments';
-import {outages} from '../screens/outages';
-import {help} from '../screens/help';
 import {equipment} from '../screens/equipment';
-import {usage} from '../screens/usage';
-import {access} from '../screens/access';
-import {billing} from '../screens/billing';
+import {help} from '../screens/help';
 import {home} from '../screens/home';
 import {inbox} from '../screens/inbox';
+import {outages} from '../screens/outages';
 import {payments} from '../screens/payments';
+import {profile} from '../screens/profile';
+import {usage} from '../screens/usage';
 import type {Domain, ScreenEntry} from './domain';
 import type {RouteName} from './routes';
-import {autopay} from '../screens/autopay';
 
 /** In the order of the menu and of Home's tiles. */
 export const domains: Domain[] = [

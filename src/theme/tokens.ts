@@ -14,6 +14,7 @@ export const typeScale = {
   strong: {fontSize: 16, lineHeight: 22, fontWeight: '600'},
   body: {fontSize: 16, lineHeight: 22, fontWeight: '400'},
   small: {fontSize: 14, lineHeight: 20, fontWeight: '400'},
+  caption: {fontSize: 12, lineHeight: 18, fontWeight: '700'},
   label: {
     fontSize: 12,
     lineHeight: 16,
@@ -22,6 +23,9 @@ export const typeScale = {
     textTransform: 'uppercase',
   },
 } as const;
+
+/** Titles and hero figures are large already, so they follow the text size setting only this far. */
+export const DISPLAY_TEXT_LIMIT = 1.4;
 
 export type Tone = 'good' | 'warning' | 'bad' | 'info';
 
@@ -75,6 +79,7 @@ const light = {
   bad: '#DC2626',
   scrim: 'rgba(2, 6, 23, 0.6)',
   shadow: '0 3px 12px rgba(15, 23, 42, 0.08)',
+  bars: {general: fills.general, amber: fills.amber, destroy: fills.destroy, violet: fills.violet},
   callouts: {
     good: {fill: '#D1FAE5', border: '#10B981', text: '#065F46'},
     warning: {fill: '#FEF3C7', border: '#F59E0B', text: '#78350F'},
@@ -115,6 +120,7 @@ const dark: Palette = {
   bad: '#F87171',
   scrim: 'rgba(2, 6, 23, 0.7)',
   shadow: '0 3px 12px rgba(0, 0, 0, 0.3)',
+  bars: {general: '#60A5FA', amber: '#FBBF24', destroy: '#F87171', violet: '#A78BFA'},
   callouts: {
     good: {fill: '#064E3B', border: '#10B981', text: '#D1FAE5'},
     warning: {fill: '#3A2A16', border: '#F59E0B', text: '#FDE68A'},

@@ -13,7 +13,9 @@ export function Badge({label, tone}: BadgeProps) {
   const {fill, text} = badgeColors[tone];
   return (
     <View style={[styles.badge, {backgroundColor: fill}]}>
-      <Copy style={[styles.badgeText, {color: text}]}>{label}</Copy>
+      <Copy kind="caption" style={{color: text}}>
+        {label}
+      </Copy>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import {usePalette} from '../../theme/appearance';
 import {fills, type Palette, welcome} from '../../theme/tokens';
 import {Copy} from './Copy';
 import {Icon, type IconName} from './Icon';
+import {Line} from './Layout';
 import {useBasicStyles} from './styles';
 import {Tappable} from './Tappable';
 
@@ -35,6 +36,8 @@ export interface ButtonProps extends Action {
   look?: keyof ReturnType<typeof looksIn>;
   /** For a screen reader, when the visible label is not enough by itself. */
   spokenLabel?: string;
+  /** Puts a small label under the icon. */
+  compact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -46,6 +49,7 @@ export function Button({
   disabled,
   busy,
   look = 'general',
+  compact,
   style,
 }: ButtonProps) {
   const styles = useBasicStyles();
@@ -56,16 +60,31 @@ export function Button({
       onPress={() => onPress()}
       disabled={disabled || busy}
       aria-busy={busy}
-      style={[styles.button, {backgroundColor: fill, borderColor: edge}, style]}>
+      style={[
+        styles.button,
+        compact && styles.compactButton,
+        {backgroundColor: fill, borderColor: edge},
+        style,
+      ]}>
       {busy ? (
         <ActivityIndicator size={18} color={ink} aria-hidden />
       ) : (
         icon && <Icon name={icon} color={ink} size={20} />
       )}
-      <Copy kind="strong" centered style={[styles.shrink, {color: ink}]}>
+      <Copy kind={compact ? 'caption' : 'strong'} centered style={[styles.shrink, {color: ink}]}>
         {label}
       </Copy>
     </Tappable>
+  );
+}
+
+/** Buttons that share a line, or take one each when their labels need it. */
+export function ButtonRow({buttons}: {buttons: (ButtonProps | false)[]}) {
+  const {sharing} = useBasicStyles();
+  return (
+    <Line wrap>
+      {buttons.map(button => button && <Button key={button.label} style={sharing} {...button} />)}
+    </Line>
   );
 }
 

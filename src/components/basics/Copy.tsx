@@ -1,7 +1,11 @@
+import {Children} from 'react';
 import type {TextProps} from 'react-native';
 import {Text} from 'react-native-paper';
 import {usePalette} from '../../theme/appearance';
-import {type Palette, typeScale} from '../../theme/tokens';
+import {enlarge, useTextGrowth} from '../../theme/textSize';
+import {DISPLAY_TEXT_LIMIT, type Palette, typeScale} from '../../theme/tokens';
+import {keepTogether} from './keepTogether';
+import {useBasicStyles} from './styles';
 
 export type Ink = {
   [Name in keyof Palette]: Palette[Name] extends string ? Name : never;
@@ -9,7 +13,6 @@ export type Ink = {
 type Kind = keyof typeof typeScale;
 
 const DEFAULT_INKS: Partial<Record<Kind, Ink>> = {body: 'body', small: 'muted', label: 'muted'};
-// Already large, so they grow less with the system's text size.
 const DISPLAY_KINDS: Kind[] = ['hero', 'title'];
 
 interface CopyProps extends TextProps {
@@ -19,15 +22,20 @@ interface CopyProps extends TextProps {
 }
 
 /** All text in the app, in one of the type scale's kinds. */
-export function Copy({kind = 'body', ink, centered, style, children, ...rest}: CopyProps) {
+export function Copy(props: CopyProps) {
+  const {kind = 'body', ink, centered, maxFontSizeMultiplier, style, children, ...rest} = props;
   const color = usePalette()[ink ?? DEFAULT_INKS[kind] ?? 'heading'];
+  const {growth, limit} = useTextGrowth(
+    DISPLAY_KINDS.includes(kind) ? DISPLAY_TEXT_LIMIT : (maxFontSizeMultiplier ?? undefined),
+  );
+  const styles = useBasicStyles();
   const alignment = centered && {textAlign: 'center' as const};
   return (
     <Text
-      maxFontSizeMultiplier={DISPLAY_KINDS.includes(kind) ? 1.4 : undefined}
-      style={[typeScale[kind], {color}, alignment, style]}
+      maxFontSizeMultiplier={limit}
+      style={[enlarge(typeScale[kind], growth), styles.withinParent, {color}, alignment, style]}
       {...rest}>
-      {children}
+      {Children.map(children, child => (typeof child === 'string' ? keepTogether(child) : child))}
     </Text>
   );
 }

@@ -32,7 +32,7 @@ export function PinPlot({pins}: PinsProps) {
             styles.center,
             {left: `${50 + placeAlong('lng', lng)}%`, top: `${50 - placeAlong('lat', lat)}%`},
           ]}>
-          <Copy kind="strong" ink="onFill" allowFontScaling={false}>
+          <Copy kind="strong" ink="onFill" maxFontSizeMultiplier={1}>
             {index + 1}
           </Copy>
         </View>

@@ -8,6 +8,7 @@ export const useBasicStyles = themedStyles(palette => ({
   center: {alignItems: 'center', justifyContent: 'center'},
   grow: {flex: 1},
   shrink: {flexShrink: 1},
+  withinParent: {maxWidth: '100%'},
   line: {flexDirection: 'row', alignItems: 'center'},
   wrap: {flexWrap: 'wrap', justifyContent: 'space-between'},
   button: {
@@ -15,12 +16,14 @@ export const useBasicStyles = themedStyles(palette => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.sm,
+    columnGap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderRadius: radius.control,
     borderWidth: 2,
   },
+  compactButton: {flexDirection: 'column', paddingVertical: 0},
+  sharing: {flexGrow: 1, minWidth: '40%', maxWidth: '100%'},
   map: {
     height: 200,
     borderRadius: radius.card,
@@ -36,7 +39,6 @@ export const useBasicStyles = themedStyles(palette => ({
     backgroundColor: fills.brand,
   },
   badge: {paddingHorizontal: 10, paddingVertical: space.xs, borderRadius: radius.control},
-  badgeText: {fontSize: 12, lineHeight: 18, fontWeight: '700'},
   track: {
     height: 10,
     borderRadius: radius.pill,

@@ -1,11 +1,13 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo, Platform} from 'react-native';
+import {NavigationContext} from '@react-navigation/native';
+import {useContext, useEffect} from 'react';
+import {announce} from './screenReader';
 
-/** iOS has no live regions, so what appears there has to be spoken outright. */
+/** Announces a message when it appears or changes, unless its screen lies under another. */
 export function useAnnouncement(message: string | undefined | false): void {
+  const screen = useContext(NavigationContext);
   useEffect(() => {
-    if (message && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(message);
+    if (message && (screen?.isFocused() ?? true)) {
+      announce(message);
     }
-  }, [message]);
+  }, [message, screen]);
 }

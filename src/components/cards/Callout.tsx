@@ -5,9 +5,9 @@ import {usePalette} from '../../theme/appearance';
 import type {Tone} from '../../theme/tokens';
 import {Copy} from '../basics/Copy';
 import {Icon, type IconName} from '../basics/Icon';
-import {Column, Line} from '../basics/Layout';
 import {Tappable} from '../basics/Tappable';
 import {useAnnouncement} from '../basics/useAnnouncement';
+import {ItemLine} from './ItemLine';
 import {useCardStyles} from './styles';
 
 const ICONS: Record<Tone, IconName> = {
@@ -32,23 +32,21 @@ export function Callout({tone, title, message, icon, announce, onPress, children
   const styles = useCardStyles();
   const {fill, border, text: color} = usePalette().callouts[tone];
   const style = [styles.callout, {backgroundColor: fill, borderColor: border}];
-  const spoken = message ? `${title}. ${message}` : title;
+  const spoken = message ? `${title.replace(/\.$/, '')}. ${message}` : title;
   useAnnouncement(announce && spoken);
   const words = (
-    <Line>
-      <Icon name={icon ?? ICONS[tone]} color={color} />
-      <Column grow gap="none">
-        <Copy kind="strong" style={{color}}>
-          {title}
+    <ItemLine
+      icon={<Icon name={icon ?? ICONS[tone]} color={color} />}
+      mark={onPress && <Icon name="chevron-right" color={color} />}>
+      <Copy kind="strong" style={{color}}>
+        {title}
+      </Copy>
+      {message ? (
+        <Copy kind="small" style={{color}}>
+          {message}
         </Copy>
-        {message ? (
-          <Copy kind="small" style={{color}}>
-            {message}
-          </Copy>
-        ) : null}
-      </Column>
-      {onPress && <Icon name="chevron-right" color={color} />}
-    </Line>
+      ) : null}
+    </ItemLine>
   );
   return onPress ? (
     <Tappable label={spoken} onPress={() => onPress()} style={style}>
@@ -56,12 +54,7 @@ export function Callout({tone, title, message, icon, announce, onPress, children
     </Tappable>
   ) : (
     <View style={style}>
-      <View
-        accessible
-        role={announce ? 'alert' : undefined}
-        aria-live={announce ? 'polite' : undefined}>
-        {words}
-      </View>
+      <View accessible>{words}</View>
       {children}
     </View>
   );

@@ -31,3 +31,8 @@ export function Card({title, gradient, style, children}: CardProps) {
     <View style={[styles.card, style]}>{content}</View>
   );
 }
+
+/** Fields need more air between them than lines of text do. */
+export function FormCard({children}: {children: ReactNode}) {
+  return <Card style={useCardStyles().form}>{children}</Card>;
+}

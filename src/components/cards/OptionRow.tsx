@@ -5,8 +5,8 @@ import type {Action} from '../basics/Button';
 import {Copy} from '../basics/Copy';
 import {Icon} from '../basics/Icon';
 import {IconSquare} from '../basics/IconSquare';
-import {Column, Line} from '../basics/Layout';
 import {Tappable} from '../basics/Tappable';
+import {ItemLine} from './ItemLine';
 import {useCardStyles} from './styles';
 
 interface OptionRowProps extends Action {
@@ -36,15 +36,13 @@ export function OptionRow({
       onPress={() => onPress()}
       disabled={disabled}
       style={[styles.card, styles.option, fill && [styles.edged, {borderLeftColor: fills[fill]}]]}>
-      <Line>
-        {icon && <IconSquare icon={icon} fill={fill} round />}
-        <Column grow gap="none">
-          <Copy kind="strong">{label}</Copy>
-          {detail ? <Copy kind="small">{detail}</Copy> : null}
-        </Column>
-        {trailing}
-        <Icon name="chevron-right" color={usePalette().muted} />
-      </Line>
+      <ItemLine
+        icon={icon && <IconSquare icon={icon} fill={fill} round />}
+        aside={trailing}
+        mark={<Icon name="chevron-right" color={usePalette().muted} />}>
+        <Copy kind="strong">{label}</Copy>
+        {detail ? <Copy kind="small">{detail}</Copy> : null}
+      </ItemLine>
     </Tappable>
   );
 }

@@ -1,5 +1,6 @@
 import {Children, isValidElement, type ReactNode} from 'react';
 import {View} from 'react-native';
+import {useTextScale} from '../../theme/textSize';
 import {Copy, type Ink} from '../basics/Copy';
 import {Line} from '../basics/Layout';
 import {useCardStyles} from './styles';
@@ -18,6 +19,9 @@ export function Rows({children}: {children: ReactNode}) {
   );
 }
 
+/** With less room than this beside it, the value drops under its label. */
+const NARROWEST_LABEL = 96;
+
 interface RowProps {
   label: string;
   value: string;
@@ -28,10 +32,11 @@ interface RowProps {
 
 export function Row({label, value, note, ink = 'muted'}: RowProps) {
   const styles = useCardStyles();
+  const flexBasis = NARROWEST_LABEL * useTextScale();
   return (
     <View accessible style={styles.row}>
       <Line wrap gap="sm">
-        <Copy ink={ink} style={styles.rowLabel}>
+        <Copy ink={ink} style={[styles.rowLabel, {flexBasis}]}>
           {label}
         </Copy>
         <Copy kind="strong" style={styles.rowValue}>

@@ -1,14 +1,17 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {usePalette} from '../../theme/appearance';
+import {useRoomForText} from '../../theme/textSize';
 import type {Fill, GradientName} from '../../theme/tokens';
 import {Copy} from '../basics/Copy';
 import {Icon, type IconName} from '../basics/Icon';
 import {IconSquare} from '../basics/IconSquare';
-import {Column, Line} from '../basics/Layout';
 import {Tappable} from '../basics/Tappable';
 import {Card} from './Card';
+import {ItemLine} from './ItemLine';
 import {useCardStyles} from './styles';
+
+const ROOM_FOR_TWO = 600;
 
 interface TileProps {
   title: string;
@@ -22,26 +25,28 @@ interface TileProps {
 
 export function Tile({title, summary, icon, fill, gradient, onPress, children}: TileProps) {
   const styles = useCardStyles();
+  const isPaired = useRoomForText() >= ROOM_FOR_TWO;
   return (
-    <Tappable label={`${title}. ${summary}`} onPress={() => onPress()} style={styles.tile}>
+    <Tappable
+      label={`${title}. ${summary}`}
+      onPress={() => onPress()}
+      style={[styles.tile, isPaired && styles.pairedTile]}>
       <Card gradient={gradient} style={styles.tileFace}>
-        <Line>
-          <IconSquare icon={icon} fill={fill} />
-          <Column grow gap="none">
-            <Copy kind="heading">{title}</Copy>
-            <Copy kind="small" ink="heading">
-              {summary}
-            </Copy>
-          </Column>
-          <Icon name="chevron-right" color={usePalette().heading} />
-        </Line>
+        <ItemLine
+          icon={<IconSquare icon={icon} fill={fill} />}
+          mark={<Icon name="chevron-right" color={usePalette().heading} />}>
+          <Copy kind="heading">{title}</Copy>
+          <Copy kind="small" ink="heading">
+            {summary}
+          </Copy>
+        </ItemLine>
         {children}
       </Card>
     </Tappable>
   );
 }
 
-/** One column on a phone, and two from a width of 600. */
+/** One column on a phone, and two where there is room. */
 export function Tiles({children}: {children: ReactNode}) {
   return <View style={useCardStyles().tiles}>{children}</View>;
 }

@@ -1,12 +1,14 @@
-import {useState} from 'react';
+import {useId, useState} from 'react';
 import {type Control, type FieldPath, type FieldValues, useController} from 'react-hook-form';
 import {TextInput, type TextInputProps} from 'react-native';
 import {usePalette} from '../../theme/appearance';
+import {useTextGrowth} from '../../theme/textSize';
+import {DISPLAY_TEXT_LIMIT, typeScale} from '../../theme/tokens';
 import {IconButton} from '../basics/Button';
 import {Copy} from '../basics/Copy';
 import {Icon, type IconName} from '../basics/Icon';
 import {Column, Line} from '../basics/Layout';
-import {useAnnouncement} from '../basics/useAnnouncement';
+import {FieldError} from './FieldError';
 import {useFormStyles} from './styles';
 
 export interface FieldProps<Values extends FieldValues, Parsed> extends TextInputProps {
@@ -29,7 +31,15 @@ export function Field<Values extends FieldValues, Parsed>(props: FieldProps<Valu
   const styles = useFormStyles();
   const palette = usePalette();
   const error = fieldState.error?.message;
-  useAnnouncement(error);
+  const noteId = useId();
+  const large = look === 'large';
+  const {growth, limit} = useTextGrowth(large ? DISPLAY_TEXT_LIMIT : undefined);
+  const fontSize = typeScale[large ? 'title' : 'body'].fontSize * growth;
+  // A browser has no accessibility hint, and a phone has neither of these.
+  const browserHint = {
+    'aria-invalid': Boolean(error),
+    'aria-describedby': error || hint ? noteId : undefined,
+  };
 
   const glass = look === 'glass';
   const color = glass ? palette.onFill : palette.heading;
@@ -48,6 +58,8 @@ export function Field<Values extends FieldValues, Parsed>(props: FieldProps<Valu
           ref={field.ref}
           aria-label={label}
           accessibilityHint={error ?? hint}
+          {...browserHint}
+          maxFontSizeMultiplier={limit}
           value={field.value ?? ''}
           onChangeText={field.onChange}
           onFocus={() => setFocused(true)}
@@ -61,9 +73,9 @@ export function Field<Values extends FieldValues, Parsed>(props: FieldProps<Valu
           placeholderTextColor={palette[ink]}
           style={[
             styles.input,
-            look === 'large' && styles.large,
+            large && styles.large,
             input.multiline && styles.multiline,
-            {color},
+            {color, fontSize},
           ]}
           {...input}
         />
@@ -76,18 +88,9 @@ export function Field<Values extends FieldValues, Parsed>(props: FieldProps<Valu
           />
         )}
       </Line>
-      {error ? (
-        <Copy
-          kind="small"
-          ink="bad"
-          role="alert"
-          aria-live="polite"
-          style={glass && styles.glassError}>
-          {error}
-        </Copy>
-      ) : null}
+      <FieldError id={noteId} message={error} style={glass && styles.glassError} />
       {hint && !error ? (
-        <Copy kind="small" ink={ink}>
+        <Copy id={noteId} kind="small" ink={ink}>
           {hint}
         </Copy>
       ) : null}

@@ -1,4 +1,6 @@
+import {usePalette} from '../../theme/appearance';
 import {Copy} from '../basics/Copy';
+import {Icon} from '../basics/Icon';
 import {Line} from '../basics/Layout';
 import {Tappable} from '../basics/Tappable';
 import {useFormStyles} from './styles';
@@ -13,8 +15,9 @@ interface PillsProps<Value> {
 /** One choice from a few. */
 export function Pills<Value>({label, options, value, onChange}: PillsProps<Value>) {
   const styles = useFormStyles();
+  const {onFill} = usePalette();
   return (
-    <Line gap="sm" role="radiogroup" aria-label={label} style={styles.pills}>
+    <Line role="radiogroup" aria-label={label} style={styles.pills}>
       {options.map(([option, name]) => (
         <Tappable
           key={name}
@@ -23,6 +26,7 @@ export function Pills<Value>({label, options, value, onChange}: PillsProps<Value
           aria-checked={option === value}
           onPress={() => onChange(option)}
           style={[styles.pill, option === value && styles.chosenPill]}>
+          {option === value && <Icon name="check-bold" color={onFill} size={16} />}
           <Copy kind="strong" ink={option === value ? 'onFill' : 'heading'}>
             {name}
           </Copy>

@@ -1,8 +1,8 @@
 import {usePalette} from '../../theme/appearance';
 import {Copy} from '../basics/Copy';
 import {Icon} from '../basics/Icon';
-import {Column} from '../basics/Layout';
 import {Tappable} from '../basics/Tappable';
+import {ItemLine} from '../cards/ItemLine';
 import {useFormStyles} from './styles';
 
 interface ToggleProps {
@@ -16,6 +16,7 @@ interface ToggleProps {
 
 /** A checkbox or a switch whose whole row is the target. */
 export function Toggle({role, label, detail, checked, disabled, onChange}: ToggleProps) {
+  const styles = useFormStyles();
   const palette = usePalette();
   const color = checked ? palette.link : palette.inputBorder;
   return (
@@ -26,21 +27,24 @@ export function Toggle({role, label, detail, checked, disabled, onChange}: Toggl
       aria-checked={checked}
       disabled={disabled}
       onPress={() => onChange(!checked)}
-      style={useFormStyles().toggle}>
+      style={styles.toggle}>
       {role === 'checkbox' && (
         <Icon name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'} color={color} />
       )}
-      <Column grow gap="none">
+      <ItemLine
+        style={styles.toggleWords}
+        mark={
+          role === 'switch' && (
+            <Icon
+              name={checked ? 'toggle-switch' : 'toggle-switch-off-outline'}
+              color={color}
+              size={44}
+            />
+          )
+        }>
         <Copy ink="heading">{label}</Copy>
         {detail ? <Copy kind="small">{detail}</Copy> : null}
-      </Column>
-      {role === 'switch' && (
-        <Icon
-          name={checked ? 'toggle-switch' : 'toggle-switch-off-outline'}
-          color={color}
-          size={44}
-        />
-      )}
+      </ItemLine>
     </Tappable>
   );
 }

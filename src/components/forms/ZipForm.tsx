@@ -3,7 +3,7 @@ import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 import {zipField} from '../../../common/fields';
 import {Button} from '../basics/Button';
-import {Card} from '../cards/Card';
+import {FormCard} from '../cards/Card';
 import {Field} from './Field';
 
 const resolver = zodResolver(z.object({zip: zipField}));
@@ -12,7 +12,7 @@ export function ZipForm({action, onZip}: {action: string; onZip(zip: string): vo
   const form = useForm({resolver, defaultValues: {zip: ''}});
   const submit = form.handleSubmit(({zip}) => onZip(zip));
   return (
-    <Card>
+    <FormCard>
       <Field
         control={form.control}
         name="zip"
@@ -22,6 +22,6 @@ export function ZipForm({action, onZip}: {action: string; onZip(zip: string): vo
         onSubmitEditing={() => submit()}
       />
       <Button label={action} onPress={submit} />
-    </Card>
+    </FormCard>
   );
 }

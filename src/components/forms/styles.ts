@@ -1,5 +1,5 @@
 import {themedStyles} from '../../theme/themedStyles';
-import {fills, radius, space, typeScale, welcome} from '../../theme/tokens';
+import {fills, radius, space, welcome} from '../../theme/tokens';
 
 export const useFormStyles = themedStyles(palette => ({
   box: {
@@ -19,11 +19,10 @@ export const useFormStyles = themedStyles(palette => ({
     minWidth: 0,
     minHeight: 50,
     paddingRight: space.md,
-    fontSize: 16,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  large: {minHeight: 60, fontSize: typeScale.title.fontSize, fontWeight: '700'},
+  large: {minHeight: 60, fontWeight: '700'},
   multiline: {minHeight: 120, paddingVertical: space.md, textAlignVertical: 'top'},
   glassError: {
     paddingHorizontal: space.sm,
@@ -33,11 +32,13 @@ export const useFormStyles = themedStyles(palette => ({
     color: palette.callouts.bad.text,
     backgroundColor: palette.callouts.bad.fill,
   },
-  pills: {flexWrap: 'wrap'},
+  pills: {flexWrap: 'wrap', gap: 6},
   pill: {
+    flexDirection: 'row',
+    gap: 2,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: palette.track,
@@ -45,4 +46,5 @@ export const useFormStyles = themedStyles(palette => ({
   },
   chosenPill: {borderColor: fills.general, backgroundColor: fills.general},
   toggle: {flexDirection: 'row', alignItems: 'center', gap: space.md},
+  toggleWords: {flex: 1},
 }));

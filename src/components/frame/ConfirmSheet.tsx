@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Button, type ButtonProps} from '../basics/Button';
+import {type ButtonProps, ButtonRow} from '../basics/Button';
 import {Heading} from '../basics/Copy';
-import {Line} from '../basics/Layout';
+import {KEYBOARD_SCROLLABLE} from './FormScroll';
 import {Overlay} from './Overlay';
 import {useFrameStyles} from './styles';
 
@@ -18,26 +18,23 @@ interface ConfirmSheetProps {
 export function ConfirmSheet({title, confirm, onCancel, children}: ConfirmSheetProps) {
   const styles = useFrameStyles();
   const paddingBottom = useSafeAreaInsets().bottom;
+  const dismiss = () => confirm.busy || onCancel();
   return (
-    <Overlay label={title} onClose={() => confirm.busy || onCancel()}>
+    <Overlay label={title} onClose={dismiss}>
       <View style={styles.sheetPlace} pointerEvents="box-none">
-        <View
-          style={[styles.sheet, {paddingBottom}]}
-          onAccessibilityEscape={() => confirm.busy || onCancel()}>
-          <ScrollView contentContainerStyle={styles.sheetContent}>
+        <View style={[styles.sheet, {paddingBottom}]} onAccessibilityEscape={dismiss}>
+          <ScrollView {...KEYBOARD_SCROLLABLE} contentContainerStyle={styles.sheetContent}>
             <Heading kind="figure">{title}</Heading>
             {children}
-            <Line wrap>
-              <Button
-                look="outline"
-                label="Cancel"
-                disabled={confirm.busy}
-                onPress={onCancel}
-                style={styles.sheetButton}
-              />
-              <Button style={styles.sheetButton} {...confirm} />
-            </Line>
           </ScrollView>
+          <View style={styles.sheetButtons}>
+            <ButtonRow
+              buttons={[
+                {look: 'outline', label: 'Cancel', disabled: confirm.busy, onPress: onCancel},
+                confirm,
+              ]}
+            />
+          </View>
         </View>
       </View>
     </Overlay>

@@ -63,7 +63,7 @@ export function DataScreen<Data>({query, what, children, ...screen}: DataScreenP
     state = <ErrorView error={error} onRetry={reload} />;
   }
   return (
-    <Screen {...screen} overlap={false}>
+    <Screen {...screen} overlap={false} fixed={false}>
       {state}
     </Screen>
   );

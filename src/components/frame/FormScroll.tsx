@@ -1,21 +1,48 @@
+import {
+  type ComponentRef,
+  createContext,
+  type RefObject,
+  useContext,
+  useEffect,
+  useRef,
+} from 'react';
 import {KeyboardAvoidingView, Platform, ScrollView, type ScrollViewProps} from 'react-native';
 import {useFrameStyles} from './styles';
+
+/** A browser's arrow keys scroll only what can take focus. */
+export const KEYBOARD_SCROLLABLE = Platform.OS === 'web' ? ({tabIndex: 0} as const) : {};
+
+type Scroller = ComponentRef<typeof ScrollView>;
+
+const NearestScroller = createContext<RefObject<Scroller | null> | null>(null);
+
+/** For a screen that swaps its content in place, whose new top could be out of sight. */
+export function useScrollToTopOn(change: unknown): void {
+  const scroller = useContext(NearestScroller);
+  useEffect(() => {
+    scroller?.current?.scrollTo({y: 0, animated: false});
+  }, [change, scroller]);
+}
 
 /** A scroll view whose fields stay above the keyboard. */
 export function FormScroll(props: ScrollViewProps) {
   const styles = useFrameStyles();
+  const scroller = useRef<Scroller>(null);
   // iOS insets the scroll view itself. Android draws edge to edge, so it no longer resizes.
   return (
     <KeyboardAvoidingView
       behavior="padding"
       enabled={Platform.OS === 'android'}
       style={styles.fill}>
-      <ScrollView
-        automaticallyAdjustKeyboardInsets
-        keyboardShouldPersistTaps="handled"
-        tabIndex={Platform.OS === 'web' ? 0 : undefined}
-        {...props}
-      />
+      <NearestScroller value={scroller}>
+        <ScrollView
+          ref={scroller}
+          automaticallyAdjustKeyboardInsets
+          keyboardShouldPersistTaps="handled"
+          {...KEYBOARD_SCROLLABLE}
+          {...props}
+        />
+      </NearestScroller>
     </KeyboardAvoidingView>
   );
 }

@@ -7,6 +7,7 @@ import {space} from '../../theme/tokens';
 import {IconButton} from '../basics/Button';
 import {Copy} from '../basics/Copy';
 import {Column, Line} from '../basics/Layout';
+import {ScreenTitle} from './ScreenTitle';
 import {useFrameStyles} from './styles';
 
 export interface HeaderProps {
@@ -40,14 +41,8 @@ export function Header({title, subtitle, accessory, overlap}: HeaderProps) {
       <Line gap="xs" style={[styles.headerLine, useHasBack() && styles.headerLineWithBack]}>
         <BackButton />
         <Column grow gap="none">
-          <Copy kind="title" ink="onFill" role="heading" aria-level={1} numberOfLines={2}>
-            {title}
-          </Copy>
-          {subtitle ? (
-            <Copy ink="onFillMuted" maxFontSizeMultiplier={1.5}>
-              {subtitle}
-            </Copy>
-          ) : null}
+          <ScreenTitle title={title} />
+          {subtitle ? <Copy ink="onFillMuted">{subtitle}</Copy> : null}
         </Column>
         {accessory}
       </Line>

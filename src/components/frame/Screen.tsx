@@ -1,12 +1,16 @@
 import {type ReactNode, useState} from 'react';
-import {RefreshControl, View} from 'react-native';
+import {Platform, RefreshControl, View} from 'react-native';
 import {useOnline} from '../../api/useOnline';
+import {LimitedText} from '../../theme/textSize';
 import type {Action} from '../basics/Button';
 import {ActionBar} from './ActionBar';
 import {FormScroll} from './FormScroll';
 import {Header, type HeaderProps} from './Header';
 import {type Freshness, StatusStrip} from './StatusStrip';
 import {useFrameStyles} from './styles';
+
+/** A phone shows another site's page within a `fixed` screen; a browser opens a window for it. */
+export const SHOWS_PAGES_INSIDE = Platform.OS !== 'web';
 
 export interface ScreenProps extends HeaderProps {
   /** For the action bar, after Menu. Falsy entries are left out. */
@@ -31,7 +35,9 @@ export function Screen({actions = [], freshness, fixed, children, ...header}: Sc
 
   return (
     <View style={styles.screen}>
-      <Header {...header} />
+      <LimitedText>
+        <Header {...header} />
+      </LimitedText>
       {fixed ? (
         <View style={styles.fill}>{children}</View>
       ) : (
@@ -43,8 +49,10 @@ export function Screen({actions = [], freshness, fixed, children, ...header}: Sc
           {children}
         </FormScroll>
       )}
-      <StatusStrip freshness={freshness} />
-      <ActionBar actions={actions.filter(action => !!action)} />
+      <LimitedText>
+        <StatusStrip freshness={freshness} />
+        <ActionBar actions={actions.filter(action => !!action)} />
+      </LimitedText>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import {Animated, Platform, ScrollView} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useChooseScheme, usePalette} from '../../theme/appearance';
+import {useRoomForText} from '../../theme/textSize';
 import {useReducedMotion} from '../../theme/useReducedMotion';
 import {type Action, IconButton} from '../basics/Button';
 import {Copy, Heading} from '../basics/Copy';
@@ -14,13 +15,15 @@ import {Overlay} from './Overlay';
 import {useFrameStyles} from './styles';
 
 const SLIDE_DISTANCE = 320;
+const ROOM_BESIDE_MENU = 240;
 
 function MenuItem({label, icon, onPress, ink}: Action & {ink?: 'bad'}) {
+  const styles = useFrameStyles();
   const palette = usePalette();
   return (
-    <Tappable label={label} onPress={onPress} style={useFrameStyles().menuItem}>
+    <Tappable label={label} onPress={onPress} style={styles.menuItem}>
       {icon && <Icon name={icon} color={palette[ink ?? 'link']} />}
-      <Copy kind="strong" ink={ink}>
+      <Copy kind="strong" ink={ink} style={styles.menuLabel}>
         {label}
       </Copy>
     </Tappable>
@@ -38,6 +41,7 @@ export function SideMenu({destinations, onSignOut, onClose}: SideMenuProps) {
   const palette = usePalette();
   const chooseScheme = useChooseScheme();
   const {top: paddingTop, bottom: paddingBottom} = useSafeAreaInsets();
+  const isWide = useRoomForText() < ROOM_BESIDE_MENU;
   const still = useReducedMotion();
   const [translateX] = useState(() => new Animated.Value(still ? 0 : SLIDE_DISTANCE));
   useEffect(() => {
@@ -50,7 +54,13 @@ export function SideMenu({destinations, onSignOut, onClose}: SideMenuProps) {
 
   return (
     <Overlay label="Menu" onClose={onClose}>
-      <Animated.View style={[styles.menu, {paddingTop, paddingBottom, transform: [{translateX}]}]}>
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.menu,
+          isWide && styles.wideMenu,
+          {paddingTop, paddingBottom, transform: [{translateX}]},
+        ]}>
         <ScrollView contentContainerStyle={styles.menuContent}>
           <Line wrap>
             <Heading kind="figure">Menu</Heading>

@@ -31,7 +31,7 @@ export function StatusStrip({freshness}: {freshness?: Freshness}) {
   return (
     <Line style={styles.status}>
       <Icon name={online ? 'cloud-alert' : 'wifi-off'} color={color} />
-      <Column grow gap="none" accessible role="status" aria-live="polite">
+      <Column grow gap="none" accessible>
         <Copy kind={online ? 'small' : 'strong'} style={styles.statusText}>
           {message}
         </Copy>

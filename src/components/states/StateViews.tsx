@@ -46,15 +46,13 @@ export function ErrorView({error, onRetry}: {error: unknown; onRetry(): void}) {
   const message = messageOf(error);
   useAnnouncement(message);
   return (
-    <Column role="alert" aria-live="polite">
-      <EmptyView
-        icon="alert-circle-outline"
-        fill="destroy"
-        title="That did not load"
-        message={message}
-        action={{label: 'Try again', icon: 'refresh', onPress: onRetry}}
-      />
-    </Column>
+    <EmptyView
+      icon="alert-circle-outline"
+      fill="destroy"
+      title="That did not load"
+      message={message}
+      action={{label: 'Try again', icon: 'refresh', onPress: onRetry}}
+    />
   );
 }
 

@@ -5,6 +5,7 @@ import {Copy} from '../../components/basics/Copy';
 import {Column} from '../../components/basics/Layout';
 import {FormScroll} from '../../components/frame/FormScroll';
 import {BackButton} from '../../components/frame/Header';
+import {ScreenTitle} from '../../components/frame/ScreenTitle';
 import {StatusStrip} from '../../components/frame/StatusStrip';
 import {Gradient} from '../../device/Gradient';
 import {usePalette} from '../../theme/appearance';
@@ -14,7 +15,7 @@ import {BrandMark, Waves} from './Artwork';
 import {styles} from './styles';
 
 // The last colour is the palest, so it is reached only in the corner, away from text.
-const STOPS = [0, 0.6, 1];
+const STOPS = [0, 0.7, 1];
 
 interface GuestFrameProps {
   title: string;
@@ -48,9 +49,7 @@ export function GuestFrame({title, subtitle, compact, children}: GuestFrameProps
             <Column>
               <Column gap="sm" style={[styles.brand, !compact && styles.roomyBrand]}>
                 {!compact && <BrandMark color={onFill} />}
-                <Copy kind="title" ink="onFill" role="heading" aria-level={1} centered>
-                  {title}
-                </Copy>
+                <ScreenTitle title={title} centered />
                 <Copy ink="onFill" centered>
                   {subtitle}
                 </Copy>

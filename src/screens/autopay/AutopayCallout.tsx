@@ -1,29 +1,27 @@
-import type {AutopaySummary} from '../../../common/autopay';
+import type {Home} from '../../../common/home';
 import {Callout} from '../../components/cards/Callout';
+import {adviceOn} from './wording';
 
 interface AutopayCalloutProps {
-  /** Data saved before the provider offered AutoPay has none. */
-  autopay: AutopaySummary | null | undefined;
-  /** What to say under a charge that is going ahead. */
-  note: string;
+  home: Home;
+  /** Takes the place of the usual advice. */
+  note?: string;
   announce?: boolean;
   onPress?(): void;
 }
 
 /** What AutoPay will charge and when, or why it will not. Nothing while it is off. */
-export function AutopayCallout({autopay, note, ...rest}: AutopayCalloutProps) {
-  if (autopay?.state !== 'on') {
+export function AutopayCallout({home, note, ...rest}: AutopayCalloutProps) {
+  if (home.autopay?.state !== 'on') {
     return null;
   }
-  const {next, message} = autopay;
-  return next && !next.willCharge ? (
-    <Callout tone="warning" title={message} message="Please pay this bill yourself." {...rest} />
-  ) : (
+  const {mustPay, advice} = note ? {mustPay: false, advice: note} : adviceOn(home);
+  return (
     <Callout
-      tone="info"
-      icon="autorenew"
-      title={message}
-      message={next ? note : undefined}
+      tone={mustPay ? 'warning' : 'info'}
+      icon={mustPay ? undefined : 'autorenew'}
+      title={home.autopay.message}
+      message={advice}
       {...rest}
     />
   );

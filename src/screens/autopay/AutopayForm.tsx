@@ -1,54 +1,27 @@
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {z} from 'zod';
-
 import {authorizationWording, type Autopay} from '../../../common/autopay';
 import type {PaymentMethod} from '../../../common/cards';
-import {formatDay} from '../../../common/dates';
 import {formatMoney} from '../../../common/money';
 import {typedPaymentField} from '../../../common/payments';
 import {useOnline} from '../../api/useOnline';
 import {Button} from '../../components/basics/Button';
 import {Copy, Heading} from '../../components/basics/Copy';
-import {Callout, Failure} from '../../components/cards/Callout';
+import {Failure} from '../../components/cards/Callout';
 import {Card} from '../../components/cards/Card';
 import {Field} from '../../components/forms/Field';
 import {Toggle} from '../../components/forms/Toggle';
 import {useServerForm} from '../../components/forms/useServerForm';
 import {CardChoices} from '../payments/CardChoices';
 import {useSetAutopay} from './api';
+import {NextCharge} from './NextCharge';
 
 const limitField = z
   .string()
   .transform(typed => typed.trim() || undefined)
   .pipe(typedPaymentField.optional());
 const formSchema = z.object({limit: limitField});
-
-function Start({first, limit = Infinity}: {first: Autopay['firstCharge']; limit?: number}) {
-  if (!first) {
-    return (
-      <Callout
-        tone="info"
-        title="It starts with your next statement"
-        message="Anything due today or earlier is not charged now."
-      />
-    );
-  }
-  const [amount, day] = [formatMoney(first.amountCents), formatDay(first.date)];
-  return first.amountCents > limit ? (
-    <Callout
-      tone="warning"
-      title={`The ${amount} due ${day} is over this limit`}
-      message="You would pay that bill yourself."
-    />
-  ) : (
-    <Callout
-      tone="info"
-      title={`It starts ${day}, with ${amount}`}
-      message="Nothing is charged today."
-    />
-  );
-}
 
 interface AutopayFormProps {
   autopay: Autopay;
@@ -76,7 +49,6 @@ export function AutopayForm({autopay, cards, onDone}: AutopayFormProps) {
 
   return (
     <>
-      {!isOn && <Start first={autopay.firstCharge} limit={limit} />}
       <Heading>Pay with</Heading>
       <CardChoices cards={cards} chosenId={card.id} onChoose={choose} />
       <Card>
@@ -84,15 +56,22 @@ export function AutopayForm({autopay, cards, onDone}: AutopayFormProps) {
           control={form.control}
           name="limit"
           label="Limit (optional)"
-          hint="If a bill is higher, we charge nothing and tell you."
+          hint="In dollars. If a bill is higher, we charge nothing and tell you."
+          placeholder="No limit"
           inputMode="decimal"
         />
       </Card>
-      <Card>
+      <NextCharge autopay={autopay} limit={limit} />
+      <Card title="Your authorization">
         <Copy>{wording}</Copy>
         <Toggle
           role="checkbox"
           label="I agree"
+          detail={
+            agreedTo && agreedTo !== wording
+              ? 'These words have changed, so please agree again.'
+              : undefined
+          }
           checked={agreedTo === wording}
           onChange={checked => setAgreedTo(checked ? wording : '')}
         />

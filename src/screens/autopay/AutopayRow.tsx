@@ -3,7 +3,7 @@ import {OptionRow} from '../../components/cards/OptionRow';
 import {useNav} from '../../navigation/routes';
 
 const DETAILS = {
-  off: 'Off. Pay each bill on its due date',
+  off: 'Off. Turn it on to pay automatically',
   on: 'On. Change it or turn it off',
   elsewhere: 'Already set up another way',
 };

@@ -1,75 +1,50 @@
-import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
-
 import type {Autopay} from '../../../common/autopay';
-import {cardName, type PaymentMethod} from '../../../common/cards';
-import {formatDateTime} from '../../../common/dates';
-import {formatMoney} from '../../../common/money';
-import {useOnline} from '../../api/useOnline';
+import {type PaymentMethod} from '../../../common/cards';
+import {Badge} from '../../components/basics/Badge';
 import {Button} from '../../components/basics/Button';
-import {Copy} from '../../components/basics/Copy';
-import {Callout, Failure} from '../../components/cards/Callout';
-import {Card} from '../../components/cards/Card';
-import {Row, Rows} from '../../components/cards/Rows';
+import {Callout} from '../../components/cards/Callout';
 import {both, DataScreen} from '../../components/frame/DataScreen';
+import {useScrollToTopOn} from '../../components/frame/FormScroll';
 import {EmptyView} from '../../components/states/StateViews';
 import {useNav} from '../../navigation/routes';
+import {AddCardButton} from '../payments/AddCardButton';
 import {useCards} from '../payments/cardsApi';
-import {useAutopay, useSetAutopay} from './api';
-import {AutopayCallout} from './AutopayCallout';
+import {useAutopay, useTurnOffAutopay} from './api';
 import {AutopayForm} from './AutopayForm';
+import {AutopayTerms} from './AutopayTerms';
 
-interface Loaded {
-  autopay: Autopay;
-  cards: PaymentMethod[];
-}
+const BADGES = {
+  on: <Badge label="On" tone="good" />,
+  off: <Badge label="Off" tone="plain" />,
+  elsewhere: undefined,
+};
 
-function Terms({autopay: {methodId, maxCents, authorization}, cards}: Loaded) {
-  const card = cards.find(each => each.id === methodId);
-  return (
-    <Card>
-      <Rows>
-        <Row label="Card" value={card ? cardName(card) : 'Saved card'} />
-        <Row label="Limit" value={maxCents ? formatMoney(maxCents) : 'None'} />
-      </Rows>
-      {authorization && (
-        <Copy kind="small">
-          On {formatDateTime(authorization.givenAt)} you agreed: {authorization.wording}
-        </Copy>
-      )}
-    </Card>
-  );
-}
-
-function Settings({autopay, cards}: Loaded) {
+function Settings({autopay, cards}: {autopay: Autopay; cards: PaymentMethod[]}) {
   const navigation = useNav();
-  const online = useOnline();
-  const turnOff = useMutation({mutationFn: useSetAutopay()});
+  const turnOff = useTurnOffAutopay();
   const [changing, setChanging] = useState(false);
+  const showsTerms = autopay.state === 'on' && !changing;
+  useScrollToTopOn(showsTerms);
 
   if (autopay.state === 'elsewhere') {
     return (
-      <>
-        <EmptyView icon="autorenew" title="Already set up" message={autopay.message} />
-        <Button label="Contact us" onPress={() => navigation.navigate('Contact')} />
-      </>
+      <EmptyView
+        icon="autorenew"
+        title="Already set up"
+        message={autopay.message}
+        action={{label: 'Contact us', onPress: () => navigation.navigate('Contact')}}
+      />
     );
   }
-  if (autopay.state === 'on' && !changing) {
+  if (showsTerms) {
     return (
-      <>
-        <AutopayCallout autopay={autopay} note="There is no need to pay it yourself." announce />
-        <Terms autopay={autopay} cards={cards} />
-        <Failure error={turnOff.error} />
-        <Button look="outline" label="Change card or limit" onPress={() => setChanging(true)} />
-        <Button
-          look="destroy"
-          label="Turn off AutoPay"
-          busy={turnOff.isPending}
-          disabled={!online}
-          onPress={() => turnOff.mutate(null)}
-        />
-      </>
+      <AutopayTerms
+        autopay={autopay}
+        cards={cards}
+        turnOff={turnOff}
+        onChange={() => setChanging(true)}
+      />
     );
   }
   return (
@@ -91,7 +66,7 @@ function Settings({autopay, cards}: Loaded) {
             title="AutoPay needs a saved card"
             message="Add one, and then turn AutoPay on here."
           />
-          <Button label="Payment Methods" onPress={() => navigation.navigate('PaymentMethods')} />
+          <AddCardButton />
           {changing && <Button look="outline" label="Cancel" onPress={() => setChanging(false)} />}
         </>
       )}
@@ -101,9 +76,13 @@ function Settings({autopay, cards}: Loaded) {
 
 export function AutopayScreen() {
   const query = useAutopay();
-  const subtitle = query.data && {on: 'On', off: 'Off', elsewhere: undefined}[query.data.state];
   return (
-    <DataScreen query={both(query, useCards())} what="AutoPay" title="AutoPay" subtitle={subtitle}>
+    <DataScreen
+      query={both(query, useCards())}
+      what="AutoPay"
+      title="AutoPay"
+      subtitle="Pays each bill on its due date"
+      accessory={query.data && BADGES[query.data.state]}>
       {([autopay, cards]) => <Settings autopay={autopay} cards={cards} />}
     </DataScreen>
   );

@@ -1,5 +1,4 @@
-import {useQuery, useQueryClient} from '@tanstack/react-query';
-
+import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import type {Autopay, AutopayRequest} from '../../../common/autopay';
 import {api} from '../../api/client';
 import {reloadMoney} from '../payments/api';
@@ -15,4 +14,9 @@ export function useSetAutopay() {
   // Also reloads after a failure, since a reply that was lost may hide a change that was made.
   return (request: AutopayRequest | null) =>
     (request ? api.put(PATH, request) : api.delete(PATH)).finally(() => reloadMoney(client));
+}
+
+export function useTurnOffAutopay() {
+  const setAutopay = useSetAutopay();
+  return useMutation({mutationFn: () => setAutopay(null)});
 }

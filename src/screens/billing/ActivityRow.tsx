@@ -3,8 +3,9 @@ import {formatDate} from '../../../common/dates';
 import {formatBalance, formatSignedMoney} from '../../../common/money';
 import {Copy} from '../../components/basics/Copy';
 import {Icon} from '../../components/basics/Icon';
-import {Column, Line} from '../../components/basics/Layout';
+import {Column} from '../../components/basics/Layout';
 import {Tappable} from '../../components/basics/Tappable';
+import {ItemLine} from '../../components/cards/ItemLine';
 import {useNav} from '../../navigation/routes';
 import {usePalette} from '../../theme/appearance';
 import {styles} from './styles';
@@ -20,20 +21,23 @@ export function ActivityRow({entry}: {entry: ActivityEntry}) {
     (paymentId && (() => navigation.navigate('Receipt', {paymentId}))) ||
     (statementId && (() => navigation.navigate('Statement', {statementId})));
 
+  const figures = (
+    <Column gap="none" style={styles.figures}>
+      <Copy kind="strong" ink={amountCents < 0 ? 'good' : 'heading'}>
+        {amount}
+      </Copy>
+      <Copy kind="small">{balance}</Copy>
+    </Column>
+  );
   const content = (
-    <Line gap="sm" accessible={!open} style={styles.entry}>
-      <Column grow gap="none">
-        <Copy kind="strong">{description.replace(' •••• ', '\u00a0••••\u00a0')}</Copy>
-        <Copy kind="small">{date}</Copy>
-      </Column>
-      <Column gap="none" style={styles.figures}>
-        <Copy kind="strong" ink={amountCents < 0 ? 'good' : 'heading'}>
-          {amount}
-        </Copy>
-        <Copy kind="small">{balance}</Copy>
-      </Column>
-      <Icon name="chevron-right" size={20} color={open ? muted : 'transparent'} />
-    </Line>
+    <ItemLine
+      accessible={!open}
+      style={styles.entry}
+      aside={figures}
+      mark={<Icon name="chevron-right" size={20} color={open ? muted : 'transparent'} />}>
+      <Copy kind="strong">{description}</Copy>
+      <Copy kind="small">{date}</Copy>
+    </ItemLine>
   );
   return open ? (
     <Tappable label={[description, date, amount, balance].join('. ')} onPress={open}>

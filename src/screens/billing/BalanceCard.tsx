@@ -1,22 +1,23 @@
 import type {Home} from '../../../common/home';
-import {formatBalance, formatMoney} from '../../../common/money';
+import {formatBalance} from '../../../common/money';
 import {Button} from '../../components/basics/Button';
 import {Copy} from '../../components/basics/Copy';
 import {Column, Line} from '../../components/basics/Layout';
 import {Card} from '../../components/cards/Card';
 import {useNav} from '../../navigation/routes';
+import {AutopayCallout} from '../autopay/AutopayCallout';
+import {adviceOn} from '../autopay/wording';
 import {PaymentUnderWay} from '../payments/PaymentUnderWay';
 import {useCanPay} from '../payments/useCanPay';
 import {styles} from './styles';
 import {describeDue} from './wording';
-import {AutopayCallout} from '../autopay/AutopayCallout';
 
 /** The balance with its Pay button, and any payment that has not finished. */
 export function BalanceCard({home}: {home: Home}) {
   const navigation = useNav();
   const canPay = useCanPay(home);
   const {balanceCents} = home.account;
-  const rest = balanceCents - (home.autopay?.next?.amountCents ?? 0);
+  const mustPay = home.autopay?.state === 'on' ? adviceOn(home).mustPay : balanceCents > 0;
   return (
     <>
       <Card>
@@ -29,7 +30,7 @@ export function BalanceCard({home}: {home: Home}) {
             </Copy>
           </Column>
           <Button
-            look={balanceCents > 0 && !home.autopay?.next?.willCharge ? 'confirm' : 'outline'}
+            look={mustPay ? 'confirm' : 'outline'}
             label="Pay"
             disabled={!canPay}
             onPress={() => navigation.navigate('Pay')}
@@ -39,15 +40,7 @@ export function BalanceCard({home}: {home: Home}) {
       </Card>
       <PaymentUnderWay home={home} />
       {!home.pendingPayment && (
-        <AutopayCallout
-          autopay={home.autopay}
-          note={
-            rest > 0
-              ? `That leaves ${formatMoney(rest)} of your balance.`
-              : 'There is no need to pay it yourself.'
-          }
-          onPress={() => navigation.navigate('Autopay')}
-        />
+        <AutopayCallout home={home} onPress={() => navigation.navigate('Autopay')} />
       )}
     </>
   );

@@ -3,6 +3,7 @@ import {OptionRow} from '../../components/cards/OptionRow';
 import {both, DataScreen} from '../../components/frame/DataScreen';
 import {EmptyView} from '../../components/states/StateViews';
 import type {RouteProps} from '../../navigation/routes';
+import {AutopayRow} from '../autopay/AutopayRow';
 import {useStatements} from './api';
 import {BalanceCard} from './BalanceCard';
 import {ChangesCard} from './ChangesCard';
@@ -10,7 +11,6 @@ import {ChargesCard} from './ChargesCard';
 import {PastStatements} from './PastStatements';
 import {PromotionWarnings} from './PromotionWarnings';
 import {useStatementFrame} from './useStatementFrame';
-import {AutopayRow} from '../autopay/AutopayRow';
 
 export function BillingScreen({navigation}: RouteProps<'Billing'>) {
   const statements = useStatements();

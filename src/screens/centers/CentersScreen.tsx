@@ -1,9 +1,11 @@
 import {useState} from 'react';
 import {Linking} from 'react-native';
 import type {Place} from '../../../common/centers';
+import {countOf} from '../../../common/words';
 import {isRefusal, problemOf} from '../../api/errors';
 import {useOnline} from '../../api/useOnline';
 import {Copy} from '../../components/basics/Copy';
+import {useAnnouncement} from '../../components/basics/useAnnouncement';
 import {Callout} from '../../components/cards/Callout';
 import {OptionRow} from '../../components/cards/OptionRow';
 import {ZipForm} from '../../components/forms/ZipForm';
@@ -18,6 +20,7 @@ import {useCenters, usePlace} from './api';
 function CenterList({near}: {near: Place | {zip: string}}) {
   const online = useOnline();
   const {data: centers, error, refetch} = useCenters(near);
+  useAnnouncement(centers && `${countOf(centers.length, 'center')} found`);
   if (isRefusal(error)) {
     return (
       <Callout

@@ -7,8 +7,10 @@ import {useOnline} from '../../api/useOnline';
 import {Button} from '../../components/basics/Button';
 import {Copy} from '../../components/basics/Copy';
 import {Column, Line} from '../../components/basics/Layout';
+import {useAnnouncement} from '../../components/basics/useAnnouncement';
 import {Callout} from '../../components/cards/Callout';
 import {Field} from '../../components/forms/Field';
+import {KEYBOARD_SCROLLABLE} from '../../components/frame/FormScroll';
 import {Screen} from '../../components/frame/Screen';
 import {callSupport} from '../../device/dialer';
 import type {RouteProps} from '../../navigation/routes';
@@ -70,6 +72,8 @@ export function ChatScreen({route}: RouteProps<'Chat'>) {
     conversation.current = openConversation(setThread);
     return conversation.current.close;
   }, []);
+  const reply = thread.messages.filter(({sender}) => sender === 'agent').at(-1);
+  useAnnouncement(reply && `Agent: ${reply.text}`);
 
   // What was already tried waits in the box, so that nothing is sent unseen.
   const form = useForm({resolver, defaultValues: {text: context ?? ''}});
@@ -98,7 +102,7 @@ export function ChatScreen({route}: RouteProps<'Chat'>) {
         <Standing {...thread} />
         <ScrollView
           ref={scroller}
-          aria-live="polite"
+          {...KEYBOARD_SCROLLABLE}
           contentContainerStyle={styles.thread}
           onContentSizeChange={() => scroller.current?.scrollToEnd({animated: false})}>
           {thread.messages.map(({sequence, sender, text}) => (

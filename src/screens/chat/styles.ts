@@ -16,8 +16,10 @@ export const useChatStyles = themedStyles(palette => ({
     alignSelf: 'flex-start',
     padding: space.md,
     borderRadius: radius.card,
-    backgroundColor: palette.inset,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
   },
-  own: {alignSelf: 'flex-end', backgroundColor: fills.general},
+  own: {alignSelf: 'flex-end', borderColor: fills.general, backgroundColor: fills.general},
   composer: {alignItems: 'flex-end'},
 }));

@@ -6,8 +6,9 @@ import {useOnline} from '../../api/useOnline';
 import {Button} from '../../components/basics/Button';
 import {Copy} from '../../components/basics/Copy';
 import {Callout, Failure} from '../../components/cards/Callout';
-import {Card} from '../../components/cards/Card';
+import {FormCard} from '../../components/cards/Card';
 import {Field} from '../../components/forms/Field';
+import {FieldError} from '../../components/forms/FieldError';
 import {Pills} from '../../components/forms/Pills';
 import {useServerForm} from '../../components/forms/useServerForm';
 import {Screen} from '../../components/frame/Screen';
@@ -41,7 +42,7 @@ export function FeedbackScreen({navigation}: RouteProps<'Feedback'>) {
           <Button label="Done" onPress={navigation.goBack} />
         </>
       ) : (
-        <Card>
+        <FormCard>
           <Copy kind="label">Rating, from 1 (poor) to 5 (great)</Copy>
           <Pills
             label="Rating"
@@ -49,9 +50,7 @@ export function FeedbackScreen({navigation}: RouteProps<'Feedback'>) {
             value={rating.field.value}
             onChange={rating.field.onChange}
           />
-          {rating.fieldState.error?.message ? (
-            <Callout tone="bad" title={rating.fieldState.error.message} announce />
-          ) : null}
+          <FieldError message={rating.fieldState.error?.message} />
           <Copy kind="label">About</Copy>
           <Pills
             label="Category"
@@ -75,7 +74,7 @@ export function FeedbackScreen({navigation}: RouteProps<'Feedback'>) {
             disabled={!online}
             onPress={form.submit}
           />
-        </Card>
+        </FormCard>
       )}
     </Screen>
   );

@@ -3,9 +3,11 @@ import {useController} from 'react-hook-form';
 import {TEXT_CONSENT, textEnrollmentSchema} from '../../../common/contact';
 import {useOnline} from '../../api/useOnline';
 import {Button} from '../../components/basics/Button';
+import {announce} from '../../components/basics/screenReader';
 import {Callout, Failure} from '../../components/cards/Callout';
-import {Card} from '../../components/cards/Card';
+import {FormCard} from '../../components/cards/Card';
 import {Field} from '../../components/forms/Field';
+import {FieldError} from '../../components/forms/FieldError';
 import {Toggle} from '../../components/forms/Toggle';
 import {useServerForm} from '../../components/forms/useServerForm';
 import {DataScreen} from '../../components/frame/DataScreen';
@@ -16,7 +18,7 @@ function Enrol() {
   const form = useServerForm(textEnrollmentSchema, {number: '', consent: false}, useSetTexts());
   const {field, fieldState} = useController({control: form.control, name: 'consent'});
   return (
-    <Card>
+    <FormCard>
       <Field
         control={form.control}
         name="number"
@@ -30,18 +32,19 @@ function Enrol() {
         checked={field.value}
         onChange={field.onChange}
       />
-      {fieldState.error?.message ? (
-        <Callout tone="bad" title={fieldState.error.message} announce />
-      ) : null}
+      <FieldError message={fieldState.error?.message} />
       <Failure error={form.failure} />
       <Button label="Enroll" busy={form.sending} disabled={!online} onPress={form.submit} />
-    </Card>
+    </FormCard>
   );
 }
 
 function Enrolled({number}: {number: string}) {
   const online = useOnline();
-  const withdraw = useMutation({mutationFn: useSetTexts()});
+  const withdraw = useMutation({
+    mutationFn: useSetTexts(),
+    onSuccess: () => announce('Texts are stopped'),
+  });
   return (
     <>
       <Callout

@@ -1,8 +1,7 @@
 import {DAY, HOUR} from '../../../common/dates';
 import {type Device, FAILURE_REASONS, type Refresh} from '../../../common/equipment';
 import {useOnline} from '../../api/useOnline';
-import {Button} from '../../components/basics/Button';
-import {Line} from '../../components/basics/Layout';
+import {ButtonRow} from '../../components/basics/Button';
 import {Callout, Failure} from '../../components/cards/Callout';
 import {useAnswer} from './api';
 import {NextSteps, UnplugSteps} from './NextSteps';
@@ -34,20 +33,22 @@ export function Aftermath({device, refresh, now}: {device: Device; refresh: Refr
       {refresh.failure && <UnplugSteps device={device} />}
       {isAsking && (
         <Callout tone="good" title="Back online. Did that fix it?" announce>
-          <Line>
-            <Button
-              label="Yes"
-              spokenLabel="Yes, it is fixed"
-              disabled={!online}
-              onPress={() => answer.mutate(true)}
-            />
-            <Button
-              label="No"
-              spokenLabel="No, it is not fixed"
-              disabled={!online}
-              onPress={() => answer.mutate(false)}
-            />
-          </Line>
+          <ButtonRow
+            buttons={[
+              {
+                label: 'Yes',
+                spokenLabel: 'Yes, it is fixed',
+                disabled: !online,
+                onPress: () => answer.mutate(true),
+              },
+              {
+                label: 'No',
+                spokenLabel: 'No, it is not fixed',
+                disabled: !online,
+                onPress: () => answer.mutate(false),
+              },
+            ]}
+          />
         </Callout>
       )}
       <Failure error={answer.error} />

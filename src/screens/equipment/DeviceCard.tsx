@@ -11,9 +11,10 @@ import {Badge, type BadgeProps} from '../../components/basics/Badge';
 import {Button} from '../../components/basics/Button';
 import {Copy, Heading} from '../../components/basics/Copy';
 import {IconSquare} from '../../components/basics/IconSquare';
-import {Column, Line} from '../../components/basics/Layout';
+import {Column} from '../../components/basics/Layout';
 import {Callout, Failure} from '../../components/cards/Callout';
 import {Card} from '../../components/cards/Card';
+import {ItemLine} from '../../components/cards/ItemLine';
 import {Aftermath} from './Aftermath';
 import {useRequestRefresh} from './api';
 import {UnplugSteps} from './NextSteps';
@@ -45,14 +46,12 @@ export function DeviceCard({device, now, stale}: {device: Device; now: number; s
   return (
     <Card>
       <Column>
-        <Line>
-          <IconSquare {...LOOKS[device.type]} />
-          <Column grow gap="none">
-            <Heading>{DEVICE_NAMES[device.type]}</Heading>
-            <Copy kind="small">{[device.label, device.model].filter(Boolean).join(', ')}</Copy>
-          </Column>
-          <Badge {...badgeOf(device)} />
-        </Line>
+        <ItemLine
+          icon={<IconSquare {...LOOKS[device.type]} />}
+          aside={<Badge {...badgeOf(device)} />}>
+          <Heading>{DEVICE_NAMES[device.type]}</Heading>
+          <Copy kind="small">{[device.label, device.model].filter(Boolean).join(', ')}</Copy>
+        </ItemLine>
         {refresh && underWay && (
           <RefreshSteps device={device} refresh={refresh} now={now} cutOff={!online || stale} />
         )}

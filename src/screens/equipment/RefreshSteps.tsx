@@ -1,10 +1,11 @@
 import {formatTime, MINUTE} from '../../../common/dates';
-import {type Device, type Refresh, USUAL_DOWNTIME} from '../../../common/equipment';
+import {type Device, deviceName, type Refresh, USUAL_DOWNTIME} from '../../../common/equipment';
 import {countOf} from '../../../common/words';
 import {Copy} from '../../components/basics/Copy';
 import {Icon} from '../../components/basics/Icon';
 import {Column, Line} from '../../components/basics/Layout';
 import {PillBar} from '../../components/basics/PillBar';
+import {useAnnouncement} from '../../components/basics/useAnnouncement';
 import {Callout} from '../../components/cards/Callout';
 import {usePalette} from '../../theme/appearance';
 
@@ -42,6 +43,7 @@ export function RefreshSteps({device, refresh, now, cutOff}: RefreshStepsProps) 
   const timeLeft =
     minutesLeft > 0 ? `About ${countOf(minutesLeft, 'minute')} left` : 'Taking longer than usual';
   const waiting = device.online ? 'Starting shortly' : 'Queued until the device can be reached';
+  useAnnouncement(`${deviceName(device)}: ${rebooting ? 'rebooting' : 'request sent'}`);
   const isModem = device.type === 'modem';
   return (
     <Column>

@@ -4,18 +4,23 @@ import RenderHtml, {defaultFallbackFonts, defaultSystemFonts} from 'react-native
 import {readLink} from '../../../common/help';
 import {useNav} from '../../navigation/routes';
 import {usePalette} from '../../theme/appearance';
+import {useTextGrowth, useTextScale} from '../../theme/textSize';
 import {CONTENT_WIDTH, space} from '../../theme/tokens';
 import {articleStyles} from './styles';
+import {stackWideTables} from './tables';
 
 const NONE: never[] = [];
 const MARGINS = 4 * space.lg;
+const NARROWEST_COLUMN = 120;
 
 export function ArticleBody({html}: {html: string}) {
   const navigation = useNav();
   const palette = usePalette();
   const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH) - MARGINS;
-  const styles = useMemo(() => articleStyles(palette), [palette]);
-  const source = useMemo(() => ({html}), [html]);
+  const {growth} = useTextGrowth();
+  const columns = Math.floor(width / (NARROWEST_COLUMN * useTextScale()));
+  const styles = useMemo(() => articleStyles(palette, growth), [palette, growth]);
+  const source = useMemo(() => ({html: stackWideTables(html, columns)}), [html, columns]);
   const renderersProps = useMemo(() => {
     function onPress(_event: unknown, _resolved: string, {href = ''}: Record<string, string>) {
       const link = readLink(href);

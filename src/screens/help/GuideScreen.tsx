@@ -1,12 +1,10 @@
 import type {Article} from '../../../common/help';
 import {useHome} from '../../api/home';
 import {Button} from '../../components/basics/Button';
-import {Copy, Heading} from '../../components/basics/Copy';
-import {Line} from '../../components/basics/Layout';
-import {PillBar} from '../../components/basics/PillBar';
-import {useAnnouncement} from '../../components/basics/useAnnouncement';
+import {Heading} from '../../components/basics/Copy';
 import {Card} from '../../components/cards/Card';
 import {DataScreen} from '../../components/frame/DataScreen';
+import {useScrollToTopOn} from '../../components/frame/FormScroll';
 import {EmptyView} from '../../components/states/StateViews';
 import type {RouteProps} from '../../navigation/routes';
 import {OutageCallout} from '../outages/OutageCallout';
@@ -14,49 +12,13 @@ import {useGuidePlace, useLibrary} from './api';
 import {ArticleBody} from './ArticleBody';
 import {describeLength} from './ArticleList';
 import {HelpfulCard} from './HelpfulCard';
+import {Stepper} from './Stepper';
 import {splitGuide} from './steps';
-import {StillStuck} from './StillStuck';
-import {useHelpStyles} from './styles';
-
-interface StepperProps extends ReturnType<typeof splitGuide> {
-  step: number;
-  onStep(step: number | null): void;
-}
-
-function Stepper({steps, closing, step, onStep}: StepperProps) {
-  const {wide} = useHelpStyles();
-  const html = steps[step];
-  const place = html ? `Step ${step + 1} of ${steps.length}` : 'That was the last step';
-  useAnnouncement(place);
-  return (
-    <>
-      <Card>
-        <Copy kind="label" aria-live="polite">
-          {place}
-        </Copy>
-        <PillBar label={place} percent={((step + 1) / steps.length) * 100} />
-        <ArticleBody html={html ?? closing} />
-        {!html && <StillStuck />}
-      </Card>
-      <Line wrap>
-        {step > 0 && (
-          <Button
-            look="outline"
-            label="Previous step"
-            style={wide}
-            onPress={() => onStep(Math.min(step, steps.length) - 1)}
-          />
-        )}
-        {html ? <Button label="Next step" style={wide} onPress={() => onStep(step + 1)} /> : null}
-      </Line>
-      <Button look="link" label="Show the whole guide" onPress={() => onStep(null)} />
-    </>
-  );
-}
 
 function Guide({article}: {article: Article}) {
   const guide = splitGuide(article.bodyHtml);
   const [step, setStep] = useGuidePlace(article.id);
+  useScrollToTopOn(step);
   const hasSteps = guide.steps.length > 0;
   const outages = useHome().data?.outages.filter(
     outage => hasSteps && outage.service === article.service,

@@ -2,7 +2,9 @@ import {Fragment, useDeferredValue, useMemo, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {type Service, SERVICE_NAMES} from '../../../common/accounts';
 import type {Article} from '../../../common/help';
+import {countOf} from '../../../common/words';
 import {Copy, Heading} from '../../components/basics/Copy';
+import {useAnnouncement} from '../../components/basics/useAnnouncement';
 import {Field} from '../../components/forms/Field';
 import {Pills} from '../../components/forms/Pills';
 import {DataScreen} from '../../components/frame/DataScreen';
@@ -68,6 +70,7 @@ function Browser({articles}: {articles: Article[]}) {
     [articles, service],
   );
   const matches = useMemo(() => search?.find(query, id => listed.has(id)), [search, query, listed]);
+  useAnnouncement(query !== '' && matches && `${countOf(matches.length, 'guide')} found`);
 
   return (
     <>

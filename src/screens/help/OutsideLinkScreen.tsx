@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {siteOf} from '../../../common/help';
 import {useOnline} from '../../api/useOnline';
-import {Screen} from '../../components/frame/Screen';
+import {Screen, SHOWS_PAGES_INSIDE} from '../../components/frame/Screen';
 import {EmptyView, OfflineView} from '../../components/states/StateViews';
 import {OutsidePage} from '../../device/OutsidePage';
 import type {RouteProps} from '../../navigation/routes';
@@ -9,14 +9,19 @@ import type {RouteProps} from '../../navigation/routes';
 export function OutsideLinkScreen({route}: RouteProps<'OutsideLink'>) {
   const url = route.params?.url ?? '';
   const [shownUrl, setShownUrl] = useState(url);
-  const page = useOnline() ? (
+  const online = useOnline();
+  const isWebPage = Boolean(siteOf(url));
+  const page = online ? (
     <OutsidePage url={url} onNavigate={setShownUrl} />
   ) : (
     <OfflineView what="this page" />
   );
   return (
-    <Screen title="Outside link" subtitle={siteOf(shownUrl) ?? undefined} fixed>
-      {siteOf(url) ? (
+    <Screen
+      title="Outside link"
+      subtitle={siteOf(shownUrl) ?? undefined}
+      fixed={SHOWS_PAGES_INSIDE && online && isWebPage}>
+      {isWebPage ? (
         page
       ) : (
         <EmptyView

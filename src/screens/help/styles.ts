@@ -1,33 +1,33 @@
-import {themedStyles} from '../../theme/themedStyles';
+import {enlarge} from '../../theme/textSize';
 import {type Palette, space, typeScale} from '../../theme/tokens';
 
-export const useHelpStyles = themedStyles(() => ({
-  wide: {flexGrow: 1},
-}));
-
-export function articleStyles(palette: Palette) {
+export function articleStyles(palette: Palette, growth: number) {
   const heading = {color: palette.heading, marginTop: space.lg, marginBottom: space.xs};
   const cell = {
     flex: 1,
     padding: 6,
-    fontSize: 14,
-    lineHeight: 20,
+    ...enlarge(typeScale.small, growth),
     borderBottomWidth: 1,
     borderBottomColor: palette.track,
   };
   return {
-    base: {...typeScale.body, lineHeight: 24, color: palette.body},
+    base: {...enlarge({...typeScale.body, lineHeight: 24}, growth), color: palette.body},
     tags: {
-      h2: {...typeScale.heading, ...heading},
-      h3: {...typeScale.strong, ...heading},
-      h4: {...typeScale.strong, ...heading},
+      h2: {...enlarge(typeScale.heading, growth), ...heading},
+      h3: {...enlarge(typeScale.strong, growth), ...heading},
+      h4: {...enlarge(typeScale.strong, growth), ...heading},
       p: {marginVertical: 6},
       li: {marginBottom: space.xs},
       ul: {marginVertical: 6, paddingLeft: space.xl},
       ol: {marginVertical: 6, paddingLeft: space.xxl},
       a: {color: palette.link, textDecorationColor: palette.link},
       strong: {color: palette.heading},
-      th: {...cell, color: palette.heading, backgroundColor: palette.inset},
+      th: {
+        ...cell,
+        fontWeight: typeScale.heading.fontWeight,
+        color: palette.heading,
+        backgroundColor: palette.inset,
+      },
       td: cell,
     },
   };

@@ -17,7 +17,7 @@ export function Bell({unreadCount}: {unreadCount: number}) {
       <Icon name="bell-outline" color={usePalette().onFill} size={28} />
       {unreadCount > 0 && (
         <View style={styles.count}>
-          <Copy centered allowFontScaling={false} style={styles.countText}>
+          <Copy centered kind="caption" maxFontSizeMultiplier={1} style={styles.countText}>
             {unreadCount > 9 ? '9+' : unreadCount}
           </Copy>
         </View>

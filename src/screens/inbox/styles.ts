@@ -12,7 +12,7 @@ export const useInboxStyles = themedStyles(palette => ({
     borderRadius: radius.pill,
     backgroundColor: badgeColors.warning.fill,
   },
-  countText: {fontSize: 12, lineHeight: 18, fontWeight: '700', color: badgeColors.warning.text},
+  countText: {color: badgeColors.warning.text},
   unread: {borderLeftWidth: 4, borderLeftColor: palette.link, backgroundColor: palette.selected},
   dot: {width: 10, height: 10, borderRadius: radius.pill, backgroundColor: palette.link},
 }));

@@ -1,12 +1,7 @@
 import {SERVICE_NAMES} from '../../../common/accounts';
-import {formatDay, formatTime} from '../../../common/dates';
 import type {Outage} from '../../../common/outages';
 import {Callout} from '../../components/cards/Callout';
-
-export const restoreEstimate = ({etaAt}: Outage) =>
-  etaAt
-    ? `Crews expect it back by ${formatTime(etaAt)}, ${formatDay(etaAt)}.`
-    : 'There is no estimate for the repair yet.';
+import {restoreEstimate} from './wording';
 
 interface OutageCalloutProps {
   outage: Outage;

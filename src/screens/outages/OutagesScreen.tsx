@@ -5,6 +5,7 @@ import {useOnline} from '../../api/useOnline';
 import {Badge, type BadgeProps} from '../../components/basics/Badge';
 import {Copy, Heading} from '../../components/basics/Copy';
 import {Column, Line} from '../../components/basics/Layout';
+import {useAnnouncement} from '../../components/basics/useAnnouncement';
 import {Callout, Failure} from '../../components/cards/Callout';
 import {Card} from '../../components/cards/Card';
 import {Toggle} from '../../components/forms/Toggle';
@@ -12,7 +13,7 @@ import {ZipForm} from '../../components/forms/ZipForm';
 import {DataScreen} from '../../components/frame/DataScreen';
 import {Screen} from '../../components/frame/Screen';
 import {useOutages, useOwnAddress, useWatch} from './api';
-import {restoreEstimate} from './OutageCallout';
+import {restoreEstimate, summarizeOutages} from './wording';
 
 const BADGES: Record<Outage['status'], BadgeProps> = {
   investigating: {label: 'Investigating', tone: 'bad'},
@@ -69,6 +70,8 @@ export function OutagesScreen() {
   const [typedZip, setTypedZip] = useState<string>();
   const zip = typedZip ?? address?.zip;
   const query = useOutages(zip);
+  const found = query.data;
+  useAnnouncement(typedZip && found?.knownZip && summarizeOutages(found.items, `in ${typedZip}`));
   const zipForm = <ZipForm action="Check this ZIP code" onZip={setTypedZip} />;
   if (!zip) {
     return (

@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {DataScreen} from '../../components/frame/DataScreen';
+import {SHOWS_PAGES_INSIDE} from '../../components/frame/Screen';
 import {EmptyView} from '../../components/states/StateViews';
 import {CardFormView} from '../../device/CardFormView';
 import type {RouteProps} from '../../navigation/routes';
@@ -25,7 +26,7 @@ export function CardEntryScreen({route, navigation}: RouteProps<'CardEntry'>) {
       what="the card form"
       title="Add a card"
       subtitle="We never see your card number"
-      fixed>
+      fixed={SHOWS_PAGES_INSIDE && form?.status !== 'failed'}>
       {({url}) =>
         form?.status === 'failed' ? (
           <EmptyView

@@ -3,7 +3,7 @@ import {cardExpiry, cardName, type PaymentMethod} from '../../../common/cards';
 import {Badge} from '../../components/basics/Badge';
 import {Copy} from '../../components/basics/Copy';
 import {IconSquare} from '../../components/basics/IconSquare';
-import {Column, Line} from '../../components/basics/Layout';
+import {ItemLine} from '../../components/cards/ItemLine';
 
 export const spokenCardName = (card: PaymentMethod) => `${card.brand} ending in ${card.last4}`;
 
@@ -19,13 +19,11 @@ export function describeCard(card: PaymentMethod): string {
 
 export function CardSummary({card, trailing}: {card: PaymentMethod; trailing?: ReactNode}) {
   return (
-    <Line>
-      <IconSquare icon="credit-card" fill={card.expired ? 'slate' : 'brand'} round />
-      <Column grow gap="none">
-        <Copy kind="strong">{cardName(card)}</Copy>
-        <Copy kind="small">{describeCard(card)}</Copy>
-      </Column>
-      {card.expired ? <Badge label="Expired" tone="bad" /> : trailing}
-    </Line>
+    <ItemLine
+      icon={<IconSquare icon="credit-card" fill={card.expired ? 'slate' : 'brand'} round />}
+      aside={card.expired ? <Badge label="Expired" tone="bad" /> : trailing}>
+      <Copy kind="strong">{cardName(card)}</Copy>
+      <Copy kind="small">{describeCard(card)}</Copy>
+    </ItemLine>
   );
 }

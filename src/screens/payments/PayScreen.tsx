@@ -1,15 +1,24 @@
 import {formatDay} from '../../../common/dates';
+import type {Home} from '../../../common/home';
 import {formatMoney} from '../../../common/money';
 import {useHome} from '../../api/home';
 import {both, DataScreen} from '../../components/frame/DataScreen';
 import type {RouteProps} from '../../navigation/routes';
+import {describeDue} from '../billing/wording';
 import {useCardForm, useCards} from './cardsApi';
 import {PayForm} from './PayForm';
+
+function describeOwed(home: Home): string | undefined {
+  const {dueDate, balanceCents} = home.account;
+  if (home.billing.pastDueCents > 0) {
+    return describeDue(home);
+  }
+  return dueDate ? `${formatMoney(balanceCents)} due ${formatDay(dueDate)}` : undefined;
+}
 
 export function PayScreen({route, navigation}: RouteProps<'Pay'>) {
   const home = useHome();
   const entered = useCardForm(route.params?.cardFormId).data?.method;
-  const {dueDate, balanceCents = 0} = home.data?.account ?? {};
   return (
     <DataScreen
       query={both(home, useCards())}
@@ -22,7 +31,7 @@ export function PayScreen({route, navigation}: RouteProps<'Pay'>) {
           onPress: () => navigation.navigate('Centers'),
         },
       ]}
-      subtitle={dueDate ? `${formatMoney(balanceCents)} due ${formatDay(dueDate)}` : undefined}>
+      subtitle={home.data && describeOwed(home.data)}>
       {([loadedHome, saved]) => <PayForm home={loadedHome} saved={saved} entered={entered} />}
     </DataScreen>
   );

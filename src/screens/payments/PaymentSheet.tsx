@@ -5,9 +5,9 @@ import {formatBalance, formatMoney} from '../../../common/money';
 import {Callout} from '../../components/cards/Callout';
 import {Row, Rows} from '../../components/cards/Rows';
 import {ConfirmSheet} from '../../components/frame/ConfirmSheet';
+import {AutopayCallout} from '../autopay/AutopayCallout';
 import {useRecentTwin} from './api';
 import {useCanPay} from './useCanPay';
-import {AutopayCallout} from '../autopay/AutopayCallout';
 
 interface PaymentSheetProps {
   home: Home;
@@ -51,7 +51,7 @@ export function PaymentSheet({
       )}
       {home.autopay?.next?.willCharge && (
         <AutopayCallout
-          autopay={home.autopay}
+          home={home}
           note={`If you pay now, AutoPay will charge ${isCovered ? 'nothing' : 'only what is left'} for this bill.`}
         />
       )}

@@ -43,15 +43,16 @@ function ReceiptCard({payment}: {payment: Payment}) {
   const styles = usePaymentStyles();
   const {title, icon, fill} = OUTCOMES[payment.status];
   const note = payment.status === 'pending' ? WAITING : payment.failureReason;
-  useAnnouncement(title);
+  const amount = formatMoney(payment.amountCents);
+  useAnnouncement([title, amount, note].filter(Boolean).join('. '));
   return (
     <Card>
-      <Column gap="xs" role="status" aria-live="polite" style={styles.outcome}>
+      <Column gap="xs" style={styles.outcome}>
         <IconSquare icon={icon} fill={fill} size={60} round />
         <Heading kind="figure" centered>
           {title}
         </Heading>
-        <Copy kind="hero">{formatMoney(payment.amountCents)}</Copy>
+        <Copy kind="hero">{amount}</Copy>
         {note ? <Copy centered>{note}</Copy> : null}
       </Column>
       <Rows>

@@ -10,6 +10,7 @@ import type {CardForm, PaymentMethod} from '../../../common/cards';
 import {SECOND} from '../../../common/dates';
 import {api} from '../../api/client';
 import {UNSAVED} from '../../api/queryCache';
+import {announce} from '../../components/basics/screenReader';
 import {reloadMoney} from './api';
 
 export const cardsQuery = queryOptions({
@@ -19,10 +20,11 @@ export const cardsQuery = queryOptions({
 
 export const useCards = () => useQuery(cardsQuery);
 
-function useCardChange(change: (id: string) => Promise<unknown>) {
+function useCardChange(change: (id: string) => Promise<unknown>, result: string) {
   const client = useQueryClient();
   return useMutation({
     mutationFn: change,
+    onSuccess: () => announce(result),
     // Also after a failure, since a reply that was lost may hide a change that was made.
     onSettled() {
       reloadMoney(client);
@@ -32,9 +34,10 @@ function useCardChange(change: (id: string) => Promise<unknown>) {
 }
 
 export const useMakeDefault = () =>
-  useCardChange(id => api.put(`/v1/payment-methods/${id}/default`));
+  useCardChange(id => api.put(`/v1/payment-methods/${id}/default`), 'Default card changed');
 
-export const useDeleteCard = () => useCardChange(id => api.delete(`/v1/payment-methods/${id}`));
+export const useDeleteCard = () =>
+  useCardChange(id => api.delete(`/v1/payment-methods/${id}`), 'Card deleted');
 
 /** Opens one form for as long as the calling screen is mounted. */
 export function useNewCardForm(save: boolean) {

@@ -3,7 +3,7 @@ import {passwordChangeSchema} from '../../../common/profile';
 import {useOnline} from '../../api/useOnline';
 import {Button} from '../../components/basics/Button';
 import {Callout, Failure} from '../../components/cards/Callout';
-import {Card} from '../../components/cards/Card';
+import {FormCard} from '../../components/cards/Card';
 import {Field} from '../../components/forms/Field';
 import {useServerForm} from '../../components/forms/useServerForm';
 import {Screen} from '../../components/frame/Screen';
@@ -26,7 +26,7 @@ export function ChangePasswordScreen() {
           announce
         />
       ) : (
-        <Card>
+        <FormCard>
           <Field
             control={form.control}
             name="currentPassword"
@@ -50,7 +50,7 @@ export function ChangePasswordScreen() {
             disabled={!online}
             onPress={form.submit}
           />
-        </Card>
+        </FormCard>
       )}
     </Screen>
   );

@@ -3,13 +3,14 @@ import {Rect} from 'react-native-svg';
 import {periodMonth} from '../../../common/dates';
 import {type CycleSummary, formatGb} from '../../../common/usage';
 import {useNav} from '../../navigation/routes';
-import {fills} from '../../theme/tokens';
+import {usePalette} from '../../theme/appearance';
 import {ChartFrame} from './ChartFrame';
 import {LEVELS} from './UsageBar';
 
 /** The cycles' totals on one scale, oldest first, each coloured by its own allowance. */
 export function CycleBars({cycles}: {cycles: CycleSummary[]}) {
   const navigation = useNav();
+  const {bars} = usePalette();
   const data = [...cycles].reverse();
   const months = data.map(cycle => periodMonth(cycle.cycleStart, cycle.cycleEnd, 'MMM'));
   return (
@@ -27,7 +28,7 @@ export function CycleBars({cycles}: {cycles: CycleSummary[]}) {
             <Rect
               {...{x, y, width, height}}
               rx={radius}
-              fill={fills[LEVELS[raw?.level ?? 'normal'].fill]}
+              fill={bars[LEVELS[raw?.level ?? 'normal'].fill]}
             />
           )}
           interaction={{

@@ -5,6 +5,7 @@ import {formatDay} from '../../../common/dates';
 import {formatGb, type UsageDay} from '../../../common/usage';
 import {countOf} from '../../../common/words';
 import {Copy} from '../../components/basics/Copy';
+import {useAnnouncement} from '../../components/basics/useAnnouncement';
 import {Card} from '../../components/cards/Card';
 import {usePalette} from '../../theme/appearance';
 import {noteOn} from './api';
@@ -17,6 +18,8 @@ export function DailyChart({days}: {days: UsageDay[]}) {
   const palette = usePalette();
   const [touched, setTouched] = useState<number>();
   const touchedDay = days[touched ?? -1];
+  const reading = touchedDay && `${formatDay(touchedDay.date)}: ${describeDay(touchedDay)}`;
+  useAnnouncement(reading);
   const heaviest = Math.max(1, ...days.map(day => day.gb ?? 0));
   // The days since the last reading are simply not in yet; only those before it are gaps.
   const gaps = days.filter(
@@ -60,11 +63,7 @@ export function DailyChart({days}: {days: UsageDay[]}) {
           />
         )}
       </ChartFrame>
-      <Copy kind={touchedDay ? 'strong' : 'small'} aria-live="polite">
-        {touchedDay
-          ? `${formatDay(touchedDay.date)}: ${describeDay(touchedDay)}`
-          : 'Touch a point to see its day.'}
-      </Copy>
+      <Copy kind={reading ? 'strong' : 'small'}>{reading ?? 'Touch a point to see its day.'}</Copy>
       {legend.length > 0 && <Copy kind="small">{legend.join(' ')}</Copy>}
     </Card>
   );

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {View} from 'react-native';
 import {formatPeriod, periodMonth} from '../../../common/dates';
 import {type CycleSummary, formatGb} from '../../../common/usage';
 import {countOf} from '../../../common/words';
@@ -33,19 +34,20 @@ export function PastCycles({cycles}: {cycles: CycleSummary[]}) {
               label={`${formatPeriod(cycleStart, cycleEnd)}: ${total}, ${share}`}
               onPress={() => navigation.navigate('Cycle', {cycleStart})}
               style={styles.cycle}>
-              <Line>
-                <Copy style={styles.month}>{periodMonth(cycleStart, cycleEnd, 'MMM')}</Copy>
-                <Column grow aria-hidden>
-                  <PillBar
-                    label={share}
-                    percent={percent ?? (usedGb / largestGb) * 100}
-                    fill={LEVELS[level].fill}
-                  />
-                </Column>
-                <Copy kind="strong" style={styles.total}>
-                  {total}
+              <Line wrap gap="xs">
+                <Copy>{periodMonth(cycleStart, cycleEnd, 'MMM')}</Copy>
+                <Copy kind="small">
+                  <Copy kind="strong">{total}</Copy>
+                  {reportedDays > 0 && `, ${share}`}
                 </Copy>
               </Line>
+              <View aria-hidden>
+                <PillBar
+                  label={share}
+                  percent={percent ?? (usedGb / largestGb) * 100}
+                  fill={LEVELS[level].fill}
+                />
+              </View>
             </Tappable>
           );
         })}

@@ -25,9 +25,9 @@ export function TotalCard({
         </Copy>
       </Line>
       {percent !== null && <UsageBar percent={percent} level={level} />}
-      {percent !== null && usedGb > allowanceGb && (
-        <Copy kind="strong" ink="bad">
-          {formatGb(usedGb - allowanceGb)} GB over
+      {level !== 'normal' && (
+        <Copy kind="strong" ink={LEVELS[level].ink}>
+          {usedGb > allowanceGb ? `${formatGb(usedGb - allowanceGb)} GB over` : LEVELS[level].words}
         </Copy>
       )}
       <Copy kind="small">

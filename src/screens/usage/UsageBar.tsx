@@ -2,9 +2,9 @@ import type {CycleSummary} from '../../../common/usage';
 import {PillBar} from '../../components/basics/PillBar';
 
 export const LEVELS = {
-  normal: {fill: 'general', ink: 'heading', words: 'within your allowance'},
-  amber: {fill: 'amber', ink: 'warning', words: 'getting close to your allowance'},
-  red: {fill: 'destroy', ink: 'bad', words: 'at or near your allowance'},
+  normal: {fill: 'general', ink: 'heading', words: 'Within your allowance'},
+  amber: {fill: 'amber', ink: 'warning', words: 'Getting close to your allowance'},
+  red: {fill: 'destroy', ink: 'bad', words: 'At or near your allowance'},
 } as const;
 
 export function UsageBar({percent, level}: {percent: number; level: CycleSummary['level']}) {
@@ -12,7 +12,7 @@ export function UsageBar({percent, level}: {percent: number; level: CycleSummary
     <PillBar
       percent={percent}
       fill={LEVELS[level].fill}
-      label={`${percent}% used, ${LEVELS[level].words}`}
+      label={`${percent}% used. ${LEVELS[level].words}`}
     />
   );
 }

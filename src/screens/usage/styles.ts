@@ -1,8 +1,7 @@
 import {StyleSheet} from 'react-native';
+import {space} from '../../theme/tokens';
 
 export const styles = StyleSheet.create({
   chart: {height: 190},
-  month: {minWidth: 40},
-  total: {minWidth: 72, textAlign: 'right'},
-  cycle: {justifyContent: 'center'},
+  cycle: {gap: space.xs, paddingVertical: space.sm},
 });

@@ -1,0 +1,44 @@
+import type {ReactNode} from 'react';
+import type {ViewProps} from 'react-native';
+import {useRoomForText} from '../../theme/textSize';
+import {Column, Line} from '../basics/Layout';
+
+const ROOM_FOR_ONE_LINE = 270;
+
+interface ItemLineProps extends ViewProps {
+  icon?: ReactNode;
+  /** A badge or a figure. */
+  aside?: ReactNode;
+  /** A chevron, a radio mark or a switch. */
+  mark?: ReactNode;
+}
+
+/** Words between an icon and what follows them. Large text gets the whole width to itself. */
+export function ItemLine({icon, aside, mark, children, ...view}: ItemLineProps) {
+  if (useRoomForText() >= ROOM_FOR_ONE_LINE) {
+    return (
+      <Line {...view}>
+        {icon}
+        <Column grow gap="none">
+          {children}
+        </Column>
+        {aside}
+        {mark}
+      </Line>
+    );
+  }
+  const rest = (
+    <Line wrap>
+      {icon}
+      {aside}
+      {mark}
+    </Line>
+  );
+  return (
+    <Column gap="xs" {...view}>
+      {icon ? rest : null}
+      <Column gap="none">{children}</Column>
+      {icon ? null : rest}
+    </Column>
+  );
+}
