@@ -22,7 +22,7 @@ export default defineConfig({
     {name: 'tests', testMatch: '*.spec.ts'},
     {
       name: 'screenshots',
-      testMatch: 'screenshots/*.shots.ts',
+      testMatch: 'screenshots.ts',
       use: {timezoneId: 'America/Chicago'},
     },
   ],

@@ -58,28 +58,3 @@ test('acceptance check 12: an add-on not offered at the ZIP is not listed', asyn
   await app.tap(/^Add-ons/);
   await app.sees('No add-ons here yet');
 });
-
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`the plain screens pass axe in the ${colorScheme} theme`, async ({app, world, page}) => {
-    await page.emulateMedia({colorScheme});
-    await app.signIn(await world.debtor());
-    for (const path of [
-      'appointments',
-      'contact',
-      'texts',
-      'feedback',
-      'profile',
-      'password',
-      'data-deletion',
-      'notifications',
-      'notification-settings',
-      'activity',
-      'billing',
-    ]) {
-      await app.open(`/${path}`);
-      await expect(app.button('Back')).toBeVisible();
-      await expect(page.getByText(/^Loading/)).toHaveCount(0);
-      await app.isAccessible();
-    }
-  });
-}

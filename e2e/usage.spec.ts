@@ -15,7 +15,7 @@ test('acceptance check 6: 92% shows in red, and touching a point gives its day',
     'rgb(220, 38, 38)',
   );
   await app.page.getByLabel('Chart of daily use').click();
-  await app.sees(/^\w+ \d+: 92 GB$/);
+  await app.sees(/^\w+\s\d+: 92\sGB$/);
   await app.isAccessible();
   await app.tap('Day by day');
   await app.sees('Daily average');

@@ -7,7 +7,9 @@ import {PASSWORD} from '../../testing/world';
 export function driver(page: Page, url: string) {
   const button = (name: string | RegExp) => page.getByRole('button', {name, exact: true});
   const field = (name: string) => page.getByRole('textbox', {name, exact: true});
-  const text = (words: string | RegExp) => page.getByText(words).filter({visible: true}).first();
+  const announcements = page.locator('#announcements');
+  const shown = page.locator('body > :not(#announcements)');
+  const text = (words: string | RegExp) => shown.getByText(words).filter({visible: true}).first();
   const tap = (name: string | RegExp) => button(name).click();
 
   async function fillLogin(email: string, password: string) {
@@ -31,6 +33,8 @@ export function driver(page: Page, url: string) {
     open: (path = '/') => page.goto(url + path),
     check: (name: string | RegExp) => page.getByRole('checkbox', {name}).click(),
     sees: (words: string | RegExp) => expect(text(words)).toBeVisible(),
+    /** What a screen reader is told, through the page's live region. */
+    hears: (words: string | RegExp) => expect(announcements).toContainText(words),
     async signIn({email}: {email: string}) {
       await page.goto(url);
       await tap('Sign in');
@@ -62,9 +66,23 @@ export function driver(page: Page, url: string) {
     },
     /** Waits until the app's code is stored, so that it reloads offline. Needs service workers on. */
     installed: () => page.waitForFunction(() => navigator.serviceWorker.controller),
+    async inBothThemes(work: (theme: string) => Promise<unknown>) {
+      for (const colorScheme of ['dark', 'light'] as const) {
+        await page.emulateMedia({colorScheme});
+        // The page learns of the change in one frame, and has drawn it by the next.
+        await page.evaluate(
+          'new Promise(drawn => requestAnimationFrame(() => requestAnimationFrame(drawn)))',
+        );
+        await work(colorScheme);
+      }
+    },
     async isAccessible() {
       const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-      const {violations} = await new AxeBuilder({page}).withTags(tags).exclude('iframe').analyze();
+      const {violations} = await new AxeBuilder({page})
+        .withTags(tags)
+        .exclude('iframe')
+        .setLegacyMode()
+        .analyze();
       expect(
         violations.flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`)),
       ).toEqual([]);

@@ -1,27 +1,17 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 
-/**
- * Runs `work` with the page's text as a phone's 200% setting would leave it: fonts and lines
- * double while boxes stay, and icons and charts keep their size. Titles stop at 1.4, as in `Copy`.
- */
+const USUAL_FONT_SIZE = 16;
+const USUAL_TITLE_SIZE = '28px';
+
+/** Runs `work` with the browser's font size setting at 200%, which the app follows as on a phone. */
 export async function withLargeText(page: Page, work: () => Promise<unknown>) {
-  const enlargements = await page.evaluateHandle(() =>
-    [...document.querySelectorAll('[dir], span, input, textarea')]
-      .map(element => {
-        const {fontFamily, fontSize, lineHeight} = getComputedStyle(element);
-        return {element, fontFamily, size: parseFloat(fontSize), line: parseFloat(lineHeight)};
-      })
-      .filter(({fontFamily}) => !/icons/i.test(fontFamily))
-      .map(({element, size, line}) => {
-        const scale = size >= 28 ? 1.4 : 2;
-        const large = {
-          fontSize: `${size * scale}px`,
-          lineHeight: line ? `${line * scale}px` : 'normal',
-        };
-        // An animation overrides styles without touching the ones that React manages.
-        return element.animate([large, large], {fill: 'forwards'});
-      }),
-  );
+  const browser = await page.context().newCDPSession(page);
+  const setScale = (scale: number) =>
+    browser.send('Page.setFontSizes', {fontSizes: {standard: USUAL_FONT_SIZE * scale}});
+  const title = page.locator('h1[tabindex] > *').last();
+  await setScale(2);
+  await expect(title).not.toHaveCSS('font-size', USUAL_TITLE_SIZE);
   await work();
-  await enlargements.evaluate(all => all.forEach(each => each.cancel()));
+  await setScale(1);
+  await expect(title).toHaveCSS('font-size', USUAL_TITLE_SIZE);
 }

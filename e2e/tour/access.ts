@@ -17,7 +17,7 @@ export const access: Visits = {
     await app.sees('Forgot password');
     await look('sign-in');
     await app.tap('Sign in');
-    await app.page.getByRole('alert').first().waitFor();
+    await app.sees('Enter your password');
     await look('sign-in-errors');
     await app.submitLogin('suspended@example.com');
     await app.sees('Amount owed');

@@ -99,6 +99,8 @@ export const money: Visits = {
     await look('confirm-autopay');
     await app.tap('Cancel');
     await app.menu('Payment Methods');
+    await app.sees('Make default');
+    await look('payment-methods-autopay');
     await app.tap('Delete Visa ending in 4242');
     await look('delete-card');
     await app.tap('Cancel');

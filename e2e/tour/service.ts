@@ -1,7 +1,12 @@
 import {arrive, glance, type Visits} from './visit';
 
 export const service: Visits = {
-  Usage: glance('usage', '/usage', 'Daily use'),
+  async Usage(app, look) {
+    await arrive(app, '/usage', 'Daily use');
+    await look('usage');
+    await app.button('Show earlier cycles').scrollIntoViewIfNeeded();
+    await look('usage-past');
+  },
 
   async Cycle(app, look) {
     await arrive(app, '/usage', 'Daily use');

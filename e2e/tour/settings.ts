@@ -10,7 +10,7 @@ export const settings: Visits = {
   async Texts(app, look) {
     await arrive(app, '/texts', 'Mobile number');
     await app.tap('Enroll');
-    await app.page.getByRole('alert').first().waitFor();
+    await app.sees('10-digit');
     await look('texts');
   },
 

@@ -1,0 +1,35 @@
+import {expect} from '@playwright/test';
+import provider from '../provider.json';
+import type {App} from './support/app';
+import {test} from './support/demo';
+import {withLargeText} from './support/largeText';
+import {overflowingText} from './support/overflow';
+import {readRouteTable} from './support/routeTable';
+import {tour} from './tour';
+
+test.use({viewport: {width: 320, height: 640}});
+
+test("the tour has a visit for every route in the app's table", async () => {
+  expect(Object.keys(tour).sort()).toEqual(Object.keys(await readRouteTable()).sort());
+});
+
+async function inspect({page, isAccessible, inBothThemes}: App) {
+  const fits = () => expect.poll(() => overflowingText(page)).toEqual([]);
+  await inBothThemes(isAccessible);
+  await fits();
+  await withLargeText(page, fits);
+}
+
+for (const [route, visit] of Object.entries(tour)) {
+  test(`${route} passes axe in both themes, and fits 320 wide at 100% and 200% text`, async ({
+    app,
+    page,
+  }) => {
+    const titles: string[] = [];
+    await visit(app, async state => {
+      titles.push(await page.title());
+      await test.step(state, () => inspect(app));
+    });
+    expect(titles[0]).toBe(`${(await readRouteTable())[route].title} · ${provider.name}`);
+  });
+}
