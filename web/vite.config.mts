@@ -17,5 +17,20 @@ export default defineConfig({
       },
     }),
   ],
-  build: {outDir: '../dist/web', emptyOutDir: true, chunkSizeWarningLimit: 1500},
+  build: {
+    outDir: '../dist/web',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 1500,
+    rolldownOptions: {
+      output: {
+        codeSplitting: {
+          groups: [
+            {name: 'start', tags: ['$initial'], priority: 1},
+            // Split by screen, paying takes some twenty small files, and a browser fetches six at a time.
+            {name: 'paying', test: /src[\\/]screens[\\/](billing|payments)[\\/]/},
+          ],
+        },
+      },
+    },
+  },
 });

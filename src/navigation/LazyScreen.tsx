@@ -1,15 +1,19 @@
 import {type ComponentType, useEffect, useReducer, useState} from 'react';
 import {useAccountBlock} from '../api/home';
 import {BlockedNotice} from '../screens/access/BlockedNotice';
+import {HomeScreen} from '../screens/home/HomeScreen';
 import {screens} from './domains';
 import type {RouteName, RouteProps} from './routes';
 
 type AnyScreen = ComponentType<RouteProps<RouteName>>;
 
-const loaded = new Map<RouteName, AnyScreen>();
+const loaded = new Map<RouteName, AnyScreen>([['Home', HomeScreen as AnyScreen]]);
 
 export async function loadScreen(name: RouteName): Promise<void> {
-  loaded.set(name, await screens[name].load());
+  const code = await screens[name].load?.();
+  if (code) {
+    loaded.set(name, code);
+  }
 }
 
 /** Loads a screen's code on first use. Unlike `lazy`, it never suspends for code already here. */

@@ -1,23 +1,11 @@
-import {useQueryClient} from '@tanstack/react-query';
-import {type ReactNode, useCallback, useEffect, useState} from 'react';
-import {useAccountBlock, useHome} from '../api/home';
+import {type ReactNode, useCallback, useState} from 'react';
+import {useAccountBlock} from '../api/home';
 import {signOut} from '../api/session';
 import {OpenMenu} from '../components/frame/ActionBar';
 import {SideMenu} from '../components/frame/SideMenu';
 import {domains, screenNames, screens} from './domains';
 import {openLink} from './navigationRef';
-
-/** Each time that Home loads, fetches what the other screens will need. */
-function usePrefetching(): void {
-  const client = useQueryClient();
-  const {isFetchedAfterMount, isSuccess, data} = useHome();
-  const loadedHome = isFetchedAfterMount && isSuccess ? data : undefined;
-  useEffect(() => {
-    if (loadedHome) {
-      domains.forEach(domain => domain.prefetch?.(client));
-    }
-  }, [client, loadedHome]);
-}
+import {usePrefetching} from './usePrefetching';
 
 /** What surrounds every screen of a signed-in subscriber: the menu and background work. */
 export function MemberShell({children}: {children: ReactNode}) {

@@ -9,7 +9,8 @@ export interface ScreenEntry<Name extends RouteName = RouteName> {
   title: string;
   /** The browser's address, such as `statements/:statementId`. */
   path: string;
-  load(): Promise<ComponentType<RouteProps<Name>>>;
+  /** Home has none: its code comes with the app's, since the balance must not wait for it. */
+  load?(): Promise<ComponentType<RouteProps<Name>>>;
   /** Signed-in subscribers by default. */
   audience?: 'guest' | 'everyone';
   /** Stays open to a suspended or closed account. */
@@ -26,6 +27,8 @@ export interface Domain {
   HomeTile?: ComponentType<{home: Home}>;
   /** Mounted for as long as a subscriber is signed in. */
   Background?: ComponentType;
+  /** Loads data beside Home's when nothing is saved yet, for a screen that is often opened next. */
+  prefetchFirst?(client: QueryClient): unknown;
   /** Loads data after Home has, so that the domain's screens open at once and offline. */
   prefetch?(client: QueryClient): unknown;
 }

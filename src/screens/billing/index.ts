@@ -37,6 +37,7 @@ export const billing: Domain = {
     },
   },
   HomeTile: BillingTile,
+  prefetchFirst: client => client.prefetchQuery(statementsQuery),
   prefetch: client =>
     Promise.all([
       client.prefetchQuery(statementsQuery),

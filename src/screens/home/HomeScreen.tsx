@@ -1,27 +1,16 @@
-import {useEffect} from 'react';
 import {Platform} from 'react-native';
 import {maskAccountNumber} from '../../../common/words';
 import {useHome} from '../../api/home';
 import {Tiles} from '../../components/cards/Tile';
 import {DataScreen} from '../../components/frame/DataScreen';
 import {domains} from '../../navigation/domains';
-import {loadScreen} from '../../navigation/LazyScreen';
-import type {RouteName, RouteProps} from '../../navigation/routes';
+import type {RouteProps} from '../../navigation/routes';
 import {BalanceCard} from '../billing/BalanceCard';
 import {Bell} from '../inbox/Bell';
-
-const LIKELY_NEXT: RouteName[] = ['Pay', 'Billing', 'Receipt', 'Usage'];
 
 export function HomeScreen({navigation}: RouteProps<'Home'>) {
   const query = useHome();
   const account = query.data?.account;
-  const isShown = account !== undefined;
-  useEffect(() => {
-    if (isShown) {
-      // A failure here is met again, and shown, when the screen is opened.
-      LIKELY_NEXT.forEach(name => loadScreen(name).catch(() => {}));
-    }
-  }, [isShown]);
 
   return (
     <DataScreen

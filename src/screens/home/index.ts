@@ -12,7 +12,6 @@ export const home: Domain = {
       title: 'Home',
       path: '',
       menuIcon: 'home-outline',
-      load: async () => (await import('./HomeScreen')).HomeScreen,
     },
   },
 };

@@ -39,6 +39,7 @@ export const payments: Domain = {
     },
   },
   Background: PaymentWatcher,
+  prefetchFirst: client => client.prefetchQuery(cardsQuery),
   prefetch: client =>
     Promise.all([client.prefetchQuery(cardsQuery), client.prefetchQuery(recentPaymentsQuery)]),
 };

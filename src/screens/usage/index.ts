@@ -24,5 +24,6 @@ export const usage: Domain = {
     },
   },
   HomeTile: UsageTile,
+  prefetchFirst: client => client.prefetchQuery(usageQuery),
   prefetch: client => client.prefetchQuery(usageQuery),
 };

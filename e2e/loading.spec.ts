@@ -1,0 +1,28 @@
+import {expect, test} from './support/test';
+
+// Names that each library uses as properties, which minifying leaves alone.
+const MARKS = {
+  charts: 'showHorizontalGridLines',
+  html: 'enableUserAgentStyles',
+  search: 'autoVacuum',
+};
+
+test('heavy libraries are fetched only when their screens are near', async ({app, world, page}) => {
+  const scripts: Promise<string>[] = [];
+  page.on('response', reply => reply.url().endsWith('.js') && scripts.push(reply.text()));
+  async function libraries() {
+    const code = (await Promise.all(scripts)).join();
+    return Object.keys(MARKS).filter(name => code.includes(MARKS[name]));
+  }
+
+  await app.open('/sign-in');
+  await app.sees('Forgot password');
+  expect(await libraries()).toEqual([]);
+  await app.submitLogin((await world.debtor()).email);
+  await expect.poll(libraries).toEqual(['charts']);
+  await app.menu('Help');
+  await expect.poll(libraries).toEqual(['charts', 'search']);
+  await app.tap(/^No Internet connection/);
+  await app.sees('Was this helpful?');
+  expect(await libraries()).toEqual(['charts', 'html', 'search']);
+});
