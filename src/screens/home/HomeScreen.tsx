@@ -1,4 +1,6 @@
+import {useDeferredValue} from 'react';
 import {Platform} from 'react-native';
+import type {Home} from '../../../common/home';
 import {maskAccountNumber} from '../../../common/words';
 import {useHome} from '../../api/home';
 import {Tiles} from '../../components/cards/Tile';
@@ -7,6 +9,16 @@ import {domains} from '../../navigation/domains';
 import type {RouteProps} from '../../navigation/routes';
 import {BalanceCard} from '../billing/BalanceCard';
 import {Bell} from '../inbox/Bell';
+
+/** Drawn just after the balance, which is what most people came for. */
+function HomeTiles({home}: {home: Home}) {
+  const isDue = useDeferredValue(true, false);
+  return isDue ? (
+    <Tiles>
+      {domains.map(({HomeTile}, index) => HomeTile && <HomeTile key={index} home={home} />)}
+    </Tiles>
+  ) : null;
+}
 
 export function HomeScreen({navigation}: RouteProps<'Home'>) {
   const query = useHome();
@@ -31,9 +43,7 @@ export function HomeScreen({navigation}: RouteProps<'Home'>) {
           {domains.map(
             ({HomeBanner}, index) => HomeBanner && <HomeBanner key={index} home={home} />,
           )}
-          <Tiles>
-            {domains.map(({HomeTile}, index) => HomeTile && <HomeTile key={index} home={home} />)}
-          </Tiles>
+          <HomeTiles home={home} />
         </>
       )}
     </DataScreen>
