@@ -26,3 +26,15 @@ test('heavy libraries are fetched only when their screens are near', async ({app
   await app.sees('Was this helpful?');
   expect(await libraries()).toEqual(['charts', 'html', 'search']);
 });
+
+test('a screen whose code is slow to come says so, and then opens', async ({app, world, page}) => {
+  await app.signIn(await world.subscriber());
+  let release;
+  const held = new Promise(resolve => (release = resolve));
+  await page.route('**/assets/ProfileScreen-*', route => held.then(() => route.continue()));
+  await app.menu('Profile');
+  await app.sees('Loading this screen');
+  await expect(app.button('Back')).toBeVisible();
+  release();
+  await app.sees('Change password');
+});

@@ -1,5 +1,7 @@
 import {type ComponentType, useEffect, useReducer, useState} from 'react';
 import {useAccountBlock} from '../api/home';
+import {Screen} from '../components/frame/Screen';
+import {LoadingView} from '../components/states/StateViews';
 import {BlockedNotice} from '../screens/access/BlockedNotice';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import {screens} from './domains';
@@ -32,6 +34,22 @@ function useScreenCode(name: RouteName): AnyScreen | undefined {
   return code;
 }
 
+/** Code that is on the device arrives sooner than this, and must not flash a spinner. */
+const SLOW_CODE_MS = 300;
+
+function AwaitingCode({title}: {title: string}) {
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SLOW_CODE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isSlow ? (
+    <Screen title={title}>
+      <LoadingView what="this screen" />
+    </Screen>
+  ) : null;
+}
+
 /** Every route's component: its screen, or the blocking notice in its place. */
 export function LazyScreen(props: RouteProps<RouteName>) {
   const {name} = props.route;
@@ -40,5 +58,5 @@ export function LazyScreen(props: RouteProps<RouteName>) {
   if (block && !screens[name].openWhenBlocked) {
     return <BlockedNotice block={block} />;
   }
-  return Code ? <Code {...props} /> : null;
+  return Code ? <Code {...props} /> : <AwaitingCode title={screens[name].title} />;
 }
