@@ -1,4 +1,4 @@
-import {test} from './support/test';
+import {expect, test} from './support/test';
 
 test.use({serviceWorkers: 'allow'});
 
@@ -21,6 +21,6 @@ test('without ever opening Help, a guide can be found and read offline after a r
   await app.sees(/^Call /);
   await app.field('Search').fill('internet is out');
   await app.tap(/^No Internet connection/);
-  await app.sees('Check power and cables');
+  await expect(page.getByRole('heading', {name: 'Check power and cables', level: 3})).toBeVisible();
   await app.isAccessible();
 });

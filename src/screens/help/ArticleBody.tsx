@@ -1,6 +1,12 @@
 import {useMemo} from 'react';
 import {useWindowDimensions} from 'react-native';
-import RenderHtml, {defaultFallbackFonts, defaultSystemFonts} from 'react-native-render-html';
+import RenderHtml, {
+  defaultFallbackFonts,
+  defaultHTMLElementModels,
+  defaultSystemFonts,
+  type HTMLContentModel,
+  type HTMLElementModel,
+} from 'react-native-render-html';
 import {readLink} from '../../../common/help';
 import {useNav} from '../../navigation/routes';
 import {usePalette} from '../../theme/appearance';
@@ -12,6 +18,15 @@ import {stackWideTables} from './tables';
 const NONE: never[] = [];
 const MARGINS = 4 * space.lg;
 const NARROWEST_COLUMN = 120;
+
+/** Left alone, every heading would be read as level 1. They belong under the guide's title. */
+const HEADINGS = Object.fromEntries(
+  (['h1', 'h2', 'h3', 'h4', 'h5', 'h6'] as const).map((tag, index) => {
+    const model = defaultHTMLElementModels[tag] as HTMLElementModel<string, HTMLContentModel.block>;
+    const view = {accessible: true, 'aria-level': index < 2 ? 3 : 4};
+    return [tag, model.extend({reactNativeProps: {view}})];
+  }),
+);
 
 export function ArticleBody({html}: {html: string}) {
   const navigation = useNav();
@@ -48,6 +63,7 @@ export function ArticleBody({html}: {html: string}) {
       fallbackFonts={defaultFallbackFonts}
       ignoredDomTags={NONE}
       ignoredStyles={NONE}
+      customHTMLElementModels={HEADINGS}
       tagsStyles={styles.tags}
       renderersProps={renderersProps}
     />
