@@ -1,22 +1,16 @@
-// The one drawing behind every icon and launch screen: a house with a signal inside.
+// The brand mark, as the icons and launch screens need it.
+import {brandMark} from '../../src/theme/brandMark';
 import {fills, palettes, welcome} from '../../src/theme/tokens';
 
-const GRID = 64;
-
-export const mark = {
-  color: palettes.light.onFill,
-  lineWidth: 4,
-  lines: 'M6 29L32 8l26 21M13 25v31h38V25M21 34a16 16 0 0 1 22 0M26 41a9 9 0 0 1 12 0',
-  dot: 'M29.2 47.5a2.8 2.8 0 0 0 5.6 0a2.8 2.8 0 0 0 -5.6 0z',
-};
+export const mark = {...brandMark, color: palettes.light.onFill};
 
 /** From the header's colour at the top left to Welcome's at the bottom right. */
 export const backdrop = {from: fills.brand, to: welcome.gradient[1] ?? fills.brand};
 
 /** The square canvas, in grid units, on which the mark takes `share` of the width. */
 export function canvasFor(share: number) {
-  const margin = Math.round((GRID / share - GRID) / 2);
-  return {side: GRID + 2 * margin, margin};
+  const margin = Math.round((mark.grid / share - mark.grid) / 2);
+  return {side: mark.grid + 2 * margin, margin};
 }
 
 const CORNERS = {square: '0', rounded: '22%', circle: '50%'};

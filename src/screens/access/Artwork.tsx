@@ -1,15 +1,15 @@
-import Svg, {Circle, G, Path} from 'react-native-svg';
+import Svg, {G, Path} from 'react-native-svg';
+import {brandMark} from '../../theme/brandMark';
 import {styles} from './styles';
 
-/** A house with a signal inside. */
 export function BrandMark({color}: {color: string}) {
+  const {grid, lineWidth, lines, dot} = brandMark;
   return (
-    <Svg width={80} height={80} viewBox="0 0 64 64" aria-hidden>
-      <G fill="none" stroke={color} strokeWidth={4} strokeLinecap="round" strokeLinejoin="round">
-        <Path d="M6 29 32 8l26 21M13 25v31h38V25" />
-        <Path d="M21 34a16 16 0 0 1 22 0M26 41a9 9 0 0 1 12 0" />
+    <Svg width={80} height={80} viewBox={`0 0 ${grid} ${grid}`} aria-hidden>
+      <G strokeLinecap="round" strokeLinejoin="round">
+        <Path d={lines} fill="none" stroke={color} strokeWidth={lineWidth} />
+        <Path d={dot} fill={color} />
       </G>
-      <Circle cx={32} cy={47.5} r={2.8} fill={color} />
     </Svg>
   );
 }
