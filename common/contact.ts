@@ -12,7 +12,7 @@ export const textEnrollmentSchema = z.object({
       text.replace(/[\s().\u2010-\u2015\u202a-\u202e-]/g, '').replace(/^\+?1(?=\d{10}$)/, ''),
     )
     .regex(/^\d{10}$/, NUMBER_MESSAGE),
-  consent: z.boolean('Tick the box to agree.').refine(given => given, 'Tick the box to agree.'),
+  consent: z.boolean('Check the box to agree.').refine(given => given, 'Check the box to agree.'),
 });
 export type TextEnrollment = z.infer<typeof textEnrollmentSchema>;
 

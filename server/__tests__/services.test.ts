@@ -82,7 +82,7 @@ test.each(['(415) 555-2671', '+1 415 555 2671'])(
 test.each([
   ['416 555 2671', true, 'outside the US'],
   ['800 555 2671', true, 'toll-free'],
-  ['415 555 2671', false, 'Tick the box'],
+  ['415 555 2671', false, 'Check the box'],
 ])('%s with consent %s is refused, with the cause', async (number, consent, cause) => {
   await expect(
     (await world.subscriber()).put('/v1/text-enrollment', {number, consent}),
