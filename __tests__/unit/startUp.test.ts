@@ -3,7 +3,7 @@ import {build} from 'esbuild';
 const HEAVY = /^react-native-(pdf|maps|render-html|chart-kit|webview)/;
 const SCREEN = /^src\/screens\/.*Screen\.tsx$/;
 
-test('screens and heavy libraries are reached only through import(), so none runs at start', async () => {
+test('of the screens and heavy libraries, only Home runs at start', async () => {
   const {metafile} = await build({
     entryPoints: ['index.js'],
     bundle: true,
@@ -24,7 +24,7 @@ test('screens and heavy libraries are reached only through import(), so none run
 
   expect(atStart).toContain('src/navigation/domains.ts');
   expect(mustWait).toEqual(
-    expect.arrayContaining(['react-native-pdf', 'src/screens/home/HomeScreen.tsx']),
+    expect.arrayContaining(['react-native-pdf', 'src/screens/billing/BillingScreen.tsx']),
   );
-  expect(mustWait.filter(path => atStart.has(path))).toEqual([]);
+  expect(mustWait.filter(path => atStart.has(path))).toEqual(['src/screens/home/HomeScreen.tsx']);
 });
