@@ -1,5 +1,6 @@
 import type {LockedAccount} from '../accounts/lock';
 import {newId} from '../ids';
+import type {Books} from '../ledger/books';
 import {morningOf} from '../notifications/daytime';
 import {notify} from '../notifications/notify';
 import {readCollectible, statementDues} from './collectible';
@@ -10,7 +11,7 @@ import {describeCharge, findTerms, obstacleTo} from './terms';
  * Keeps the coming charges in step with the ledger, in the transaction that changed it. An amount
  * is set only together with its notice, and before its day. After that it can only fall.
  */
-export async function planAutopay(locked: LockedAccount): Promise<void> {
+export async function planAutopay(locked: LockedAccount, books: Books): Promise<void> {
   const {tx, account, today} = locked;
   const terms = await findTerms(tx, account);
   if (!terms) {
@@ -23,7 +24,7 @@ export async function planAutopay(locked: LockedAccount): Promise<void> {
     .where(eb => eb('runAt', 'is not', null).or('dueDate', '>', today))
     .execute();
   const coming = statementDues(account).filter(due => due.dueDate > today);
-  const collectibleBy = await readCollectible(tx, account);
+  const collectibleBy = await readCollectible(tx, account, books);
   let plannedCents = 0;
   for (const dueDate of [...new Set([...runs, ...coming].map(each => each.dueDate))].sort()) {
     const before = runs.find(run => run.dueDate === dueDate);

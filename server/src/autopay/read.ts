@@ -2,6 +2,7 @@ import type {Autopay, AutopaySummary} from '../../../common/autopay';
 import type {CalendarDate} from '../../../common/dates';
 import type {AccountRow} from '../accounts/tables';
 import type {Reader} from '../db/database';
+import {readBooks} from '../ledger/books';
 import {serviceTime} from '../time';
 import {readCollectible, statementDues} from './collectible';
 import {type Charge, describeCharge, findTerms, obstacleTo, openRuns, type Terms} from './terms';
@@ -37,7 +38,8 @@ export function summarizeAutopay(
 
 async function firstCharge(db: Reader, account: AccountRow, today: CalendarDate) {
   const date = statementDues(account).find(due => due.dueDate > today)?.dueDate;
-  const amountCents = date && (await readCollectible(db, account))(date);
+  const amountCents =
+    date && (await readCollectible(db, account, await readBooks(db, account.id)))(date);
   return amountCents ? {date, amountCents} : null;
 }
 

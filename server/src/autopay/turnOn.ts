@@ -5,6 +5,7 @@ import {requireActive} from '../auth/subscriber';
 import {requireSavedCard, requireUnexpired} from '../cards/wallet';
 import {Problem} from '../http/problem';
 import {newId} from '../ids';
+import {readBooks} from '../ledger/books';
 import {notify} from '../notifications/notify';
 import {serviceTime} from '../time';
 import {planAutopay} from './plan';
@@ -31,7 +32,7 @@ export async function turnOnAutopay(locked: LockedAccount, request: AutopayReque
     .values({id, accountId: account.id, methodId, maxCents, wording, createdAt: now})
     .execute();
   await replaceAuthorization(locked, id);
-  await planAutopay(locked);
+  await planAutopay(locked, await readBooks(tx, account.id));
   const autopay = await readAutopay(tx, locked);
   await notify(locked, {
     key: `autopay-on:${id}`,

@@ -2,14 +2,12 @@ import {sumCents} from '../../../common/money';
 import type {PeriodTotal} from '../../../common/statements';
 import type {LockedAccount} from '../accounts/lock';
 import {planAutopay} from '../autopay/plan';
-import type {Reader} from '../db/database';
 import {firstReminderAt} from '../statements/reminderTimes';
 import {allocate} from './allocate';
-import {readBooks} from './books';
+import {type Books, readBooks} from './books';
 
 /** Works out from the ledger everything that is stored about what an account owes. */
-export async function deriveStanding(db: Reader, accountId: string) {
-  const {entries, statements} = await readBooks(db, accountId);
+export function deriveStanding({entries, statements}: Books) {
   const stored = [...statements.values()];
   const dues = allocate(entries, statements);
   const recentTotals: PeriodTotal[] = stored
@@ -39,7 +37,8 @@ export async function deriveStanding(db: Reader, accountId: string) {
 /** Rewrites the stored figures, in the transaction that changed the ledger or a statement. */
 export async function refreshStanding(locked: LockedAccount): Promise<void> {
   const {tx, account, today} = locked;
-  const standing = await deriveStanding(tx, account.id);
+  const books = await readBooks(tx, account.id);
+  const standing = deriveStanding(books);
   for (const {id, ...remaining} of standing.outdatedStatements) {
     const remindAt = firstReminderAt(remaining.remainingDueDate, today, account.timeZone);
     await tx
@@ -50,5 +49,5 @@ export async function refreshStanding(locked: LockedAccount): Promise<void> {
   }
   await tx.updateTable('accounts').set(standing.account).where('id', '=', account.id).execute();
   Object.assign(account, standing.account);
-  await planAutopay(locked);
+  await planAutopay(locked, books);
 }

@@ -1,6 +1,7 @@
 import {sumCents} from '../../../common/money';
 import type {AccountRow} from '../accounts/tables';
 import type {Reader} from '../db/database';
+import {readBooks} from './books';
 import {deriveStanding} from './standing';
 
 /** What is wrong with one account's books; empty when every invariant holds. */
@@ -27,7 +28,7 @@ export async function findLedgerFaults(db: Reader, account: AccountRow): Promise
     }
   }
 
-  const standing = await deriveStanding(db, account.id);
+  const standing = deriveStanding(await readBooks(db, account.id));
   if (standing.account.balanceCents !== account.balanceCents) {
     faults.push(
       `the balance is ${account.balanceCents} cents but the ledger sums to ${runningCents}`,
