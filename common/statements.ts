@@ -63,6 +63,15 @@ export type Statement = z.infer<typeof statementSchema>;
 
 export const billingSummarySchema = z.object({
   pastDueCents: z.int(),
+  due: z
+    .array(z.object({date: z.string(), amountCents: z.int()}))
+    .describe('Each amount owed with its own date, oldest first.'),
+  balanceCheck: z
+    .object({
+      unconfirmedCents: z.int().describe('The part of the balance that it does not bear out.'),
+    })
+    .nullable()
+    .describe("Set while the balance disagrees with the billing system's latest bill."),
   latest: periodTotalSchema.nullable(),
   previous: periodTotalSchema.nullable(),
 });

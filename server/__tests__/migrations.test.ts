@@ -15,7 +15,7 @@ async function storeBefore(migration: string, rowsByTable: Record<string, object
   const {DATABASE_URL, DATA_DIR} = scratch.settings;
   const engine = DATABASE_URL ? openMysql(DATABASE_URL) : await openSqlite(DATA_DIR);
   await engine.migrateAlone(async (db: any) => {
-    const schema = schemaBuilder(db, engine.tableOptions);
+    const schema = schemaBuilder(db, engine);
     await schema.addTable('migrations', {name: 'id'}, {primary: ['name']});
     for (const name of Object.keys(migrations).filter(each => each < migration)) {
       await migrations[name](schema);

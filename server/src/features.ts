@@ -50,3 +50,4 @@ export const features: Feature[] = [
 
 export const routes = features.flatMap(feature => feature.routes ?? []);
 export const sweeps = features.flatMap(feature => Object.entries(feature.sweeps ?? {}));
+export const gauges = features.flatMap(feature => Object.entries(feature.gauges ?? {}));

@@ -4,7 +4,7 @@ import type {DestinationStream} from 'pino';
 import {createAccessTokens} from './auth/accessTokens';
 import {createThrottles} from './auth/throttles';
 import {openDatabase} from './db/database';
-import {features, routes, sweeps} from './features';
+import {features, gauges, routes, sweeps} from './features';
 import {createApp} from './http/app';
 import {listen} from './http/listen';
 import {createLog} from './log';
@@ -49,7 +49,7 @@ export async function startServer(
     clock,
     throttles,
     log,
-    metrics: createMetrics({db, clock}),
+    metrics: createMetrics({db, clock}, gauges),
     processor: createHyperswitch(settings),
     printer: createPrinter(log),
     accessTokens: createAccessTokens(settings.TOKEN_SECRET, clock),

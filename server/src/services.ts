@@ -1,7 +1,7 @@
 import type {Transporter} from 'nodemailer';
 import type {AccessTokens} from './auth/accessTokens';
 import type {Throttles} from './auth/throttles';
-import type {Database} from './db/database';
+import type {Database, Tx} from './db/database';
 import type {Log} from './log';
 import type {Metrics} from './operation/metrics';
 import type {Printer} from './pdf/printer';
@@ -13,6 +13,14 @@ import type {Clock} from './time';
 export interface Storage {
   db: Database;
   clock: Clock;
+}
+
+/** One transaction, and the moment that it acts at. */
+export interface Work {
+  tx: Tx;
+  now: number;
+  /** More files may follow, so what is told to subscribers waits until all are in. */
+  isNightlyLoad?: boolean;
 }
 
 export interface Services extends Storage {

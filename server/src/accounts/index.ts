@@ -19,9 +19,9 @@ export const accounts: Feature = {
       body: accountInputSchema,
       reply: accountSchema,
       handle: ({params, body}, {db, clock}) =>
-        retryOnDuplicate(() => db.write(tx => putAccount(tx, clock(), params.number, body))).then(
-          presentAccount,
-        ),
+        retryOnDuplicate(() =>
+          db.write(tx => putAccount({tx, now: clock()}, params.number, body)),
+        ).then(presentAccount),
     }),
     route({
       method: 'get',

@@ -1,16 +1,14 @@
 import type {CalendarDate} from '../../../common/dates';
 import type {Reader, Tx} from '../db/database';
 import {found} from '../http/problem';
-import type {Storage} from '../services';
+import type {Storage, Work} from '../services';
 import {dateAt} from '../time';
 import type {AccountRow} from './tables';
 
 /** A transaction that holds one account's lock. Whatever changes an account takes one. */
-export interface LockedAccount {
-  tx: Tx;
+export interface LockedAccount extends Work {
   /** The row as it stands in this transaction. */
   account: AccountRow;
-  now: number;
   /** The date at the service address. */
   today: CalendarDate;
 }
@@ -19,35 +17,34 @@ export interface LockedAccount {
 const takeLock = (tx: Tx) =>
   tx.updateTable('accounts').set(eb => ({lockCount: eb('lockCount', '+', 1)}));
 
-const asLocked = (tx: Tx, account: AccountRow, now: number): LockedAccount => ({
+const asLocked = ({tx, now, isNightlyLoad}: Work, account: AccountRow): LockedAccount => ({
   tx,
-  account,
   now,
+  isNightlyLoad,
+  account,
   today: dateAt(now, account.timeZone),
 });
 
-export async function lockAccount(tx: Tx, accountId: string, now: number): Promise<LockedAccount> {
-  await takeLock(tx).where('id', '=', accountId).execute();
-  return asLocked(tx, await readAccount(tx, accountId), now);
+export async function lockAccount(work: Work, accountId: string): Promise<LockedAccount> {
+  await takeLock(work.tx).where('id', '=', accountId).execute();
+  return asLocked(work, await readAccount(work.tx, accountId));
 }
 
 /** Locks many accounts at once. A number that names none is left out. */
-export async function lockAccounts(tx: Tx, numbers: string[], now: number) {
-  await takeLock(tx).where('accountNumber', 'in', numbers).execute();
-  const accounts = await tx
-    .selectFrom('accounts')
-    .selectAll()
-    .where('accountNumber', 'in', numbers)
-    .execute();
-  return accounts.map(account => asLocked(tx, account, now));
+export async function lockAccounts(work: Work, numbers: string[]) {
+  await takeLock(work.tx).where('accountNumber', 'in', numbers).execute();
+  return (await findAccountsByNumber(work.tx, numbers)).map(account => asLocked(work, account));
 }
+
+export const findAccountsByNumber = (db: Reader, numbers: string[]) =>
+  db.selectFrom('accounts').selectAll().where('accountNumber', 'in', numbers).execute();
 
 export function withAccount<Result>(
   {db, clock}: Storage,
   accountId: string,
   work: (locked: LockedAccount) => Promise<Result>,
 ): Promise<Result> {
-  return db.write(async tx => work(await lockAccount(tx, accountId, clock())));
+  return db.write(async tx => work(await lockAccount({tx, now: clock()}, accountId)));
 }
 
 const readAccount = (db: Reader, accountId: string) =>

@@ -2,10 +2,10 @@ import {z} from 'zod';
 import {accountStatusSchema, addressSchema, serviceSchema} from '../../../common/accounts';
 import {emailField, line, phoneLast4Field} from '../../../common/fields';
 import {turnOffAutopay} from '../autopay/turnOff';
-import type {Tx} from '../db/database';
 import {invalidField} from '../http/problem';
 import {newId} from '../ids';
 import {notify} from '../notifications/notify';
+import type {Work} from '../services';
 import {findAccountByNumber, lockAccount} from './lock';
 import {isTimeZone, timeZoneOfZip} from './places';
 import type {AccountRow} from './tables';
@@ -21,7 +21,7 @@ export const accountInputSchema = z.object({
     .max(64)
     .refine(isTimeZone, 'Give an IANA time zone, such as America/Puerto_Rico.')
     .nullish(),
-  contactEmail: emailField.nullish(),
+  contactEmail: emailField.nullish().describe('Left out, it stays as it was. Null clears it.'),
   autopayElsewhere: z
     .boolean('Give true or false.')
     .optional()
@@ -41,17 +41,18 @@ function accountFacts(input: AccountInput, before?: AccountRow) {
     services: serviceSchema.options.filter(service => input.services.includes(service)).join(','),
     phoneLast4: input.phoneLast4,
     timeZone,
-    contactEmail: input.contactEmail ?? null,
+    contactEmail:
+      input.contactEmail === undefined ? (before?.contactEmail ?? null) : input.contactEmail,
     autopayElsewhere: Number(input.autopayElsewhere ?? before?.autopayElsewhere ?? 0),
   };
 }
 
 export async function putAccount(
-  tx: Tx,
-  now: number,
+  work: Work,
   accountNumber: string,
   input: AccountInput,
 ): Promise<AccountRow> {
+  const {tx} = work;
   const existing = await findAccountByNumber(tx, accountNumber);
   if (!existing) {
     const blank = {balanceCents: 0, dues: '[]', recentTotals: '[]', lockCount: 0, textNumber: null};
@@ -62,11 +63,14 @@ export async function putAccount(
       ...blank,
       openedOn: null,
       autopayId: null,
+      outOfStepCents: null,
+      heldCredits: null,
+      reviewAt: null,
     };
     await tx.insertInto('accounts').values(account).execute();
     return account;
   }
-  const locked = await lockAccount(tx, existing.id, now);
+  const locked = await lockAccount(work, existing.id);
   const {account} = locked;
   const facts = accountFacts(input, account);
   await tx.updateTable('accounts').set(facts).where('id', '=', account.id).execute();

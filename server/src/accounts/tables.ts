@@ -27,6 +27,12 @@ export interface AccountRow {
   dues: string;
   /** JSON: the periods and totals of the two newest statements. */
   recentTotals: string;
+  /** Our balance on the latest regular bill's date, less what that bill says is owed. */
+  outOfStepCents: number | null;
+  /** How many held records would lower the balance. */
+  heldCredits: number | null;
+  /** Set while the stored figures or the notices await the end of a nightly load or an upgrade. */
+  reviewAt: number | null;
   lockCount: number;
 }
 

@@ -1,15 +1,11 @@
-import {Argument, Command, Option} from 'commander';
+import {Command} from 'commander';
 import {config as loadEnvFile} from 'dotenv';
 import {version} from '../../../package.json';
-import {exportKindNames} from '../exports/kinds';
 import {Problem} from '../http/problem';
 import {describeFault, FaultyFile} from '../imports/faults';
-import {importKindNames} from '../imports/kinds';
 import {UsageError} from '../settings';
-import {backupCommand, restoreCommand} from './backupCommands';
-import {exportCommand} from './exportCommand';
-import {importCommand} from './importCommand';
-import {verifyCommand} from './verifyCommand';
+import {addFileCommands} from './fileCommands';
+import {addUpkeepCommands} from './upkeepCommands';
 
 function stopOnSignal(running: {stop(): Promise<void>}): void {
   let stopping: Promise<void> | undefined;
@@ -53,41 +49,8 @@ program
     console.log(demo.description);
   });
 
-program
-  .command('import')
-  .description('load a CSV file; one with faults changes nothing')
-  .addArgument(new Argument('<kind>', 'what the file holds').choices(importKindNames))
-  .argument('<file>', 'the file, or - for standard input')
-  .option('--dry-run', 'check the file and write nothing')
-  .action(importCommand);
-
-program
-  .command('export')
-  .description("write CSV of what the provider's systems need back, oldest first")
-  .addArgument(new Argument('<kind>', 'what the file holds').choices(exportKindNames))
-  .addOption(
-    new Option('--after <cursor>', 'only what is new or changed since').conflicts('cursorFile'),
-  )
-  .option('--cursor-file <file>', 'resume from this file, and update it at the end')
-  .action(exportCommand);
-
-program
-  .command('verify')
-  .description("check every account's ledger, statements and payments against each other")
-  .argument('[file]', "also compare balances with the provider's CSV: account_number,balance")
-  .action(verifyCommand);
-
-program
-  .command('backup')
-  .description('copy the SQLite database, while the server runs')
-  .argument('<file>')
-  .action(backupCommand);
-
-program
-  .command('restore')
-  .description('put a backup into an empty DATA_DIR, or an empty database at DATABASE_URL')
-  .argument('<file>')
-  .action(restoreCommand);
+addFileCommands(program);
+addUpkeepCommands(program);
 
 program.parseAsync().catch(error => {
   if (error instanceof FaultyFile) {

@@ -29,6 +29,7 @@ export interface Engine {
   /** In place of the limiter's own timer, which ends the process if its query fails on SQLite. */
   clearOldCounters(): Promise<unknown>;
   tableOptions: RawBuilder<unknown>;
+  dropIndex(table: string, name: string): RawBuilder<unknown>;
   close(): Promise<void>;
 }
 
@@ -52,7 +53,7 @@ export const isDatabaseDown = (error: unknown) =>
 
 /** MySQL commits each schema change alone, so a step that a kill split is met again. */
 export const isRepeatedSchemaChange = (error: unknown) =>
-  /^ER_DUP_(KEYNAME|FIELDNAME)$/.test(errorCode(error));
+  /^ER_(DUP_KEYNAME|DUP_FIELDNAME|CANT_DROP_FIELD_OR_KEY)$/.test(errorCode(error));
 
 const LOCK_WAIT_MS = 30_000;
 /** The limiter keeps the real time, so this is given `Date.now()` and not the server's clock. */
@@ -147,6 +148,7 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
       }),
     clearOldCounters: async () => counting.prepare(CLEAR_COUNTERS).run(Date.now()),
     tableOptions: sql``,
+    dropIndex: (_table, name) => sql`drop index if exists ${sql.id(name)}`,
     close: async () => [reading, counting, writing].forEach(connection => connection.close()),
   };
 }
@@ -203,6 +205,7 @@ export function openMysql(url: string): Engine {
     },
     clearOldCounters: () => promisedPool.query(CLEAR_COUNTERS, [Date.now()]),
     tableOptions: sql`engine=InnoDB default charset=utf8mb4 collate=utf8mb4_bin`,
+    dropIndex: (table, name) => sql`drop index ${sql.id(name)} on ${sql.id(table)}`,
     close: () => promisedPool.end(),
   };
 }

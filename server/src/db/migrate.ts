@@ -5,7 +5,7 @@ import {schemaBuilder} from './schemaBuilder';
 
 export function migrate(engine: Engine): Promise<void> {
   return engine.migrateAlone(async db => {
-    const schema = schemaBuilder(db, engine.tableOptions);
+    const schema = schemaBuilder(db, engine);
     await schema.addTable('migrations', {name: 'id'}, {primary: ['name']});
     const applied = (await db.selectFrom('migrations').select('name').execute()).map(
       row => row.name,

@@ -1,11 +1,5 @@
-import {
-  type ColumnDefinitionBuilder,
-  type CreateTableBuilder,
-  type Kysely,
-  type RawBuilder,
-  sql,
-} from 'kysely';
-import {isRepeatedSchemaChange} from './dialects';
+import {type ColumnDefinitionBuilder, type CreateTableBuilder, type Kysely, sql} from 'kysely';
+import {type Engine, isRepeatedSchemaChange} from './dialects';
 import type {Tables} from './tables';
 
 const TYPES = {
@@ -36,7 +30,9 @@ function describeColumn(type: ColumnType) {
   return [sqlType, constrain] as const;
 }
 
-async function unlessRepeated(change: {execute(): Promise<void>}) {
+const indexName = (table: string, columns: string[]) => [table, ...columns].join('_');
+
+async function unlessRepeated(change: {execute(): Promise<unknown>}) {
   await change.execute().catch(error => {
     if (!isRepeatedSchemaChange(error)) {
       throw error;
@@ -45,12 +41,12 @@ async function unlessRepeated(change: {execute(): Promise<void>}) {
 }
 
 /** Schema changes that mean the same on both databases and are safe to repeat. */
-export function schemaBuilder(db: Kysely<Tables>, tableOptions: RawBuilder<unknown>) {
+export function schemaBuilder(
+  db: Kysely<Tables>,
+  dialect: Pick<Engine, 'tableOptions' | 'dropIndex'>,
+) {
   async function addIndex(table: string, columns: string[], {unique = false} = {}) {
-    const index = db.schema
-      .createIndex([table, ...columns].join('_'))
-      .on(table)
-      .columns(columns);
+    const index = db.schema.createIndex(indexName(table, columns)).on(table).columns(columns);
     await unlessRepeated(unique ? index.unique() : index);
   }
 
@@ -65,7 +61,7 @@ export function schemaBuilder(db: Kysely<Tables>, tableOptions: RawBuilder<unkno
         db.schema.createTable(table).ifNotExists() as CreateTableBuilder<string, string>,
       )
       .addPrimaryKeyConstraint(`${table}_primary`, keys.primary)
-      .modifyEnd(tableOptions)
+      .modifyEnd(dialect.tableOptions)
       .execute();
     for (const unique of keys.unique ?? []) {
       await addIndex(table, unique, {unique: true});
@@ -79,7 +75,12 @@ export function schemaBuilder(db: Kysely<Tables>, tableOptions: RawBuilder<unkno
     await unlessRepeated(db.schema.alterTable(table).addColumn(name, ...describeColumn(type)));
   }
 
-  return {db, addTable, addColumn, addIndex};
+  const dropIndex = (table: string, columns: string[]) =>
+    unlessRepeated({
+      execute: () => dialect.dropIndex(table, indexName(table, columns)).execute(db),
+    });
+
+  return {db, addTable, addColumn, addIndex, dropIndex};
 }
 
 export type Migration = (schema: ReturnType<typeof schemaBuilder>) => Promise<void>;

@@ -1,7 +1,8 @@
 import {findAccountByNumber, lockAccount, type LockedAccount} from '../accounts/lock';
-import type {Reader, Tx} from '../db/database';
+import type {Reader} from '../db/database';
 import type {SnmpSettings} from '../equipment/settings';
 import {Problem} from '../http/problem';
+import type {Work} from '../services';
 import {columnName, type Columns, type RowOf} from './columns';
 import type {Fault} from './faults';
 import type {Group} from './spool';
@@ -11,6 +12,10 @@ export class Findings {
   readonly faults: Fault[] = [];
   /** Rows of money that the ledger already has by another way. */
   alreadyCounted = 0;
+  /** Those of them that are dated within the opening balance, with their dates as read. */
+  readonly beforeOpening: {line: number; accountNumber: string; date: string}[] = [];
+  /** Records that may be money already counted, and so wait for the operator. */
+  readonly held: {line: number; accountNumber: string; message: string}[] = [];
 
   constructor(private readonly columns: Columns) {}
 
@@ -82,7 +87,7 @@ interface Context {
   findings: Findings;
 }
 
-type WriteContext = Context & {tx: Tx};
+type WriteContext = Context & Work;
 
 export interface ImportKind<Shape extends Columns = Columns> {
   columns: Shape;
@@ -108,7 +113,7 @@ export function byAccount<Row extends {line: number}>(
     for (const group of groups) {
       const account = await findAccountByNumber(context.tx, group.key);
       if (account) {
-        await write(await lockAccount(context.tx, account.id, context.now), group.rows, context);
+        await write(await lockAccount(context, account.id), group.rows, context);
       } else {
         context.findings.unknownAccount(group);
       }

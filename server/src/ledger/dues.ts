@@ -10,3 +10,14 @@ export interface Due {
 }
 
 export const duesOf = (account: AccountRow): Due[] => JSON.parse(account.dues);
+
+/** What we count beyond the billing system's own figure. Nobody is asked to pay it meanwhile. */
+export const unconfirmedCents = ({outOfStepCents, balanceCents}: AccountRow) =>
+  Math.max(0, Math.min(outOfStepCents ?? 0, balanceCents));
+
+/** One amount for each due date, oldest first. */
+export function duesByDate(dues: Due[]): {date: CalendarDate; amountCents: number}[] {
+  const amounts = new Map<CalendarDate, number>();
+  dues.forEach(due => amounts.set(due.dueDate, (amounts.get(due.dueDate) ?? 0) + due.cents));
+  return [...amounts].map(([date, amountCents]) => ({date, amountCents}));
+}

@@ -1,10 +1,13 @@
 import {DAY, MINUTE, SECOND} from '../../../common/dates';
 import provider from '../../../provider.json';
 import type {LockedAccount} from '../accounts/lock';
+import {insertRows} from '../db/bulkWrites';
 import {newId} from '../ids';
+import type {GaugeRule} from '../operation/metrics';
+import type {Work} from '../services';
 import {backOff, sweepDueRows} from '../sweeps/sweep';
 
-interface Email {
+export interface Email {
   recipient: string;
   subject: string;
   body: string;
@@ -12,13 +15,21 @@ interface Email {
   expiresAt?: number;
 }
 
-export async function queueEmail({tx, account, now}: LockedAccount, email: Email): Promise<void> {
-  const {expiresAt = now + 3 * DAY} = email;
-  await tx
-    .insertInto('emails')
-    .values({...email, id: newId(), accountId: account.id, createdAt: now, sendAt: now, expiresAt})
-    .execute();
-}
+export const queueEmails = ({tx, now}: Work, emails: (Email & {accountId: string})[]) =>
+  insertRows(
+    tx,
+    'emails',
+    emails.map(({expiresAt = now + 3 * DAY, ...email}) => ({
+      ...email,
+      id: newId(),
+      createdAt: now,
+      sendAt: now,
+      expiresAt,
+    })),
+  );
+
+export const queueEmail = (locked: LockedAccount, email: Email) =>
+  queueEmails(locked, [{...email, accountId: locked.account.id}]);
 
 export const sendEmails = sweepDueRows({
   table: 'emails',
@@ -49,3 +60,14 @@ export const sendEmails = sweepDueRows({
     await db.write(tx => tx.deleteFrom('emails').where('id', '=', email.id).execute());
   },
 });
+
+export const unsentEmails: GaugeRule = {
+  help: 'Emails waiting for the mail server.',
+  async read({db}) {
+    const {count} = await db.read
+      .selectFrom('emails')
+      .select(eb => eb.fn.countAll<number>().as('count'))
+      .executeTakeFirstOrThrow();
+    return count;
+  },
+};

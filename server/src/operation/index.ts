@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {Feature} from '../feature';
 import {Content, route} from '../http/route';
+import {alertsRoute, recentAlerts} from './alerts';
 
 const statusSchema = z.object({status: z.literal('ok')});
 
@@ -33,5 +34,7 @@ export const operation: Feature = {
       reply: 'text/plain; version=0.0.4',
       handle: async (_, {metrics}) => new Content(await metrics.render()),
     }),
+    alertsRoute,
   ],
+  gauges: {recent_alerts: recentAlerts},
 };

@@ -1,5 +1,4 @@
 import {collectDefaultMetrics, Counter, Gauge, Histogram, Registry} from 'prom-client';
-import {SECOND} from '../../../common/dates';
 import type {Storage} from '../services';
 
 let processMetrics: Registry | undefined;
@@ -12,7 +11,15 @@ function processRegistry(): Registry {
   return processMetrics;
 }
 
-export function createMetrics({db, clock}: Storage) {
+/** A figure that is read from the database at each scrape, so every process reports it alike. */
+export interface GaugeRule {
+  help: string;
+  /** With a label, `read` gives a figure for each of its values. */
+  label?: string;
+  read(storage: Storage): Promise<number | Record<string, number>>;
+}
+
+export function createMetrics(storage: Storage, rules: [name: string, GaugeRule][]) {
   const registry = new Registry();
   const named = (name: string, help: string) => ({
     name: `cable_${name}`,
@@ -20,26 +27,18 @@ export function createMetrics({db, clock}: Storage) {
     registers: [registry],
   });
   const databaseUp = new Gauge(named('database_up', '1 if the database answered this scrape.'));
-  const pending = new Gauge(named('pending_payments', 'Payments that have no result yet.'));
-  const oldestPending = new Gauge(
-    named('oldest_pending_payment_age_seconds', 'The age of the oldest pending payment, or 0.'),
-  );
-  const unsentEmails = new Gauge(named('unsent_emails', 'Emails waiting for the mail server.'));
-
-  async function readDatabase() {
-    const payments = await db.read
-      .selectFrom('payments')
-      .select(eb => [eb.fn.countAll<number>().as('count'), eb.fn.min('createdAt').as('oldest')])
-      .where('pendingAccountId', '>', '')
-      .executeTakeFirstOrThrow();
-    const emails = await db.read
-      .selectFrom('emails')
-      .select(eb => eb.fn.countAll<number>().as('count'))
-      .executeTakeFirstOrThrow();
-    pending.set(payments.count);
-    oldestPending.set(payments.count ? (clock() - payments.oldest) / SECOND : 0);
-    unsentEmails.set(emails.count);
-  }
+  const readers = rules.map(([name, {help, label, read}]) => {
+    const gauge = new Gauge({...named(name, help), labelNames: label ? [label] : []});
+    return async () => {
+      const figures = await read(storage);
+      gauge.reset();
+      if (typeof figures === 'number') {
+        gauge.set(figures);
+      } else {
+        Object.entries(figures).forEach(([value, figure]) => gauge.labels(value).set(figure));
+      }
+    };
+  });
 
   return {
     requests: new Histogram({
@@ -53,7 +52,7 @@ export function createMetrics({db, clock}: Storage) {
     }),
     async render(): Promise<string> {
       databaseUp.set(
-        await readDatabase().then(
+        await Promise.all(readers.map(read => read())).then(
           () => 1,
           () => 0,
         ),

@@ -1,5 +1,6 @@
 import type {Feature} from '../feature';
 import {unsettledPayments} from './follow';
+import {paymentGauges} from './gauges';
 import {operatorRoutes} from './operatorRoutes';
 import {subscriberRoutes} from './subscriberRoutes';
 import {webhookRoute} from './webhook';
@@ -7,4 +8,5 @@ import {webhookRoute} from './webhook';
 export const payments: Feature = {
   routes: [...subscriberRoutes, ...operatorRoutes, webhookRoute],
   sweeps: {unsettledPayments},
+  gauges: paymentGauges,
 };

@@ -1,10 +1,10 @@
 import type {NotNull} from 'kysely';
 import {z} from 'zod';
 import {HOUR} from '../../../common/dates';
-import {idField, line, listOf, pageOf} from '../../../common/fields';
+import {line, listOf} from '../../../common/fields';
 import {paymentSchema} from '../../../common/payments';
 import {withAccount} from '../accounts/lock';
-import {byId, PAGE_SIZE, toPage} from '../http/params';
+import {byId} from '../http/params';
 import {found, Problem} from '../http/problem';
 import {route} from '../http/route';
 import {retrievePayment} from './follow';
@@ -12,15 +12,6 @@ import {findPaymentBy, presentPayment, readPayment} from './read';
 import {settle} from './settle';
 
 const MAX_LISTED = 1000;
-
-const alertSchema = z.object({
-  id: z.string(),
-  accountNumber: z.string(),
-  paymentId: z.string(),
-  confirmationId: z.string(),
-  message: z.string(),
-  createdAt: z.string(),
-});
 
 export const operatorRoutes = [
   route({
@@ -75,27 +66,6 @@ export const operatorRoutes = [
         }
         return presentPayment(payment, locked.account.timeZone);
       });
-    },
-  }),
-  route({
-    method: 'get',
-    path: '/admin/v1/alerts',
-    summary: 'Payments whose result the processor later overruled, newest first',
-    access: 'admin',
-    query: z.object({before: idField.default('~')}),
-    reply: pageOf(alertSchema),
-    async handle({query}, {db}) {
-      const rows = await db.read
-        .selectFrom('operator_alerts as alerts')
-        .innerJoin('payments', 'payments.id', 'alerts.paymentId')
-        .innerJoin('accounts', 'accounts.id', 'payments.accountId')
-        .selectAll('alerts')
-        .select(['accountNumber', 'confirmationId'])
-        .where('alerts.id', '<', query.before)
-        .orderBy('alerts.id', 'desc')
-        .limit(PAGE_SIZE + 1)
-        .execute();
-      return toPage(rows.map(row => ({...row, createdAt: new Date(row.createdAt).toISOString()})));
     },
   }),
 ];

@@ -3,7 +3,7 @@ import {DAY, MINUTE} from '../../../common/dates';
 import {formatBalance, formatMoney} from '../../../common/money';
 import {statementMonth} from '../../../common/statements';
 import type {LockedAccount} from '../accounts/lock';
-import {newId} from '../ids';
+import {alertOperator} from '../alerts/alertOperator';
 import {type Due, duesOf} from '../ledger/dues';
 import {findEntry, post} from '../ledger/post';
 import {notify} from '../notifications/notify';
@@ -73,7 +73,7 @@ async function withdrawCredit(locked: LockedAccount, payment: PaymentRow): Promi
 }
 
 async function announce(locked: LockedAccount, payment: PaymentRow, result: Result): Promise<void> {
-  const {tx, account, now} = locked;
+  const {account} = locked;
   const overruled = payment.status !== 'pending';
   const what = `Your ${formatMoney(payment.amountCents)} ${payment.isAutopay ? 'AutoPay ' : ''}payment with ${cardName(payment)}`;
   const outcome =
@@ -89,10 +89,14 @@ async function announce(locked: LockedAccount, payment: PaymentRow, result: Resu
   });
   if (overruled) {
     const message = `This payment was marked ${payment.status}, but the processor reports it ${result.status}. The ledger now follows the processor.`;
-    await tx
-      .insertInto('operator_alerts')
-      .values({id: newId(), paymentId: payment.id, message, createdAt: now})
-      .execute();
+    await alertOperator(locked, {
+      kind: 'payment_overruled',
+      key: `${payment.id}:${result.status}`,
+      message,
+      accountNumber: account.accountNumber,
+      paymentId: payment.id,
+      confirmationId: payment.confirmationId,
+    });
   }
 }
 

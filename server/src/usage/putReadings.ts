@@ -1,7 +1,7 @@
 import {addDays, MINUTE} from '../../../common/dates';
 import type {LockedAccount} from '../accounts/lock';
+import {replaceRows} from '../db/bulkWrites';
 import type {Tx} from '../db/database';
-import {replaceRows} from '../db/replaceRows';
 import {instantOf} from '../time';
 import type {Report} from './readingsInput';
 import type {CycleRow} from './tables';

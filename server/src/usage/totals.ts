@@ -1,8 +1,8 @@
 import {formatDate} from '../../../common/dates';
 import {formatGb} from '../../../common/usage';
 import type {LockedAccount} from '../accounts/lock';
+import {replaceRows} from '../db/bulkWrites';
 import type {Reader, Tx} from '../db/database';
-import {replaceRows} from '../db/replaceRows';
 import {notify} from '../notifications/notify';
 import {summarizeCycle} from './summary';
 import type {CycleRow} from './tables';

@@ -1,11 +1,16 @@
 import type {Migration} from '../schemaBuilder';
 import {accounts} from './accounts';
+import {alerts, paymentAlertsMoved} from './alerts';
 import {autopay} from './autopay';
 import {billing} from './billing';
 import {equipment} from './equipment';
 import {help} from './help';
+import {invoices} from './invoices';
+import {logins} from './logins';
+import {nightlyLoads} from './nightlyLoads';
 import {operator} from './operator';
 import {outages} from './outages';
+import {reconciliation} from './reconciliation';
 import {services} from './services';
 import {usage} from './usage';
 import {voteTotals} from './voteTotals';
@@ -22,4 +27,10 @@ export const migrations: Record<string, Migration> = {
   '008-operator': operator,
   '009-autopay': autopay,
   '010-vote-totals': voteTotals,
+  '011-alerts': alerts,
+  '012-payment-alerts-moved': paymentAlertsMoved,
+  '013-nightly-loads': nightlyLoads,
+  '014-invoices': invoices,
+  '015-reconciliation': reconciliation,
+  '016-logins': logins,
 };

@@ -34,7 +34,8 @@ export const accounts = importKind({
     autopayElsewhere: optional(cells.flag, rules.autopayElsewhere),
   },
   batchRows: 100,
-  async write(groups, {tx, now, findings}) {
+  async write(groups, work) {
+    const {tx, findings} = work;
     for (const {key, rows} of groups) {
       for (const row of findings.distinct(rows)) {
         const {name, status, line1, city, state, zip, services, phone} = row;
@@ -43,7 +44,7 @@ export const accounts = importKind({
           if (!stored) {
             await requireNoLongerTwin(tx, key);
           }
-          await putAccount(tx, now, key, {
+          await putAccount(work, key, {
             name,
             status,
             serviceAddress: {line1, city, state, zip},

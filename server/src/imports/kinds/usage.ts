@@ -95,9 +95,10 @@ export const usage = importKind({
       }
     }
   },
-  async write(groups, {tx, now, findings}) {
+  async write(groups, work) {
+    const {tx, findings} = work;
     const byNumber = new Map(groups.map(group => [group.key, group]));
-    const accounts = await lockAccounts(tx, [...byNumber.keys()], now);
+    const accounts = await lockAccounts(work, [...byNumber.keys()]);
     await putReadings(
       tx,
       accounts.map(locked => ({

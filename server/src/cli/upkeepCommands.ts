@@ -1,0 +1,24 @@
+import type {Command} from 'commander';
+import {backupCommand, restoreCommand} from './backupCommands';
+import {verifyCommand} from './verifyCommand';
+
+/** The commands that check and protect the data. */
+export function addUpkeepCommands(program: Command): void {
+  program
+    .command('verify')
+    .description("check every account's ledger, statements and payments against each other")
+    .argument('[file]', "also compare balances with the provider's CSV: account_number,balance")
+    .action(verifyCommand);
+
+  program
+    .command('backup')
+    .description('copy the SQLite database, while the server runs')
+    .argument('<file>')
+    .action(backupCommand);
+
+  program
+    .command('restore')
+    .description('put a backup into an empty DATA_DIR, or an empty database at DATABASE_URL')
+    .argument('<file>')
+    .action(restoreCommand);
+}

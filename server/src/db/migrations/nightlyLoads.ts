@@ -1,0 +1,17 @@
+import type {Migration} from '../schemaBuilder';
+
+export const nightlyLoads: Migration = async ({db, addTable}) => {
+  await addTable(
+    'nightly_load',
+    {
+      id: 'int',
+      runId: 'id?',
+      leasedUntil: 'instant?',
+      succeededAt: 'instant?',
+      succeededBeforeAt: 'instant?',
+    },
+    {primary: ['id']},
+  );
+  await db.deleteFrom('nightly_load').execute();
+  await db.insertInto('nightly_load').values({id: 1}).execute();
+};

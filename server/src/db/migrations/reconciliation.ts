@@ -1,0 +1,3 @@
+import type {Migration} from '../schemaBuilder';
+
+export const reconciliation: Migration = async () => {};

@@ -1,0 +1,21 @@
+import type {Reader} from '../db/database';
+
+declare module '../db/tables' {
+  interface Tables {
+    /** One row. */
+    nightly_load: {
+      id: number;
+      runId: string | null;
+      /** A running load keeps pushing this forward, so one that was killed lapses by itself. */
+      leasedUntil: number | null;
+      succeededAt: number | null;
+      /** The good load of an earlier night, which shows that loads come nightly. */
+      succeededBeforeAt: number | null;
+    };
+  }
+}
+
+export async function readNightlyLoad(db: Reader, now: number) {
+  const state = await db.selectFrom('nightly_load').selectAll().executeTakeFirstOrThrow();
+  return {...state, isRunning: (state.leasedUntil ?? 0) > now};
+}
