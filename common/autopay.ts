@@ -1,21 +1,26 @@
 import {z} from 'zod';
 import provider from '../provider.json';
-import {cardName} from './cards';
+import {cardExpiry, cardName, isExpired, type PaymentMethod} from './cards';
 import {idField} from './fields';
-import {formatMoney} from './money';
+import {formatMoney, MAX_PAYMENT_CENTS, MIN_PAYMENT_CENTS} from './money';
 import {paymentCentsField} from './payments';
 
 export const autopayRequestSchema = z.object({
   methodId: idField,
   maxCents: paymentCentsField.nullish(),
+  seenAmountCents: z
+    .int()
+    .optional()
+    .describe('The `firstCharge` that was shown, or 0. Turning on is refused if it has risen.'),
   consent: z.literal(true, 'Agree to the authorization to turn AutoPay on.'),
 });
 export type AutopayRequest = z.infer<typeof autopayRequestSchema>;
 
 const chargeSchema = z.object({
   date: z.string(),
-  amountCents: z.int().describe('It may yet fall, and never rises without a new statement.'),
+  amountCents: z.int().describe('It may yet change, but never passes the amount announced.'),
 });
+export type AutopayCharge = z.infer<typeof chargeSchema>;
 
 export const autopaySummarySchema = z.object({
   state: z.enum(['off', 'on', 'elsewhere']),
@@ -47,3 +52,19 @@ export const authorizationWording = (
   ]
     .filter(Boolean)
     .join(' ');
+
+export type AutopayTerms = Pick<PaymentMethod, 'brand' | 'last4' | 'expMonth' | 'expYear'> & {
+  maxCents?: number | null;
+};
+
+/** Why this card and limit rule a charge out, if they do. It reads on from "because". */
+export function reasonNotToCharge({amountCents, date}: AutopayCharge, terms: AutopayTerms) {
+  return (
+    (isExpired(terms, date) && `${cardName(terms)} is only good through ${cardExpiry(terms)}`) ||
+    (amountCents > (terms.maxCents ?? Infinity) &&
+      `it is over your ${formatMoney(terms.maxCents ?? 0)} limit`) ||
+    (amountCents > MAX_PAYMENT_CENTS &&
+      `the largest payment is ${formatMoney(MAX_PAYMENT_CENTS)}`) ||
+    (amountCents < MIN_PAYMENT_CENTS && `the smallest payment is ${formatMoney(MIN_PAYMENT_CENTS)}`)
+  );
+}

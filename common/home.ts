@@ -3,15 +3,19 @@ import {accountSchema} from './accounts';
 import {appointmentSchema} from './appointments';
 import {autopaySummarySchema} from './autopay';
 import {outageSchema} from './outages';
-import {pendingPaymentSchema} from './payments';
+import {failedPaymentSchema, pendingPaymentSchema} from './payments';
 import {billingSummarySchema} from './statements';
 import {usageSummarySchema} from './usage';
 
 export const homeSchema = z.object({
   account: accountSchema,
   today: z.string().describe('The date at the service address.'),
+  utcOffsetMinutes: z
+    .int()
+    .describe('Of the service address, so that an offline app knows when its date changes.'),
   billing: billingSummarySchema,
   pendingPayment: pendingPaymentSchema.nullable(),
+  failedPayment: failedPaymentSchema.nullable().describe('The latest, until its bill is paid.'),
   autopay: autopaySummarySchema.nullable().describe('Null while the provider does not offer it.'),
   unreadCount: z.int(),
   usage: usageSummarySchema.nullable(),

@@ -31,9 +31,14 @@ export const paymentRequestSchema = z.object({
   seenBalanceCents: z
     .int()
     .optional()
-    .describe('With AutoPay on, the payment is refused if the balance has fallen below this.'),
+    .describe('The payment is refused if the balance has fallen below this.'),
 });
 export type PaymentRequest = z.infer<typeof paymentRequestSchema>;
+
+const failureCodeSchema = z
+  .enum(['declined', 'card_gone', 'processor_unavailable', 'unconfirmed'])
+  .describe('After `unconfirmed` the card may yet prove charged. After the others it was not.');
+export type FailureCode = z.infer<typeof failureCodeSchema>;
 
 export const paymentSchema = z.object({
   id: z.string(),
@@ -42,10 +47,12 @@ export const paymentSchema = z.object({
   methodId: z.string(),
   card: z.object({brand: z.string(), last4: z.string()}),
   status: z.enum(['pending', 'completed', 'failed']),
+  origin: z.enum(['manual', 'autopay']),
   providerPaymentId: z.string(),
   idempotencyKey: z.string(),
   confirmationId: z.string(),
   createdAt: z.string(),
+  failureCode: failureCodeSchema.nullable(),
   failureReason: z.string().nullable(),
   appliedTo: z.string().nullable(),
   balanceAfterCents: z.int().nullable(),
@@ -53,7 +60,17 @@ export const paymentSchema = z.object({
 });
 export type Payment = z.infer<typeof paymentSchema>;
 
-export const pendingPaymentSchema = paymentSchema.pick({id: true, amountCents: true});
+export const pendingPaymentSchema = paymentSchema.pick({id: true, amountCents: true, origin: true});
+
+export const failedPaymentSchema = paymentSchema.pick({
+  id: true,
+  amountCents: true,
+  origin: true,
+  card: true,
+  createdAt: true,
+  failureCode: true,
+  failureReason: true,
+});
 
 /** The label and value pairs of a receipt, alike on screen and in its PDF. */
 export function receiptFacts(payment: Payment): [label: string, value: string][] {

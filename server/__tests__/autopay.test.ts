@@ -35,7 +35,9 @@ async function enrolled({
     autopay,
     /** What the processor took through AutoPay. */
     async taken() {
-      const ids = (await rows()).flatMap(row => (row.isAutopay ? row.providerPaymentId : []));
+      const ids = (await rows()).flatMap(row =>
+        row.origin === 'autopay' ? row.providerPaymentId : [],
+      );
       return (await world.charges()).flatMap(charge =>
         ids.includes(charge.id) && charge.status === 'completed' ? charge.amountCents : [],
       );

@@ -84,6 +84,7 @@ test('a second phone paying while one is pending gets a 409 that shows it', asyn
   expect((await person.get('/v1/home')).pendingPayment).toEqual({
     id: payment.id,
     amountCents: 12000,
+    origin: 'manual',
   });
 });
 

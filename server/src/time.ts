@@ -8,7 +8,7 @@ export type Clock = () => number;
 const QUARTER_HOUR = 15 * MINUTE;
 const lastOffsets = new Map<string, {quarter: number; minutes: number}>();
 
-function offsetMinutes(instant: number, timeZone: string): number {
+export function offsetMinutes(instant: number, timeZone: string): number {
   const quarter = Math.floor(instant / QUARTER_HOUR);
   let known = lastOffsets.get(timeZone);
   if (known?.quarter !== quarter) {

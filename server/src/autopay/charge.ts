@@ -7,7 +7,7 @@ import {sendPayment} from '../payments/follow';
 import {findPaymentBy} from '../payments/read';
 import type {Settings} from '../settings';
 import {sweepDueRows} from '../sweeps/sweep';
-import {findTerms, obstacleTo, openRuns} from './terms';
+import {findTerms, reasonToSkip, openRuns} from './terms';
 
 /** Any later, and the charge would come as a surprise. */
 const MAX_DAYS_LATE = 7;
@@ -26,7 +26,7 @@ async function takeTurn(locked: LockedAccount, runId: string, settings: Settings
   const obstacle =
     (settings.AUTOPAY !== 'on' && 'it is unavailable') ||
     (daysBetween(dueDate, today) > MAX_DAYS_LATE && 'it could not be made in time') ||
-    obstacleTo({amountCents, dueDate: today}, terms, account);
+    reasonToSkip({amountCents, dueDate: today}, terms, account);
   // A pending payment may lower the amount, and so may also remove an obstacle.
   const mustWait = daysBetween(dueDate, today) <= MAX_DAYS_LATE && amountCents > 0;
   if (mustWait && (await findPaymentBy(tx, 'pendingAccountId', account.id))) {
@@ -36,7 +36,7 @@ async function takeTurn(locked: LockedAccount, runId: string, settings: Settings
   await setNextTurn(null);
   if (!obstacle) {
     const request = {amountCents, methodId: terms.methodId, idempotencyKey: runId};
-    return beginPayment(locked, request, {isAutopay: true});
+    return beginPayment(locked, request, 'autopay');
   }
   if (amountCents > 0) {
     await notify(locked, {

@@ -15,7 +15,7 @@ export async function readCollectible(db: Reader, account: AccountRow, books: Bo
     .selectFrom('payments')
     .select('amountCents')
     .where('pendingAccountId', '=', account.id)
-    .where('isAutopay', '=', 1)
+    .where('origin', '=', 'autopay')
     .executeTakeFirst();
   const leftOutCents = returnedCents(books) + (underWay?.amountCents ?? 0);
   const dues = statementDues(account);

@@ -5,7 +5,7 @@ import {morningOf} from '../notifications/daytime';
 import {notify} from '../notifications/notify';
 import {readCollectible, statementDues} from './collectible';
 import type {RunRow} from './tables';
-import {describeCharge, findTerms, obstacleTo} from './terms';
+import {describeCharge, findTerms, reasonToSkip} from './terms';
 
 /**
  * Keeps the coming charges in step with the ledger, in the transaction that changed it. An amount
@@ -52,7 +52,7 @@ export async function planAutopay(locked: LockedAccount, books: Books): Promise<
       await notify(locked, {
         key: `autopay:${run.id}:${added[0]}`,
         type: 'billing',
-        title: obstacleTo(run, terms, account)
+        title: reasonToSkip(run, terms, account)
           ? 'AutoPay cannot pay your next bill'
           : 'Your next AutoPay charge',
         body: describeCharge(run, terms, account),

@@ -5,7 +5,7 @@ import type {Reader} from '../db/database';
 import {readBooks} from '../ledger/books';
 import {serviceTime} from '../time';
 import {readCollectible, statementDues} from './collectible';
-import {type Charge, describeCharge, findTerms, obstacleTo, openRuns, type Terms} from './terms';
+import {type Charge, describeCharge, findTerms, reasonToSkip, openRuns, type Terms} from './terms';
 
 export const PAYS_ELSEWHERE =
   'This account already pays automatically another way. Contact us to change that.';
@@ -29,7 +29,7 @@ export function summarizeAutopay(
       ? {
           date: next.dueDate,
           amountCents: next.amountCents,
-          willCharge: !obstacleTo(next, terms, account),
+          willCharge: !reasonToSkip(next, terms, account),
         }
       : null,
     message: describeCharge(next, terms, account),

@@ -1,8 +1,8 @@
-import {cardExpiry, cardName} from '../../../common/cards';
+import {reasonNotToCharge} from '../../../common/autopay';
+import {cardName} from '../../../common/cards';
 import {formatDay} from '../../../common/dates';
-import {formatMoney, MAX_PAYMENT_CENTS, MIN_PAYMENT_CENTS} from '../../../common/money';
+import {formatMoney} from '../../../common/money';
 import type {AccountRow} from '../accounts/tables';
-import {isExpired} from '../cards/present';
 import type {Reader} from '../db/database';
 import type {RunRow} from './tables';
 
@@ -31,17 +31,10 @@ export const openRuns = (db: Reader, accountId: string) =>
     .execute();
 
 /** Why this charge cannot be made, if it cannot. */
-export function obstacleTo({amountCents, dueDate}: Charge, terms: Terms, {status}: AccountRow) {
-  return (
-    (status !== 'active' && `your account is ${status}`) ||
-    (isExpired(terms, dueDate) && `${cardName(terms)} is only good through ${cardExpiry(terms)}`) ||
-    (amountCents > (terms.maxCents ?? Infinity) &&
-      `it is over your ${formatMoney(terms.maxCents ?? 0)} limit`) ||
-    (amountCents > MAX_PAYMENT_CENTS &&
-      `the largest payment is ${formatMoney(MAX_PAYMENT_CENTS)}`) ||
-    (amountCents < MIN_PAYMENT_CENTS && `the smallest payment is ${formatMoney(MIN_PAYMENT_CENTS)}`)
-  );
-}
+export const reasonToSkip = ({amountCents, dueDate}: Charge, terms: Terms, {status}: AccountRow) =>
+  status === 'active'
+    ? reasonNotToCharge({amountCents, date: dueDate}, terms)
+    : `your account is ${status}`;
 
 /** The one sentence that notices, reminders and screens all use. */
 export function describeCharge(charge: Charge | undefined, terms: Terms, account: AccountRow) {
@@ -51,7 +44,7 @@ export function describeCharge(charge: Charge | undefined, terms: Terms, account
       : `AutoPay will pay your next bill with ${cardName(terms)}. We will tell you the amount first.`;
   }
   const [amount, day] = [formatMoney(charge.amountCents), formatDay(charge.dueDate)];
-  const obstacle = obstacleTo(charge, terms, account);
+  const obstacle = reasonToSkip(charge, terms, account);
   return obstacle
     ? `AutoPay will not pay the ${amount} due ${day}, because ${obstacle}.`
     : `AutoPay will charge ${amount} to ${cardName(terms)} on ${day}.`;

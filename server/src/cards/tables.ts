@@ -1,8 +1,9 @@
-import type {CardForm} from '../../../common/cards';
+import type {CardForm, PaymentMethod} from '../../../common/cards';
 
 export interface CardRow {
   id: string;
   accountId: string;
+  type: PaymentMethod['type'];
   /** 1 to 3 while saved, and unique within the account, so there is never a fourth. */
   slot: number | null;
   /** `once` is entered for one payment. `retired` waits to be removed at the processor. */

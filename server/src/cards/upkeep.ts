@@ -1,9 +1,8 @@
-import {cardExpiry, cardName} from '../../../common/cards';
+import {cardExpiry, cardName, firstOfExpiryMonth, isExpired} from '../../../common/cards';
 import {type LockedAccount, withAccount} from '../accounts/lock';
 import {morningAfterNight} from '../notifications/daytime';
 import {notify} from '../notifications/notify';
 import {sweepDueRows} from '../sweeps/sweep';
-import {firstOfExpiryMonth, isExpired} from './present';
 import type {CardRow} from './tables';
 import {findCard, retireCard} from './wallet';
 

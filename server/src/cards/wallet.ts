@@ -1,14 +1,19 @@
-import {cardExpiry, cardName, MAX_SAVED_CARDS} from '../../../common/cards';
+import {
+  cardExpiry,
+  cardName,
+  firstOfExpiryMonth,
+  isExpired,
+  MAX_SAVED_CARDS,
+} from '../../../common/cards';
 import {HOUR} from '../../../common/dates';
 import type {LockedAccount} from '../accounts/lock';
 import {findTerms} from '../autopay/terms';
 import {turnOffAutopay} from '../autopay/turnOff';
 import type {Reader} from '../db/database';
-import {found, Problem} from '../http/problem';
+import {Problem} from '../http/problem';
 import {newId} from '../ids';
 import {morningOf} from '../notifications/daytime';
 import type {ProcessorCard} from '../processor/cardProcessor';
-import {firstOfExpiryMonth, isExpired} from './present';
 import type {CardFormRow, CardRow} from './tables';
 
 const SLOTS = Array.from({length: MAX_SAVED_CARDS}, (_, index) => index + 1);
@@ -35,9 +40,18 @@ export const findCard = (db: Reader, accountId: string, id: string) =>
     .where('standing', '!=', 'retired')
     .executeTakeFirst();
 
+export function requireCard(card: CardRow | undefined): CardRow {
+  if (!card) {
+    throw new Problem(404, 'not_found', 'That card is no longer on your account.', {
+      failureCode: 'card_gone',
+    });
+  }
+  return card;
+}
+
 export async function requireSavedCard({tx, account}: LockedAccount, id: string) {
   const card = await findCard(tx, account.id, id);
-  return found(card?.standing === 'saved' ? card : null, 'card');
+  return requireCard(card?.standing === 'saved' ? card : undefined);
 }
 
 export function requireUnexpired(card: CardRow, {today}: LockedAccount): CardRow {
@@ -100,6 +114,7 @@ export async function acceptCard(locked: LockedAccount, form: CardFormRow, taken
   const card: CardRow = {
     id: known?.id ?? newId(),
     accountId: account.id,
+    type: 'card',
     customerId: form.customerId,
     isDefault: known?.isDefault ?? 0,
     createdAt: known?.standing === 'saved' ? known.createdAt : now,

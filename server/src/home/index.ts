@@ -7,16 +7,19 @@ import type {Feature} from '../feature';
 import {route} from '../http/route';
 import {unreadSection} from '../notifications/homeSection';
 import {outagesSection} from '../outages/homeSection';
-import {pendingPaymentSection} from '../payments/homeSection';
+import {failedPaymentSection, pendingPaymentSection} from '../payments/homeSection';
 import {billingSection} from '../statements/homeSection';
+import {offsetMinutes} from '../time';
 import {usageSection} from '../usage/homeSection';
 import type {HomeSection} from './section';
 
 const sections: {[Name in keyof Home]: HomeSection<Home[Name]>} = {
   account: {present: (_, {account}) => presentAccount(account)},
   today: {present: (_, {today}) => today},
+  utcOffsetMinutes: {present: (_, {account, now}) => offsetMinutes(now, account.timeZone)},
   billing: billingSection,
   pendingPayment: pendingPaymentSection,
+  failedPayment: failedPaymentSection,
   autopay: autopaySection,
   unreadCount: unreadSection,
   nextAppointment: nextAppointmentSection,

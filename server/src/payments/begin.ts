@@ -3,8 +3,8 @@ import {formatBalance, formatMoney} from '../../../common/money';
 import type {PaymentRequest} from '../../../common/payments';
 import type {LockedAccount} from '../accounts/lock';
 import {requireActive} from '../auth/subscriber';
-import {findCard, requireUnexpired, retireCard} from '../cards/wallet';
-import {found, Problem} from '../http/problem';
+import {findCard, requireCard, requireUnexpired, retireCard} from '../cards/wallet';
+import {Problem} from '../http/problem';
 import {newId, randomCode} from '../ids';
 import {newProcessorId} from '../processor/hyperswitch';
 import {findPaymentBy, presentPayment} from './read';
@@ -31,10 +31,10 @@ export function requireSameAttempt(earlier: PaymentRow, request: PaymentRequest)
 export async function beginPayment(
   locked: LockedAccount,
   {seenBalanceCents, ...request}: PaymentRequest,
-  {isAutopay = false} = {},
+  origin: PaymentRow['origin'] = 'manual',
 ): Promise<PaymentRow> {
   const {tx, account, now} = requireActive(locked);
-  const card = found(await findCard(tx, account.id, request.methodId), 'card');
+  const card = requireCard(await findCard(tx, account.id, request.methodId));
   const pending = await findPaymentBy(tx, 'pendingAccountId', account.id);
   if (pending) {
     throw new Problem(
@@ -44,12 +44,12 @@ export async function beginPayment(
       {payment: presentPayment(pending, account.timeZone)},
     );
   }
-  // AutoPay may have charged while the subscriber was looking at the confirm sheet.
-  if (account.autopayId && account.balanceCents < (seenBalanceCents ?? -Infinity)) {
+  if (account.balanceCents < (seenBalanceCents ?? -Infinity)) {
     throw new Problem(
       409,
       'balance_changed',
       `Your balance has just changed to ${formatBalance(account.balanceCents)}, so this payment was not made.`,
+      {balanceCents: account.balanceCents},
     );
   }
   requireUnexpired(card, locked);
@@ -65,11 +65,15 @@ export async function beginPayment(
     status: 'pending',
     providerPaymentId: newProcessorId(),
     confirmationId: newConfirmationId(),
+    failureCode: null,
     failureReason: null,
     appliedTo: null,
     balanceAfterCents: null,
     reversedCents: 0,
-    isAutopay: Number(isAutopay),
+    origin,
+    balanceBeforeCents: account.balanceCents,
+    failedAt: null,
+    billDueDate: null,
     createdAt: now,
     lastSentAt: now,
     stuckSince: null,

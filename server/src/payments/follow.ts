@@ -1,5 +1,6 @@
 // Brings a payment in line with the processor, whether a reply, a webhook or the sweep asks.
 import {HOUR, MINUTE, SECOND} from '../../../common/dates';
+import type {FailureCode} from '../../../common/payments';
 import {withAccount} from '../accounts/lock';
 import type {ProcessorRecord} from '../processor/cardProcessor';
 import type {Services} from '../services';
@@ -14,8 +15,9 @@ const LAST_TRY_WAIT = 5 * MINUTE;
 const STUCK_LIMIT = 5 * MINUTE;
 
 /** No money was taken. That is only presumed, unless it must overrule an operator's "completed". */
-const notCharged = (payment: PaymentRow, reason: string): Result => ({
+const notCharged = (payment: PaymentRow, code: FailureCode, reason: string): Result => ({
   status: 'failed',
+  code,
   reason,
   certain: payment.status === 'completed',
 });
@@ -27,16 +29,21 @@ function resultOf(payment: PaymentRow, record: ProcessorRecord, askedAt: number)
         ? {status: 'completed', certain: true}
         : null;
     case 'declined':
-      return {status: 'failed', reason: record.reason, certain: true};
+      return {status: 'failed', code: 'declined', reason: record.reason, certain: true};
     case 'cancelled':
       return notCharged(
         payment,
+        'declined',
         'Your bank asked for a check that could not be completed. Try another card.',
       );
     case 'unknown':
       return askedAt >= payment.createdAt + RESEND_PERIOD &&
         askedAt >= payment.lastSentAt + LAST_TRY_WAIT
-        ? notCharged(payment, 'The payment did not reach the card processor.')
+        ? notCharged(
+            payment,
+            'processor_unavailable',
+            'The payment did not reach the card processor.',
+          )
         : null;
     default:
       return null;

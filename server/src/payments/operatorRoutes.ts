@@ -60,7 +60,11 @@ export const operatorRoutes = [
       );
       return withAccount(services, stored.accountId, async locked => {
         const current = await readPayment(locked.tx, stored.id);
-        const payment = await settle(locked, current, {...body, certain: false});
+        const payment = await settle(locked, current, {
+          ...body,
+          code: 'unconfirmed',
+          certain: false,
+        });
         if (payment.status !== body.status) {
           throw new Problem(409, 'already_settled', `That payment has already ${payment.status}.`);
         }

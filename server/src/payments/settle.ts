@@ -1,6 +1,7 @@
 import {cardName} from '../../../common/cards';
 import {DAY, MINUTE} from '../../../common/dates';
 import {formatBalance, formatMoney} from '../../../common/money';
+import type {FailureCode} from '../../../common/payments';
 import {statementMonth} from '../../../common/statements';
 import type {LockedAccount} from '../accounts/lock';
 import {alertOperator} from '../alerts/alertOperator';
@@ -11,7 +12,9 @@ import type {PaymentRow} from './tables';
 
 const RECHECK_PERIOD = 7 * DAY;
 
-export type Result = ({status: 'completed'} | {status: 'failed'; reason: string}) & {
+export type Result = (
+  {status: 'completed'} | {status: 'failed'; code: FailureCode; reason: string}
+) & {
   /** False unless the processor clearly said so; such a result is rechecked for a week. */
   certain: boolean;
 };
@@ -51,11 +54,17 @@ async function credit(locked: LockedAccount, payment: PaymentRow) {
     // An earlier credit, set by the operator, may have been withdrawn.
     reference: (await findEntry(locked, reference)) ? `${reference}:again` : reference,
     kind: 'payment',
-    description: `${payment.isAutopay ? 'AutoPay' : 'Payment'} with ${cardName(payment)}`,
+    description: `${payment.origin === 'autopay' ? 'AutoPay' : 'Payment'} with ${cardName(payment)}`,
     amountCents: -keptCents(payment),
     paymentId: payment.id,
   });
-  return {appliedTo, balanceAfterCents: entry.balanceCents, failureReason: null};
+  return {
+    appliedTo,
+    balanceAfterCents: entry.balanceCents,
+    failureCode: null,
+    failureReason: null,
+    failedAt: null,
+  };
 }
 
 /** Takes back the credit of a payment that an operator marked completed by mistake. */
@@ -75,11 +84,11 @@ async function withdrawCredit(locked: LockedAccount, payment: PaymentRow): Promi
 async function announce(locked: LockedAccount, payment: PaymentRow, result: Result): Promise<void> {
   const {account} = locked;
   const overruled = payment.status !== 'pending';
-  const what = `Your ${formatMoney(payment.amountCents)} ${payment.isAutopay ? 'AutoPay ' : ''}payment with ${cardName(payment)}`;
+  const what = `Your ${formatMoney(payment.amountCents)} ${payment.origin === 'autopay' ? 'AutoPay ' : ''}payment with ${cardName(payment)}`;
   const outcome =
     result.status === 'completed'
       ? `${what} went through${overruled ? ' after all' : ''}. Confirmation ID ${payment.confirmationId}.`
-      : `${what} did not go through: ${result.reason.replace(/\.?$/, '.')}${payment.isAutopay ? ' AutoPay will not try again for this date, so please pay it yourself.' : ''}`;
+      : `${what} did not go through: ${result.reason.replace(/\.?$/, '.')}${payment.origin === 'autopay' ? ' AutoPay will not try again for this date, so please pay it yourself.' : ''}`;
   await notify(locked, {
     key: `payment:${payment.id}:${result.status}${overruled ? ':overruled' : ''}`,
     type: 'billing',
@@ -123,7 +132,10 @@ export async function settle(locked: LockedAccount, payment: PaymentRow, result:
     } else {
       await withdrawCredit(locked, payment);
       Object.assign(changes, {
+        failureCode: result.code,
         failureReason: result.reason,
+        failedAt: now,
+        billDueDate: duesOf(locked.account).at(-1)?.dueDate ?? null,
         appliedTo: null,
         balanceAfterCents: null,
       });

@@ -38,10 +38,11 @@ export const subscriberRoutes = [
     access: 'subscriber',
     query: z.object({
       idempotencyKey: idempotencyKeyField.optional(),
+      status: paymentSchema.shape.status.optional(),
       withinDays: z.coerce.number().int().min(1).max(3650).optional(),
     }),
     reply: listOf(paymentSchema),
-    async handle({caller: {account, now}, query: {idempotencyKey, withinDays}}, {db}) {
+    async handle({caller: {account, now}, query: {idempotencyKey, status, withinDays}}, {db}) {
       const rows = await db.read
         .selectFrom('payments')
         .selectAll()
@@ -49,6 +50,15 @@ export const subscriberRoutes = [
         .where('createdAt', '>', withinDays ? now - withinDays * DAY : 0)
         .$if(Boolean(idempotencyKey), query =>
           query.where('idempotencyKey', '=', idempotencyKey ?? ''),
+        )
+        .$if(Boolean(status), query => query.where('status', '=', status!))
+        // An automatic charge that met an outage is simply made again.
+        .where(eb =>
+          eb.or([
+            eb('origin', '=', 'manual'),
+            eb('status', '!=', 'failed'),
+            eb('failureCode', '!=', 'processor_unavailable'),
+          ]),
         )
         .orderBy('createdAt', 'desc')
         .limit(PAGE_SIZE)

@@ -17,11 +17,18 @@ export interface PaymentRow extends Exported {
   status: Payment['status'];
   providerPaymentId: string;
   confirmationId: string;
+  failureCode: Payment['failureCode'];
   failureReason: string | null;
   appliedTo: string | null;
   balanceAfterCents: number | null;
   reversedCents: number;
-  isAutopay: number | null;
+  origin: Payment['origin'];
+  /** The balance when it began. It is not sent again once the balance is below this. */
+  balanceBeforeCents: number | null;
+  /** When the subscriber was told that it failed. Null again once they have made up for it. */
+  failedAt: number | null;
+  /** For a failed payment: the last due date that it would have paid toward. */
+  billDueDate: string | null;
   createdAt: number;
   lastSentAt: number;
   /** Since when the processor has been waiting for a person to act. */
@@ -34,5 +41,4 @@ export interface PaymentRow extends Exported {
 
 export interface PaymentTables {
   payments: PaymentRow;
-  operator_alerts: {id: string; paymentId: string; message: string; createdAt: number};
 }
