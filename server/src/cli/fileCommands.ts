@@ -1,11 +1,34 @@
-import {Argument, type Command, Option} from 'commander';
+import {Argument, type Command, InvalidArgumentError, Option} from 'commander';
 import {exportKindNames} from '../exports/kinds';
 import {importKindNames} from '../imports/kinds';
+import {SETTLE_MS} from '../imports/load/folder';
 import {exportCommand} from './exportCommand';
 import {importCommand} from './importCommand';
+import {loadCommand} from './loadCommand';
+
+function seconds(typed: string): number {
+  if (!/^\d{1,4}$/.test(typed)) {
+    throw new InvalidArgumentError('Give whole seconds, up to 9999.');
+  }
+  return Number(typed);
+}
 
 /** The commands that trade files with the provider's systems. */
 export function addFileCommands(program: Command): void {
+  program
+    .command('load')
+    .description("load a night's files in order; a fault in any of them changes nothing")
+    .argument('<folder>', 'files named KIND.csv, or as its mapping.yaml says')
+    .option('--dry-run', 'check the files and write nothing')
+    .option('--skip-faulty', 'leave out accounts with faulty rows, and load the rest')
+    .option(
+      '--settle <seconds>',
+      'how long a finished file has stayed the same',
+      seconds,
+      SETTLE_MS / 1000,
+    )
+    .action(loadCommand);
+
   program
     .command('import')
     .description('load a CSV file; one with faults changes nothing')

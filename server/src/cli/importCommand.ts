@@ -1,40 +1,28 @@
 import {z} from 'zod';
-import {groupThousands} from '../../../common/money';
 import {countOf} from '../../../common/words';
 import {snmpSettings} from '../equipment/settings';
 import {type ImportKindName, importKinds} from '../imports/kinds';
 import {runImport} from '../imports/runImport';
 import {readSettings} from '../settings';
+import {describeIgnored, describeTally, printProgress} from './importOutput';
 import {openInput} from './openInput';
 import {withStorage} from './withStorage';
 
-const figure = (count: number) => groupThousands(String(count));
+export const importOptions = (dryRun: boolean) => ({
+  settings: readSettings(z.object(snmpSettings), process.env),
+  dryRun,
+  onProgress: printProgress,
+});
 
 export async function importCommand(kind: ImportKindName, file: string, {dryRun = false}) {
   const source = await openInput(file);
-  const settings = readSettings(z.object(snmpSettings), process.env);
+  const options = importOptions(dryRun);
   const report = await withStorage(
-    storage =>
-      runImport(storage, importKinds[kind], source, {
-        settings,
-        dryRun,
-        onProgress: ({stage, rows, totalRows}) =>
-          console.error(
-            `${stage}: ${figure(rows)}${totalRows ? ` of ${figure(totalRows)}` : ''} rows`,
-          ),
-      }),
+    storage => runImport(storage, importKinds[kind], source, options),
     {mayCreate: true},
   );
   const rows = `${countOf(report.rows, 'row')} of ${kind}`;
   console.log(dryRun ? `Checked ${rows}: no faults. Nothing was changed.` : `Imported ${rows}.`);
-  if (report.alreadyCounted > 0) {
-    console.log(
-      `Already counted, as paid in the app or in the opening balance: ${report.alreadyCounted}.`,
-    );
-  }
-  if (report.ignoredColumns.length > 0) {
-    console.error(
-      `Ignored columns: ${report.ignoredColumns.map(name => JSON.stringify(name)).join(', ')}.`,
-    );
-  }
+  describeTally(report).forEach(line => console.log(line));
+  describeIgnored(report.ignoredColumns).forEach(line => console.error(line));
 }

@@ -5,7 +5,7 @@ import {withAccountNumber} from '../accounts/lock';
 import {byAccountNumber, byId} from '../http/params';
 import {found, Problem} from '../http/problem';
 import {route} from '../http/route';
-import {deviceInputSchema, devicesOf, macField, putDevice} from './putDevice';
+import {deviceInputSchema, macField, putDevice, removeDevice} from './putDevice';
 import {advance, findRefresh} from './refreshes';
 
 const deviceRoute = {
@@ -38,11 +38,7 @@ export const adminRoutes = [
     method: 'delete',
     summary: 'Remove a device and withdraw its refreshes',
     handle: ({params}, services) =>
-      withAccountNumber(services, params.number, async locked => {
-        const id = (await devicesOf(locked)).find(device => device.mac === params.mac)?.id ?? '';
-        await locked.tx.deleteFrom('refreshes').where('deviceId', '=', id).execute();
-        await locked.tx.deleteFrom('devices').where('id', '=', id).execute();
-      }),
+      withAccountNumber(services, params.number, locked => removeDevice(locked, params.mac)),
   }),
   route({
     method: 'post',

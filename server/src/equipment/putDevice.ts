@@ -52,3 +52,10 @@ export async function putDevice(
         .values({id: newId(), accountId: account.id, mac, ...facts})
         .execute());
 }
+
+/** Also withdraws its refreshes. A device that is already gone is no fault. */
+export async function removeDevice(locked: LockedAccount, mac: string): Promise<void> {
+  const id = (await devicesOf(locked)).find(device => device.mac === mac)?.id ?? '';
+  await locked.tx.deleteFrom('refreshes').where('deviceId', '=', id).execute();
+  await locked.tx.deleteFrom('devices').where('id', '=', id).execute();
+}

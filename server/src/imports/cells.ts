@@ -2,7 +2,21 @@
 import {parseDollars} from '../../../common/money';
 import {CellFault} from './faults';
 
-export type CellReader = (text: string, delimiter: string) => unknown;
+export type DateOrder = 'month-first' | 'day-first';
+
+/** What the file as a whole says about how to read a cell. */
+export interface CellStyle {
+  delimiter?: string;
+  dateOrder?: DateOrder;
+}
+
+export type CellReader = (text: string, style: CellStyle) => unknown;
+
+export const tidy = (cell: string) =>
+  cell
+    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/[\u00a0\u202f]/g, ' ')
+    .trim();
 
 export const text = (cell: string) => cell;
 
@@ -62,6 +76,12 @@ export function phoneLast4(cell: string): string {
   return digits.slice(-4).padStart(4, '0');
 }
 
+/** Whole cents as a database's four decimals, or a float such as 19.989999999999998, give them. */
+function withTwoDecimals(dollars: string): string {
+  const isFloat = /^\d+\.\d\d(0000|9999)\d*$|^\d(\.\d+)?E-0?1\d$/i.test(dollars);
+  return isFloat ? Number(dollars).toFixed(2) : dollars.replace(/(\.\d\d)0+$/, '$1');
+}
+
 /** Dollars, in cents. Parentheses, a minus on either side, or CR make it negative. */
 export function money(cell: string): number {
   const signed = cell
@@ -74,15 +94,14 @@ export function money(cell: string): number {
   }
   const negative = /^(?:\((.*)\)|-(.*)|(.*)(?:-|CR))$/i.exec(signed);
   const unsigned = negative ? negative.slice(1).join('') : signed.replace(/^\+/, '');
-  // Databases write money with four decimals.
-  const parsed = parseDollars(unsigned.replace(/(\.\d\d)00$/, '$1'));
+  const parsed = parseDollars(withTwoDecimals(unsigned.trim()));
   if ('problem' in parsed) {
     throw new CellFault(parsed.problem);
   }
   return negative ? 0 - parsed.cents : parsed.cents;
 }
 
-export function number(cell: string, delimiter: string): number {
+export function number(cell: string, {delimiter}: CellStyle = {}): number {
   const signed = cell.replace('\u2212', '-');
   // Semicolons come from spreadsheets whose decimal mark may be a comma.
   if (delimiter === ';' && /^-?\d{1,3},\d{3}$/.test(signed)) {

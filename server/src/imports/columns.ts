@@ -5,7 +5,8 @@ import {CellFault} from './faults';
 
 export interface Column<Value = unknown> {
   isRequired: boolean;
-  read(cell: string, delimiter: string): Value;
+  reader: cells.CellReader;
+  read(cell: string, style: cells.CellStyle): Value;
 }
 
 export type Columns = Record<string, Column>;
@@ -13,15 +14,19 @@ export type RowOf<Shape extends Columns> = {
   [Key in keyof Shape]: Shape[Key] extends Column<infer Value> ? Value : never;
 } & {line: number};
 
+/** How databases write an empty cell. `Null` is also a surname, so it is not among them. */
+export const isNull = (cell: string) => /^(NULL|null|\(null\)|\\N|)$/.test(cell);
+
 /** `rule` is the admin route's own schema for the field. */
 export function required<Value>(reader: cells.CellReader, rule: z.ZodType<Value>) {
   return {
     isRequired: true,
-    read(cell: string, delimiter: string) {
-      if (cell === '') {
+    reader,
+    read(cell: string, style: cells.CellStyle) {
+      if (isNull(cell)) {
         throw new CellFault('This needs a value.');
       }
-      const result = rule.safeParse(reader(cell, delimiter));
+      const result = rule.safeParse(reader(cell, style));
       if (!result.success) {
         throw new CellFault(result.error.issues[0]?.message);
       }
@@ -38,7 +43,9 @@ export function optional<Value>(
   const {read} = required(reader, rule);
   return {
     isRequired: false,
-    read: (cell, delimiter) => (/^(null|n\/a|\\N|-|)$/i.test(cell) ? null : read(cell, delimiter)),
+    reader,
+    read: (cell, style) =>
+      isNull(cell) || /^(null|n\/a|-)$/i.test(cell) ? null : read(cell, style),
   };
 }
 

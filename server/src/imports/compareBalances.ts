@@ -5,7 +5,7 @@ import type {Reader} from '../db/database';
 import * as cells from './cells';
 import {accountNumber, optional, required, type RowOf} from './columns';
 import {date} from './dateCells';
-import {readRows} from './readRows';
+import {readSoundRows} from './readRows';
 import {type Group, openSpool} from './spool';
 
 const columns = {
@@ -51,11 +51,12 @@ async function* differencesIn(db: Reader, groups: Theirs[]) {
 
 /** Each way in which the provider's file of balances differs from ours. */
 export async function* compareBalances(db: Reader, source: AsyncIterable<Buffer>) {
-  const spool = openSpool('accountNumber');
+  const spool = openSpool();
+  const part = {columns, groupBy: 'accountNumber', batchRows: 500};
   try {
-    await readRows(source, columns, spool.add);
-    for (const groups of spool.batches(500)) {
-      yield* differencesIn(db, groups as unknown as Theirs[]);
+    await readSoundRows(source, part, row => spool.add(part, row));
+    for (const batch of spool.batches()) {
+      yield* differencesIn(db, batch.get(part) as unknown as Theirs[]);
     }
     for await (const account of everyAccount(db)) {
       if (account.balanceCents !== 0 && !spool.has(account.accountNumber)) {

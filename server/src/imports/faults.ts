@@ -12,18 +12,24 @@ export interface Fault {
 /** A cell that cannot be read. The reader adds its line and column. */
 export class CellFault extends Error {}
 
+export const effectOfFaults = (rowsWritten: number) =>
+  rowsWritten
+    ? `It stopped after ${countOf(rowsWritten, 'row')}; it is safe to run again.`
+    : 'Nothing was changed.';
+
 export class FaultyFile extends Error {
   readonly faults: Fault[];
 
   /** `rowsWritten` is above zero only if the data changed between the check and the writing. */
   constructor(faults: Fault[], rowsWritten = 0) {
     const count = `${faults.length >= MAX_FAULTS ? 'at least ' : ''}${countOf(Math.min(faults.length, MAX_FAULTS), 'fault')}`;
-    const outcome = rowsWritten
-      ? `It stopped after ${countOf(rowsWritten, 'row')}; it is safe to run again.`
-      : 'Nothing was changed.';
-    super(`The file has ${count}. ${outcome}`);
+    super(`The file has ${count}. ${effectOfFaults(rowsWritten)}`);
     this.faults = faults.toSorted((a, b) => a.line - b.line).slice(0, MAX_FAULTS);
   }
+}
+
+export function refuseFile(line: number, message: string, column: string | null = null): never {
+  throw new FaultyFile([{line, column, message}]);
 }
 
 export const describeFault = ({line, column, message}: Fault) =>

@@ -5,8 +5,11 @@ import {route} from '../http/route';
 import {perServer} from '../services';
 import {describeFault, FaultyFile} from './faults';
 import {importKindNames, importKinds} from './kinds';
+import {readNightlyLoad} from './nightlyLoad';
+import type {Progress} from './progress';
 import {fileTooLarge, MAX_FILE_BYTES} from './records';
-import {importReportSchema, type Progress, runImport} from './runImport';
+import {importReportSchema} from './report';
+import {runImport} from './runImport';
 
 const MAX_IMPORTS_AT_ONCE = 4;
 const JSON_LINES = 'application/x-ndjson';
@@ -22,6 +25,13 @@ function toProblem(error: unknown): never {
 }
 
 export const imports: Feature = {
+  gauges: {
+    last_good_load_timestamp_seconds: {
+      help: 'When a load last brought in new files and left none out, or 0 if none has.',
+      read: async ({db, clock}) =>
+        ((await readNightlyLoad(db.read, clock())).succeededAt ?? 0) / 1000,
+    },
+  },
   routes: [
     route({
       method: 'post',

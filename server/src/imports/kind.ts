@@ -5,6 +5,7 @@ import {Problem} from '../http/problem';
 import type {Work} from '../services';
 import {columnName, type Columns, type RowOf} from './columns';
 import type {Fault} from './faults';
+import {giveWay} from './giveWay';
 import type {Group} from './spool';
 
 /** What one batch of rows came to. */
@@ -35,6 +36,7 @@ export class Findings {
 
   /** Runs an admin route's rule, and records its refusal against this row. */
   async attempt(row: {line: number}, work: () => Promise<unknown>): Promise<void> {
+    await giveWay();
     try {
       await work();
     } catch (error) {
@@ -92,7 +94,7 @@ type WriteContext = Context & Work;
 export interface ImportKind<Shape extends Columns = Columns> {
   columns: Shape;
   /** Rows that share this column are written in one transaction. It is their group's key. */
-  groupBy?: string;
+  groupBy: string;
   /** About as many rows as can be written in 20 ms, which is how long a payment may wait. */
   batchRows: number;
   /** For a kind in which an account costs far more than a row. */
@@ -102,8 +104,9 @@ export interface ImportKind<Shape extends Columns = Columns> {
   check?(groups: Group<RowOf<Shape>>[], context: Context & {db: Reader}): Promise<void>;
 }
 
-export const importKind = <Shape extends Columns>(kind: ImportKind<Shape>) =>
-  kind as unknown as ImportKind;
+export const importKind = <Shape extends Columns>(
+  kind: Omit<ImportKind<Shape>, 'groupBy'> & {groupBy?: string},
+) => ({groupBy: 'accountNumber', ...kind}) as unknown as ImportKind;
 
 /** A `write` that takes one account at a time, under its lock. */
 export function byAccount<Row extends {line: number}>(

@@ -11,6 +11,8 @@ declare module '../db/tables' {
       succeededAt: number | null;
       /** The good load of an earlier night, which shows that loads come nightly. */
       succeededBeforeAt: number | null;
+      /** The first good load of the latest night. */
+      nightBeganAt: number | null;
     };
   }
 }

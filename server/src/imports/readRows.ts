@@ -1,103 +1,91 @@
-import {columnName, type Columns} from './columns';
-import {CellFault, type Fault, FaultyFile, MAX_FAULTS} from './faults';
-import {findHeader, type Header, NOT_UTF8} from './header';
+import {controlTotals} from './controlTotals';
+import {type Fault, FaultyFile, MAX_FAULTS, refuseFile} from './faults';
+import {findHeader} from './header';
+import type {Layout, Part} from './layout';
 import {forEachRecord, textOf} from './records';
+import {isTotalRow, type Reading, type Row, rowReader} from './rowReader';
 
-const REMEMBERED_CELLS = 10_000;
+/** What the clients of SQL Server, PostgreSQL and Oracle print after a query's rows. */
+const QUERY_FOOTER =
+  /^(\([\d,]+ row(s|\(s\))?( affected)?\)|[\d,]+ rows? selected\.?|Completion time: .*)$/i;
 
-export type Row = Record<string, unknown> & {line: number};
+const isBlankOrRule = (cell: string) => /^[\s=+-]*$/.test(cell);
 
-/** Dates and amounts repeat down a column, so each distinct cell is read once. */
-function cellReader({key, index, column}: Header['placed'][number], delimiter: string) {
-  const known = new Map<string, unknown>();
-  function read(slice: string): unknown {
-    let value = known.get(slice);
-    if (value === undefined) {
-      // A copy, since a remembered slice would keep its whole piece of the file in memory.
-      const cell = Buffer.from(slice).toString();
-      if (cell.includes('\uFFFD')) {
-        throw new CellFault(NOT_UTF8);
-      }
-      value = column.read(
-        cell
-          .replace(/[\u200b\ufeff]/g, '')
-          .replace(/[\u00a0\u202f]/g, ' ')
-          .trim(),
-        delimiter,
-      );
-      if (known.size === REMEMBERED_CELLS) {
-        known.clear();
-      }
-      known.set(cell, value);
-    }
-    return value;
-  }
-  return {key, index, read};
-}
+const isDecoration = (cells: string[]) =>
+  cells.findLastIndex(cell => !isBlankOrRule(cell)) <= 0 &&
+  (isBlankOrRule(cells[0]!) || QUERY_FOOTER.test(cells[0]!.trim()));
 
-/** True when an unquoted delimiter has pushed this row's cells out of their columns. */
-const spillsOver = (cells: string[], width: number) =>
-  cells.length > width &&
-  (cells.slice(width).some(cell => cell.trim()) ||
-    /(^|\0)[($-]*\d{1,3}\0\d{3}(\.\d+)?\)?\0/.test(cells.join('\0')));
-
-const quoted = (cell: string) => JSON.stringify(cell.length > 40 ? `${cell.slice(0, 40)}…` : cell);
-
-function rowReader(header: Header, faults: Fault[]) {
-  const readers = header.placed.map(placed => cellReader(placed, header.delimiter));
-  return (cells: string[], line: number): Row | null => {
-    const repeatsHeader = readers.every(({index}) => cells[index] === header.cells[index]);
-    if (repeatsHeader || cells.every(cell => cell.trim() === '')) {
-      return null;
-    }
-    if (spillsOver(cells, header.cells.length)) {
-      const message = `This line has ${cells.length} cells and the header has ${header.cells.length}. A value with ${JSON.stringify(header.delimiter)} in it needs quotes.`;
-      faults.push({line, column: null, message});
-      return null;
-    }
-    const row: Row = {line};
-    for (const {key, index, read} of readers) {
-      const cell = cells[index] ?? '';
-      try {
-        row[key] = read(cell);
-      } catch (error) {
-        if (!(error instanceof CellFault)) {
-          throw error;
-        }
-        const message = cell.trim() ? `${quoted(cell)}: ${error.message}` : error.message;
-        faults.push({line, column: columnName(key), message});
-      }
-    }
-    return faults.length > 0 ? null : row;
-  };
-}
-
-/** Hands over each row of a CSV file, and returns the columns that it has no use for. */
-export async function readRows(
+/**
+ * Hands over each row of a CSV file, sound or not, and returns the columns that it has no use for.
+ * A fault that puts the whole file in doubt is thrown.
+ */
+export async function readRows<Each extends Part>(
   source: AsyncIterable<Buffer>,
-  columns: Columns,
-  take: (row: Row) => void,
-): Promise<string[]> {
-  const text = textOf(source);
-  const head = (await text.next()).value ?? '';
-  const faults: Fault[] = [];
-  let records = 0;
+  layout: Layout<Each>,
+  take: (reading: Reading<Each>) => void,
+) {
+  const {pieces, endsMidLine} = textOf(source, layout.encoding);
   try {
-    const header = findHeader(head, columns);
-    const readRow = rowReader(header, faults);
-    await forEachRecord(head, text, header.delimiter, (cells, line) => {
-      const row = (records += 1) > header.depth && readRow(cells, line);
-      if (row) {
-        take(row);
-      } else if (faults.length >= MAX_FAULTS) {
-        throw new FaultyFile(faults);
+    const head = (await pieces.next()).value ?? '';
+    const header = findHeader(head, layout);
+    const {read, placed} = rowReader(layout, header);
+    const totals = controlTotals(placed);
+    const repeatsHeader = (cells: string[]) =>
+      placed.every(({index}) => cells[index] === header.cells[index]);
+    let records = 0;
+    let rows = 0;
+    let totalLine = 0;
+    let last: {cells: string[]; line: number; faults?: Fault[]} | undefined;
+
+    await forEachRecord(head, pieces, header.delimiter, (cells, line) => {
+      last = undefined;
+      if ((records += 1) <= header.depth || isDecoration(cells) || repeatsHeader(cells)) {
+        return;
       }
+      const readings = read(cells, line);
+      if (readings[0] && isTotalRow(cells, readings[0])) {
+        totalLine = line;
+        return totals.requireTotal(cells, line);
+      }
+      if (totalLine) {
+        refuseFile(totalLine, 'A Total row must close the file, and rows follow this one.');
+      }
+      rows += 1;
+      last = {cells, line, faults: readings[0]?.faults};
+      totals.add(cells);
+      readings.forEach(take);
     });
-    if (faults.length > 0) {
-      throw new FaultyFile(faults);
+
+    if (last && endsMidLine()) {
+      totals.requireWholeAmount(last.cells, last.line);
+      if (last.faults && last.cells.length < header.cells.length) {
+        const {message, column} = last.faults[0]!;
+        refuseFile(last.line, `${message} The file seems cut short here.`, column);
+      }
     }
-    return header.ignored;
+    return {rows, ignoredColumns: header.ignored};
   } finally {
-    await text.return();
+    await pieces.return();
   }
+}
+
+/** Reads a file in our own format, and throws unless every row is sound. */
+export async function readSoundRows(
+  source: AsyncIterable<Buffer>,
+  part: Part,
+  take: (row: Row) => void,
+) {
+  const found: Fault[] = [];
+  const result = await readRows(source, {parts: [part]}, ({row, faults}) => {
+    if (faults && found.push(...faults) >= MAX_FAULTS) {
+      throw new FaultyFile(found);
+    }
+    if (found.length === 0) {
+      take(row);
+    }
+  });
+  if (found.length > 0) {
+    throw new FaultyFile(found);
+  }
+  return result;
 }

@@ -3,7 +3,7 @@ import {Readable} from 'node:stream';
 import {setImmediate} from 'node:timers/promises';
 import Papa from 'papaparse';
 import {Problem} from '../http/problem';
-import {FaultyFile} from './faults';
+import {refuseFile} from './faults';
 
 export const MAX_FILE_BYTES = 2 * 1024 ** 3;
 const MAX_RECORD_CHARACTERS = 64 * 1024;
@@ -11,27 +11,57 @@ const MAX_RECORD_CHARACTERS = 64 * 1024;
 export const fileTooLarge = () =>
   new Problem(413, 'too_large', 'The file is over the limit of 2 GiB. Split it by account.');
 
+/** Passes each piece of a text on, unless a line is too long to be worth parsing. */
+function lineLimiter() {
+  let line = 1;
+  let carried = 0;
+  return (piece: string) => {
+    for (let start = 0; ; line += 1) {
+      const end = piece.indexOf('\n', start);
+      carried += (end < 0 ? piece.length : end) - start;
+      if (carried > MAX_RECORD_CHARACTERS) {
+        refuseFile(line, 'This line is over the limit of 65,536 characters.');
+      }
+      if (end < 0) {
+        return piece;
+      }
+      start = end + 1;
+      carried = 0;
+    }
+  };
+}
+
 /** The text, with `\n` for every line ending. The first piece is long enough to hold the header. */
-export async function* textOf(source: AsyncIterable<Buffer>) {
-  const decoder = new TextDecoder();
-  let bytes = 0;
-  let text = '';
-  for await (const piece of source) {
-    bytes += piece.length;
-    if (bytes > MAX_FILE_BYTES) {
-      throw fileTooLarge();
-    }
-    text += decoder.decode(piece, {stream: true});
-    if (text.length > MAX_RECORD_CHARACTERS) {
-      // A final `\r` may be half of a line ending.
-      const end = text.length - Number(text.endsWith('\r'));
-      yield text.slice(0, end).replace(/\r\n?/g, '\n');
-      text = text.slice(end);
-      // A fast upload never waits, and would keep other requests out.
-      await setImmediate();
-    }
+export function textOf(source: AsyncIterable<Buffer>, encoding?: string) {
+  const decoder = new TextDecoder(encoding);
+  const limited = lineLimiter();
+  let lastCharacter = '\n';
+  function finished(text: string) {
+    const piece = text.replace(/\r\n?/g, '\n');
+    lastCharacter = piece.at(-1) ?? lastCharacter;
+    return limited(piece);
   }
-  yield `${text + decoder.decode()}\n`.replace(/\r\n?/g, '\n');
+  async function* pieces() {
+    let bytes = 0;
+    let text = '';
+    for await (const piece of source) {
+      bytes += piece.length;
+      if (bytes > MAX_FILE_BYTES) {
+        throw fileTooLarge();
+      }
+      text += decoder.decode(piece, {stream: true});
+      if (text.length > MAX_RECORD_CHARACTERS) {
+        // A final `\r` may be half of a line ending.
+        const end = text.length - Number(text.endsWith('\r'));
+        yield finished(text.slice(0, end));
+        text = text.slice(end);
+        // A fast upload never waits, and would keep other requests out.
+        await setImmediate();
+      }
+    }
+    yield `${finished(text + decoder.decode())}\n`;
+  }
+  return {pieces: pieces(), endsMidLine: () => lastCharacter !== '\n'};
 }
 
 export const splitRecords = (text: string, delimiter: string, count: number) =>
@@ -46,19 +76,16 @@ function unpadded(cells: string[], delimiter: string): string[] {
   return splitRecords(line, delimiter, 1)[0] ?? cells;
 }
 
-/** Hands over each record with the line that it starts on. `take` may throw to stop. */
+/** Hands over each record with its first line and its count of lines. `take` may throw to stop. */
 export function forEachRecord(
   head: string,
   rest: AsyncIterable<string>,
   delimiter: string,
-  take: (cells: string[], line: number) => void,
+  take: (cells: string[], line: number, height: number) => void,
 ): Promise<void> {
   let line = 1;
   let characters = 0;
   let hasQuotes = false;
-  function refuse(message: string): never {
-    throw new FaultyFile([{line, column: null, message}]);
-  }
   const source = Readable.from(
     (async function* () {
       yield head;
@@ -75,13 +102,20 @@ export function forEachRecord(
       chunk({data, errors: [misquoted], meta}) {
         data.forEach((cells, index) => {
           if (index === misquoted?.row) {
-            refuse('A quote opens here and is never closed. Inside quotes, write a quote twice.');
+            refuseFile(
+              line,
+              'A quote opens here and is never closed. Inside quotes, write a quote twice.',
+            );
           }
-          take(hasQuotes ? unpadded(cells, delimiter) : cells, line);
-          line += hasQuotes ? cells.join().split('\n').length : 1;
+          const height = hasQuotes ? cells.join().split('\n').length : 1;
+          take(hasQuotes ? unpadded(cells, delimiter) : cells, line, height);
+          line += height;
         });
         if (characters - meta.cursor > MAX_RECORD_CHARACTERS) {
-          refuse('A quote opens here and is never closed, or the line is over 65,536 characters.');
+          refuseFile(
+            line,
+            'A quote opens here and is never closed, or the line is over 65,536 characters.',
+          );
         }
       },
       complete: () => resolve(),

@@ -1,6 +1,6 @@
 import Sqlite from 'better-sqlite3';
-import {FaultyFile} from './faults';
-import type {Row} from './readRows';
+import {refuseFile} from './faults';
+import type {Row} from './rowReader';
 
 const MAX_GROUP_ROWS = 20_000;
 const RUN_ROWS = 500;
@@ -11,71 +11,100 @@ export interface Group<Item = Row> {
   rows: [Item, ...Item[]];
 }
 
-/** Holds a file's rows on disk, and gives them back by group, whatever order they came in. */
-export function openSpool(groupBy: string) {
+/** A stream of rows that all have the same fields. */
+interface Source {
+  groupBy: string;
+  batchRows: number;
+  batchGroups?: number;
+}
+
+/** A group is held in memory whole, and written in one transaction. */
+export function requireFewRows(key: string, count: number, line: number): void {
+  if (count > MAX_GROUP_ROWS) {
+    refuseFile(line, `The file has over ${MAX_GROUP_ROWS} rows for ${key}. Split it by date.`);
+  }
+}
+
+/** Holds rows on disk, and gives them back by group, whatever order or file they came in. */
+export function openSpool<Each extends Source>() {
   // With no name, SQLite makes a temporary file that even a kill does not leave behind.
   const db = new Sqlite('');
   db.exec(`pragma journal_mode = off; pragma cache_size = -16000;
-    create table runs (key text, line integer, rows text, primary key (key, line)) without rowid;
+    create table runs (key text, source integer, line integer, rows text,
+      primary key (key, source, line)) without rowid;
     begin`);
-  const insert = db.prepare('insert into runs values (?, ?, ?)');
-  const select = db.prepare<[], [string, string]>('select key, rows from runs order by 1, line');
+  const insert = db.prepare('insert into runs values (?, ?, ?, ?)');
+  const select = db.prepare<[], [string, number, string]>(
+    'select key, source, rows from runs order by key, source, line',
+  );
   const lookUp = db.prepare('select 1 from runs where key = ?');
-  let fields: string[] | undefined;
-  let run: {key: string; line: number; values: unknown[]} | undefined;
+  const sources: {source: Each; fields: string[]}[] = [];
+  const ids = new Map<Each, number>();
+  let run: {key: string; id: number; line: number; values: unknown[]} | undefined;
 
   function flush() {
     if (run) {
-      insert.run(run.key, run.line, JSON.stringify(run.values));
+      insert.run(run.key, run.id, run.line, JSON.stringify(run.values));
       run = undefined;
     }
   }
 
-  function unpack(packed: string, rows: Row[]) {
+  function unpack(packed: string, fields: string[], {key, rows}: Group) {
     const values: unknown[] = JSON.parse(packed);
     for (let at = 0; at < values.length;) {
       const row = {} as Row;
-      for (const field of fields!) {
+      for (const field of fields) {
         row[field] = values[at++];
       }
-      if (rows.push(row) > MAX_GROUP_ROWS) {
-        const message = `One account has over ${MAX_GROUP_ROWS} rows. Split the file by date.`;
-        throw new FaultyFile([{line: row.line, column: null, message}]);
-      }
+      requireFewRows(key, rows.push(row), row.line);
     }
   }
 
+  const shareOfBatch = ({batchRows, batchGroups = batchRows}: Each, {rows}: Group) =>
+    rows.length && Math.max(rows.length / batchRows, 1 / batchGroups);
+
   return {
-    add(row: Row) {
-      const key = row[groupBy] as string;
-      fields ??= Object.keys(row).filter(field => field !== groupBy);
-      if (run?.key !== key || run.values.length >= RUN_ROWS * fields.length) {
+    add(source: Each, row: Row) {
+      if (!ids.has(source)) {
+        ids.set(source, sources.length);
+        sources.push({source, fields: Object.keys(row).filter(field => field !== source.groupBy)});
+      }
+      const id = ids.get(source)!;
+      const {fields} = sources[id]!;
+      const key = row[source.groupBy] as string;
+      if (run?.key !== key || run.id !== id || run.values.length >= RUN_ROWS * fields.length) {
         flush();
       }
-      run ??= {key, line: row.line, values: []};
+      run ??= {key, id, line: row.line, values: []};
       for (const field of fields) {
         run.values.push(row[field]);
       }
     },
 
-    /** Whole groups, about `rowCount` rows at a time. */
-    *batches(rowCount: number, groupCount = rowCount): Generator<Group[]> {
+    /** Each batch has all that every source holds for its keys. */
+    *batches(): Generator<Map<Each, Group[]>> {
       flush();
-      let batch: Group[] = [];
-      let held = 0;
-      for (const [key, packed] of select.raw().iterate()) {
-        const last = batch.at(-1);
-        if (last?.key !== key) {
-          held += last?.rows.length ?? 0;
-          if (held >= rowCount || batch.length === groupCount) {
-            yield batch;
-            [batch, held] = [[], 0];
-          }
-          batch.push({key, rows: [] as unknown as Group['rows']});
+      let batch = new Map<Each, Group[]>();
+      let fullness = 0;
+      let lastKey: string | undefined;
+      for (const [key, id, packed] of select.raw().iterate()) {
+        if (key !== lastKey && fullness >= 1) {
+          yield batch;
+          [batch, fullness] = [new Map(), 0];
         }
-        unpack(packed, batch.at(-1)!.rows);
+        lastKey = key;
+        const {source, fields} = sources[id]!;
+        const groups = batch.get(source) ?? [];
+        if (groups.at(-1)?.key !== key) {
+          groups.push({key, rows: [] as unknown as Group['rows']});
+          batch.set(source, groups);
+        }
+        const group = groups.at(-1)!;
+        fullness -= shareOfBatch(source, group);
+        unpack(packed, fields, group);
+        fullness += shareOfBatch(source, group);
       }
-      if (batch.length > 0) {
+      if (batch.size > 0) {
         yield batch;
       }
     },
@@ -84,3 +113,5 @@ export function openSpool(groupBy: string) {
     close: () => db.close(),
   };
 }
+
+export type Spool<Each extends Source> = ReturnType<typeof openSpool<Each>>;

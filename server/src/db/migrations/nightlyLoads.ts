@@ -9,9 +9,20 @@ export const nightlyLoads: Migration = async ({db, addTable}) => {
       leasedUntil: 'instant?',
       succeededAt: 'instant?',
       succeededBeforeAt: 'instant?',
+      nightBeganAt: 'instant?',
     },
     {primary: ['id']},
   );
   await db.deleteFrom('nightly_load').execute();
   await db.insertInto('nightly_load').values({id: 1}).execute();
+  await addTable(
+    'loaded_files',
+    {pathHash: 'id', digest: 'id', modifiedAt: 'instant', rejectedAt: 'instant?'},
+    {primary: ['pathHash']},
+  );
+  await addTable(
+    'left_out_accounts',
+    {accountNumber: 'word', leftOutAt: 'instant'},
+    {primary: ['accountNumber']},
+  );
 };

@@ -3,7 +3,13 @@ import {centerFactsSchema} from '../../../../common/centers';
 import {referenceField} from '../../../../common/fields';
 import {appointmentInputSchema, putAppointment} from '../../appointments/putAppointment';
 import {putCenter} from '../../centers/putCenter';
-import {deviceInputSchema, devicesOf, macField, putDevice} from '../../equipment/putDevice';
+import {
+  deviceInputSchema,
+  devicesOf,
+  macField,
+  putDevice,
+  removeDevice,
+} from '../../equipment/putDevice';
 import {parseInput} from '../../http/problem';
 import {withOffset} from '../../time';
 import * as cells from '../cells';
@@ -22,11 +28,16 @@ export const devices = importKind({
     online: required(cells.flag, device.online),
     label: optional(cells.text, device.label),
     managementAddress: optional(cells.text, device.managementAddress),
+    removed: optional(cells.flag, z.boolean()),
   },
   batchRows: 50,
   write: byAccount(async (locked, rows, {settings, findings}) => {
     const known = await devicesOf(locked);
     for (const row of findings.distinct(rows, 'mac')) {
+      if (row.removed) {
+        await findings.attempt(row, () => removeDevice(locked, row.mac));
+        continue;
+      }
       const stored = known.find(each => each.mac === row.mac);
       await findings.attempt(row, () =>
         putDevice(locked, settings, row.mac, {

@@ -13,8 +13,8 @@ import {byAccount, type Findings, importKind} from '../kind';
 import type {Group} from '../spool';
 
 const plan = cycleInputSchema.shape;
-const allowance: cells.CellReader = (cell, delimiter) =>
-  /^unlimited$/i.test(cell) ? 0 : cells.number(cell, delimiter);
+const allowance: cells.CellReader = (cell, style) =>
+  /^unlimited$/i.test(cell) ? 0 : cells.number(cell, style);
 
 export const cycles = importKind({
   columns: {
