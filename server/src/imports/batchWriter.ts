@@ -11,9 +11,6 @@ const PAUSE_MS = 4;
 /** Rows that share a transaction, in the order that they are written. */
 export type Batch = [kind: ImportKind, groups: Group[]][];
 
-/** `check` keeps nothing, and `write` is for rows that have passed it. */
-export type Step = 'check' | 'write' | 'checkAndWrite';
-
 class Rollback extends Error {}
 
 export const rowsIn = (batch: Batch) =>
@@ -26,34 +23,41 @@ export function batchWriter(
 ) {
   let pause: Promise<void> | undefined;
 
-  async function run(batch: Batch, step: Step, reader: Reader, tx?: Tx) {
-    const now = clock();
-    const found: Findings[] = [];
-    for (const [kind, groups] of batch) {
-      const findings = new Findings(kind.columns);
-      const context = {...shared, now, findings};
-      found.push(findings);
-      if (step !== 'write') {
-        await kind.check?.(groups, {...context, db: reader});
-      }
-      if (tx && (step !== 'check' || !kind.check) && findings.faults.length === 0) {
-        await kind.write(groups, {...context, tx});
-      }
-    }
-    return found;
+  const contextFor = (kind: ImportKind) => ({
+    ...shared,
+    now: clock(),
+    findings: new Findings(kind.columns),
+  });
+
+  async function checkOnly([kind, groups]: Batch[number], reader: Reader): Promise<Findings> {
+    const context = contextFor(kind);
+    await kind.check!(groups, {...context, db: reader});
+    return context.findings;
   }
 
-  return async (batch: Batch, step: Step): Promise<Findings[]> => {
-    if (step === 'check' && batch.every(([kind]) => kind.check)) {
+  async function write([kind, groups]: Batch[number], tx: Tx): Promise<Findings> {
+    const context = contextFor(kind);
+    await kind.write(groups, {...context, tx});
+    return context.findings;
+  }
+
+  return async (batch: Batch, stage: 'checking' | 'writing'): Promise<Findings[]> => {
+    // A check writes what later kinds must see, and rolls it back.
+    const needsWrite = (each: Batch[number]) =>
+      stage === 'writing' || each !== batch.at(-1) || !each[0].check;
+    if (!batch.some(needsWrite)) {
       await setImmediate();
-      return run(batch, step, db.read);
+      return [await checkOnly(batch[0]!, db.read)];
     }
     let found: Findings[] = [];
     await pause;
     await db
       .write(async tx => {
-        found = await run(batch, step, tx, tx);
-        if (step === 'check' || found.some(({faults}) => faults.length > 0)) {
+        found = [];
+        for (const each of batch) {
+          found.push(await (needsWrite(each) ? write : checkOnly)(each, tx));
+        }
+        if (stage === 'checking' || found.some(({faults}) => faults.length > 0)) {
           throw new Rollback();
         }
       })

@@ -108,6 +108,9 @@ export const importKind = <Shape extends Columns>(
   kind: Omit<ImportKind<Shape>, 'groupBy'> & {groupBy?: string},
 ) => ({groupBy: 'accountNumber', ...kind}) as unknown as ImportKind;
 
+/** Each such row takes queries of its own, and on SQLite a payment waits for all of them. */
+const MAX_ROWS_ONE_BY_ONE = 500;
+
 /** A `write` that takes one account at a time, under its lock. */
 export function byAccount<Row extends {line: number}>(
   write: (locked: LockedAccount, rows: Group<Row>['rows'], context: Context) => Promise<void>,
@@ -115,7 +118,11 @@ export function byAccount<Row extends {line: number}>(
   return async (groups: Group<Row>[], context: WriteContext) => {
     for (const group of groups) {
       const account = await findAccountByNumber(context.tx, group.key);
-      if (account) {
+      const tooMany = group.rows[MAX_ROWS_ONE_BY_ONE];
+      if (tooMany) {
+        const message = `The file has over ${MAX_ROWS_ONE_BY_ONE} rows for ${group.key}. Split it by date.`;
+        context.findings.fault(tooMany, '', message);
+      } else if (account) {
         await write(await lockAccount(context, account.id), group.rows, context);
       } else {
         context.findings.unknownAccount(group);

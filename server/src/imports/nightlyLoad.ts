@@ -1,4 +1,8 @@
+import {HOUR} from '../../../common/dates';
 import type {Reader} from '../db/database';
+
+/** How long notices wait for a file that is unfinished or cannot be read. */
+const WAIT_FOR_FILES = 6 * HOUR;
 
 declare module '../db/tables' {
   interface Tables {
@@ -13,11 +17,17 @@ declare module '../db/tables' {
       succeededBeforeAt: number | null;
       /** The first good load of the latest night. */
       nightBeganAt: number | null;
+      /** Since when loads have had to leave a whole file out. */
+      incompleteSince: number | null;
     };
   }
 }
 
 export async function readNightlyLoad(db: Reader, now: number) {
   const state = await db.selectFrom('nightly_load').selectAll().executeTakeFirstOrThrow();
-  return {...state, isRunning: (state.leasedUntil ?? 0) > now};
+  return {
+    ...state,
+    isRunning: (state.leasedUntil ?? 0) > now,
+    awaitsFiles: now < (state.incompleteSince ?? -Infinity) + WAIT_FOR_FILES,
+  };
 }

@@ -24,21 +24,21 @@ export function runImport(
   const spool = openSpool<ImportKind>();
   const writeBatch = batchWriter(storage, {settings});
 
-  async function pass(step: 'check' | 'write', progress: Progress) {
-    beginStage(progress, step === 'check' ? 'checking' : 'writing');
+  async function pass(stage: 'checking' | 'writing', progress: Progress) {
+    beginStage(progress, stage);
     const faults: Fault[] = [];
     const tally = emptyTally();
     for (const [...batch] of spool.batches()) {
-      const findings = (await writeBatch(batch, step))[0]!;
+      const findings = (await writeBatch(batch, stage))[0]!;
       faults.push(...findings.faults.slice(0, MAX_FAULTS));
-      if (faults.length >= (step === 'write' ? 1 : MAX_FAULTS)) {
+      if (faults.length >= (stage === 'writing' ? 1 : MAX_FAULTS)) {
         break;
       }
       addToTally(tally, findings);
       progress.rows += rowsIn(batch);
     }
     if (faults.length > 0) {
-      throw new FaultyFile(faults, step === 'write' ? progress.rows : 0);
+      throw new FaultyFile(faults, stage === 'writing' ? progress.rows : 0);
     }
     return tally;
   }
@@ -48,7 +48,7 @@ export function runImport(
       spool.add(kind, row);
       progress.rows += 1;
     });
-    const checked = await pass('check', progress);
-    return {...read, ...(dryRun ? checked : await pass('write', progress)), dryRun};
+    const checked = await pass('checking', progress);
+    return {...read, ...(dryRun ? checked : await pass('writing', progress)), dryRun};
   }).finally(spool.close);
 }

@@ -10,6 +10,7 @@ export const nightlyLoads: Migration = async ({db, addTable}) => {
       succeededAt: 'instant?',
       succeededBeforeAt: 'instant?',
       nightBeganAt: 'instant?',
+      incompleteSince: 'instant?',
     },
     {primary: ['id']},
   );

@@ -99,6 +99,8 @@ export const usage = importKind({
     const {tx, findings} = work;
     const byNumber = new Map(groups.map(group => [group.key, group]));
     const accounts = await lockAccounts(work, [...byNumber.keys()]);
+    const known = new Set(accounts.map(({account}) => account.accountNumber));
+    groups.filter(({key}) => !known.has(key)).forEach(group => findings.unknownAccount(group));
     await putReadings(
       tx,
       accounts.map(locked => ({

@@ -25,6 +25,17 @@ async function recordGoodLoad({tx, now}: Work): Promise<void> {
     .execute();
 }
 
+/** Says whether notices must still wait for a file. */
+async function awaitsFiles({tx, now}: Work, {files}: LoadReport): Promise<boolean> {
+  const isIncomplete = files.some(({state}) => state === 'unfinished' || state === 'faulty');
+  const {incompleteSince} = await readNightlyLoad(tx, now);
+  await tx
+    .updateTable('nightly_load')
+    .set({incompleteSince: isIncomplete ? (incompleteSince ?? now) : null})
+    .execute();
+  return (await readNightlyLoad(tx, now)).awaitsFiles;
+}
+
 const listed = (names: string[]) =>
   names.slice(0, NAMES_IN_ALERT).join(', ') + (names.length > NAMES_IN_ALERT ? ' and others' : '');
 
@@ -49,6 +60,7 @@ async function alertOfRejects(work: Work, files: NightFile[]): Promise<void> {
 
 export async function closeNight(storage: Storage, night: Night, report: LoadReport) {
   const {db, clock} = storage;
+  const isWhole = report.outcome === 'loaded';
   const loaded = filesThatAre(night.files, 'loaded');
   const withRejects = loaded.filter(file => file.rejectedLines.size > 0);
   for (const file of withRejects) {
@@ -69,19 +81,14 @@ export async function closeNight(storage: Storage, night: Night, report: LoadRep
     });
   }
   await alertOfFiles(storage, report);
-  if (filesThatAre(night.files, 'unfinished').length === 0) {
+  if (!(await db.write(tx => awaitsFiles({tx, now: clock()}, report)))) {
     night.progress.stage = 'notifying';
     await finishNightlyWork(storage);
   }
   // This comes last, so that a load which is killed at any point is simply done again.
   await db.write(async tx => {
     const work = {tx, now: clock()};
-    const isWhole = report.outcome === 'loaded';
-    // Rows may have been rejected only for want of the file that is missing.
-    await rememberLoaded(
-      work,
-      loaded.filter(file => isWhole || !withRejects.includes(file)),
-    );
+    await rememberLoaded(work, loaded, {isWhole});
     if (isWhole && loaded.some(file => !isRejectsFile(file.name))) {
       await recordGoodLoad(work);
     }

@@ -26,19 +26,19 @@ const withFaults = (files: NightFile[]) => files.filter(({report}) => report.fau
 
 /** Returns how many rows were written. */
 async function loadRows(storage: Storage, night: Night, options: LoadOptions): Promise<number> {
-  const {settings, dryRun, skipFaulty} = options;
+  const {dryRun, skipFaulty} = options;
   for (const file of filesThatAre(night.files, 'waiting')) {
     await readNightFile(night, file);
   }
   if (skipFaulty && !dryRun) {
-    return passOver(storage, night, 'checkAndWrite', settings);
+    return passOver(storage, night, 'writing', options);
   }
   // Without a file that cannot be read, the others would show faults that are not theirs.
   if (skipFaulty || filesThatAre(night.files, 'faulty').length === 0) {
-    await passOver(storage, night, 'check', settings);
+    await passOver(storage, night, 'checking', options);
   }
   const mayWrite = !dryRun && withFaults(night.files).length === 0;
-  return mayWrite ? passOver(storage, night, 'write', settings) : 0;
+  return mayWrite ? passOver(storage, night, 'writing', options) : 0;
 }
 
 /** Gives each file its last state, and says how the load as a whole came out. */

@@ -6,6 +6,7 @@ import type {Reader} from '../../db/database';
 import type {Work} from '../../services';
 import type {FoundFile} from './folder';
 import type {FileRule} from './mapping';
+import {isRejectsFile} from './rejects';
 import {newFileReport, type NightFile} from './report';
 
 declare module '../../db/tables' {
@@ -20,6 +21,9 @@ declare module '../../db/tables' {
     };
   }
 }
+
+/** Stands in for a digest, and matches none. */
+const READ_AGAIN = 'read again';
 
 const pathHash = (file: FoundFile) => createHash('sha256').update(file.path).digest('hex');
 const modifiedAt = (file: FoundFile) => Math.floor(file.stats.mtimeMs);
@@ -64,18 +68,22 @@ export async function sortOutLoaded(db: Reader, found: FoundFile[]): Promise<Nig
     }
     const finishedState = begun.has(file.rule) ? 'waiting' : 'unchanged';
     const report = newFileReport(file.name, file.isUnfinished ? 'unfinished' : finishedState);
-    return {...file, digest, report, rejectedLines: new Set()};
+    const isRetry =
+      isRejectsFile(file.name) ||
+      Boolean(known?.rejectedAt && [digest, READ_AGAIN].includes(known.digest));
+    return {...file, digest, isRetry, report, rejectedLines: new Set()};
   });
 }
 
-export const rememberLoaded = ({tx, now}: Work, files: NightFile[]) =>
+export const rememberLoaded = ({tx, now}: Work, files: NightFile[], {isWhole = true}) =>
   replaceRows(
     tx,
     'loaded_files',
     ['pathHash', 'digest', 'modifiedAt', 'rejectedAt'],
     files.flatMap(file => [
       pathHash(file),
-      file.digest,
+      // Rows may have been rejected only for want of the file that was missing.
+      isWhole || file.rejectedLines.size === 0 ? file.digest : READ_AGAIN,
       modifiedAt(file),
       file.rejectedLines.size > 0 ? now : null,
     ]),

@@ -2,7 +2,7 @@
 // a dry run's bills can see its accounts, and a kill never leaves a bill without its payment.
 import type {SnmpSettings} from '../../equipment/settings';
 import type {Storage} from '../../services';
-import {batchWriter, rowsIn, type Step} from '../batchWriter';
+import {batchWriter, rowsIn} from '../batchWriter';
 import type {Findings} from '../kind';
 import {importKindNames} from '../kinds';
 import {beginStage} from '../progress';
@@ -11,7 +11,6 @@ import type {Group} from '../spool';
 import {isMoneyKind} from './leftOut';
 import {markMoneyMended} from './missingMoney';
 import {type Feed, type Night, rejectRows} from './night';
-import {isRejectsFile} from './rejects';
 import {addFaults} from './report';
 
 type NightBatch = [Feed, Group[]][];
@@ -52,32 +51,40 @@ function leaveOutFaulty({leftOut}: Night, [feed, groups]: NightBatch[number], {f
   }
 }
 
-/** The accounts whose money has now come in from a rejects file. */
+/** The accounts whose money was left out before, and has now come in. */
 const mendedIn = (batch: NightBatch) =>
   batch
-    .filter(([feed]) => isMoneyKind(feed.kindName) && isRejectsFile(feed.file.name))
+    .filter(([feed]) => isMoneyKind(feed.kindName) && feed.file.isRetry)
     .flatMap(([, groups]) => groups.map(group => group.key));
 
-/** A batch with faults is tried again without the accounts that have them. */
-export async function passOver(storage: Storage, night: Night, step: Step, settings: SnmpSettings) {
+/**
+ * A batch with faults is tried again without the accounts that have them, or, when writing without
+ * `skipFaulty`, ends the pass. Returns how many rows went through.
+ */
+export async function passOver(
+  storage: Storage,
+  night: Night,
+  stage: 'checking' | 'writing',
+  {settings, skipFaulty}: {settings: SnmpSettings; skipFaulty?: boolean},
+) {
   const writeBatch = batchWriter(storage, {settings, isNightlyLoad: true});
-  beginStage(night.progress, step === 'check' ? 'checking' : 'writing');
+  beginStage(night.progress, stage);
   night.files.forEach(({report}) => Object.assign(report, emptyTally()));
   let rowsPassed = 0;
   for (const [...spooled] of night.spool.batches()) {
     let batch = inOrder(night, spooled);
     while ((batch = withoutLeftOut(night, batch)).length > 0) {
-      const found = await writeBatch(batch, step);
+      const found = await writeBatch(batch, stage);
       if (found.every(({faults}) => faults.length === 0)) {
         batch.forEach(([feed], index) => addToTally(feed.file.report, found[index]!));
         break;
       }
       batch.forEach((each, index) => leaveOutFaulty(night, each, found[index]!));
-      if (step === 'write') {
+      if (stage === 'writing' && !skipFaulty) {
         return rowsPassed;
       }
     }
-    const mended = step === 'check' ? [] : mendedIn(batch);
+    const mended = stage === 'checking' ? [] : mendedIn(batch);
     if (mended.length > 0) {
       await storage.db.write(tx => markMoneyMended(tx, mended));
     }

@@ -28,6 +28,8 @@ export interface LoadReport {
 /** A file in the course of a load. */
 export interface NightFile extends FoundFile {
   digest: string;
+  /** It has rows that an earlier load left out. */
+  isRetry: boolean;
   report: FileReport;
   rejectedLines: Set<number>;
 }
