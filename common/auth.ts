@@ -19,10 +19,17 @@ export const codeField = z
   .min(1, CODE_MESSAGE)
   .max(16, CODE_MESSAGE);
 
-export const registrationSchema = z.object({
+export const codeSchema = z.object({code: codeField});
+
+/** The three facts that are printed on a bill. */
+export const accountFactsSchema = z.object({
   accountNumber: accountNumberField,
   zip: zipField,
   phoneLast4: phoneLast4Field,
+});
+export type AccountFacts = z.infer<typeof accountFactsSchema>;
+
+export const registrationSchema = accountFactsSchema.extend({
   email: emailField,
   password: newPasswordField,
   code: codeField.optional(),
@@ -38,6 +45,7 @@ export const passwordResetSchema = z.object({
   email: emailField,
   code: codeField,
   password: newPasswordField,
+  ...accountFactsSchema.partial().shape,
 });
 export type PasswordReset = z.infer<typeof passwordResetSchema>;
 

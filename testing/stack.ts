@@ -45,7 +45,7 @@ export async function startStack({database = 'sqlite', settings, live = false}: 
     advance: async (milliseconds: number) => (shift += milliseconds),
     /** With no time, goes back to the real one. */
     setTime: async (time?: string) => (shift = time ? Date.parse(time) - Date.now() : 0),
-    sweep: () => server.sweep(),
+    sweep: (only?: string) => server.sweep(only),
     /** Stops the server and starts another on the same port and database. */
     async restart(changed: Record<string, string> = {}) {
       await server.stop();

@@ -18,6 +18,10 @@ export const CARDS = {
 };
 
 let accountsMade = 0;
+/** The mail that confirmed a subscriber's address is left out of what tests read. */
+const setUpCodes = new Set<string>();
+
+const codeIn = ({text}: {text: string}) => /^Your code is (\w+)/.exec(text)?.[1];
 
 export function createWorld(stack: Pick<ForkedStack, 'url' | 'sandboxUrl' | 'now' | 'sweep'>) {
   const visitor = client(sender(stack.url));
@@ -74,9 +78,13 @@ export function createWorld(stack: Pick<ForkedStack, 'url' | 'sandboxUrl' | 'now
   const fillCardForm = (id: string, number = CARDS.visa, expiry = {}) =>
     sandbox.post(`/control/card-forms/${id}`, {number, expMonth: 8, expYear: 2049, ...expiry});
 
-  /** A registered account, with a client that signs in again when the clock outruns its token. */
-  async function subscriber(overrides = {}) {
+  /**
+   * A registered account, with a client that signs in again when the clock outruns its token.
+   * Its email is confirmed, unless `confirmed` is false.
+   */
+  async function subscriber({confirmed = true, ...overrides}: any = {}) {
     const held = await account(overrides);
+    const earlierMail = (await mailbox(held.email)).length;
     let tokens = await visitor.post('/v1/registrations', held.registration);
     const api = client(async (...request) => {
       const attempt = () => sender(stack.url, tokens.accessToken)(...request);
@@ -87,6 +95,11 @@ export function createWorld(stack: Pick<ForkedStack, 'url' | 'sandboxUrl' | 'now
       tokens = await visitor.post('/v1/sessions', {email: held.email, password: PASSWORD});
       return attempt();
     });
+    if (confirmed && (await api.get('/v1/profile')).emailConfirmed === false) {
+      const code = await codeSentTo(held.email, earlierMail);
+      await api.post('/v1/email-confirmations', {code});
+      setUpCodes.add(held.email + code);
+    }
     return {
       ...held,
       ...api,
@@ -113,17 +126,24 @@ export function createWorld(stack: Pick<ForkedStack, 'url' | 'sandboxUrl' | 'now
     return {...person, statement, methodId: await person.addCard(card)};
   }
 
+  async function mailbox(address: string) {
+    const {items} = await sandbox.get(`/control/mail?to=${encodeURIComponent(address)}`);
+    return items.filter((mail: any) => !setUpCodes.has(address + codeIn(mail)));
+  }
+
   /** What has reached this address, oldest first, after sending whatever was waiting. */
   async function mailTo(address: string) {
     await stack.sweep();
-    return (await sandbox.get(`/control/mail?to=${encodeURIComponent(address)}`)).items;
+    return mailbox(address);
   }
 
-  async function codeSentTo(address: string): Promise<string> {
-    for (let tries = 0; tries < 50; tries += 1) {
-      const mail = (await mailTo(address)).findLast(({text}: any) => text.startsWith('Your code'));
-      if (mail) {
-        return /Your code is (\w+)/.exec(mail.text)![1]!;
+  /** The newest code, not counting the first `skipped` mails. */
+  async function codeSentTo(address: string, skipped = 0): Promise<string> {
+    for (let tries = 0; tries < 200; tries += 1) {
+      await stack.sweep('sendUrgentEmails');
+      const code = (await mailbox(address)).slice(skipped).map(codeIn).findLast(Boolean);
+      if (code) {
+        return code;
       }
       await new Promise(resolve => setTimeout(resolve, 100));
     }

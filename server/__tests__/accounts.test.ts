@@ -176,15 +176,17 @@ describe('sessions', () => {
 describe('forgot password', () => {
   const ask = (email: string) => world.visitor.send('POST', '/v1/password-resets', {email});
   const password = 'a brand new phrase';
-  const reset = (email: string, code: string) =>
-    world.visitor.send('POST', '/v1/password-resets/confirm', {email, code, password});
+  const reset = (email: string, code: string, changes = {}) =>
+    world.visitor.send('POST', '/v1/password-resets/confirm', {email, code, password, ...changes});
 
   test('the code works once and signs out every device', async () => {
     const {email, tokens} = await world.subscriber();
     expect([(await ask(email)).status, (await ask('no@example.com')).status]).toEqual([204, 204]);
     const code = await world.codeSentTo(email);
     expect((await reset(email, code.toLowerCase())).status).toBe(200);
-    expect((await reset(email, code)).body.code).toBe('code_invalid');
+    expect((await reset(email, code, {password: 'yet another phrase'})).body.code).toBe(
+      'code_invalid',
+    );
     expect((await home(tokens.accessToken)).status).toBe(401);
     expect((await refresh(tokens.refreshToken)).status).toBe(401);
     expect([(await signIn(email)).status, (await signIn(email, password)).status]).toEqual([

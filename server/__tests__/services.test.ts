@@ -131,7 +131,10 @@ test('a toggle silences email but never the inbox; status and plan changes are a
     'account',
     'billing',
   ]);
-  expect(await world.mailTo(person.email)).toEqual([]);
+  expect((await world.mailTo(person.email)).map(mail => mail.subject).sort()).toEqual([
+    'Your account is active again',
+    'Your account is suspended',
+  ]);
 });
 
 test('changing the password needs the old one, and signs out other devices', async () => {

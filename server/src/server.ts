@@ -1,5 +1,4 @@
 import type {RequestListener} from 'node:http';
-import {createTransport} from 'nodemailer';
 import type {DestinationStream} from 'pino';
 import {createAccessTokens} from './auth/accessTokens';
 import {createThrottles} from './auth/throttles';
@@ -8,6 +7,7 @@ import {features, gauges, routes, sweeps} from './features';
 import {createApp} from './http/app';
 import {listen} from './http/listen';
 import {createLog} from './log';
+import {createMailer} from './mail/transport';
 import {createMetrics} from './operation/metrics';
 import {createPrinter} from './pdf/printer';
 import {createHyperswitch} from './processor/hyperswitch';
@@ -26,12 +26,10 @@ export interface ServerOptions {
 interface RunningServer {
   url: string;
   services: Services;
-  /** Runs every sweep once, in turn. */
-  sweep(): Promise<void>;
+  /** Runs every sweep once, in turn, or only the one named. */
+  sweep(only?: string): Promise<void>;
   stop(): Promise<void>;
 }
-
-const SMTP_TIMEOUT_MS = 8000;
 
 export async function startServer(
   environment: Environment,
@@ -53,12 +51,7 @@ export async function startServer(
     processor: createHyperswitch(settings),
     printer: createPrinter(log),
     accessTokens: createAccessTokens(settings.TOKEN_SECRET, clock),
-    mailer: createTransport({
-      url: settings.SMTP_URL,
-      connectionTimeout: SMTP_TIMEOUT_MS,
-      greetingTimeout: SMTP_TIMEOUT_MS,
-      socketTimeout: SMTP_TIMEOUT_MS,
-    }),
+    mailer: createMailer(settings),
   };
 
   const app = createApp(services, routes);
@@ -73,13 +66,14 @@ export async function startServer(
   return {
     url: listener.url,
     services,
-    async sweep() {
-      for (const [, sweep] of sweeps) {
+    async sweep(only) {
+      for (const [, sweep] of sweeps.filter(([name]) => name === (only ?? name))) {
         await sweep(services, new AbortController().signal);
       }
     },
     async stop() {
       await Promise.all([listener.close(), stopSweeps?.(), ...stopFeatures.map(stop => stop?.())]);
+      services.mailer.close();
       await Promise.all([db.close(), services.printer.close()]);
     },
   };

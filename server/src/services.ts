@@ -1,8 +1,8 @@
-import type {Transporter} from 'nodemailer';
 import type {AccessTokens} from './auth/accessTokens';
 import type {Throttles} from './auth/throttles';
 import type {Database, Tx} from './db/database';
 import type {Log} from './log';
+import type {Mailer} from './mail/transport';
 import type {Metrics} from './operation/metrics';
 import type {Printer} from './pdf/printer';
 import type {CardProcessor} from './processor/cardProcessor';
@@ -28,7 +28,7 @@ export interface Services extends Storage {
   log: Log;
   metrics: Metrics;
   processor: CardProcessor;
-  mailer: Transporter;
+  mailer: Mailer;
   printer: Printer;
   throttles: Throttles;
   accessTokens: AccessTokens;

@@ -8,6 +8,7 @@ import {notify} from '../notifications/notify';
 import type {Work} from '../services';
 import {findAccountByNumber, lockAccount} from './lock';
 import {isTimeZone, timeZoneOfZip} from './places';
+import {statusNotice} from './statusNotice';
 import type {AccountRow} from './tables';
 
 export const accountInputSchema = z.object({
@@ -74,16 +75,14 @@ export async function putAccount(
   const {account} = locked;
   const facts = accountFacts(input, account);
   await tx.updateTable('accounts').set(facts).where('id', '=', account.id).execute();
+  const formerStatus = account.status;
+  // Notices below go by the new contact email.
+  Object.assign(account, facts);
   if (facts.autopayElsewhere) {
     await turnOffAutopay(locked, 'Your account now pays automatically another way.');
   }
-  if (facts.status !== account.status) {
-    await notify(locked, {
-      key: `status:${account.lockCount}`,
-      type: 'account',
-      title: `Your account is ${facts.status === 'active' ? 'active again' : facts.status}`,
-      body: 'Contact us if you have any question about it.',
-    });
+  if (account.status !== formerStatus) {
+    await notify(locked, statusNotice(account));
   }
-  return {...account, ...facts};
+  return account;
 }

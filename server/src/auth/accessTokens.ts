@@ -6,8 +6,8 @@ import type {Clock} from '../time';
 
 const LIFETIME_SECONDS = 15 * 60;
 
-export const sessionExpired = () =>
-  new Problem(401, 'session_expired', 'Your session has ended. Please sign in again.');
+export const sessionExpired = (members?: {loginRemoved: boolean}) =>
+  new Problem(401, 'session_expired', 'Your session has ended. Please sign in again.', members);
 
 export function createAccessTokens(secret: string, clock: Clock) {
   // Given a string, jsonwebtoken would build this key again for every request.

@@ -1,18 +1,26 @@
 import {MINUTE} from '../../../common/dates';
+import {SCREEN_PATHS} from '../../../common/screenPaths';
 import provider from '../../../provider.json';
 import type {LockedAccount} from '../accounts/lock';
-import type {Reader} from '../db/database';
+import type {Reader, Tx} from '../db/database';
 import {invalidField} from '../http/problem';
-import {newId} from '../ids';
-import {queueEmail} from '../notifications/emails';
+import {newId, randomCode} from '../ids';
+import {queueEmails} from '../mail/queue';
 import type {Services} from '../services';
 import {keyedHash} from './keyedHash';
 
 const CODE_LIFETIME = 10 * MINUTE;
 const RESEND_PAUSE = MINUTE;
+/** A spent code is remembered this long, to recognize a request whose reply was lost. */
+const REPEAT_WINDOW = 60 * MINUTE;
 
 export const wrongCode = () =>
   invalidField('code', 'That code is wrong or has expired.', 'code_invalid');
+
+export const sixDigits = () => randomCode(6, '0123456789');
+
+export const resetSubject = (userId: string) => `reset:${userId}`;
+export const addressSubject = (userId: string) => `address:${userId}`;
 
 interface CodeEmail {
   subject: string;
@@ -20,6 +28,7 @@ interface CodeEmail {
   recipient: string;
   /** Completes "Enter this code in the app to …". */
   purpose: string;
+  screen: keyof typeof SCREEN_PATHS;
 }
 
 /** Earlier codes stay valid, so a stranger who asks for one cannot spoil the owner's. */
@@ -30,6 +39,8 @@ export async function emailCode(services: Services, locked: LockedAccount, email
     .selectFrom('codes')
     .select('id')
     .where('subject', '=', subject)
+    .where('recipient', '=', recipient)
+    .where('spentAt', 'is', null)
     .where('createdAt', '>', now - RESEND_PAUSE)
     .executeTakeFirst();
   if (justSent) {
@@ -39,37 +50,56 @@ export async function emailCode(services: Services, locked: LockedAccount, email
   const expiresAt = now + CODE_LIFETIME;
   await tx
     .insertInto('codes')
-    .values({id: newId(), subject, codeHash, createdAt: now, expiresAt})
+    .values({id: newId(), subject, recipient, codeHash, createdAt: now, expiresAt})
     .execute();
-  await queueEmail(locked, {
-    recipient,
-    expiresAt,
-    subject: `Your ${provider.name} code`,
-    body:
-      `Your code is ${code}\n\nEnter it in the app to ${purpose}. It works once, for 10 minutes. ` +
-      'If you did not ask for it, ignore this email and share the code with no one.',
-  });
+  await queueEmails(locked, [
+    {
+      accountId: locked.account.id,
+      lane: 'urgent',
+      recipient,
+      expiresAt,
+      path: SCREEN_PATHS[email.screen],
+      subject: `Your ${provider.name} code`,
+      body:
+        `Your code is ${code}\n\nEnter it in the app to ${purpose}. It works once, for 10 minutes. ` +
+        'If you did not ask for it, ignore this email and share the code with no one.',
+    },
+  ]);
 }
 
+/** Finds a spent code too. Only `spendCode` may let one change anything. */
 export function findCode(services: Services, db: Reader, subject: string, code: string) {
   return db
     .selectFrom('codes')
-    .select('id')
+    .select(['id', 'recipient', 'spentAt'])
     .where('subject', '=', subject)
     .where('codeHash', '=', keyedHash(services.settings, subject, code))
     .where('expiresAt', '>', services.clock())
     .executeTakeFirst();
 }
 
-/** Checks the code again under the lock, and ends it with every other for the same subject. */
+const endCodes = (tx: Tx, subjects: string[], keptId: string) =>
+  tx.deleteFrom('codes').where('subject', 'in', subjects).where('id', '!=', keptId).execute();
+
+export const endCodesOfLogin = (tx: Tx, userId: string, keptId = '') =>
+  endCodes(tx, [resetSubject(userId), addressSubject(userId)], keptId);
+
+/** Checks the code again under the lock, ends every other for its subject, and returns its ID. */
 export async function spendCode(
   services: Services,
-  {tx}: LockedAccount,
+  {tx, now}: LockedAccount,
   subject: string,
   code: string,
-) {
-  if (!(await findCode(services, tx, subject, code))) {
+): Promise<string> {
+  const sent = await findCode(services, tx, subject, code);
+  if (!sent || sent.spentAt) {
     throw wrongCode();
   }
-  await tx.deleteFrom('codes').where('subject', '=', subject).execute();
+  await endCodes(tx, [subject], sent.id);
+  await tx
+    .updateTable('codes')
+    .set({spentAt: now, expiresAt: now + REPEAT_WINDOW})
+    .where('id', '=', sent.id)
+    .execute();
+  return sent.id;
 }

@@ -7,6 +7,7 @@ import {
   tokensSchema,
 } from '../../../common/auth';
 import {MINUTE} from '../../../common/dates';
+import {idField} from '../../../common/fields';
 import type {Feature} from '../feature';
 import {callerAddress} from '../http/callerAddress';
 import {route} from '../http/route';
@@ -16,7 +17,27 @@ import {register} from './register';
 import {closeSession, refreshSession} from './sessions';
 import {signIn} from './signIn';
 
-const refreshTokenBody = z.object({refreshToken: z.string('Give the refresh token.').max(256)});
+const NO_TOKEN = 'Give the refresh token.';
+const refreshToken = z.string(NO_TOKEN).max(256);
+
+const refreshBody = z.object({
+  refreshToken,
+  userId: idField
+    .optional()
+    .describe('With it, a refusal says `loginRemoved` if that login is gone.'),
+});
+
+const revokeBody = z
+  .object({
+    refreshToken: refreshToken.optional(),
+    sessionId: idField
+      .optional()
+      .describe('In place of the token: its part between `rt_` and the dot.'),
+  })
+  .refine(body => (body.refreshToken ?? body.sessionId) !== undefined, {
+    path: ['refreshToken'],
+    error: NO_TOKEN,
+  });
 
 export const auth: Feature = {
   routes: [
@@ -44,17 +65,17 @@ export const auth: Feature = {
       path: '/v1/sessions/refresh',
       summary: 'Trade a refresh token for new tokens',
       access: 'public',
-      body: refreshTokenBody,
+      body: refreshBody,
       reply: tokensSchema,
-      handle: ({body}, services) => refreshSession(services, body.refreshToken),
+      handle: ({body}, services) => refreshSession(services, body),
     }),
     route({
       method: 'post',
       path: '/v1/sessions/revoke',
       summary: 'Sign out the device that holds this refresh token',
       access: 'public',
-      body: refreshTokenBody,
-      handle: ({body}, services) => closeSession(services, body.refreshToken),
+      body: revokeBody,
+      handle: ({body}, services) => closeSession(services, body),
     }),
     route({
       method: 'post',

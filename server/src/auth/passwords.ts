@@ -35,6 +35,15 @@ export function requireUncommon(password: string, field = 'password'): void {
   }
 }
 
+export const isSamePassword = (one: string, other: string) => normalize(one) === normalize(other);
+
+export const passwordUnchanged = () =>
+  invalidField(
+    'password',
+    'That is the same as your current password. Choose a different one.',
+    'password_unchanged',
+  );
+
 export const hashPassword = (password: string) => hash(normalize(password));
 
 /** Takes as long without a stored hash, so timing does not tell which emails have a login. */

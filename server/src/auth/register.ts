@@ -1,21 +1,21 @@
 import type {Registration, Tokens} from '../../../common/auth';
-import {findAccountByNumber, withAccount} from '../accounts/lock';
+import {withAccount} from '../accounts/lock';
 import type {AccountRow} from '../accounts/tables';
 import type {Reader} from '../db/database';
 import {retryOnDuplicate} from '../db/retryOnDuplicate';
-import {Problem} from '../http/problem';
-import {newId, randomCode} from '../ids';
+import {busy, Problem} from '../http/problem';
+import {newId} from '../ids';
 import type {Services} from '../services';
-import {emailCode, findCode, spendCode, wrongCode} from './codes';
+import {findAccountByFacts} from './accountFacts';
+import {claimEmail} from './claimEmail';
+import {spendCode} from './codes';
+import {sendAddressCode} from './loginAddress';
 import {hashPassword, requireUncommon} from './passwords';
+import {proofsNeeded, requireLastCode} from './registrationCodes';
 import {openSession} from './sessions';
-import type {Counter} from './throttles';
-import {findUserByEmail, findUserOfAccount} from './users';
-
-const codeSubject = (account: AccountRow) =>
-  `register:${account.id}:${account.contactEmail}`.slice(0, 255);
-
-const maskEmail = (email: string) => `${email[0]}•••${email.slice(email.lastIndexOf('@'))}`;
+import {signInAsRepeat} from './signIn';
+import {guessAt} from './throttles';
+import {findUserOfAccount} from './users';
 
 async function requireRegistrable(db: Reader, account: AccountRow) {
   if (account.status !== 'active') {
@@ -26,46 +26,45 @@ async function requireRegistrable(db: Reader, account: AccountRow) {
   }
 }
 
-async function matchAccount(services: Services, input: Registration, address: Counter) {
-  const target: Counter = ['target', `register:${input.accountNumber}`];
-  const matched = await services.throttles.guess([address, target], async () => {
-    const account = await findAccountByNumber(services.db.read, input.accountNumber);
-    return account?.zip === input.zip && account.phoneLast4 === input.phoneLast4
-      ? account
-      : undefined;
-  });
-  if (!matched) {
-    throw new Problem(404, 'account_not_found', 'Account not found');
-  }
-  return matched;
-}
-
-/** The three facts are printed on a bill, so an account with a contact email needs more. */
-async function proveContactEmail(
+async function createLogin(
   services: Services,
-  account: AccountRow,
-  code: string | undefined,
-  address: Counter,
+  matched: AccountRow,
+  input: Registration,
+  ip: string,
 ) {
-  const recipient = account.contactEmail;
-  if (!recipient) {
-    return;
-  }
-  const subject = codeSubject(account);
-  if (!code) {
-    const email = {subject, recipient, code: randomCode(6, '0123456789')};
-    await withAccount(services, account.id, locked =>
-      emailCode(services, locked, {...email, purpose: 'register your account'}),
-    );
-    const sentTo = maskEmail(recipient);
-    throw new Problem(403, 'code_required', `Enter the code that we emailed to ${sentTo}.`, {
-      sentTo,
-    });
-  }
-  const check = () => findCode(services, services.db.read, subject, code);
-  if (!(await services.throttles.guess([address, ['target', subject]], check))) {
-    throw wrongCode();
-  }
+  const {email, code} = input;
+  await requireRegistrable(services.db.read, matched);
+  // Bounds the hashing, the mail, and the probing for taken emails, that one bill can buy.
+  await services.throttles.count(['action', `register:${matched.id}`]);
+  const proofs = await proofsNeeded(services, matched, email);
+  await requireLastCode(services, matched, proofs, {code, ip});
+  const lastProof = proofs.at(-1);
+  const isProved = lastProof?.recipient === email;
+  const passwordHash = await hashPassword(input.password);
+
+  return retryOnDuplicate(() =>
+    withAccount(services, matched.id, async locked => {
+      const {tx, account, now} = locked;
+      await requireRegistrable(tx, account);
+      if (account.contactEmail !== matched.contactEmail) {
+        throw busy('This account has just changed.');
+      }
+      if (lastProof) {
+        await spendCode(services, locked, lastProof.subject, code ?? '');
+      }
+      await claimEmail(locked, email, {isProved});
+      const id = newId();
+      const emailProvedAt = isProved ? now : null;
+      await tx
+        .insertInto('users')
+        .values({id, accountId: account.id, email, emailProvedAt, passwordHash, createdAt: now})
+        .execute();
+      if (!isProved) {
+        await sendAddressCode(services, locked, id, email);
+      }
+      return openSession(services, tx, id);
+    }),
+  );
 }
 
 export async function register(
@@ -73,32 +72,19 @@ export async function register(
   input: Registration,
   ip: string,
 ): Promise<Tokens> {
-  const address: Counter = ['address', ip];
+  const {db, throttles} = services;
   requireUncommon(input.password);
-  const matched = await matchAccount(services, input, address);
-  await requireRegistrable(services.db.read, matched);
-  await proveContactEmail(services, matched, input.code, address);
-  // Bounds the hashing, and the probing for taken emails, that one bill can buy.
-  await services.throttles.count(['action', `register:${matched.id}`]);
-  const passwordHash = await hashPassword(input.password);
-
-  return retryOnDuplicate(() =>
-    withAccount(services, matched.id, async locked => {
-      const {tx, account, now} = locked;
-      await requireRegistrable(tx, account);
-      if (await findUserByEmail(tx, input.email)) {
-        const message = 'That email already has a login. Sign in, or use another email.';
-        throw new Problem(409, 'email_taken', message, {errors: [{field: 'email', message}]});
-      }
-      if (account.contactEmail) {
-        await spendCode(services, locked, codeSubject(account), input.code ?? '');
-      }
-      const id = newId();
-      await tx
-        .insertInto('users')
-        .values({id, accountId: account.id, email: input.email, passwordHash, createdAt: now})
-        .execute();
-      return openSession(services, tx, id);
-    }),
+  const matched = await throttles.guess(guessAt(`register:${input.accountNumber}`, ip), () =>
+    findAccountByFacts(db.read, input),
   );
+  if (!matched) {
+    throw new Problem(404, 'account_not_found', 'Account not found');
+  }
+  return createLogin(services, matched, input, ip).catch(async refusal => {
+    const user = await findUserOfAccount(db.read, matched.id);
+    if (matched.status !== 'active' || user?.email !== input.email) {
+      throw refusal;
+    }
+    return signInAsRepeat(services, input, ip, refusal);
+  });
 }

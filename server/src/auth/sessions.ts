@@ -1,7 +1,8 @@
 import {randomBytes} from 'node:crypto';
 import type {Tokens} from '../../../common/auth';
 import {DAY} from '../../../common/dates';
-import type {Tx} from '../db/database';
+import {sessionIdIn} from '../../../common/refreshToken';
+import type {Reader, Tx} from '../db/database';
 import {newId} from '../ids';
 import type {Services} from '../services';
 import {sessionExpired} from './accessTokens';
@@ -28,16 +29,23 @@ async function findSession(services: Services, refreshToken: string) {
   return services.db.read
     .selectFrom('sessions')
     .selectAll()
-    .where('id', '=', /^rt_([\w-]+)\./.exec(refreshToken)?.[1] ?? '')
+    .where('id', '=', sessionIdIn(refreshToken))
     .where(eb => eb.or([eb('tokenHash', '=', hash), eb('previousHash', '=', hash)]))
     .where('expiresAt', '>', services.clock())
     .executeTakeFirst();
 }
 
-export async function refreshSession(services: Services, presented: string): Promise<Tokens> {
+const loginExists = (db: Reader, userId: string) =>
+  db.selectFrom('users').select('id').where('id', '=', userId).executeTakeFirst();
+
+export async function refreshSession(
+  services: Services,
+  {refreshToken: presented, userId: heldFor}: {refreshToken: string; userId?: string},
+): Promise<Tokens> {
   const session = await findSession(services, presented);
   if (!session) {
-    throw sessionExpired();
+    const loginRemoved = heldFor !== undefined && !(await loginExists(services.db.read, heldFor));
+    throw sessionExpired({loginRemoved});
   }
   // The successor is derived, so a retry after a lost reply is handed the very same one.
   const refreshToken = refreshTokenOf(session.id, keyedHash(services.settings, 'next', presented));
@@ -58,9 +66,22 @@ export async function refreshSession(services: Services, presented: string): Pro
   return {userId, refreshToken, accessToken: services.accessTokens.issue(userId, session.id)};
 }
 
-export async function closeSession(services: Services, refreshToken: string): Promise<void> {
-  const session = await findSession(services, refreshToken);
+export async function closeSession(
+  services: Services,
+  {refreshToken = '', sessionId}: {refreshToken?: string; sessionId?: string},
+): Promise<void> {
+  const session = await (sessionId
+    ? services.db.read
+        .selectFrom('sessions')
+        .select('id')
+        .where('id', '=', sessionId)
+        .executeTakeFirst()
+    : findSession(services, refreshToken));
   if (session) {
     await services.db.write(tx => tx.deleteFrom('sessions').where('id', '=', session.id).execute());
   }
+}
+
+export async function closeSessionsOf(tx: Tx, userId: string, keptId = ''): Promise<void> {
+  await tx.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', keptId).execute();
 }

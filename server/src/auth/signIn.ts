@@ -4,24 +4,19 @@ import {Problem} from '../http/problem';
 import type {Services} from '../services';
 import {passwordMatches} from './passwords';
 import {openSession} from './sessions';
-import type {Counter} from './throttles';
+import {guessAt} from './throttles';
 import {findUserByEmail} from './users';
 
-export const signInCounter = (email: string): Counter => ['target', `sign-in:${email}`];
+export const signInTarget = (email: string) => `sign-in:${email}`;
 
 const wrongLogin = () =>
   new Problem(401, 'invalid_credentials', 'That email or password is wrong.');
 
 export async function signIn(services: Services, input: SignIn, ip: string): Promise<Tokens> {
-  const user = await services.throttles.guess(
-    [['address', ip], signInCounter(input.email)],
-    async () => {
-      const candidate = await findUserByEmail(services.db.read, input.email);
-      return (await passwordMatches(input.password, candidate?.passwordHash))
-        ? candidate
-        : undefined;
-    },
-  );
+  const user = await services.throttles.guess(guessAt(signInTarget(input.email), ip), async () => {
+    const candidate = await findUserByEmail(services.db.read, input.email);
+    return (await passwordMatches(input.password, candidate?.passwordHash)) ? candidate : undefined;
+  });
   if (!user) {
     throw wrongLogin();
   }
@@ -33,3 +28,9 @@ export async function signIn(services: Services, input: SignIn, ip: string): Pro
     return openSession(services, tx, user.id);
   });
 }
+
+/** A request that already took effect, but whose reply was lost, carries the login's password. */
+export const signInAsRepeat = (services: Services, input: SignIn, ip: string, refusal: unknown) =>
+  signIn(services, input, ip).catch(error => {
+    throw error instanceof Problem && error.code === 'invalid_credentials' ? refusal : error;
+  });

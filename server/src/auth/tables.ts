@@ -2,6 +2,8 @@ export interface UserRow {
   id: string;
   accountId: string;
   email: string;
+  /** When a code proved the address. Ask `isEmailConfirmed`, which knows the other way too. */
+  emailProvedAt: number | null;
   passwordHash: string;
   /** JSON. Null until a toggle is changed. */
   notificationPrefs: string | null;
@@ -23,6 +25,8 @@ export interface AuthTables {
     /** What the code proves, such as `reset:<user id>`. */
     subject: string;
     codeHash: string;
+    recipient: string | null;
+    spentAt: number | null;
     createdAt: number;
     expiresAt: number;
   };

@@ -12,20 +12,32 @@ const LIMITS = {
   target: 10,
   /** Failed guesses from one network address, which many households may share. */
   address: 100,
+  /** Past that, the address is crowded: its further failures at any one target, */
+  crowdedTarget: 3,
+  /** and at all targets together. */
+  crowdedAddress: 900,
   /** Uses of one costly or abusable action by one account or address. */
   action: 60,
 };
 
 /**
- * Below every limit, so that a burst of right guesses waits its turn and is never throttled.
+ * Within every limit, so that a burst of right guesses waits its turn and is never throttled.
  * It also leaves one of Node's four worker threads free of hashing, for payments' DNS look-ups.
  */
 const GUESSES_AT_ONCE = 3;
 /** The last in line waits about ten seconds, which the app's timeout allows. */
 export const MAX_WAITING_GUESSES = 1000;
 
-/** A limit, and the thing that it counts against. */
-export type Counter = [limit: keyof typeof LIMITS, key: string];
+/** A limit, and the thing that it counts against. An address also names what it is guessing at. */
+export type Counter = [limit: keyof typeof LIMITS, key: string, target?: string];
+
+export const guessAt = (target: string, ip: string): Counter[] => [
+  ['address', ip, target],
+  ['target', target],
+];
+
+const WRONG_IN_A_CROWD =
+  'That is not right, and too many wrong attempts have come from your network. Check what you typed before you try again.';
 
 const storedKey = (key: string) => createHash('sha256').update(key).digest('base64url');
 
@@ -55,13 +67,31 @@ export async function createThrottles(db: Database) {
   async function countedGuess<Right>(counters: Counter[], check: () => Promise<Right | undefined>) {
     const counted: Counter[] = [];
     let wasWrong = false;
+    let crowding: Problem | undefined;
+
+    async function admit(counter: Counter): Promise<void> {
+      const [, address, target] = counter;
+      counted.push(counter);
+      await count(counter).catch(async refusal => {
+        if (!target || !(refusal instanceof Problem)) {
+          throw refusal;
+        }
+        // Bystanders share the address, so each target keeps a small allowance of its own.
+        crowding = refusal;
+        await admit(['crowdedAddress', address]);
+        await admit(['crowdedTarget', `${address} ${target}`]);
+      });
+    }
+
     try {
       for (const counter of counters) {
-        counted.push(counter);
-        await count(counter);
+        await admit(counter);
       }
       const right = await check();
       wasWrong = !right;
+      if (wasWrong && crowding) {
+        throw new Problem(429, crowding.code, WRONG_IN_A_CROWD, crowding.members);
+      }
       return right;
     } finally {
       if (!wasWrong) {

@@ -6,7 +6,8 @@ import {mountRoute} from './mount';
 import {observeRequests} from './observe';
 import {describeApi} from './openapi';
 import {notFound, problemHandler} from './problem';
-import {type Route} from './route';
+import type {Route} from './route';
+import {watchForUntrustedProxy} from './untrustedProxy';
 import {webApp} from './webApp';
 
 /** The middleware in front of every route. */
@@ -23,6 +24,9 @@ export function baseApp(services: Services): Express {
     }),
     cors({origin: new URL(settings.PUBLIC_URL).origin}),
   );
+  if (settings.TRUSTED_PROXIES === 0) {
+    app.use(watchForUntrustedProxy(services));
+  }
   return app;
 }
 

@@ -5,6 +5,7 @@ import {
   type Reminder,
   reminderSchema,
 } from '../../../common/notifications';
+import {withAccount} from '../accounts/lock';
 import {upcomingAppointments} from '../appointments/read';
 import {appointmentNotice, dayBeforeAt} from '../appointments/reminders';
 import type {Subscriber} from '../auth/subscriber';
@@ -62,18 +63,18 @@ export const deviceRoutes = [
   route({
     ...prefsRoute,
     method: 'put',
-    summary: 'Set the four toggles; the inbox gets everything regardless',
-    body: notificationPrefsSchema,
-    async handle({caller, body}, {db}) {
-      await db.write(tx =>
-        tx
+    summary: 'Set the toggles that are sent; the inbox gets everything regardless',
+    body: notificationPrefsSchema.partial(),
+    handle: ({caller, body}, services) =>
+      withAccount(services, caller.account.id, async ({tx}) => {
+        const prefs = {...prefsOf(await findUserOfAccount(tx, caller.account.id)), ...body};
+        await tx
           .updateTable('users')
-          .set({notificationPrefs: JSON.stringify(body)})
+          .set({notificationPrefs: JSON.stringify(prefs)})
           .where('id', '=', caller.userId)
-          .execute(),
-      );
-      return body;
-    },
+          .execute();
+        return prefs;
+      }),
   }),
   route({
     method: 'get',

@@ -1,10 +1,15 @@
 import type {Feature} from '../feature';
+import {countUnsent} from '../mail/queue';
+import {sendLane} from '../mail/sendLane';
 import {deviceRoutes} from './deviceRoutes';
-import {sendEmails, unsentEmails} from './emails';
 import {inboxRoutes} from './inboxRoutes';
+import {onMailboxRefusal} from './refusedMail';
 
 export const notifications: Feature = {
   routes: [...inboxRoutes, ...deviceRoutes],
-  sweeps: {sendEmails},
-  gauges: {unsent_emails: unsentEmails},
+  sweeps: {
+    sendEmails: sendLane('bulk', onMailboxRefusal),
+    sendUrgentEmails: sendLane('urgent', onMailboxRefusal),
+  },
+  gauges: {unsent_emails: {help: 'Emails waiting for the mail server.', read: countUnsent}},
 };

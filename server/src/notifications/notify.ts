@@ -5,8 +5,9 @@ import type {LockedAccount} from '../accounts/lock';
 import type {AccountRow} from '../accounts/tables';
 import {insertRows} from '../db/bulkWrites';
 import {newId} from '../ids';
+import {type Email, queueEmails} from '../mail/queue';
 import type {Work} from '../services';
-import {type Email, queueEmails} from './emails';
+import {addressLetter} from './letters';
 import {prefsOf} from './prefs';
 import type {NotificationRow} from './tables';
 
@@ -77,7 +78,7 @@ export async function notifyAll(work: Work, notices: AddressedNotice[]): Promise
     .execute();
   const sent = new Set(earlier.map(row => row.userId + row.noticeKey));
   const rows: NotificationRow[] = [];
-  const emails: (Email & {accountId: string})[] = [];
+  const emails: Email[] = [];
   for (const {account, notice} of deliverable) {
     const {key, type, title} = notice;
     const user = userOf.get(account.id)!;
@@ -101,7 +102,7 @@ export async function notifyAll(work: Work, notices: AddressedNotice[]): Promise
       createdAt: now,
     });
     if (notice.isMandatory || (EMAILED_TYPES.includes(type) && isWanted(prefsOf(user), type))) {
-      emails.push({accountId: account.id, recipient: user.email, subject: title, body});
+      emails.push(...addressLetter(account, user, {...notice, body}));
     }
   }
   await insertRows(tx, 'notifications', rows);

@@ -16,15 +16,4 @@ export interface NotificationTables {
   notifications: NotificationRow;
   /** Caused by a nightly load that has not ended. `notice` is JSON. */
   waiting_notices: {id: string; accountId: string; notice: string};
-  /** Mail waiting to go. A row is deleted once it is sent or has expired. */
-  emails: {
-    id: string;
-    accountId: string;
-    recipient: string;
-    subject: string;
-    body: string;
-    createdAt: number;
-    sendAt: number;
-    expiresAt: number;
-  };
 }

@@ -1,42 +1,37 @@
 import type {PasswordChange} from '../../../common/profile';
-import {withAccount} from '../accounts/lock';
-import {hashPassword, passwordMatches, requireUncommon} from '../auth/passwords';
+import {setPassword} from '../auth/credentials';
+import {findOwnPassword, withLogin} from '../auth/ownLogin';
+import {hashPassword, isSamePassword, passwordUnchanged, requireUncommon} from '../auth/passwords';
+import {closeSessionsOf} from '../auth/sessions';
 import type {Subscriber} from '../auth/subscriber';
-import {findUserOfAccount} from '../auth/users';
 import {invalidField} from '../http/problem';
 import type {Services} from '../services';
 
 /** Signs out every device but this one. */
 export async function changePassword(
   services: Services,
-  {account, userId, sessionId}: Subscriber,
-  input: PasswordChange,
+  caller: Subscriber,
+  {currentPassword, password}: PasswordChange,
 ) {
-  requireUncommon(input.password);
-  const storedHash = (await findUserOfAccount(services.db.read, account.id))?.passwordHash ?? '';
-  const wrongPassword = invalidField('currentPassword', 'That is not your current password.');
-  if (
-    !(await services.throttles.guess([['target', `password:${userId}`]], () =>
-      passwordMatches(input.currentPassword, storedHash),
-    ))
-  ) {
-    throw wrongPassword;
+  requireUncommon(password);
+  // After a lost reply, the new password is already the one in force.
+  const inForce = await findOwnPassword(services, caller, [currentPassword, password]);
+  if (!inForce) {
+    throw invalidField('currentPassword', 'That is not your current password.');
   }
-  const passwordHash = await hashPassword(input.password);
-  await withAccount(services, account.id, async ({tx}) => {
-    const changed = await tx
-      .updateTable('users')
-      .set({passwordHash})
-      .where('id', '=', userId)
-      .where('passwordHash', '=', storedHash)
-      .executeTakeFirst();
-    if (!changed.numUpdatedRows) {
-      throw wrongPassword;
+  if (isSamePassword(currentPassword, password)) {
+    throw passwordUnchanged();
+  }
+  const passwordHash = await hashPassword(password);
+  let wasOvertaken = false;
+  await withLogin(services, caller, async (locked, user) => {
+    wasOvertaken = user.passwordHash !== inForce.storedHash;
+    if (!wasOvertaken && inForce.password !== password) {
+      await setPassword(locked, user, passwordHash);
     }
-    await tx
-      .deleteFrom('sessions')
-      .where('userId', '=', userId)
-      .where('id', '!=', sessionId)
-      .execute();
+    await closeSessionsOf(locked.tx, user.id, caller.sessionId);
   });
+  if (wasOvertaken) {
+    await changePassword(services, caller, {currentPassword, password});
+  }
 }

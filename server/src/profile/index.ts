@@ -1,8 +1,8 @@
 import {z} from 'zod';
-import {passwordChangeSchema, profileSchema} from '../../../common/profile';
+import {profileSchema} from '../../../common/profile';
 import {type LockedAccount, withAccount, withAccountNumber} from '../accounts/lock';
 import {presentAccount} from '../accounts/present';
-import {findUserOfAccount} from '../auth/users';
+import {findUserOfAccount, isEmailConfirmed} from '../auth/users';
 import type {Reader} from '../db/database';
 import type {Feature} from '../feature';
 import {byAccountNumber, byId} from '../http/params';
@@ -11,7 +11,7 @@ import {route} from '../http/route';
 import {newId} from '../ids';
 import {notify} from '../notifications/notify';
 import {serviceTime} from '../time';
-import {changePassword} from './changePassword';
+import {loginRoutes} from './loginRoutes';
 import {removeLogin} from './removeLogin';
 
 const findRequestBy = (db: Reader, column: 'id' | 'openAccountId', value: string) =>
@@ -49,26 +49,22 @@ export const profile: Feature = {
       access: 'anySubscriber',
       reply: profileSchema,
       async handle({caller: {account}}, {db}) {
-        const {name, accountNumber, serviceAddress} = presentAccount(account);
-        const {email} = found(await findUserOfAccount(db.read, account.id), 'login');
+        const {name, accountNumber, serviceAddress, balanceCents} = presentAccount(account);
+        const user = found(await findUserOfAccount(db.read, account.id), 'login');
         const request = await findRequestBy(db.read, 'openAccountId', account.id);
         return {
           name,
           accountNumber,
           serviceAddress,
-          email,
+          balanceCents,
+          email: user.email,
+          emailConfirmed: isEmailConfirmed(user, account),
+          autopayOn: account.autopayId !== null,
           deletionRequestedAt: request ? serviceTime(request.createdAt, account.timeZone) : null,
         };
       },
     }),
-    route({
-      method: 'put',
-      path: '/v1/password',
-      summary: 'Change the password, and sign out every other device',
-      access: 'subscriber',
-      body: passwordChangeSchema,
-      handle: ({caller, body}, services) => changePassword(services, caller, body),
-    }),
+    ...loginRoutes,
     route({
       method: 'post',
       path: '/v1/deletion-requests',

@@ -1,13 +1,27 @@
 import type {LockedAccount} from '../accounts/lock';
+import {endCodesOfLogin} from '../auth/codes';
 import {findUserOfAccount} from '../auth/users';
 import {retireCard} from '../cards/wallet';
 import {setTextNumber} from '../contact/texts';
 import {withdrawVotes} from '../help/votes';
+import {queueEmails} from '../mail/queue';
+import {addressLetter, type Letter} from '../notifications/letters';
+
+const DELETED =
+  'As you asked, your login, saved cards, chats and preferences are deleted. AutoPay in the app will make no more payments. Your service and any balance are unchanged, and we keep the billing records that the law requires.';
+
+const DELETION_DONE: Letter = {
+  title: 'Your data deletion is complete',
+  body: DELETED,
+  bodyForUnconfirmed: DELETED,
+  link: {screen: 'Home'},
+};
 
 /** Removes the login, its cards, chats and preferences. Billing records stay. */
 export async function removeLogin(locked: LockedAccount): Promise<void> {
   const {tx, account} = locked;
-  const userId = (await findUserOfAccount(tx, account.id))?.id ?? '';
+  const user = await findUserOfAccount(tx, account.id);
+  const userId = user?.id ?? '';
   const cards = await tx
     .selectFrom('payment_methods')
     .selectAll()
@@ -36,11 +50,15 @@ export async function removeLogin(locked: LockedAccount): Promise<void> {
   for (const table of ['sessions', 'notifications'] as const) {
     await tx.deleteFrom(table).where('userId', '=', userId).execute();
   }
+  await endCodesOfLogin(tx, userId);
   // Left open, the request could later be carried out on the next person's login.
-  await tx
+  const completed = await tx
     .updateTable('deletion_requests')
     .set({status: 'completed', openAccountId: null, exportSequence: null})
     .where('openAccountId', '=', account.id)
-    .execute();
+    .executeTakeFirst();
+  if (user && completed.numUpdatedRows) {
+    await queueEmails(locked, addressLetter(account, user, DELETION_DONE));
+  }
   await tx.deleteFrom('users').where('id', '=', userId).execute();
 }

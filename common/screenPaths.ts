@@ -1,0 +1,30 @@
+import type {NoticeLink} from './notifications';
+
+/** The browser path of each screen that mail links to. A test holds the app to these. */
+export const SCREEN_PATHS = {
+  Home: '',
+  Billing: 'billing',
+  Statement: 'statements/:statementId',
+  Activity: 'activity',
+  Pay: 'pay',
+  Receipt: 'receipts/:paymentId',
+  PaymentMethods: 'payment-methods',
+  Autopay: 'autopay',
+  Usage: 'usage',
+  Outages: 'outages',
+  Appointments: 'appointments',
+  Equipment: 'equipment',
+  AddOns: 'add-ons',
+  Contact: 'contact',
+  Inbox: 'notifications',
+  Profile: 'profile',
+  ConfirmEmail: 'confirm-email',
+  Register: 'register',
+  ForgotPassword: 'forgot-password',
+};
+
+/** A notice with no screen of its own is read in the inbox. */
+export function pathOf(link?: NoticeLink): string {
+  const pattern = SCREEN_PATHS[link?.screen as keyof typeof SCREEN_PATHS] ?? SCREEN_PATHS.Inbox;
+  return pattern.replace(/:(\w+)/g, (_, name) => encodeURIComponent(link?.params?.[name] ?? ''));
+}
