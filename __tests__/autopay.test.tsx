@@ -1,4 +1,4 @@
-import {addDays, DAY} from '../common/dates';
+import {addDays, DAY, MINUTE} from '../common/dates';
 import {phone, withServer} from './support/phone';
 
 const {stack, world} = withServer({live: false});
@@ -20,7 +20,7 @@ test('it is turned on by agreeing to the stored words, and off in one tap', asyn
   await phone.sees(/^The first charge will be \$120.00 on \w+ \d+$/);
   await phone.tap('I agree', 'checkbox');
   await phone.type('Limit (optional)', '100');
-  await phone.sees(/is over this limit/);
+  await phone.sees(/because it is over your \$100.00 limit/);
   await phone.sees(/please agree again/);
   await phone.cannotTap('Turn on AutoPay');
   await phone.type('Limit (optional)', '$150');
@@ -44,7 +44,7 @@ test('the confirm sheet says what AutoPay will do, and cannot pay a bill that it
   await stack.advance(15 * DAY);
   await stack.sweep();
   await phone.tap('Pay $120.00');
-  await phone.sees(/Your balance has just changed to \$0.00/);
+  await phone.sees('Your bill is already paid');
   expect(await person.balance()).toBe(0);
 });
 
@@ -53,7 +53,7 @@ test('lowering the limit under the coming charge warns before it is saved, and a
   await phone.tap(PROMISE);
   await phone.tap('Change card or limit');
   await phone.type('Limit (optional)', '100');
-  await phone.sees(/^The \$120.00 due .* is over this limit$/);
+  await phone.sees(/^AutoPay would not pay the \$120.00 due .* over your \$100.00 limit$/);
   await phone.tap('I agree', 'checkbox');
   await phone.tap('Save changes');
   await phone.sees('Please pay this bill yourself.');
@@ -80,4 +80,49 @@ test('deleting its card warns, and turns it off', async () => {
   await phone.tap('Delete card');
   await phone.control(/^AutoPay\. Off/);
   expect((await person.get('/v1/autopay')).state).toBe('off');
+});
+
+async function openForm(person) {
+  await phone.signIn(person);
+  await phone.menu('Billing');
+  await phone.tap(/^AutoPay\. Off/);
+}
+
+test('the form promises no charge to a card that expires first', async () => {
+  const person = await world.subscriber();
+  const today = await world.today();
+  const [expYear, expMonth] = today.split('-').map(Number);
+  await person.addCard(undefined, {expYear, expMonth});
+  await person.bill(12000, {dueDate: addDays(today, 32)});
+  await openForm(person);
+  await phone.sees(/^AutoPay would not pay the \$120.00 .* is only good through/);
+  await phone.lacks(/first charge will be/);
+});
+
+test('with nothing due, the form promises nothing under a limit that the last bill passed', async () => {
+  const person = await world.debtor();
+  await person.pay(12000, person.methodId);
+  await openForm(person);
+  await phone.sees('The first charge will be for your next statement');
+  await phone.type('Limit (optional)', '100');
+  await phone.sees('Your last bill, $120.00, is over this limit');
+  await phone.lacks(/first charge will be/);
+});
+
+test('Home and Billing say that its charge is under way, and then that it failed', async () => {
+  await enrolled();
+  await world.chargesWill('pending');
+  await stack.advance(15 * DAY);
+  await stack.sweep();
+  await phone.launch();
+  await phone.sees('Your $120.00 AutoPay charge is processing');
+  await phone.tap(/^Billing/);
+  await phone.sees('This statement');
+  await phone.sees('Your $120.00 AutoPay charge is processing');
+  await world.settleCharges('failed');
+  await stack.advance(MINUTE);
+  await stack.sweep();
+  await phone.sees(/^Your \$120.00 AutoPay charge on .* did not go through$/);
+  await phone.tap(/^Activity/);
+  await phone.control(/^AutoPay with Visa.*\$120.00. Failed$/);
 });

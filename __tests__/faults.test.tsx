@@ -94,7 +94,8 @@ test('an attempt that never arrived is not queued: after a restart the app asks 
   await phone.sees('Your $120.00 payment did not reach us');
   await phone.cannotTap('Pay');
   expect(await paymentsOf(person)).toEqual([]);
-  await phone.tap('Send $120.00');
+  await phone.tap('Review $120.00 payment');
+  await phone.tap('Pay $120.00');
   await phone.sees('Payment received');
   expect(await paymentsOf(person)).toHaveLength(1);
 });

@@ -1,9 +1,7 @@
 import {expect} from '@playwright/test';
 import provider from '../provider.json';
-import type {App} from './support/app';
 import {test} from './support/demo';
-import {withLargeText} from './support/largeText';
-import {overflowingText} from './support/overflow';
+import {inspect} from './support/inspect';
 import {readRouteTable} from './support/routeTable';
 import {tour} from './tour';
 
@@ -12,13 +10,6 @@ test.use({viewport: {width: 320, height: 640}});
 test("the tour has a visit for every route in the app's table", async () => {
   expect(Object.keys(tour).sort()).toEqual(Object.keys(await readRouteTable()).sort());
 });
-
-async function inspect({page, isAccessible, inBothThemes}: App) {
-  const fits = () => expect.poll(() => overflowingText(page)).toEqual([]);
-  await inBothThemes(isAccessible);
-  await fits();
-  await withLargeText(page, fits);
-}
 
 for (const [route, visit] of Object.entries(tour)) {
   test(`${route} passes axe in both themes, and fits 320 wide at 100% and 200% text`, async ({

@@ -116,6 +116,25 @@ test('an expired session returns to the same screen, as does a reload', async ({
   await app.sees('This statement');
 });
 
+test.describe('at 375 by 667', () => {
+  test.use({viewport: {width: 375, height: 667}});
+
+  test('the reason for a refusal is in view with no scrolling', async ({app, world}) => {
+    const person = await world.debtor(CARDS.declined);
+    await person.addCard(CARDS.amex);
+    const goodCard = await person.addCard(CARDS.mastercard);
+    await app.signIn(person);
+    await app.tap('Pay');
+    await app.tap('Review payment');
+    await app.tap('Pay $120.00');
+    await expect(app.text('Your card was declined.')).toBeInViewport({ratio: 1});
+    await app.tap('Review payment');
+    await person.pay(12000, goodCard);
+    await app.tap('Pay $120.00');
+    await expect(app.text('so this payment was not made')).toBeInViewport({ratio: 1});
+  });
+});
+
 test.describe('offline', () => {
   test.use({serviceWorkers: 'allow'});
 

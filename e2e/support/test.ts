@@ -6,7 +6,7 @@ import {type App, drive} from './app';
 export {expect};
 
 /** Each worker has a live stack, and each test makes its own accounts in it. */
-export const test = base.extend<{app: App; world: World}, {stack: Stack}>({
+export const test = base.extend<{app: App; otherApp: App; world: World}, {stack: Stack}>({
   stack: [
     async ({browserName: _}, provide) => {
       const stack = await startStack({live: true});
@@ -22,4 +22,9 @@ export const test = base.extend<{app: App; world: World}, {stack: Stack}>({
     await world.chargesWill('by_card');
   },
   app: ({page, stack}, provide) => drive(page, stack.url, provide),
+  /** A second browser, which shares nothing with the first but the server. */
+  async otherApp({browser, stack}, provide) {
+    const context = await browser.newContext();
+    await drive(await context.newPage(), stack.url, provide).finally(() => context.close());
+  },
 });

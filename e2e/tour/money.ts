@@ -1,3 +1,4 @@
+import {CARDS} from '../../testing/world';
 import type {App} from '../support/app';
 import {arrive, glance, type Visits} from './visit';
 
@@ -16,6 +17,9 @@ export const money: Visits = {
     await app.tap('Sign out');
     await arrive(app, '/', 'overdue since', 'overdue');
     await look('home-overdue');
+    await app.tap('Pay');
+    await app.sees('Another amount');
+    await look('pay-overdue');
   },
 
   async Billing(app, look) {
@@ -43,7 +47,23 @@ export const money: Visits = {
     await look('statement-pdf');
   },
 
-  Activity: glance('activity', '/activity', 'Your balance is'),
+  async Activity(app, look) {
+    await arrive(app, '/activity', 'Your balance is');
+    await look('activity');
+    await app.menu('Pay');
+    await app.tap('Use a new card');
+    await app.enterCard('Enter card', CARDS.declined);
+    await app.tap('Review payment');
+    await app.tap('Pay $120.00');
+    await app.sees('declined');
+    await look('pay-declined');
+    await app.menu('Home');
+    await app.sees('did not go through');
+    await look('home-failed');
+    await app.menu('Activity');
+    await app.button(/Failed$/).waitFor();
+    await look('activity-failed');
+  },
 
   async Pay(app, look) {
     await arrive(app, '/pay', 'Pay with');
@@ -58,6 +78,13 @@ export const money: Visits = {
     await app.tap('Review payment');
     await app.sees('$1.00');
     await look('pay-error');
+    await app.field('Amount').fill('1200');
+    await app.tap('Review payment');
+    await look('confirm-over-balance');
+    await app.page.route('**/v1/payments', route => route.abort());
+    await app.tap('Pay $1,200.00');
+    await app.sees('did not reach us');
+    await look('pay-unsent');
   },
 
   async Receipt(app, look) {

@@ -1,16 +1,48 @@
-import {queryOptions, skipToken, useQuery} from '@tanstack/react-query';
+import {
+  focusManager,
+  queryOptions,
+  skipToken,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import {useCallback, useSyncExternalStore} from 'react';
 import type {AccountBlock} from '../../common/accounts';
+import {MINUTE} from '../../common/dates';
 import type {Home} from '../../common/home';
 import {api} from './client';
 import {BLOCK_KEY, HOME_KEY} from './queryCache';
+import {daysLater, midnightsBetween} from './savedHome';
 
 export const homeQuery = queryOptions({
   queryKey: HOME_KEY,
   queryFn: () => api.get<Home>('/v1/home'),
 });
 
-/** The account, its balance and each domain's summary. Most screens read something of it. */
-export const useHome = () => useQuery(homeQuery);
+function watchClock(onChange: () => void) {
+  const timer = setInterval(onChange, MINUTE);
+  const stopWatchingFocus = focusManager.subscribe(onChange);
+  return () => {
+    clearInterval(timer);
+    stopWatchingFocus();
+  };
+}
+
+/**
+ * The account, its balance and each domain's summary. Most screens read something of it.
+ * Its dates count from today, however long ago it was loaded.
+ */
+export function useHome() {
+  const client = useQueryClient();
+  const daysOld = useSyncExternalStore(watchClock, () => {
+    const saved = client.getQueryState(homeQuery.queryKey);
+    return saved?.data ? midnightsBetween(saved.data, saved.dataUpdatedAt, Date.now()) : 0;
+  });
+  const select = useCallback(
+    (home: Home) => (daysOld ? daysLater(home, daysOld) : home),
+    [daysOld],
+  );
+  return useQuery({...homeQuery, select});
+}
 
 /** Set by any refusal for a suspended or closed account, and cleared when Home loads again. */
 export const useAccountBlock = () =>

@@ -36,16 +36,18 @@ export function AutopayForm({autopay, cards, onDone}: AutopayFormProps) {
   const [chosenId, choose] = useState(autopay.methodId);
   const usable = cards.filter(each => !each.expired);
   const card = usable.find(each => each.id === chosenId) ?? usable[0]!;
+  const isOn = autopay.state === 'on';
+  const seenAmountCents = isOn ? undefined : (autopay.firstCharge?.amountCents ?? 0);
   const form = useServerForm(
     formSchema,
     {limit: autopay.maxCents ? formatMoney(autopay.maxCents) : ''},
-    ({limit}) => setAutopay({methodId: card.id, maxCents: limit, consent: true}).then(onDone),
+    ({limit}) =>
+      setAutopay({methodId: card.id, maxCents: limit, seenAmountCents, consent: true}).then(onDone),
   );
   const limit = limitField.safeParse(useWatch({control: form.control, name: 'limit'})).data;
   // Agreement is to these very words, so another card or limit asks for it again.
   const wording = authorizationWording(card, limit);
   const [agreedTo, setAgreedTo] = useState('');
-  const isOn = autopay.state === 'on';
 
   return (
     <>
@@ -61,7 +63,7 @@ export function AutopayForm({autopay, cards, onDone}: AutopayFormProps) {
           inputMode="decimal"
         />
       </Card>
-      <NextCharge autopay={autopay} limit={limit} />
+      <NextCharge autopay={autopay} terms={{...card, maxCents: limit}} />
       <Card title="Your authorization">
         <Copy>{wording}</Copy>
         <Toggle

@@ -81,7 +81,7 @@ export function AutopayScreen() {
       query={both(query, useCards())}
       what="AutoPay"
       title="AutoPay"
-      subtitle="Pays each bill on its due date"
+      subtitle="Pays each bill for you"
       accessory={query.data && BADGES[query.data.state]}>
       {([autopay, cards]) => <Settings autopay={autopay} cards={cards} />}
     </DataScreen>

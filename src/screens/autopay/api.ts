@@ -2,6 +2,7 @@ import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import type {Autopay, AutopayRequest} from '../../../common/autopay';
 import {api} from '../../api/client';
 import {reloadMoney} from '../payments/api';
+import {cardsQuery} from '../payments/cardsApi';
 
 const PATH = '/v1/autopay';
 
@@ -13,7 +14,9 @@ export function useSetAutopay() {
   const client = useQueryClient();
   // Also reloads after a failure, since a reply that was lost may hide a change that was made.
   return (request: AutopayRequest | null) =>
-    (request ? api.put(PATH, request) : api.delete(PATH)).finally(() => reloadMoney(client));
+    (request ? api.put(PATH, request) : api.delete(PATH)).finally(() =>
+      Promise.all([reloadMoney(client), client.invalidateQueries(cardsQuery)]),
+    );
 }
 
 export function useTurnOffAutopay() {

@@ -1,27 +1,39 @@
+import {formatDay} from '../../../common/dates';
 import type {Home} from '../../../common/home';
 import {formatMoney} from '../../../common/money';
+import {overdueCents, owedCents} from '../billing/owed';
+import {isUnconfirmed} from '../payments/wording';
 
 /** AutoPay waits for the next due date, which is no help to a bill that is late already. */
-export const overdueAdvice = (pastDueCents: number) =>
-  pastDueCents > 0 && `${formatMoney(pastDueCents)} is overdue, so please pay that part now.`;
+export function overdueAdvice(home: Home) {
+  const cents = overdueCents(home);
+  return cents > 0 && `${formatMoney(cents)} is overdue, so please pay that part now.`;
+}
 
 /** What is left for the subscriber to do while AutoPay is on. */
-export function adviceOn({autopay, account, billing, pendingPayment}: Home): {
-  mustPay: boolean;
-  advice?: string;
-} {
-  const next = autopay?.next;
-  if (pendingPayment || account.balanceCents <= 0) {
+export function adviceOn(home: Home): {mustPay: boolean; advice?: string} {
+  const next = home.autopay?.next;
+  if (home.pendingPayment || isUnconfirmed(home.failedPayment) || owedCents(home) === 0) {
     return {mustPay: false};
   }
   if (!next?.willCharge) {
     return {mustPay: true, advice: 'Please pay this bill yourself.'};
   }
-  const overdue = overdueAdvice(billing.pastDueCents);
+  if (next.date < home.today) {
+    return {mustPay: false, advice: 'We will show the result here as soon as we have it.'};
+  }
+  // A bill that came late is charged after its due date, once its notice has run.
+  const covered = home.billing.due.filter(({date}) => date <= next.date);
+  const dueDate = covered.at(-1)?.date ?? next.date;
+  const overdue = covered.length > 1 && overdueAdvice(home);
   if (overdue) {
     return {mustPay: true, advice: overdue};
   }
-  const restCents = account.balanceCents - next.amountCents;
+  if (dueDate < next.date) {
+    const advice = `That is after the due date, ${formatDay(dueDate)}. You can pay it sooner yourself.`;
+    return {mustPay: false, advice};
+  }
+  const restCents = owedCents(home) - next.amountCents;
   const advice =
     restCents > 0
       ? `That leaves ${formatMoney(restCents)} of your balance.`

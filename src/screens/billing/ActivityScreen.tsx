@@ -1,24 +1,33 @@
 import {formatBalance} from '../../../common/money';
 import {Card} from '../../components/cards/Card';
 import {Rows} from '../../components/cards/Rows';
-import {DataScreen} from '../../components/frame/DataScreen';
+import {both, DataScreen} from '../../components/frame/DataScreen';
 import {ShowOlder} from '../../components/states/ShowOlder';
 import {EmptyView} from '../../components/states/StateViews';
-import {ActivityRow} from './ActivityRow';
+import {usePayments} from '../payments/api';
+import {ActivityRow, AttemptRow} from './ActivityRow';
 import {useActivity} from './api';
 import {styles} from './styles';
+import {withAttempts} from './withAttempts';
 
 export function ActivityScreen() {
-  const query = useActivity();
-  const newest = query.data?.[0];
+  const activity = useActivity();
+  const payments = usePayments();
+  const newest = activity.data?.[0];
   return (
     <DataScreen
-      query={query}
+      query={{
+        ...both(activity, payments),
+        // The entries do not wait for the attempts, which may never have been loaded.
+        data:
+          activity.data && withAttempts(activity.data, payments.data ?? [], activity.hasNextPage),
+        dataUpdatedAt: activity.dataUpdatedAt,
+      }}
       what="your activity"
       title="Activity"
       subtitle={newest && `Your balance is ${formatBalance(newest.balanceCents)}`}>
-      {entries =>
-        entries.length === 0 ? (
+      {rows =>
+        rows.length === 0 ? (
           <EmptyView
             icon="history"
             title="No activity yet"
@@ -28,12 +37,16 @@ export function ActivityScreen() {
           <>
             <Card style={styles.entryList}>
               <Rows>
-                {entries.map(entry => (
-                  <ActivityRow key={entry.id} entry={entry} />
-                ))}
+                {rows.map(row =>
+                  'kind' in row ? (
+                    <ActivityRow key={row.id} entry={row} />
+                  ) : (
+                    <AttemptRow key={row.id} payment={row} />
+                  ),
+                )}
               </Rows>
             </Card>
-            <ShowOlder list={query} />
+            <ShowOlder list={activity} />
           </>
         )
       }

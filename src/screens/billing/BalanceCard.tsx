@@ -1,23 +1,73 @@
 import type {Home} from '../../../common/home';
-import {formatBalance} from '../../../common/money';
+import {formatBalance, formatMoney} from '../../../common/money';
 import {Button} from '../../components/basics/Button';
 import {Copy} from '../../components/basics/Copy';
 import {Column, Line} from '../../components/basics/Layout';
+import {Callout} from '../../components/cards/Callout';
 import {Card} from '../../components/cards/Card';
 import {useNav} from '../../navigation/routes';
 import {AutopayCallout} from '../autopay/AutopayCallout';
 import {adviceOn} from '../autopay/wording';
+import {FailedPayment} from '../payments/FailedPayment';
 import {PaymentUnderWay} from '../payments/PaymentUnderWay';
 import {useCanPay} from '../payments/useCanPay';
+import {isUnconfirmed} from '../payments/wording';
+import {owedCents} from './owed';
 import {styles} from './styles';
-import {describeDue} from './wording';
+import {countDownTo, describeDue} from './wording';
 
-/** The balance with its Pay button, and any payment that has not finished. */
+function DueLines({
+  home: {
+    account,
+    billing: {due},
+    today,
+  },
+}: {
+  home: Home;
+}) {
+  if (account.balanceCents <= 0) {
+    return (
+      <Copy kind="small">
+        {account.balanceCents < 0 ? 'It goes toward your next bill' : 'Nothing is due'}
+      </Copy>
+    );
+  }
+  return due.map(part => {
+    const isLate = part.date < today;
+    return (
+      <Copy key={part.date} kind="small" ink={isLate ? 'bad' : 'muted'}>
+        {isLate || due.length > 1
+          ? describeDue(part, today)
+          : `Due ${countDownTo(part.date, today)}`}
+      </Copy>
+    );
+  });
+}
+
+function BalanceCheck({unconfirmedCents}: {unconfirmedCents: number}) {
+  const meanwhile =
+    unconfirmedCents > 0
+      ? `You need not pay ${formatMoney(unconfirmedCents)} of it until we have checked.`
+      : 'It may change once we have checked.';
+  return (
+    <Callout
+      tone="info"
+      title="Your balance is being checked"
+      message={`It does not match your latest bill. ${meanwhile}`}
+    />
+  );
+}
+
+/** The balance with its Pay button, and any payment that has not gone through. */
 export function BalanceCard({home}: {home: Home}) {
   const navigation = useNav();
   const canPay = useCanPay(home);
   const {balanceCents} = home.account;
-  const mustPay = home.autopay?.state === 'on' ? adviceOn(home).mustPay : balanceCents > 0;
+  const mustPay =
+    home.autopay?.state === 'on'
+      ? adviceOn(home).mustPay
+      : owedCents(home) > 0 && !isUnconfirmed(home.failedPayment);
+  const isInParts = home.billing.due.length > 1;
   return (
     <>
       <Card>
@@ -25,9 +75,7 @@ export function BalanceCard({home}: {home: Home}) {
           <Column gap="none" accessible style={styles.balance}>
             <Copy kind="label">{balanceCents > 0 ? 'Balance due' : 'Balance'}</Copy>
             <Copy kind="hero">{formatBalance(balanceCents)}</Copy>
-            <Copy kind="small" ink={home.billing.pastDueCents > 0 ? 'bad' : 'muted'}>
-              {describeDue(home)}
-            </Copy>
+            {!isInParts && <DueLines home={home} />}
           </Column>
           <Button
             look={mustPay ? 'confirm' : 'outline'}
@@ -37,10 +85,19 @@ export function BalanceCard({home}: {home: Home}) {
             style={styles.payButton}
           />
         </Line>
+        {isInParts && (
+          <Column gap="xs" accessible>
+            <DueLines home={home} />
+          </Column>
+        )}
       </Card>
+      {home.billing.balanceCheck && <BalanceCheck {...home.billing.balanceCheck} />}
       <PaymentUnderWay home={home} />
       {!home.pendingPayment && (
-        <AutopayCallout home={home} onPress={() => navigation.navigate('Autopay')} />
+        <>
+          <FailedPayment home={home} />
+          <AutopayCallout home={home} onPress={() => navigation.navigate('Autopay')} />
+        </>
       )}
     </>
   );

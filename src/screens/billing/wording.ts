@@ -1,7 +1,6 @@
-import {daysBetween, formatDay} from '../../../common/dates';
-import type {Home} from '../../../common/home';
+import {type CalendarDate, daysBetween, formatDay} from '../../../common/dates';
 import {formatMoney} from '../../../common/money';
-import type {Statement} from '../../../common/statements';
+import type {BillingSummary, Statement} from '../../../common/statements';
 import type {BadgeProps} from '../../components/basics/Badge';
 
 export const STATUS_BADGES: Record<Statement['status'], BadgeProps> = {
@@ -10,14 +9,18 @@ export const STATUS_BADGES: Record<Statement['status'], BadgeProps> = {
   overdue: {label: 'Overdue', tone: 'bad'},
 };
 
-/** The line under the balance. */
-export function describeDue({account: {dueDate, balanceCents}, billing, today}: Home): string {
-  if (!dueDate) {
-    return balanceCents < 0 ? 'It goes toward your next bill' : 'Nothing is due';
-  }
-  const days = daysBetween(today, dueDate);
-  if (days < 0) {
-    return `${formatMoney(billing.pastDueCents)} overdue since ${formatDay(dueDate)}`;
-  }
-  return `Due ${formatDay(dueDate)}, ${['today', 'tomorrow'][days] ?? `in ${days} days`}`;
+/** `Jan 20, in 14 days`, for a date that has not passed. */
+export function countDownTo(date: CalendarDate, today: CalendarDate): string {
+  const days = daysBetween(today, date);
+  return `${formatDay(date)}, ${['today', 'tomorrow'][days] ?? `in ${days} days`}`;
+}
+
+/** One amount owed, with its own date. */
+export function describeDue(
+  {date, amountCents}: BillingSummary['due'][number],
+  today: CalendarDate,
+) {
+  const when =
+    date < today ? `overdue since ${formatDay(date)}` : `due ${countDownTo(date, today)}`;
+  return `${formatMoney(amountCents)} ${when}`;
 }

@@ -1,21 +1,27 @@
 import {useState} from 'react';
 import {v4 as uuid} from 'uuid';
-import type {PaymentMethod} from '../../../common/cards';
+import {cardName, type PaymentMethod} from '../../../common/cards';
 import type {Home} from '../../../common/home';
+import type {Payment} from '../../../common/payments';
 import {isRefusal} from '../../api/errors';
 import {Button} from '../../components/basics/Button';
 import {Copy, Heading} from '../../components/basics/Copy';
 import {Callout, Failure} from '../../components/cards/Callout';
 import {Card} from '../../components/cards/Card';
 import {Field} from '../../components/forms/Field';
+import {Pills} from '../../components/forms/Pills';
+import {useScrollToTopOn} from '../../components/frame/FormScroll';
 import {useNav} from '../../navigation/routes';
-import {useSendPayment} from './attempt';
+import {type Attempt, useSendPayment} from './attempt';
 import {CardChoices} from './CardChoices';
 import {NewCardButton} from './NewCardButton';
+import {PaymentRefusal} from './PaymentRefusal';
 import {PaymentSheet} from './PaymentSheet';
 import {PaymentUnderWay} from './PaymentUnderWay';
 import {useAmountForm} from './useAmountForm';
 import {useCanPay} from './useCanPay';
+import {useCardChoice} from './useCardChoice';
+import {isUnconfirmed} from './wording';
 
 interface PayFormProps {
   home: Home;
@@ -24,58 +30,66 @@ interface PayFormProps {
   entered?: PaymentMethod | null;
 }
 
-/** The chosen card: the one tapped since a card was last entered, else that one, else the default. */
-function useCardChoice(saved: PaymentMethod[], entered?: PaymentMethod | null) {
-  const [tapped, setTapped] = useState<{id: string; after?: string}>();
-  const cards = entered && !entered.saved ? [entered, ...saved] : saved;
-  const wantedId = tapped?.after === entered?.id ? tapped?.id : entered?.id;
-  const usable = cards.filter(card => !card.expired);
-  const chosen = usable.find(card => card.id === wantedId) ?? usable[0];
-  return {cards, chosen, choose: (id: string) => setTapped({id, after: entered?.id})};
+function FailureReason({payment}: {payment: Payment}) {
+  const isDoubtful = isUnconfirmed(payment);
+  const advice = payment.failureCode === 'declined' ? ' Try another card.' : '';
+  return (
+    <Callout
+      tone={isDoubtful ? 'warning' : 'bad'}
+      title={payment.failureReason ?? 'The payment failed.'}
+      message={isDoubtful ? undefined : `Your balance has not changed.${advice}`}
+      announce
+    />
+  );
 }
 
 export function PayForm({home, saved, entered}: PayFormProps) {
   const navigation = useNav();
   const canPay = useCanPay(home);
   const send = useSendPayment();
-  const {form, hint} = useAmountForm(home.account.balanceCents);
-  const {cards, chosen, choose} = useCardChoice(saved, entered);
+  const {form, hint, offers} = useAmountForm(home);
+  const {cards, chosen, gone, choose} = useCardChoice(saved, entered);
   // The key is made with the sheet, so that even a double tap on Pay sends one attempt.
-  const [review, setReview] = useState<{
-    amountCents: number;
-    card: PaymentMethod;
-    key: string;
-    home: Home;
-  }>();
+  const [review, setReview] = useState<Attempt>();
+  const failed = send.data?.status === 'failed' ? send.data : undefined;
+  const setback = send.error ?? failed;
+  useScrollToTopOn(setback ?? gone);
 
   const openReview = form.handleSubmit(({amount}) => {
     send.reset();
-    setReview(chosen && {amountCents: amount, card: chosen, key: uuid(), home});
-  });
-
-  function pay({amountCents, card, key, home: seen}: NonNullable<typeof review>) {
-    send.mutate(
-      {
-        amountCents,
-        methodId: card.id,
-        idempotencyKey: key,
-        seenBalanceCents: seen.account.balanceCents,
-      },
-      {
-        onSettled(payment) {
-          setReview(undefined);
-          if (payment && payment.status !== 'failed') {
-            navigation.replace('Receipt', {paymentId: payment.id});
-          }
-        },
+    setReview(
+      chosen && {
+        amountCents: amount,
+        methodId: chosen.id,
+        idempotencyKey: uuid(),
+        seenBalanceCents: home.account.balanceCents,
+        card: {brand: chosen.brand, last4: chosen.last4},
       },
     );
+  });
+
+  function closeReview(payment?: Payment) {
+    setReview(undefined);
+    if (payment && payment.status !== 'failed') {
+      navigation.replace('Receipt', {paymentId: payment.id});
+    }
   }
 
   return (
     <>
+      <PaymentRefusal error={send.error} home={home} />
+      {failed && <FailureReason payment={failed} />}
+      {gone && !setback && (
+        <Callout
+          tone="warning"
+          title={`${cardName(gone)} is no longer on your account`}
+          message="Check which card you are paying with."
+          announce
+        />
+      )}
       {!send.isPending && <PaymentUnderWay home={home} />}
       <Card>
+        {offers && <Pills label="How much to pay" {...offers} />}
         <Field
           look="large"
           control={form.control}
@@ -108,16 +122,7 @@ export function PayForm({home, saved, entered}: PayFormProps) {
         disabled={!canPay || !chosen}
         onPress={openReview}
       />
-      {review && (
-        <PaymentSheet
-          home={send.isIdle ? home : review.home}
-          amountCents={review.amountCents}
-          card={review.card}
-          sending={!send.isIdle}
-          onPay={() => pay(review)}
-          onCancel={() => setReview(undefined)}
-        />
-      )}
+      {review && <PaymentSheet home={home} attempt={review} send={send} onClose={closeReview} />}
     </>
   );
 }

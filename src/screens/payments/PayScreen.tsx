@@ -1,4 +1,3 @@
-import {formatDay} from '../../../common/dates';
 import type {Home} from '../../../common/home';
 import {formatMoney} from '../../../common/money';
 import {useHome} from '../../api/home';
@@ -8,12 +7,10 @@ import {describeDue} from '../billing/wording';
 import {useCardForm, useCards} from './cardsApi';
 import {PayForm} from './PayForm';
 
-function describeOwed(home: Home): string | undefined {
-  const {dueDate, balanceCents} = home.account;
-  if (home.billing.pastDueCents > 0) {
-    return describeDue(home);
-  }
-  return dueDate ? `${formatMoney(balanceCents)} due ${formatDay(dueDate)}` : undefined;
+function describeOwed({account, billing: {due}, today}: Home): string | undefined {
+  return due.length > 1
+    ? `Your balance is ${formatMoney(account.balanceCents)}`
+    : due[0] && describeDue(due[0], today);
 }
 
 export function PayScreen({route, navigation}: RouteProps<'Pay'>) {

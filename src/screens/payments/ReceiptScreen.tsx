@@ -11,9 +11,10 @@ import {Failure} from '../../components/cards/Callout';
 import {Card} from '../../components/cards/Card';
 import {Row, Rows, TotalRow} from '../../components/cards/Rows';
 import {DataScreen} from '../../components/frame/DataScreen';
-import type {RouteProps} from '../../navigation/routes';
+import {type RouteProps, useNav} from '../../navigation/routes';
 import {usePayment} from './api';
 import {usePaymentStyles} from './styles';
+import {isUnconfirmed, retryLabel} from './wording';
 
 const OUTCOMES = {
   completed: {
@@ -34,14 +35,23 @@ const OUTCOMES = {
     icon: 'close-thick',
     fill: 'destroy',
   },
+  unconfirmed: {
+    title: 'Payment not confirmed',
+    subtitle: 'Your card may have been charged',
+    icon: 'help',
+    fill: 'amber',
+  },
 } as const;
+
+const outcomeOf = (payment: Payment) =>
+  OUTCOMES[isUnconfirmed(payment) ? 'unconfirmed' : payment.status];
 
 const WAITING =
   'There is no need to pay again. You can leave this screen; we will email you the result.';
 
 function ReceiptCard({payment}: {payment: Payment}) {
   const styles = usePaymentStyles();
-  const {title, icon, fill} = OUTCOMES[payment.status];
+  const {title, icon, fill} = outcomeOf(payment);
   const note = payment.status === 'pending' ? WAITING : payment.failureReason;
   const amount = formatMoney(payment.amountCents);
   useAnnouncement([title, amount, note].filter(Boolean).join('. '));
@@ -67,6 +77,14 @@ function ReceiptCard({payment}: {payment: Payment}) {
   );
 }
 
+function RetryButton({payment}: {payment: Payment}) {
+  const navigation = useNav();
+  const label = retryLabel(payment);
+  return label ? (
+    <Button look="confirm" label={label} onPress={() => navigation.replace('Pay')} />
+  ) : null;
+}
+
 export function ReceiptScreen({route, navigation}: RouteProps<'Receipt'>) {
   const query = usePayment(route.params.paymentId);
   const share = useSharePdf();
@@ -77,7 +95,7 @@ export function ReceiptScreen({route, navigation}: RouteProps<'Receipt'>) {
       query={query}
       what="your receipt"
       title="Receipt"
-      subtitle={loaded && OUTCOMES[loaded.status].subtitle}
+      subtitle={loaded && outcomeOf(loaded).subtitle}
       actions={[
         loaded?.status === 'completed' && {
           label: 'Share',
@@ -100,13 +118,7 @@ export function ReceiptScreen({route, navigation}: RouteProps<'Receipt'>) {
         <>
           <ReceiptCard payment={payment} />
           <Failure error={share.error} />
-          {payment.status === 'failed' && (
-            <Button
-              look="confirm"
-              label="Try another card"
-              onPress={() => navigation.replace('Pay')}
-            />
-          )}
+          {payment.status === 'failed' && <RetryButton payment={payment} />}
           <Button label="Done" onPress={navigation.popToTop} />
         </>
       )}

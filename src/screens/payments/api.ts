@@ -1,9 +1,11 @@
 import {type QueryClient, queryOptions, useQuery} from '@tanstack/react-query';
 import {SECOND} from '../../../common/dates';
+import type {Home} from '../../../common/home';
 import type {Payment} from '../../../common/payments';
 import {api} from '../../api/client';
 import {homeQuery} from '../../api/home';
 import {UNSAVED} from '../../api/queryCache';
+import {withLowerBalance} from '../../api/savedHome';
 
 const POLL_INTERVAL = 2 * SECOND;
 
@@ -15,6 +17,10 @@ export const recentPaymentsQuery = queryOptions({
   queryFn: () => listPayments({withinDays: 1}),
   meta: UNSAVED,
 });
+
+/** The latest attempts, whatever became of them, newest first. */
+export const usePayments = () =>
+  useQuery({queryKey: ['payments'], queryFn: () => listPayments({})});
 
 const paymentQuery = (id: string) =>
   queryOptions({
@@ -38,6 +44,7 @@ export function reloadMoney(client: QueryClient): Promise<unknown> {
     'home',
     'statements',
     'activity',
+    'payments',
     'recentPayments',
     'inbox',
     'reminders',
@@ -47,31 +54,23 @@ export function reloadMoney(client: QueryClient): Promise<unknown> {
   return client.invalidateQueries({predicate: query => names.includes(String(query.queryKey[0]))});
 }
 
+/** The rest of Home is no newer for it, so it keeps the time at which it was loaded. */
+function amendHome(client: QueryClient, amend: (home: Home) => Home): void {
+  const updatedAt = client.getQueryState(homeQuery.queryKey)?.dataUpdatedAt;
+  client.setQueryData(homeQuery.queryKey, home => home && amend(home), {updatedAt});
+}
+
+/** Shows a balance that has fallen at once, even if Home then fails to reload. */
+export const noteBalance = (client: QueryClient, balanceCents: number) =>
+  amendHome(client, home => withLowerBalance(home, balanceCents));
+
 /** Takes in a payment that has just been made, so that no screen shows the old balance. */
 export function notePayment(client: QueryClient, payment: Payment): void {
   client.setQueryData(paymentQuery(payment.id).queryKey, payment);
-  client.setQueryData(homeQuery.queryKey, home => {
-    if (!home || payment.status === 'failed') {
-      return undefined;
-    }
-    if (payment.balanceAfterCents === null) {
-      return {...home, pendingPayment: {id: payment.id, amountCents: payment.amountCents}};
-    }
-    const balanceCents = payment.balanceAfterCents;
-    return {
-      ...home,
-      // The server says what is left for AutoPay.
-      autopay: home.autopay?.next ? null : home.autopay,
-      account: {
-        ...home.account,
-        balanceCents,
-        dueDate: balanceCents > 0 ? home.account.dueDate : null,
-      },
-      billing: {
-        ...home.billing,
-        pastDueCents: Math.max(0, home.billing.pastDueCents - payment.amountCents),
-      },
-    };
-  });
+  if (payment.status === 'pending') {
+    amendHome(client, home => ({...home, pendingPayment: payment}));
+  } else if (payment.balanceAfterCents !== null) {
+    noteBalance(client, payment.balanceAfterCents);
+  }
   reloadMoney(client);
 }

@@ -10,10 +10,11 @@ import {
 import {SECOND} from '../../../common/dates';
 import type {Payment, PaymentRequest} from '../../../common/payments';
 import {api} from '../../api/client';
-import {isRefusal} from '../../api/errors';
+import {isRefusal, problemOf} from '../../api/errors';
 import {UNSAVED} from '../../api/queryCache';
 import {useUserStorage} from '../../api/UserScope';
-import {listPayments, notePayment, reloadMoney} from './api';
+import {listPayments, noteBalance, notePayment, reloadMoney} from './api';
+import {cardsQuery} from './cardsApi';
 
 const ATTEMPT = 'paymentAttempt';
 const SENDING = ['sendPayment'];
@@ -24,19 +25,30 @@ const LOOK_UP_INTERVAL = 5 * SECOND;
 /** Refusals that come before the server looks for the key, and so say nothing about it. */
 const SAYS_NOTHING = [401, 408, 429];
 
+export interface Attempt extends PaymentRequest {
+  /** Names a card that is not among the saved ones. Stored attempts may lack it. */
+  card?: Payment['card'];
+}
+
+/** The new balance, when a payment was refused because the balance had fallen. */
+export function fallenBalanceIn(error: unknown): number | undefined {
+  const problem = problemOf(error);
+  return problem?.code === 'balance_changed' ? (problem.balanceCents as number) : undefined;
+}
+
 export function useAttempt() {
   const storage = useUserStorage();
   const client = useQueryClient();
   const {data: attempt} = useQuery({
     queryKey: [ATTEMPT],
-    queryFn: () => storage.read<PaymentRequest>(ATTEMPT),
+    queryFn: () => storage.read<Attempt>(ATTEMPT),
     networkMode: 'always',
     staleTime: Infinity,
     meta: UNSAVED,
   });
   const isSending = useIsMutating({mutationKey: SENDING}) > 0;
 
-  async function keep(next: PaymentRequest | null): Promise<void> {
+  async function keep(next: Attempt | null): Promise<void> {
     await (next ? storage.write(ATTEMPT, next) : storage.remove(ATTEMPT));
     client.setQueryData([ATTEMPT], next);
   }
@@ -68,22 +80,32 @@ export function useSendPayment() {
   const {keep} = useAttempt();
   return useMutation({
     mutationKey: SENDING,
-    async mutationFn(request: PaymentRequest) {
-      await keep(request);
+    async mutationFn({card, ...request}: Attempt) {
+      await keep({...request, card});
       return postUntilAnswered(request);
     },
     async onSuccess(payment) {
       notePayment(client, payment);
+      if (payment.status === 'failed') {
+        client.invalidateQueries(cardsQuery);
+      }
       await keep(null);
     },
     async onError(error) {
       if (isRefusal(error) && !SAYS_NOTHING.includes(error.status)) {
+        const balanceCents = fallenBalanceIn(error);
+        if (balanceCents !== undefined) {
+          noteBalance(client, balanceCents);
+        }
         await keep(null);
         reloadMoney(client);
+        client.invalidateQueries(cardsQuery);
       }
     },
   });
 }
+
+export type PaymentSender = ReturnType<typeof useSendPayment>;
 
 /** Asks the server about an unanswered attempt: its payment, or null if it never arrived. */
 export function useAttemptLookUp() {

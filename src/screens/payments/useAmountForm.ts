@@ -1,38 +1,81 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {z} from 'zod';
+import type {Home} from '../../../common/home';
 import {formatBalance, formatMoney, suggestedPaymentCents} from '../../../common/money';
 import {typedPaymentField} from '../../../common/payments';
+import {overdueCents, owedCents} from '../billing/owed';
 
 const resolver = zodResolver(z.object({amount: typedPaymentField}));
 
-function limitNote(balanceCents: number, suggested: number | null): string {
-  if (suggested === null) {
-    return 'Nothing is due. Anything that you pay becomes a credit.';
-  }
-  if (suggested === balanceCents) {
-    return '';
-  }
-  return `The ${suggested > balanceCents ? 'smallest' : 'largest'} payment is ${formatMoney(suggested)}.`;
+type Offer = 'pastDue' | 'balance' | 'other';
+
+function asTyped(cents: number): string {
+  const suggested = suggestedPaymentCents(cents);
+  return suggested === null ? '' : formatMoney(suggested);
 }
 
-/** The amount follows the balance until the subscriber types one of their own. */
-export function useAmountForm(balanceCents: number) {
-  const suggested = suggestedPaymentCents(balanceCents);
-  const amount = suggested === null ? '' : formatMoney(suggested);
+function limitNote(cents: number) {
+  const suggested = suggestedPaymentCents(cents) ?? cents;
+  return (
+    suggested !== cents &&
+    `The ${suggested > cents ? 'smallest' : 'largest'} payment is ${formatMoney(suggested)}.`
+  );
+}
+
+function balanceNote(home: Home) {
+  const {balanceCents} = home.account;
+  if (balanceCents <= 0) {
+    return 'Nothing is due. Anything that you pay becomes a credit.';
+  }
+  const leftOutCents = balanceCents - owedCents(home);
+  return (
+    leftOutCents > 0 &&
+    `${formatMoney(leftOutCents)} of your balance is being checked, so you need not pay it yet.`
+  );
+}
+
+/** The amount follows the balance, or its past due part, until the subscriber types their own. */
+export function useAmountForm(home: Home) {
+  const offered = {pastDue: overdueCents(home), balance: owedCents(home), other: 0};
+  const isPartlyLate = offered.pastDue > 0 && offered.pastDue < offered.balance;
+  const [picked, pick] = useState<Offer>('balance');
+  const offer = isPartlyLate ? picked : 'balance';
+  const amount = asTyped(offered[offer]);
+
   const form = useForm({resolver, defaultValues: {amount}});
   const {
-    reset,
+    resetField,
     formState: {isDirty},
   } = form;
   useEffect(() => {
     if (!isDirty) {
-      reset({amount});
+      resetField('amount', {defaultValue: amount});
     }
-  }, [amount, isDirty, reset]);
+  }, [amount, isDirty, resetField]);
+
+  function onChange(next: Offer) {
+    pick(next);
+    if (next === 'other') {
+      form.setFocus('amount');
+    } else {
+      resetField('amount', {defaultValue: asTyped(offered[next])});
+    }
+  }
+
+  const whole = offered.balance < home.account.balanceCents ? 'Confirmed balance' : 'Balance';
+  const options: [Offer, string][] = [
+    ['pastDue', `Past due ${formatMoney(offered.pastDue)}`],
+    ['balance', `${whole} ${formatMoney(offered.balance)}`],
+    ['other', 'Another amount'],
+  ];
   const cents = typedPaymentField.safeParse(useWatch({control: form.control, name: 'amount'})).data;
-  const afterwards = cents && `Balance after this payment: ${formatBalance(balanceCents - cents)}`;
-  const hint = [limitNote(balanceCents, suggested), afterwards].filter(Boolean).join(' ');
-  return {form, hint};
+  const afterwards =
+    cents && `Balance after this payment: ${formatBalance(home.account.balanceCents - cents)}`;
+  return {
+    form,
+    hint: [balanceNote(home), limitNote(offered[offer]), afterwards].filter(Boolean).join(' '),
+    offers: isPartlyLate && {options, value: isDirty ? 'other' : offer, onChange},
+  };
 }
