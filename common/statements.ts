@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {periodMonth} from './dates';
-import {centsField, dateField, line} from './fields';
+import {centsField, dateField, line, referenceField} from './fields';
 import {formatMoney} from './money';
 
 export const lineItemSchema = z
@@ -9,6 +9,7 @@ export const lineItemSchema = z
     amountCents: centsField,
     group: line(60).optional(),
     explanation: line(400).optional(),
+    reference: referenceField.optional().describe('Of the adjustment that this line bills.'),
     promotionEnds: dateField.optional(),
     afterPromotionCents: centsField
       .optional()
@@ -47,6 +48,12 @@ export type PeriodTotal = z.infer<typeof periodTotalSchema>;
 export const statementSchema = periodTotalSchema.extend({
   id: z.string(),
   accountId: z.string(),
+  invoiceNumber: z.string().nullable(),
+  issuedOn: z.string().nullable(),
+  withdrawn: z
+    .enum(['void', 'replaced'])
+    .nullable()
+    .describe('Nothing is owed on it, and it is not listed.'),
   lineItems: z.array(lineItemSchema),
   taxCents: z.int(),
   dueDate: z.string(),

@@ -14,10 +14,12 @@ import {help} from './help';
 import {home} from './home';
 import {imports} from './imports';
 import {ledger} from './ledger';
+import {lookup} from './lookup';
 import {notifications} from './notifications';
 import {operation} from './operation';
 import {outages} from './outages';
 import {payments} from './payments';
+import {outsideMoney} from './payments/outside';
 import {profile} from './profile';
 import {statements} from './statements';
 import {usage} from './usage';
@@ -29,6 +31,7 @@ export const features: Feature[] = [
   accounts,
   statements,
   ledger,
+  outsideMoney,
   cards,
   payments,
   autopay,
@@ -44,6 +47,7 @@ export const features: Feature[] = [
   chat,
   profile,
   imports,
+  lookup,
   exportFeeds,
   operation,
 ];

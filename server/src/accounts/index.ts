@@ -2,9 +2,7 @@ import {accountSchema} from '../../../common/accounts';
 import {retryOnDuplicate} from '../db/retryOnDuplicate';
 import type {Feature} from '../feature';
 import {byAccountNumber} from '../http/params';
-import {found} from '../http/problem';
 import {route} from '../http/route';
-import {findAccountByNumber} from './lock';
 import {presentAccount} from './present';
 import {accountInputSchema, putAccount} from './putAccount';
 
@@ -22,16 +20,6 @@ export const accounts: Feature = {
         retryOnDuplicate(() =>
           db.write(tx => putAccount({tx, now: clock()}, params.number, body)),
         ).then(presentAccount),
-    }),
-    route({
-      method: 'get',
-      path: '/admin/v1/accounts/:number',
-      summary: 'An account with its balance',
-      access: 'admin',
-      params: byAccountNumber,
-      reply: accountSchema,
-      handle: async ({params}, {db}) =>
-        presentAccount(found(await findAccountByNumber(db.read, params.number), 'account')),
     }),
   ],
 };

@@ -4,6 +4,7 @@ import {version} from '../../../package.json';
 import {Problem} from '../http/problem';
 import {describeFault, FaultyFile} from '../imports/faults';
 import {UsageError} from '../settings';
+import {accountCommand} from './accountCommand';
 import {addFileCommands} from './fileCommands';
 import {addUpkeepCommands} from './upkeepCommands';
 
@@ -48,6 +49,12 @@ program
     stopOnSignal(demo);
     console.log(demo.description);
   });
+
+program
+  .command('account')
+  .description('find an account, and print its books, payments, AutoPay and login')
+  .argument('<query...>', 'an account number, a name, an email or a confirmation ID')
+  .action(accountCommand);
 
 addFileCommands(program);
 addUpkeepCommands(program);

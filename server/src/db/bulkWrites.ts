@@ -6,6 +6,10 @@ const MAX_ROWS_A_STATEMENT = 512;
 
 type Value = string | number | null;
 
+/** A power of two, so that a few prepared statements serve every count. */
+const statementSize = (rowsLeft: number, most: number) =>
+  Math.min(most, 2 ** Math.floor(Math.log2(rowsLeft)));
+
 /** `values` holds each row's columns in turn. The query builder would cost more than the write. */
 async function writeValues(
   tx: Tx,
@@ -17,9 +21,7 @@ async function writeValues(
   const names = columns.map(column => `\`${column}\``);
   const row = `(${columns.map(() => '?').join(',')})`;
   for (let at = 0; at < values.length;) {
-    // Powers of two, so that a few prepared statements serve every count.
-    const left = (values.length - at) / columns.length;
-    const count = Math.min(MAX_ROWS_A_STATEMENT, 2 ** Math.floor(Math.log2(left)));
+    const count = statementSize((values.length - at) / columns.length, MAX_ROWS_A_STATEMENT);
     const text = `${verb} into ${table} (${names}) values ${`${row},`.repeat(count - 1)}${row}`;
     await tx.executeQuery(
       CompiledQuery.raw(text, values.slice(at, (at += count * columns.length))),
@@ -44,4 +46,28 @@ export function insertRows<Table extends keyof Tables>(
   const columns = Object.keys(rows[0] ?? {}) as (keyof Tables[Table] & string)[];
   const values = rows.flatMap(row => columns.map(column => row[column] as Value));
   return writeValues(tx, 'insert', table, columns, values);
+}
+
+const MAX_ROWS_AN_UPDATE = 32;
+
+/** Sets the first row's columns on each of these rows, by ID, in few round trips. */
+export async function updateRows<Table extends keyof Tables>(
+  tx: Tx,
+  table: Table,
+  rows: (Partial<Tables[Table]> & {id: string})[],
+): Promise<void> {
+  const columns = Object.keys(rows[0] ?? {}).filter(column => column !== 'id');
+  for (let at = 0; at < rows.length;) {
+    const count = statementSize(rows.length - at, MAX_ROWS_AN_UPDATE);
+    const some = rows.slice(at, (at += count)) as unknown as Record<string, Value>[];
+    const settings = columns.map(
+      column => `\`${column}\` = case id${' when ? then ?'.repeat(count)} end`,
+    );
+    await tx.executeQuery(
+      CompiledQuery.raw(`update ${table} set ${settings} where id in (${some.map(() => '?')})`, [
+        ...columns.flatMap(column => some.flatMap(row => [row.id, row[column]])),
+        ...some.map(row => row.id),
+      ]),
+    );
+  }
 }

@@ -10,12 +10,12 @@ import type {ContactTables} from '../contact/tables';
 import type {EquipmentTables} from '../equipment/tables';
 import type {ExportTables} from '../exports/tables';
 import type {HelpTables} from '../help/tables';
+import type {StatementTables} from '../ledger/statementRow';
 import type {LedgerTables} from '../ledger/tables';
 import type {NotificationTables} from '../notifications/tables';
 import type {OutageTables} from '../outages/tables';
 import type {PaymentTables} from '../payments/tables';
 import type {ProfileTables} from '../profile/tables';
-import type {StatementTables} from '../statements/tables';
 import type {UsageTables} from '../usage/tables';
 
 /** Dates are strings, instants are epoch milliseconds, flags are 0 or 1, and JSON is text. */

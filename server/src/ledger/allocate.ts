@@ -1,114 +1,127 @@
-import type {StatementRow} from '../statements/tables';
-import type {Due} from './dues';
+import type {CalendarDate} from '../../../common/dates';
+import {sumCents} from '../../../common/money';
+import {compareText, groupBy} from '../collections';
+import {newestFirst} from './bills';
+import {Debts} from './debts';
+import {BEFORE_ANY_PERIOD, type Due, soonestDueDate} from './dues';
+import {isMoveToBill, totalOf} from './entries';
+import type {StatementRow} from './statementRow';
 import type {LedgerRow} from './tables';
 
-type Entry = Pick<LedgerRow, 'kind' | 'amountCents' | 'dueDate' | 'statementId'>;
-type Billed = Pick<StatementRow, 'periodStart' | 'dueDate' | 'totalCents' | 'inOpening'>;
+type Statements = Map<string, StatementRow>;
 
-interface Debt extends Due {
-  paidCents: number;
-}
-
-const orderKey = (debt: Debt) => debt.dueDate + (debt.periodStart ?? debt.dueDate);
-
-/** Debts in the order that they fall due, and the money not yet set against any. */
-class Book {
-  readonly debts: Debt[] = [];
-  creditCents = 0;
-
-  owe(debt: Debt): void {
-    const later = this.debts.findIndex(other => orderKey(other) > orderKey(debt));
-    this.debts.splice(later < 0 ? this.debts.length : later, 0, debt);
-  }
-
-  /** Frees what was paid on debts after this one, since the oldest is covered first. */
-  releaseAfter(debt: Debt): void {
-    for (const later of this.debts.slice(this.debts.indexOf(debt) + 1)) {
-      this.creditCents += later.paidCents;
-      later.paidCents = 0;
-    }
-  }
-
-  /** Lowers one statement's debts, latest first. Anything overpaid or left over is credit. */
-  lower(statementId: string | null, cents: number): void {
-    let left = cents;
-    for (const debt of this.debts.filter(each => each.statementId === statementId).reverse()) {
-      const taken = Math.min(left, debt.cents);
-      debt.cents -= taken;
-      left -= taken;
-      const overpaid = Math.max(0, debt.paidCents - debt.cents);
-      debt.paidCents -= overpaid;
-      this.creditCents += overpaid;
-    }
-    this.creditCents += left;
-  }
-
-  /** Takes money back: from credit, then from the newest debts. */
-  takeBack(cents: number): void {
-    this.creditCents -= cents;
-    for (const debt of [...this.debts].reverse()) {
-      const taken = Math.min(debt.paidCents, Math.max(0, -this.creditCents));
-      debt.paidCents -= taken;
-      this.creditCents += taken;
-    }
-  }
-
-  spendCredit(): void {
-    for (const debt of this.debts) {
-      const spent = Math.min(this.creditCents, debt.cents - debt.paidCents);
-      debt.paidCents += spent;
-      this.creditCents -= spent;
-    }
+/** A fixed order within a day, so that the order of arrival changes nothing. */
+function placeInDay({kind, amountCents}: LedgerRow): number {
+  switch (kind) {
+    case 'opening':
+    case 'statement':
+      return 0;
+    case 'payment':
+    case 'outside_payment':
+      return 1;
+    case 'reversal':
+      return 2;
+    default:
+      return amountCents > 0 ? 3 : 4;
   }
 }
 
-function debtOf(entry: Entry, statement: Billed | undefined): Debt {
-  const dates = [entry.dueDate, statement?.dueDate].flatMap(date => date ?? []);
-  return {
-    cents: entry.amountCents,
-    paidCents: 0,
-    dueDate: dates.reduce((latest, date) => (date > latest ? date : latest)),
-    statementId: entry.statementId,
-    periodStart: statement?.periodStart ?? null,
+/** An adjustment that a bill has taken over is owed with that bill, so both entries are left out. */
+function inReplayOrder(entries: LedgerRow[], statements: Statements): LedgerRow[] {
+  const moves = groupBy(entries.filter(isMoveToBill), entry => entry.reverses);
+  const nameOf = ({statementId}: LedgerRow) => {
+    const statement = statements.get(statementId ?? '');
+    return `${statement?.periodStart}${statement?.invoiceNumber}`;
   };
+  return entries
+    .filter(entry => !isMoveToBill(entry) && !totalOf(moves.get(entry.reference) ?? []))
+    .sort(
+      (a, b) =>
+        compareText(a.date, b.date) ||
+        placeInDay(a) - placeInDay(b) ||
+        compareText(a.dueDate ?? '', b.dueDate ?? '') ||
+        b.amountCents - a.amountCents ||
+        compareText(nameOf(a), nameOf(b)),
+    );
 }
+
+const dueOn = (dueDate: CalendarDate, cents: number, statement?: StatementRow): Due => ({
+  cents,
+  dueDate: statement && statement.dueDate > dueDate ? statement.dueDate : dueDate,
+  statementId: statement?.id ?? null,
+  periodStart: statement?.periodStart ?? null,
+});
 
 /** An opening balance is what was unpaid of the statements before it, which is the newest. */
-function openingDebts(entry: Entry, statements: Map<string, Billed>): Debt[] {
-  let left = entry.amountCents;
-  const debts = [...statements]
-    .filter(([, statement]) => statement.inOpening && statement.totalCents > 0)
-    .sort(([, a], [, b]) => b.periodStart.localeCompare(a.periodStart))
-    .map(([statementId, statement]) => {
-      const amountCents = Math.min(left, statement.totalCents);
-      left -= amountCents;
-      return debtOf({...entry, amountCents, statementId}, statement);
-    });
-  return [...debts, debtOf({...entry, amountCents: left}, undefined)];
+function openingDues(opening: LedgerRow, entries: LedgerRow[], statements: Statements): Due[] {
+  const history = [...statements.values()].filter(each => each.inOpening).sort(newestFirst);
+  const since = groupBy(entries, entry => entry.statementId);
+  const dues: Due[] = [];
+  let left = opening.amountCents;
+  let oldest = opening.dueDate ?? opening.date;
+  for (const statement of history) {
+    const billedCents =
+      (statement.withdrawn ? 0 : statement.totalCents) - totalOf(since.get(statement.id) ?? []);
+    const cents = Math.min(left, billedCents);
+    if (cents > 0) {
+      left -= cents;
+      dues.unshift(dueOn(statement.dueDate, cents, statement));
+      oldest = statement.dueDate < oldest ? statement.dueDate : oldest;
+    }
+  }
+  return [{...dueOn(oldest, left), periodStart: BEFORE_ANY_PERIOD}, ...dues];
 }
 
-/** Replays an account's ledger, in the order posted, into what is still unpaid, soonest first. */
-export function allocate(entries: Entry[], statements: Map<string, Billed>): Due[] {
-  const book = new Book();
-  for (const entry of entries) {
-    if (entry.kind === 'reversal') {
-      book.takeBack(entry.amountCents);
-    } else if (entry.kind === 'opening' && entry.amountCents > 0) {
-      openingDebts(entry, statements).forEach(debt => book.owe(debt));
-    } else if (entry.amountCents > 0) {
-      const debt = debtOf(entry, statements.get(entry.statementId ?? ''));
-      book.owe(debt);
-      if (entry.kind === 'statement') {
-        book.releaseAfter(debt);
-      }
-    } else if (entry.kind === 'correction') {
-      book.lower(entry.statementId, -entry.amountCents);
-    } else {
-      book.creditCents -= entry.amountCents;
-    }
-    book.spendCredit();
+/** What a statement owes beyond the returned money, which is the oldest part of all dues. */
+function neverPaidCents(dues: Due[], statementId: string | null, returnedCents: number): number {
+  let returnedLeft = returnedCents;
+  return sumCents(dues, due => {
+    const returnedHere = Math.min(due.cents, returnedLeft);
+    returnedLeft -= returnedHere;
+    return due.statementId === statementId ? due.cents - returnedHere : 0;
+  });
+}
+
+/**
+ * A credit settles returned money first. A payment settles it last, so that paying by hand always
+ * lowers what AutoPay takes. A correction lowers its own statement, and the rest is a credit.
+ */
+function changeInReturned(entry: LedgerRow, debts: Debts, returnedCents: number): number {
+  const {kind, amountCents, statementId, reason} = entry;
+  if (kind === 'reversal') {
+    return reason === 'misapplied' ? 0 : amountCents;
   }
-  return book.debts
-    .map(({paidCents, ...debt}) => ({...debt, cents: debt.cents - paidCents}))
-    .filter(due => due.cents > 0);
+  if (kind === 'correction' && returnedCents > 0) {
+    return Math.min(0, amountCents + neverPaidCents(debts.unpaid(), statementId, returnedCents));
+  }
+  return kind === 'adjustment' ? Math.min(0, amountCents) : 0;
+}
+
+/** Replays entries by their dates into what is unpaid, soonest first, and how much of it was returned. */
+export function allocate(entries: LedgerRow[], statements: Statements) {
+  const debts = new Debts();
+  let balanceCents = 0;
+  let returnedCents = 0;
+  for (const entry of inReplayOrder(entries, statements)) {
+    const {kind, amountCents, statementId} = entry;
+    balanceCents += amountCents;
+    returnedCents += changeInReturned(entry, debts, returnedCents);
+    returnedCents = Math.max(0, Math.min(returnedCents, balanceCents));
+    if (kind === 'correction' && amountCents < 0) {
+      debts.lower(statementId, -amountCents);
+    } else if (amountCents <= 0) {
+      debts.creditCents -= amountCents;
+    } else if (kind === 'opening') {
+      openingDues(entry, entries, statements).forEach(due => debts.owe(due));
+    } else if (kind === 'reversal') {
+      // A payment within the opening balance covered bills that are not here to reopen.
+      const cents = debts.takeBack(amountCents);
+      debts.owe({...dueOn(soonestDueDate(entry.date), cents), periodStart: BEFORE_ANY_PERIOD});
+    } else {
+      const due = dueOn(entry.dueDate ?? '', amountCents, statements.get(statementId ?? ''));
+      debts.owe(due, {isOldestFirst: kind === 'statement'});
+    }
+    debts.spendCredit();
+  }
+  return {dues: debts.unpaid(), returnedCents};
 }

@@ -1,4 +1,4 @@
-import type {CalendarDate} from '../../../common/dates';
+import {addDays, type CalendarDate} from '../../../common/dates';
 import type {AccountRow} from '../accounts/tables';
 
 /** An unpaid part of the balance. One without a statement is an adjustment or an opening balance. */
@@ -21,3 +21,9 @@ export function duesByDate(dues: Due[]): {date: CalendarDate; amountCents: numbe
   dues.forEach(due => amounts.set(due.dueDate, (amounts.get(due.dueDate) ?? 0) + due.cents));
   return [...amounts].map(([date, amountCents]) => ({date, amountCents}));
 }
+
+/** The `periodStart` of what is owed on bills from before any that we hold. */
+export const BEFORE_ANY_PERIOD = '0000';
+
+/** The soonest that an increase or a debit adjustment of this date can be due. */
+export const soonestDueDate = (date: CalendarDate) => addDays(date, 10);

@@ -1,47 +1,15 @@
 import {z} from 'zod';
-import {type ActivityEntry, activityEntrySchema} from '../../../common/activity';
-import {pageOf, referenceField} from '../../../common/fields';
-import {type LockedAccount, withAccountNumber} from '../accounts/lock';
+import {activityEntrySchema} from '../../../common/activity';
+import {pageOf} from '../../../common/fields';
+import {withAccountNumber} from '../accounts/lock';
 import type {Feature} from '../feature';
-import {byAccountNumber, PAGE_SIZE, toPage} from '../http/params';
+import {byAccountNumber, toPage} from '../http/params';
 import {route} from '../http/route';
+import {presentEntry, readActivity} from './activity';
+import {bookGauges, heldRoutes} from './heldRoutes';
 import {openingBalanceSchema, recordOpeningBalance} from './opening';
-import {
-  adjustmentSchema,
-  outsidePaymentSchema,
-  recordAdjustment,
-  recordOutsidePayment,
-  recordReversal,
-  reversalSchema,
-} from './outsideMoney';
-import type {LedgerRow} from './tables';
-
-function presentEntry(row: LedgerRow): ActivityEntry {
-  const {kind, description, date, amountCents, balanceCents, statementId, paymentId} = row;
-  const id = String(row.position);
-  return {id, kind, description, date, amountCents, balanceCents, statementId, paymentId};
-}
-
-function recordingRoute<Input>(
-  collection: string,
-  summary: string,
-  body: z.ZodType<Input>,
-  record: (locked: LockedAccount, reference: string, input: Input) => Promise<LedgerRow>,
-) {
-  return route({
-    method: 'put',
-    path: `/admin/v1/accounts/:number/${collection}/:reference`,
-    summary,
-    access: 'admin',
-    params: byAccountNumber.extend({reference: referenceField}),
-    body,
-    reply: activityEntrySchema,
-    handle: ({params, body: input}, services) =>
-      withAccountNumber(services, params.number, locked =>
-        record(locked, params.reference, input),
-      ).then(presentEntry),
-  });
-}
+import {changeBooks} from './post';
+import {unfinishedNightlyWork} from './review';
 
 export const ledger: Feature = {
   routes: [
@@ -53,15 +21,13 @@ export const ledger: Feature = {
       query: z.object({before: z.coerce.number().int().positive().optional()}),
       reply: pageOf(activityEntrySchema),
       async handle({caller, query}, {db}) {
-        const rows = await db.read
-          .selectFrom('ledger')
-          .selectAll()
-          .where('accountId', '=', caller.account.id)
-          .where('position', '<', query.before ?? Number.MAX_SAFE_INTEGER)
-          .orderBy('position', 'desc')
-          .limit(PAGE_SIZE + 1)
-          .execute();
-        return toPage(rows.map(presentEntry));
+        const activity = await readActivity(db.read, caller.account.id);
+        const start = activity.findIndex(entry => Number(entry.id) === query.before) + 1;
+        return toPage(
+          query.before && !start
+            ? activity.filter(entry => Number(entry.id) < query.before!)
+            : activity.slice(start),
+        );
       },
     }),
     route({
@@ -74,21 +40,11 @@ export const ledger: Feature = {
       reply: activityEntrySchema,
       handle: ({params, body}, services) =>
         withAccountNumber(services, params.number, locked =>
-          recordOpeningBalance(locked, body),
+          changeBooks(locked, books => recordOpeningBalance(books, body)),
         ).then(presentEntry),
     }),
-    recordingRoute(
-      'outside-payments',
-      'Record a payment made elsewhere',
-      outsidePaymentSchema,
-      recordOutsidePayment,
-    ),
-    recordingRoute(
-      'adjustments',
-      'Record a credit or a charge',
-      adjustmentSchema,
-      recordAdjustment,
-    ),
-    recordingRoute('reversals', 'Record a refund or a chargeback', reversalSchema, recordReversal),
+    ...heldRoutes,
   ],
+  sweeps: {unfinishedNightlyWork},
+  gauges: bookGauges,
 };

@@ -1,10 +1,10 @@
 import {z} from 'zod';
-import {type CalendarDate, formatDate} from '../../../common/dates';
+import {formatDate} from '../../../common/dates';
 import {centsField, dateField} from '../../../common/fields';
 import {formatMoney} from '../../../common/money';
-import type {LockedAccount} from '../accounts/lock';
 import {invalidField, Problem} from '../http/problem';
-import {findEntry, post} from './post';
+import {Books} from './books';
+import {requireNotFuture} from './providerRecords';
 import type {LedgerRow} from './tables';
 
 export const openingBalanceSchema = z.object({
@@ -14,20 +14,17 @@ export const openingBalanceSchema = z.object({
 });
 
 /** Starts the account's ledger. What the provider dates up to `asOf` is then only history. */
-export async function recordOpeningBalance(
-  locked: LockedAccount,
+export function recordOpeningBalance(
+  books: Books,
   input: z.infer<typeof openingBalanceSchema>,
-): Promise<LedgerRow> {
-  const {tx, account, today} = locked;
+): LedgerRow {
   const {asOf, balanceCents} = input;
   const dueDate = balanceCents > 0 ? input.dueDate : null;
-  if (asOf > today) {
-    throw invalidField('asOf', 'An opening balance cannot be dated in the future.');
-  }
+  requireNotFuture(books, 'asOf', 'An opening balance', asOf);
   if (dueDate === undefined) {
     throw invalidField('dueDate', 'Say when this balance is due.');
   }
-  const earlier = await findEntry(locked, 'opening');
+  const earlier = books.find('opening');
   if (earlier) {
     if (
       earlier.date === asOf &&
@@ -42,22 +39,14 @@ export async function recordOpeningBalance(
       `This account opened on ${formatDate(earlier.date)} with ${formatMoney(earlier.amountCents)}, which cannot change. Post an adjustment instead.`,
     );
   }
-  const overlapping = await tx
-    .selectFrom('ledger')
-    .select('position')
-    .where('accountId', '=', account.id)
-    .where(eb => eb('kind', '!=', 'payment').or('date', '<=', asOf))
-    .executeTakeFirst();
-  if (overlapping) {
+  if (books.ledger.some(entry => entry.kind !== 'payment' || entry.date <= asOf)) {
     throw new Problem(
       409,
       'ledger_started',
       'This account already has entries, which an opening balance could count again. Post an adjustment instead.',
     );
   }
-  await tx.updateTable('accounts').set({openedOn: asOf}).where('id', '=', account.id).execute();
-  account.openedOn = asOf;
-  return post(locked, {
+  return books.post({
     reference: 'opening',
     kind: 'opening',
     description: 'Opening balance',
@@ -65,11 +54,4 @@ export async function recordOpeningBalance(
     date: asOf,
     dueDate,
   });
-}
-
-export function requireAfterOpening({account: {openedOn}}: LockedAccount, date: CalendarDate) {
-  if (openedOn && date <= openedOn) {
-    const detail = `That is already in the opening balance of ${formatDate(openedOn)}.`;
-    throw new Problem(409, 'already_counted', detail);
-  }
 }

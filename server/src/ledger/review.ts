@@ -1,45 +1,84 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {lockAccounts} from '../accounts/lock';
+import type {AccountRow} from '../accounts/tables';
+import {compareText} from '../collections';
+import type {Reader} from '../db/database';
+import {readNightlyLoad} from '../imports/nightlyLoad';
 import {notifyAll} from '../notifications/notify';
 import type {Storage, Work} from '../services';
+import type {Sweep} from '../sweeps/sweep';
+import {readAllBooks} from './readBooks';
+import {saveBooks} from './saveBooks';
 
 const ACCOUNTS_AT_ONCE = 100;
+/** SQLite has one writer, and those who wait for it look again within this long. */
+const PAUSE_MS = 4;
 
-async function review(work: Work, numbers: string[]): Promise<void> {
-  const {tx} = work;
-  const accounts = new Map(
-    (await lockAccounts(work, numbers)).map(({account}) => [account.id, account]),
-  );
-  const ids = [...accounts.keys()];
-  const waiting = await tx
+async function sendWaitingNotices(work: Work, accounts: AccountRow[]): Promise<void> {
+  const byId = new Map(accounts.map(account => [account.id, account]));
+  const ids = [...byId.keys()];
+  const waiting = await work.tx
     .selectFrom('waiting_notices')
     .selectAll()
     .where('accountId', 'in', ids)
-    .orderBy('id')
     .execute();
+  waiting.sort((a, b) => compareText(a.id, b.id));
   await notifyAll(
     work,
-    waiting.map(row => ({account: accounts.get(row.accountId)!, notice: JSON.parse(row.notice)})),
+    waiting.map(row => ({account: byId.get(row.accountId)!, notice: JSON.parse(row.notice)})),
   );
-  await tx.deleteFrom('waiting_notices').where('accountId', 'in', ids).execute();
+  await work.tx.deleteFrom('waiting_notices').where('accountId', 'in', ids).execute();
 }
 
-/** Does what a nightly load put off until all its files were in. */
-export async function finishNightlyWork({db, clock}: Storage): Promise<void> {
-  for (;;) {
-    const waiting = await db.read
-      .selectFrom('waiting_notices')
-      .innerJoin('accounts', 'accounts.id', 'accountId')
-      .select('accountNumber')
-      .limit(ACCOUNTS_AT_ONCE)
-      .execute();
-    if (waiting.length === 0) {
-      return;
+const STEPS = [
+  {
+    find: (db: Reader) =>
+      db
+        .selectFrom('waiting_notices')
+        .innerJoin('accounts', 'accounts.id', 'accountId')
+        .select('accountNumber')
+        .orderBy('waiting_notices.id')
+        .limit(ACCOUNTS_AT_ONCE)
+        .execute(),
+    finish: sendWaitingNotices,
+  },
+  {
+    find: (db: Reader) =>
+      db
+        .selectFrom('accounts')
+        .select('accountNumber')
+        .where('reviewAt', '>=', 0)
+        .limit(ACCOUNTS_AT_ONCE)
+        .execute(),
+    finish: async (work: Work, accounts: AccountRow[]) =>
+      saveBooks(work, await readAllBooks(work.tx, accounts, work.now)),
+  },
+];
+
+/** Does what a nightly load put off until all its files were in, or an upgrade until the start. */
+export async function finishNightlyWork(
+  {db, clock}: Storage,
+  stopping?: AbortSignal,
+): Promise<void> {
+  for (const {find, finish} of STEPS) {
+    for (let rows; !stopping?.aborted && (rows = await find(db.read)).length > 0;) {
+      const numbers = rows.map(row => row.accountNumber);
+      await db.write(async tx => {
+        const work = {tx, now: clock()};
+        await finish(
+          work,
+          (await lockAccounts(work, numbers)).map(locked => locked.account),
+        );
+      });
+      await sleep(PAUSE_MS);
     }
-    await db.write(tx =>
-      review(
-        {tx, now: clock()},
-        waiting.map(row => row.accountNumber),
-      ),
-    );
   }
 }
+
+/** For a load that was killed, and for the first start after an upgrade. */
+export const unfinishedNightlyWork: Sweep = async (services, stopping) => {
+  const {isRunning, awaitsFiles} = await readNightlyLoad(services.db.read, services.clock());
+  if (!isRunning && !awaitsFiles) {
+    await finishNightlyWork(services, stopping);
+  }
+};

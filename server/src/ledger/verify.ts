@@ -1,21 +1,13 @@
-import {sumCents} from '../../../common/money';
-import type {AccountRow} from '../accounts/tables';
+import {groupBy} from '../collections';
 import type {Reader} from '../db/database';
-import {readBooks} from './books';
-import {deriveStanding} from './standing';
+import {Books} from './books';
+import {totalOf} from './entries';
+import {deriveFigures} from './figures';
 
 /** What is wrong with one account's books; empty when every invariant holds. */
-export async function findLedgerFaults(db: Reader, account: AccountRow): Promise<string[]> {
+export async function findLedgerFaults(db: Reader, books: Books): Promise<string[]> {
+  const {account, ledger: entries} = books;
   const faults: string[] = [];
-  const entries = await db
-    .selectFrom('ledger')
-    .selectAll()
-    .where('accountId', '=', account.id)
-    .orderBy('position')
-    .execute();
-  const sumWhere = (keep: (entry: (typeof entries)[number]) => boolean) =>
-    sumCents(entries.filter(keep), entry => entry.amountCents);
-
   let runningCents = 0;
   for (const [index, entry] of entries.entries()) {
     runningCents += entry.amountCents;
@@ -23,32 +15,34 @@ export async function findLedgerFaults(db: Reader, account: AccountRow): Promise
       faults.push(`ledger entry ${entry.position} breaks the running balance`);
     }
     const isPayment = entry.kind === 'payment' || entry.kind === 'outside_payment';
-    if (isPayment && sumWhere(other => other.reverses === entry.reference) > -entry.amountCents) {
+    if (isPayment && totalOf(books.reversalsOf(entry.reference)) > Math.abs(entry.amountCents)) {
       faults.push(`${entry.reference} is reversed by more than was paid`);
     }
   }
 
-  const standing = deriveStanding(await readBooks(db, account.id));
-  if (standing.account.balanceCents !== account.balanceCents) {
+  if (runningCents !== account.balanceCents) {
     faults.push(
       `the balance is ${account.balanceCents} cents but the ledger sums to ${runningCents}`,
     );
   }
-  if (standing.account.dues !== account.dues || standing.outdatedStatements.length > 0) {
+  const isOutdated =
+    deriveFigures(books).figures.dues !== account.dues ||
+    books.stored.statements.some(row => books.statements.get(row.id) !== row);
+  if (isOutdated && account.reviewAt === null) {
     faults.push('the amounts due differ from the ledger');
   }
 
-  const statements = await db
-    .selectFrom('statements')
-    .select(['id', 'periodStart', 'totalCents', 'inOpening'])
-    .where('accountId', '=', account.id)
-    .execute();
-  for (const {id, periodStart, totalCents, inOpening} of statements) {
-    if (sumWhere(entry => entry.statementId === id) !== (inOpening ? 0 : totalCents)) {
+  const ofStatement = groupBy(entries, entry => entry.statementId);
+  for (const {id, periodStart, totalCents, inOpening, withdrawn} of books.statements.values()) {
+    if (!inOpening && totalOf(ofStatement.get(id) ?? []) !== (withdrawn ? 0 : totalCents)) {
       faults.push(`the statement from ${periodStart} differs from its ledger entries`);
+    }
+    if (inOpening && ofStatement.get(id)?.some(entry => entry.kind === 'statement')) {
+      faults.push(`the statement from ${periodStart} is counted beside the opening balance`);
     }
   }
 
+  const ofPayment = groupBy(entries, entry => entry.paymentId);
   const payments = await db
     .selectFrom('payments')
     .selectAll()
@@ -57,7 +51,7 @@ export async function findLedgerFaults(db: Reader, account: AccountRow): Promise
   for (const payment of payments) {
     const keptCents =
       payment.status === 'completed' ? payment.amountCents - payment.reversedCents : 0;
-    if (sumWhere(entry => entry.paymentId === payment.id) + keptCents !== 0) {
+    if (totalOf(ofPayment.get(payment.id) ?? []) + keptCents !== 0) {
       faults.push(`${payment.status} payment ${payment.confirmationId} differs from the ledger`);
     }
     if (payment.status === 'pending' && (payment.checkAt === null || !payment.pendingAccountId)) {

@@ -1,7 +1,12 @@
-import {sumCents} from '../../../common/money';
-import type {Statement} from '../../../common/statements';
-import type {Reader} from '../db/database';
+import type {CalendarDate} from '../../../common/dates';
+import {compareText, groupBy} from '../collections';
+import {allocate} from '../ledger/allocate';
+import {carriedInto, inIssueOrder} from '../ledger/bills';
+import {Books} from '../ledger/books';
+import {duesByDate} from '../ledger/dues';
+import {isMoveToBill, totalOf} from '../ledger/entries';
 import type {LedgerRow} from '../ledger/tables';
+import {dateAt} from '../time';
 
 /** How the balance moved from the statement before to this one. */
 export interface AccountSummary {
@@ -9,27 +14,43 @@ export interface AccountSummary {
   /** Payments, credits and other entries posted between the two. */
   between: LedgerRow[];
   amountDueCents: number;
+  /** The parts of the amount due that have a date of their own, before this statement's. */
+  earlier: {date: CalendarDate; amountCents: number; isPastDue: boolean}[];
 }
 
-/** Null for a statement from before the opening balance, when the balance is not known. */
-export async function summarizeAccount(
-  db: Reader,
-  statement: Statement,
-): Promise<AccountSummary | null> {
-  const entries = await db
-    .selectFrom('ledger')
-    .selectAll()
-    .where('accountId', '=', statement.accountId)
-    .orderBy('position')
-    .execute();
-  const own = entries.findIndex(entry => entry.statementId === statement.id);
-  if (own < 0) {
+/** Null for a statement that is withdrawn, or from before the opening balance. */
+export function summarizeAccount(books: Books, statementId: string): AccountSummary | null {
+  const bill = books.statements.get(statementId);
+  const own = books.entries.find(entry => entry.statementId === statementId);
+  if (!bill || !own || bill.inOpening || bill.withdrawn) {
     return null;
   }
-  const earlier = entries.slice(0, own);
-  const previous = earlier.findLastIndex(entry => ['statement', 'opening'].includes(entry.kind));
-  const previousBalanceCents = earlier[previous]?.balanceCents ?? 0;
-  const between = earlier.slice(previous + 1);
-  const carriedCents = previousBalanceCents + sumCents(between, entry => entry.amountCents);
-  return {previousBalanceCents, between, amountDueCents: carriedCents + statement.totalCents};
+  const carried = carriedInto(books, bill);
+  const last = carried
+    .flatMap(
+      entry => (entry.kind === 'statement' && books.statements.get(entry.statementId!)) || [],
+    )
+    .sort(inIssueOrder)
+    .at(-1);
+  const onLast = new Set(last && carriedInto(books, last));
+  const since = carried.filter(
+    entry => !onLast.has(entry) && entry.kind !== 'statement' && entry.kind !== 'opening',
+  );
+  // An adjustment that this bill has as a line is shown there, and not here as well.
+  const ofAdjustment = groupBy(since, entry =>
+    isMoveToBill(entry) ? entry.reverses : entry.reference,
+  );
+  const between = [...ofAdjustment.values()]
+    .flatMap(entries => (totalOf(entries) ? entries : []))
+    .sort((a, b) => compareText(a.date, b.date) || a.amountCents - b.amountCents);
+  const issuedOn = bill.issuedOn ?? dateAt(own.postedAt, books.account.timeZone);
+  const {dues} = allocate([...carried, {...own, amountCents: bill.totalCents}], books.statements);
+  return {
+    previousBalanceCents: totalOf(carried) - totalOf(between),
+    between,
+    amountDueCents: totalOf(carried) + bill.totalCents,
+    earlier: duesByDate(dues)
+      .filter(due => due.date < bill.dueDate)
+      .map(due => ({...due, isPastDue: due.date < issuedOn})),
+  };
 }

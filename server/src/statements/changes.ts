@@ -18,7 +18,7 @@ const DATE = [
 const DATE_OR_RANGE = new RegExp(`(?<![\\p{L}\\d])(?:${DATE})(?:${UNTIL}(?:${DATE}))?`, 'gu');
 
 /** What stays of a label from month to month: no dates, case, spacing or punctuation. */
-function identityOf(label: string): string {
+export function identityOf(label: string): string {
   const plain = label.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
   return plain.replace(DATE_OR_RANGE, '').replace(/[^\p{L}\p{N}+]/gu, '');
 }

@@ -1,134 +1,185 @@
 import {addDays, type CalendarDate, formatDate} from '../../../common/dates';
-import {formatBalance, formatMoney, sumCents} from '../../../common/money';
-import {statementMonth} from '../../../common/statements';
-import type {LockedAccount} from '../accounts/lock';
-import {invalidField} from '../http/problem';
+import {type LineItem, lineItemSchema} from '../../../common/statements';
+import {differs} from '../collections';
+import {invalidField, Problem} from '../http/problem';
 import {newId} from '../ids';
-import {post, soonestDueDate} from '../ledger/post';
-import {refreshStanding} from '../ledger/standing';
-import {notify} from '../notifications/notify';
-import type {StatementInput} from './statementInput';
-import type {StatementRow} from './tables';
+import {Books} from '../ledger/books';
+import {totalOf} from '../ledger/entries';
+import {type RecordKind, Unsettled} from '../ledger/held';
+import {linesOf, type StatementRow, type Version} from '../ledger/statementRow';
+import {requireLinesCertain} from './billedAdjustments';
+import {findInvoice, identifyStatement, markWithdrawn, withOriginals} from './identify';
+import type {StatementRecord} from './statementInput';
+import {placeVersion, revisionOf} from './versions';
 
 /** A statement is issued at most this long before its period starts. */
 const MAX_DAYS_IN_ADVANCE = 31;
 
-type Facts = Pick<
-  StatementRow,
-  'periodStart' | 'periodEnd' | 'lineItems' | 'taxCents' | 'totalCents' | 'dueDate'
->;
-
-function isInOpening({account: {openedOn}}: LockedAccount, facts: Facts, issuedOn?: CalendarDate) {
+function isInOpening(
+  {account: {openedOn}}: Books,
+  {issuedOn, dueDate, periodStart}: StatementRecord,
+) {
   if (!openedOn || issuedOn) {
     return Boolean(openedOn && issuedOn && issuedOn <= openedOn);
   }
-  if (facts.dueDate > openedOn && facts.periodStart <= addDays(openedOn, MAX_DAYS_IN_ADVANCE)) {
+  if (dueDate > openedOn && periodStart <= addDays(openedOn, MAX_DAYS_IN_ADVANCE)) {
     throw invalidField(
       'issuedOn',
       `Say when this was issued, since the opening balance of ${formatDate(openedOn)} may already count it.`,
     );
   }
-  return facts.dueDate <= openedOn;
+  return dueDate <= openedOn;
 }
 
-async function issue(
-  locked: LockedAccount,
-  facts: Facts,
-  issuedOn?: CalendarDate,
-): Promise<string> {
-  const {tx, account, today} = locked;
-  const id = newId();
-  const inOpening = isInOpening(locked, facts, issuedOn) ? 1 : null;
-  await tx
-    .insertInto('statements')
-    .values({...facts, id, accountId: account.id, revision: 0, remainingCents: 0, inOpening})
-    .execute();
-  if (inOpening) {
-    await refreshStanding(locked);
-    return id;
-  }
-  const date = issuedOn ?? facts.periodEnd;
-  await post(locked, {
-    reference: `statement:${facts.periodStart}`,
-    kind: 'statement',
-    description: `${statementMonth(facts, 'MMMM yyyy')} statement`,
-    amountCents: facts.totalCents,
-    date: date < today ? date : today,
-    statementId: id,
-  });
-  // One that is already past due is being loaded late, and is no news.
-  if (facts.dueDate >= today) {
-    const due = account.balanceCents > 0 ? `, due ${formatDate(facts.dueDate)}` : '';
-    await notify(locked, {
-      key: `statement:${id}`,
-      type: 'billing',
-      title: `Your ${statementMonth(facts)} statement is ready`,
-      body: `The total is ${formatMoney(facts.totalCents)}${due}. Your balance is ${formatBalance(account.balanceCents)}.`,
-      link: {screen: 'Statement', params: {statementId: id}},
-    });
-  }
-  return id;
+const notAfter = (date: CalendarDate, latest: CalendarDate) => (date < latest ? date : latest);
+
+function newStatement(books: Books, record: StatementRecord, version: Version): StatementRow {
+  const {periodStart, periodEnd, dueDate, taxCents, issuedOn = null} = record;
+  return {
+    id: newId(),
+    accountId: books.account.id,
+    invoiceNumber: record.invoiceNumber ?? null,
+    replaces: record.replaces ?? null,
+    issuedOn,
+    postedOn: notAfter(issuedOn ?? periodEnd, books.today),
+    periodStart,
+    periodEnd,
+    dueDate,
+    lineItems: JSON.stringify(record.lineItems),
+    taxCents,
+    totalCents: version.totalCents,
+    amountDueCents: record.amountDueCents ?? null,
+    inOpening: isInOpening(books, record) ? 1 : null,
+    revision: 0,
+    versions: version.revisedAt === null ? null : JSON.stringify([version]),
+    voided: null,
+    predatesMatching: null,
+    withdrawn: null,
+    isSupplement: null,
+    remainingCents: 0,
+    remainingDueDate: null,
+    remindAt: null,
+  };
 }
 
-/** The ledger gets the difference; its earlier entries stay as they were. */
-async function correct(locked: LockedAccount, before: StatementRow, facts: Facts): Promise<void> {
-  const {tx, account, today} = locked;
-  const revision = before.revision + 1;
-  await tx
-    .updateTable('statements')
-    .set({...facts, revision})
-    .where('id', '=', before.id)
-    .execute();
-  const deltaCents = facts.totalCents - before.totalCents;
-  if (deltaCents === 0 || before.inOpening) {
-    await refreshStanding(locked);
-    return;
-  }
-  const {reference} = await post(locked, {
-    reference: `statement:${facts.periodStart}:${revision}`,
-    kind: 'correction',
-    description: `Correction to the ${statementMonth(facts, 'MMMM yyyy')} statement`,
-    amountCents: deltaCents,
-    dueDate: deltaCents > 0 ? soonestDueDate(today) : null,
-    statementId: before.id,
-  });
-  await notify(locked, {
-    key: reference,
-    type: 'billing',
-    title: `Your ${statementMonth(facts)} statement was corrected`,
-    body: `The total went from ${formatMoney(before.totalCents)} to ${formatMoney(facts.totalCents)}. Your balance is ${formatBalance(account.balanceCents)}.`,
-    link: {screen: 'Statement', params: {statementId: before.id}},
+/** A reference settles a doubt, so a copy that lacks it does not take it away. */
+function withKnownReferences(items: LineItem[], stored: StatementRow): LineItem[] {
+  const unclaimed = linesOf(stored).filter(
+    old => old.reference && !items.some(item => item.reference === old.reference),
+  );
+  return items.map(item => {
+    const at = unclaimed.findIndex(
+      old => !item.reference && old.label === item.label && old.amountCents === item.amountCents,
+    );
+    return at < 0
+      ? item
+      : lineItemSchema.parse({...item, reference: unclaimed.splice(at, 1)[0]!.reference});
   });
 }
 
-/** Issues or corrects the statement that starts on this date, and returns its ID. */
-export async function putStatement(
-  locked: LockedAccount,
-  periodStart: CalendarDate,
-  {issuedOn, ...input}: StatementInput,
-): Promise<string> {
+function changesTo(
+  books: Books,
+  stored: StatementRow,
+  record: StatementRecord,
+  version: Version,
+): Partial<StatementRow> {
+  const {versions, isInForce} = placeVersion(stored, version);
+  // The earliest stands, since some billing systems date a corrected copy anew.
+  const issuedOn = record.issuedOn
+    ? notAfter(record.issuedOn, stored.issuedOn ?? record.issuedOn)
+    : stored.issuedOn;
+  const movesInLedger =
+    issuedOn && issuedOn !== stored.issuedOn && issuedOn > (books.account.openedOn ?? '');
+  const identity = {
+    invoiceNumber: record.invoiceNumber ?? stored.invoiceNumber,
+    replaces: record.replaces ?? stored.replaces,
+    issuedOn,
+    postedOn: movesInLedger ? notAfter(issuedOn, books.today) : stored.postedOn,
+    versions: versions.length > 1 || stored.versions ? JSON.stringify(versions) : null,
+  };
+  if (!isInForce) {
+    return identity;
+  }
+  const {periodStart, periodEnd, dueDate, taxCents} = record;
+  const {totalCents} = version;
+  const lineItems = JSON.stringify(withKnownReferences(record.lineItems, stored));
+  const facts = {periodStart, periodEnd, dueDate, lineItems, taxCents, totalCents};
+  const followingTotal =
+    stored.amountDueCents === null ? null : stored.amountDueCents + totalCents - stored.totalCents;
+  return {
+    ...identity,
+    ...facts,
+    amountDueCents: record.amountDueCents ?? followingTotal,
+    revision: stored.revision + Number(differs(stored, facts)),
+  };
+}
+
+/** A held copy with no `revisedAt` arrived before this one, and must not later be taken for its correction. */
+function dropOvertakenCopies({held}: Books, {invoiceNumber, periodStart}: StatementRecord): void {
+  for (const {kind, record, recordKey} of held.values()) {
+    const copy: StatementRecord = JSON.parse(record);
+    if (
+      kind === 'statement' &&
+      !copy.revisedAt &&
+      copy.invoiceNumber === invoiceNumber &&
+      copy.periodStart === periodStart
+    ) {
+      held.delete(recordKey);
+    }
+  }
+}
+
+function putStatement(books: Books, record: StatementRecord): string {
   for (const field of ['periodEnd', 'dueDate'] as const) {
-    if (input[field] < periodStart) {
+    if (record[field] < record.periodStart) {
       throw invalidField(field, 'This date is before the start of the period.');
     }
   }
-  const facts: Facts = {
-    ...input,
-    periodStart,
-    lineItems: JSON.stringify(input.lineItems),
-    totalCents: sumCents(input.lineItems, item => item.amountCents) + input.taxCents,
-  };
-  const before = await locked.tx
-    .selectFrom('statements')
-    .selectAll()
-    .where('accountId', '=', locked.account.id)
-    .where('periodStart', '=', periodStart)
-    .executeTakeFirst();
-  if (!before) {
-    return issue(locked, facts, issuedOn);
+  const totalCents = totalOf(record.lineItems) + record.taxCents;
+  const version = {totalCents, ...revisionOf(books, record.revisedAt)};
+  const stored = identifyStatement(books, record, totalCents);
+  const statement = stored
+    ? {...stored, ...changesTo(books, stored, record, version)}
+    : newStatement(books, record, version);
+  if (differs(stored, statement)) {
+    const before = new Map(books.statements);
+    try {
+      books.statements.set(statement.id, statement);
+      withOriginals(books, statement);
+      markWithdrawn(books);
+      requireLinesCertain(books, statement.id);
+    } catch (error) {
+      books.statements.delete(statement.id);
+      before.forEach(row => books.statements.set(row.id, row));
+      throw error;
+    }
+    dropOvertakenCopies(books, record);
   }
-  if (Object.entries(facts).some(([fact, value]) => before[fact as keyof Facts] !== value)) {
-    await correct(locked, before, facts);
-  }
-  return before.id;
+  return statement.id;
 }
+
+/** Issues, re-issues or corrects a statement. Counting it gives its ID. */
+export const statementRecords: RecordKind<StatementRecord, string> = {
+  name: 'statement',
+  keyOf: record =>
+    `${record.invoiceNumber ?? ''}:${record.periodStart}:${totalOf(record.lineItems) + record.taxCents}`,
+  count: putStatement,
+};
+
+export const voidRecords: RecordKind<{invoiceNumber: string; revisedAt?: string | null}, void> = {
+  name: 'void',
+  keyOf: record => record.invoiceNumber,
+  count(books, {invoiceNumber, revisedAt}) {
+    const statement = findInvoice(books, invoiceNumber);
+    if (!statement) {
+      throw new Unsettled(
+        new Problem(404, 'not_found', `This account has no invoice ${invoiceNumber} to void.`),
+        false,
+      );
+    }
+    books.changeStatement(statement, {
+      voided: statement.voided ?? JSON.stringify(revisionOf(books, revisedAt)),
+    });
+    markWithdrawn(books);
+  },
+};

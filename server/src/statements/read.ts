@@ -4,10 +4,11 @@ import type {LineItem, Statement} from '../../../common/statements';
 import type {AccountRow} from '../accounts/tables';
 import type {Reader} from '../db/database';
 import {found} from '../http/problem';
+import {newestFirst} from '../ledger/bills';
 import {duesOf} from '../ledger/dues';
+import {linesOf, type StatementRow} from '../ledger/statementRow';
 import {changesBetween} from './changes';
 import {endingPromotions} from './promotions';
-import type {StatementRow} from './tables';
 
 /** The current statement and twelve past ones. */
 const LISTED_STATEMENTS = 13;
@@ -34,6 +35,9 @@ function present({account, today}: Viewer, row: Parsed, before?: Parsed): Statem
   return {
     id,
     accountId,
+    invoiceNumber: row.invoiceNumber,
+    issuedOn: row.issuedOn,
+    withdrawn: row.withdrawn,
     periodStart,
     periodEnd,
     lineItems,
@@ -53,35 +57,46 @@ function present({account, today}: Viewer, row: Parsed, before?: Parsed): Statem
         }
       : null,
     changes: before ? changesBetween(before, row) : [],
-    endingPromotions: endingPromotions(lineItems, totalCents, today),
+    endingPromotions: row.withdrawn ? [] : endingPromotions(lineItems, totalCents, today),
   };
 }
 
-export async function listStatements(
-  db: Reader,
-  viewer: Viewer,
-  {count = LISTED_STATEMENTS, through = '9999'} = {},
-): Promise<Statement[]> {
-  const rows = await db
+const parse = (row: StatementRow): Parsed => ({...row, lineItems: linesOf(row)});
+
+const inForce = (db: Reader, {account}: Viewer) =>
+  db
     .selectFrom('statements')
     .selectAll()
-    .where('accountId', '=', viewer.account.id)
-    .where('periodStart', '<=', through)
-    .orderBy('periodStart', 'desc')
-    .limit(count + 1)
+    .where('accountId', '=', account.id)
+    .where('withdrawn', 'is', null)
+    .orderBy('periodStart', 'desc');
+
+/** A main bill is compared with the main one before it. A further invoice is compared with none. */
+async function presentAll(db: Reader, viewer: Viewer, rows: StatementRow[]): Promise<Statement[]> {
+  const older = await inForce(db, viewer)
+    .where('periodStart', '<', rows.at(-1)?.periodStart ?? '')
+    .where('isSupplement', 'is', null)
+    .limit(1)
     .execute();
-  const parsed = rows.map((row): Parsed => ({...row, lineItems: JSON.parse(row.lineItems)}));
-  return parsed.slice(0, count).map((row, index) => present(viewer, row, parsed[index + 1]));
+  const parsed = [...rows, ...older].map(parse);
+  const before = (row: Parsed) =>
+    parsed.find(each => !each.isSupplement && each.periodStart < row.periodStart);
+  return parsed
+    .slice(0, rows.length)
+    .map(row => present(viewer, row, row.isSupplement || row.withdrawn ? undefined : before(row)));
+}
+
+export async function listStatements(db: Reader, viewer: Viewer): Promise<Statement[]> {
+  const rows = await inForce(db, viewer).limit(LISTED_STATEMENTS).execute();
+  return presentAll(db, viewer, rows.sort(newestFirst));
 }
 
 export async function readStatement(db: Reader, viewer: Viewer, id: string): Promise<Statement> {
   const row = await db
     .selectFrom('statements')
-    .select('periodStart')
+    .selectAll()
     .where('id', '=', id)
     .where('accountId', '=', viewer.account.id)
     .executeTakeFirst();
-  const through = found(row, 'statement').periodStart;
-  const [statement] = await listStatements(db, viewer, {count: 1, through});
-  return found(statement, 'statement');
+  return (await presentAll(db, viewer, [found(row, 'statement')]))[0]!;
 }

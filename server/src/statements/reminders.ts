@@ -1,33 +1,77 @@
-import {addDays, daysBetween, formatDate} from '../../../common/dates';
+import {addDays, type CalendarDate, daysBetween, formatDate} from '../../../common/dates';
 import {formatMoney} from '../../../common/money';
 import {statementMonth} from '../../../common/statements';
 import {countOf} from '../../../common/words';
 import {type LockedAccount, withAccount} from '../accounts/lock';
+import type {AccountRow} from '../accounts/tables';
 import {autopayNote} from '../autopay/terms';
-import {morningAfterNight} from '../notifications/daytime';
+import type {Reader} from '../db/database';
+import {duesByDate, duesOf} from '../ledger/dues';
+import {DAYS_BEFORE_DUE, firstReminderAt} from '../ledger/reminderTimes';
+import type {StatementRow} from '../ledger/statementRow';
+import {morningAfterNight, morningOf} from '../notifications/daytime';
 import {type Notice, notify} from '../notifications/notify';
 import {sweepDueRows} from '../sweeps/sweep';
-import {firstReminderAt} from './reminderTimes';
-import type {StatementRow} from './tables';
 
-export function dueNotice(statement: StatementRow, daysLeft: number, autopay: string): Notice {
-  const dueDate = statement.remainingDueDate ?? statement.dueDate;
+/** The next part of a statement to fall due. A correction's increase has a later date of its own. */
+const comingPart = (account: AccountRow, statement: StatementRow, today: CalendarDate) =>
+  duesByDate(duesOf(account).filter(due => due.statementId === statement.id)).find(
+    part => part.date >= today,
+  );
+
+async function reminderOf(
+  db: Reader,
+  account: AccountRow,
+  statement: StatementRow,
+  {date, amountCents, daysLeft}: {date: CalendarDate; amountCents: number; daysLeft: number},
+): Promise<Notice> {
+  const sentOn = addDays(date, -daysLeft);
+  const earlier = duesByDate(duesOf(account))
+    .filter(part => part.date < date)
+    .map(
+      part =>
+        `Another ${formatMoney(part.amountCents)} is ${part.date < sentOn ? 'past due since' : 'due'} ${formatDate(part.date)}.`,
+    );
+  const own = `${formatMoney(amountCents)} of your ${statementMonth(statement)} statement is due ${formatDate(date)}.`;
   return {
-    key: `due:${statement.id}:${dueDate}:${daysLeft === 0 ? 'today' : 'soon'}`,
+    key: `due:${statement.id}:${date}:${daysLeft === 0 ? 'today' : 'soon'}`,
     type: 'due_date',
     title: `Your bill is due ${daysLeft === 0 ? 'today' : `in ${countOf(daysLeft, 'day')}`}`,
-    body: `${formatMoney(statement.remainingCents)} of your ${statementMonth(statement)} statement is due ${formatDate(dueDate)}. ${autopay}`.trim(),
+    body: [own, ...earlier, await autopayNote(db, account, date)].join(' ').trim(),
     link: {screen: 'Billing'},
   };
+}
+
+/** The reminders of unpaid statements with their times, for the phone to schedule. */
+export async function comingDueNotices(
+  db: Reader,
+  {account, today}: {account: AccountRow; today: CalendarDate},
+) {
+  const unpaid = await db
+    .selectFrom('statements')
+    .selectAll()
+    .where('accountId', '=', account.id)
+    .where('remainingCents', '>', 0)
+    .execute();
+  const notices: (Notice & {at: number})[] = [];
+  for (const statement of unpaid) {
+    const part = comingPart(account, statement, today);
+    for (const daysLeft of part ? DAYS_BEFORE_DUE : []) {
+      const at = morningOf(addDays(part!.date, -daysLeft), account.timeZone);
+      notices.push({...(await reminderOf(db, account, statement, {...part!, daysLeft})), at});
+    }
+  }
+  return notices;
 }
 
 /** Sends the reminder that is due, if any, and returns the time of the next. */
 async function remind(locked: LockedAccount, statement: StatementRow): Promise<number | null> {
   const {account, now, today} = locked;
-  const dueDate = statement.remainingDueDate;
-  if (!dueDate || dueDate < today) {
+  const part = comingPart(account, statement, today);
+  if (!part) {
     return null;
   }
+  const dueDate = part.date;
   const daysLeft = daysBetween(today, dueDate);
   // A correction may have moved the due date since this turn was set.
   if (daysLeft > 3) {
@@ -37,10 +81,7 @@ async function remind(locked: LockedAccount, statement: StatementRow): Promise<n
   if (morning) {
     return morning;
   }
-  await notify(
-    locked,
-    dueNotice(statement, daysLeft, await autopayNote(locked.tx, account, dueDate)),
-  );
+  await notify(locked, await reminderOf(locked.tx, account, statement, {...part, daysLeft}));
   return firstReminderAt(dueDate, addDays(today, 1), account.timeZone);
 }
 
@@ -59,3 +100,14 @@ export const dueDateReminders = sweepDueRows({
       await tx.updateTable('statements').set({remindAt}).where('id', '=', id).execute();
     }),
 });
+
+export function dueNotice(statement: StatementRow, daysLeft: number, autopay: string): Notice {
+  const dueDate = statement.remainingDueDate ?? statement.dueDate;
+  return {
+    key: `due:${statement.id}:${dueDate}:${daysLeft === 0 ? 'today' : 'soon'}`,
+    type: 'due_date',
+    title: `Your bill is due ${daysLeft === 0 ? 'today' : `in ${countOf(daysLeft, 'day')}`}`,
+    body: `${formatMoney(statement.remainingCents)} of your ${statementMonth(statement)} statement is due ${formatDate(dueDate)}. ${autopay}`.trim(),
+    link: {screen: 'Billing'},
+  };
+}

@@ -1,47 +1,48 @@
 import {z} from 'zod';
-import {centsField, dateField} from '../../../common/fields';
+import type {CalendarDate} from '../../../common/dates';
+import {centsField, dateField, instantField, line} from '../../../common/fields';
 import {lineItemSchema} from '../../../common/statements';
+import {totalOf} from '../ledger/entries';
+import {amountDueIn, summaryRoleOf} from './summaryRows';
 
-const MAX_LINE_ITEMS = 500;
+export const MAX_LINE_ITEMS = 500;
+export const TOO_MANY_LINES = `Use at most ${MAX_LINE_ITEMS} lines.`;
 
-// Whole phrases, so that "Late payment fee" and "Balance of installation" remain charges.
-const NOT_CHARGES: [wording: RegExp, name: string][] = [
-  [
-    /^(less |total )?((previous|prev|prior|last|opening|beginning|starting|unpaid|outstanding|past due|overdue)( month s| months?| statement| bill| account)? (balance|bal|amount)|(balance|bal) (brought |carried )?(forward|fwd|over|b f|from|past due)|amount of (your )?(last|previous) (bill|statement)|past due$)(?!.*\b(fee|interest)\b)/,
-    'a previous balance',
-  ],
-  [
-    /^(?!.*\b(fee|discount|plan|returned)\b)(.*\b(payments?|pmt|pymt)\b.*\b(received|recd|rcvd|thanks?|applied|made|posted)\b|thank you\b.*\bpayment|(less |auto ?pay |card |online |last |previous )?payments?( and credits| on)?[ \d]*$)/,
-    'a payment received',
-  ],
-  [
-    /^((sub ?|grand )?total|(total )?(amount|balance) due|total (due|(new |current )?charges))$/,
-    'a total',
-  ],
-];
-
-/** The ledger carries balances and payments itself, so such a line would count twice. */
-export const chargeLabelField = lineItemSchema.shape.label.superRefine((label, context) => {
-  const words = label
-    .toLowerCase()
-    .replace(/[^a-z\d]+/g, ' ')
-    .trim();
-  const name = NOT_CHARGES.find(([wording]) => wording.test(words))?.[1];
-  if (name) {
-    context.addIssue({
-      code: 'custom',
-      message: `"${label}" is ${name}, not a charge, and would be counted twice. Leave this line out.`,
-    });
-  }
-});
+export const invoiceNumberField = line(64);
 
 export const statementInputSchema = z.object({
   periodEnd: dateField,
-  lineItems: z
-    .array(lineItemSchema.safeExtend({label: chargeLabelField}))
-    .max(MAX_LINE_ITEMS, `Use at most ${MAX_LINE_ITEMS} lines.`),
+  lineItems: z.array(lineItemSchema).max(MAX_LINE_ITEMS, TOO_MANY_LINES),
   taxCents: centsField,
   dueDate: dateField,
   issuedOn: dateField.optional().describe('Needed near the date of the opening balance.'),
+  invoiceNumber: invoiceNumberField.optional(),
+  replaces: invoiceNumberField
+    .optional()
+    .describe('The number of the invoice that this one cancels.'),
+  revisedAt: z
+    .union([instantField, dateField], 'Give a date, or a time with its offset.')
+    .nullish()
+    .describe('When these figures were set. The latest stand, in whatever order they come.'),
+  amountDueCents: centsField
+    .optional()
+    .describe('All that the billing system says is owed on the issue date.'),
 });
-export type StatementInput = z.infer<typeof statementInputSchema>;
+type StatementInput = z.infer<typeof statementInputSchema>;
+
+/** A statement whose lines are all charges. */
+export type StatementRecord = StatementInput & {periodStart: CalendarDate};
+
+export function withoutSummaryRows(input: StatementRecord): StatementRecord {
+  const rows = input.lineItems.map(({label, amountCents}) => ({
+    role: summaryRoleOf(label),
+    amountCents,
+  }));
+  const lineItems = input.lineItems.filter((_, at) => !rows[at]!.role);
+  const amountDueCents = amountDueIn(
+    rows,
+    totalOf(lineItems) + input.taxCents,
+    input.amountDueCents,
+  );
+  return {...input, lineItems, amountDueCents};
+}

@@ -2,6 +2,7 @@ import type {Account} from '../../../common/accounts';
 import {formatDate, formatDay, formatPeriod} from '../../../common/dates';
 import {formatBalance, formatMoney, sumCents} from '../../../common/money';
 import {groupLineItems, type LineItem, type Statement} from '../../../common/statements';
+import {totalOf} from '../ledger/entries';
 import {Paper} from '../pdf/paper';
 import type {AccountSummary} from './accountSummary';
 
@@ -17,13 +18,23 @@ function noteOf({explanation, promotionEnds}: LineItem): string {
   return [explanation, promotion].filter(Boolean).join(' ');
 }
 
+function dueNote({dueDate}: Statement, {amountDueCents, earlier}: AccountSummary): string {
+  const pastDueCents = totalOf(earlier.filter(part => part.isPastDue));
+  if (amountDueCents <= 0) {
+    return 'No payment is needed';
+  }
+  if (pastDueCents > 0) {
+    return `${formatMoney(pastDueCents)} is past due`;
+  }
+  return earlier.length > 0 ? 'Due on the dates below' : `Due ${formatDate(dueDate)}`;
+}
+
 function addSummary(paper: Paper, statement: Statement, summary: AccountSummary): void {
   const amountDue = formatBalance(summary.amountDueCents);
   paper.letterhead({
     label: 'Amount due',
     value: amountDue,
-    note:
-      summary.amountDueCents > 0 ? `Due ${formatDate(statement.dueDate)}` : 'No payment is needed',
+    note: dueNote(statement, summary),
   });
 
   paper.heading('Account summary');
@@ -36,6 +47,16 @@ function addSummary(paper: Paper, statement: Statement, summary: AccountSummary)
   }
   paper.row('New charges', formatMoney(statement.totalCents));
   paper.row('Amount due', amountDue, {bold: true});
+  for (const {date, amountCents, isPastDue} of summary.earlier) {
+    paper.row(
+      `${isPastDue ? 'Past due since' : 'Due'} ${formatDate(date)}`,
+      formatMoney(amountCents),
+    );
+  }
+  const restCents = summary.amountDueCents - totalOf(summary.earlier);
+  if (summary.earlier.length > 0 && restCents > 0) {
+    paper.row(`Due ${formatDate(statement.dueDate)}`, formatMoney(restCents));
+  }
   paper.paragraph('Payments made after this statement was issued are in the app, under Activity.');
 }
 
@@ -44,6 +65,12 @@ export function statementPdf({account, statement, summary, notices}: StatementDo
   const paper = new Paper(`Statement for ${period}`, account);
   if (summary) {
     addSummary(paper, statement, summary);
+  } else if (statement.withdrawn) {
+    paper.letterhead({
+      label: 'This statement was',
+      value: statement.withdrawn === 'void' ? 'Cancelled' : 'Replaced',
+      note: 'Nothing is owed on it',
+    });
   } else {
     paper.letterhead({
       label: 'New charges',

@@ -7,6 +7,7 @@ import {equipment} from './equipment';
 import {help} from './help';
 import {invoices} from './invoices';
 import {logins} from './logins';
+import {nameWords} from './nameWords';
 import {nightlyLoads} from './nightlyLoads';
 import {operator} from './operator';
 import {outages} from './outages';
@@ -33,4 +34,5 @@ export const migrations: Record<string, Migration> = {
   '014-invoices': invoices,
   '015-reconciliation': reconciliation,
   '016-logins': logins,
+  '017-name-words': nameWords,
 };

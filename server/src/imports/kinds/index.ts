@@ -1,5 +1,5 @@
 import {accounts} from './accounts';
-import {adjustments, openingBalances, payments} from './money';
+import {adjustments, openingBalances, payments, reversals} from './money';
 import {appointments, devices, paymentCenters} from './services';
 import {statements} from './statements';
 import {cycles, usage} from './usage';
@@ -11,6 +11,7 @@ export const importKinds = {
   statements,
   payments,
   adjustments,
+  reversals,
   cycles,
   usage,
   devices,

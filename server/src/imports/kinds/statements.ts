@@ -1,92 +1,184 @@
 import {z} from 'zod';
 import {centsField, dateField} from '../../../../common/fields';
 import {formatMoney, sumCents} from '../../../../common/money';
-import {lineItemSchema} from '../../../../common/statements';
-import type {LockedAccount} from '../../accounts/lock';
+import {type LineItem, lineItemSchema} from '../../../../common/statements';
+import {compareText, groupBy} from '../../collections';
 import {invalidField, parseInput} from '../../http/problem';
-import {putStatement} from '../../statements/putStatement';
-import {chargeLabelField, statementInputSchema} from '../../statements/statementInput';
+import {AccountFile, booksImport} from '../../ledger/booksImport';
+import {findInvoice} from '../../statements/identify';
+import {postBills} from '../../statements/postBills';
+import {statementRecords, voidRecords} from '../../statements/putStatement';
+import {
+  invoiceNumberField,
+  MAX_LINE_ITEMS,
+  type StatementRecord,
+  TOO_MANY_LINES,
+} from '../../statements/statementInput';
+import {
+  amountDueIn,
+  broughtForwardCents,
+  type SummaryRole,
+  summaryRoleOf,
+} from '../../statements/summaryRows';
 import * as cells from '../cells';
-import {accountNumber, optional, required, type RowOf} from '../columns';
-import {date} from '../dateCells';
-import {byAccount, type Findings, importKind} from '../kind';
-import {hasOpened} from './money';
+import {accountNumber, optional, type RowOf} from '../columns';
+import {date, dateAndTime} from '../dateCells';
 
 const rules = lineItemSchema.shape;
+
+/** The header must have it, but a row that only voids an invoice may leave it blank. */
+const unlessVoid = <Value>(reader: cells.CellReader, rule: z.ZodType<Value>) => ({
+  ...optional(reader, rule),
+  isRequired: true,
+});
+
+const dateOrTime: cells.CellReader = (cell, ...style) =>
+  ((cell.includes(':') ? dateAndTime : date) as cells.CellReader)(cell, ...style);
 
 /** A row is one line of a statement, and repeats the statement's own facts. */
 const columns = {
   accountNumber,
-  issuedOn: required(date, dateField),
-  periodStart: required(date, dateField),
-  periodEnd: required(date, dateField),
-  dueDate: required(date, dateField),
-  total: required(cells.money, centsField),
-  label: required(cells.text, chargeLabelField),
-  amount: required(cells.money, rules.amountCents),
-  type: optional(cells.word, z.enum(['charge', 'tax'])),
+  issuedOn: unlessVoid(date, dateField),
+  periodStart: unlessVoid(date, dateField),
+  periodEnd: unlessVoid(date, dateField),
+  dueDate: unlessVoid(date, dateField),
+  total: unlessVoid(cells.money, centsField),
+  label: unlessVoid(cells.text, rules.label),
+  amount: unlessVoid(cells.money, rules.amountCents),
+  type: optional(cells.word, z.enum(['charge', 'tax', 'summary', 'total_due'])),
   group: optional(cells.text, rules.group),
   explanation: optional(cells.text, rules.explanation),
+  reference: optional(cells.identifier, rules.reference),
   promotionEnds: optional(date, rules.promotionEnds),
   afterPromotion: optional(cells.money, rules.afterPromotionCents),
+  invoiceNumber: optional(cells.identifier, invoiceNumberField),
+  replaces: optional(cells.identifier, invoiceNumberField),
+  revisedAt: optional(
+    dateOrTime,
+    z.union([dateField, z.iso.datetime({offset: true, local: true})], 'Give a real date or time.'),
+  ),
+  amountDue: optional(cells.money, centsField),
+  void: optional(cells.flag, z.boolean()),
 };
-type Line = RowOf<typeof columns>;
+type Row = RowOf<typeof columns>;
 
-const toLineItem = (line: Line) => ({
-  label: line.label,
-  amountCents: line.amount,
-  group: line.group ?? undefined,
-  explanation: line.explanation ?? undefined,
-  promotionEnds: line.promotionEnds ?? undefined,
-  afterPromotionCents: line.afterPromotion ?? undefined,
+const NEEDED = [
+  'issuedOn',
+  'periodStart',
+  'periodEnd',
+  'dueDate',
+  'total',
+  'label',
+  'amount',
+] as const;
+type Line = Row & {[Field in (typeof NEEDED)[number]]: NonNullable<Row[Field]>};
+
+const blankIn = (row: Row) => NEEDED.filter(field => row[field] === null);
+
+const toLineItem = (row: Line): LineItem => ({
+  label: row.label,
+  amountCents: row.amount,
+  group: row.group ?? undefined,
+  explanation: row.explanation ?? undefined,
+  reference: row.reference ?? undefined,
+  promotionEnds: row.promotionEnds ?? undefined,
+  afterPromotionCents: row.afterPromotion ?? undefined,
 });
 
-async function putLines(locked: LockedAccount, lines: [Line, ...Line[]], findings: Findings) {
-  const [first] = lines;
-  const faultsBefore = findings.faults.length;
-  for (const line of lines) {
-    findings.requireAgreement(first, line, ['issuedOn', 'periodEnd', 'dueDate', 'total']);
-    await findings.attempt(line, async () => parseInput(lineItemSchema, toLineItem(line)));
-  }
-  if (findings.faults.length > faultsBefore) {
-    return;
-  }
-  await findings.attempt(first, () => {
-    // A missing or repeated line would otherwise be posted as a correction.
-    const sum = sumCents(lines, line => line.amount);
-    if (sum !== first.total) {
-      throw invalidField(
-        'total',
-        `This statement's lines add up to ${formatMoney(sum)}, not ${formatMoney(first.total)}. The total is its own charges and taxes, without any earlier balance.`,
-      );
-    }
-    const input = parseInput(statementInputSchema, {
-      ...first,
-      lineItems: lines.filter(line => line.type !== 'tax').map(toLineItem),
-      taxCents: sumCents(lines, line => (line.type === 'tax' ? line.amount : 0)),
-    });
-    return putStatement(locked, first.periodStart, input);
-  });
+function roleOf({type, label}: Line): SummaryRole | null {
+  return type === 'total_due'
+    ? 'due'
+    : (summaryRoleOf(label) ?? (type === 'summary' ? 'subtotal' : null));
 }
 
-export const statements = importKind({
+function toRecord(lines: [Line, ...Line[]]): StatementRecord {
+  const [{issuedOn, periodStart, periodEnd, dueDate, total, ...first}] = lines;
+  const rows = lines.map(each => ({role: roleOf(each), amountCents: each.amount}));
+  const charges = lines.filter((_, at) => !rows[at]!.role);
+  const sum = sumCents(charges, each => each.amount);
+  // A missing or repeated line would otherwise be posted as a correction.
+  if (total !== sum && total - sum !== broughtForwardCents(rows)) {
+    throw invalidField(
+      'total',
+      `This statement's lines add up to ${formatMoney(sum)}, not ${formatMoney(total)}. The total is its own charges and taxes, or those with its rows of previous balance and payments.`,
+    );
+  }
+  if (charges.length > MAX_LINE_ITEMS) {
+    throw invalidField('lineItems', TOO_MANY_LINES);
+  }
+  return {
+    issuedOn,
+    periodStart,
+    periodEnd,
+    dueDate,
+    lineItems: charges.filter(each => each.type !== 'tax').map(toLineItem),
+    taxCents: sumCents(charges, each => (each.type === 'tax' ? each.amount : 0)),
+    invoiceNumber: first.invoiceNumber ?? undefined,
+    replaces: first.replaces ?? undefined,
+    revisedAt: first.void ? undefined : (first.revisedAt ?? undefined),
+    amountDueCents: amountDueIn(rows, sum, first.amountDue) ?? (total === sum ? undefined : total),
+  };
+}
+
+async function countLines(file: AccountFile, rows: [Row, ...Row[]]) {
+  const {findings} = file;
+  const faultsBefore = findings.faults.length;
+  for (const row of rows) {
+    blankIn(row).forEach(field => findings.fault(row, field, 'This needs a value.'));
+    findings.requireAgreement(rows[0], row, [
+      'issuedOn',
+      'periodStart',
+      'periodEnd',
+      'dueDate',
+      'total',
+      'replaces',
+      'amountDue',
+    ]);
+    if (row.promotionEnds) {
+      await findings.attempt(row, async () => parseInput(lineItemSchema, toLineItem(row as Line)));
+    }
+  }
+  if (findings.faults.length === faultsBefore) {
+    await file.count(rows[0], statementRecords, () => toRecord(rows as [Line, ...Line[]]));
+  }
+}
+
+async function countVoid(file: AccountFile, rows: [Row, ...Row[]]) {
+  const [{invoiceNumber, revisedAt, issuedOn}] = rows;
+  if (!invoiceNumber) {
+    return file.findings.fault(rows[0], 'invoiceNumber', 'Say which invoice is void.');
+  }
+  const isNew =
+    !findInvoice(file.books, invoiceNumber) && rows.every(row => blankIn(row).length === 0);
+  if (isNew) {
+    await countLines(file, rows);
+  }
+  // History that is void when we first see it was not in the opening balance either.
+  const isHistory = isNew && issuedOn! <= (file.books.account.openedOn ?? '');
+  await file.count(rows[0], voidRecords, () => ({
+    invoiceNumber,
+    revisedAt: revisedAt ?? (isHistory ? issuedOn : null),
+  }));
+}
+
+export const statements = booksImport({
   columns,
-  batchRows: 100,
-  write: byAccount(async (locked, rows, {findings}) => {
-    if (!(await hasOpened(locked, rows[0], findings))) {
+  batchRows: 600,
+  async apply(file, rows) {
+    if (!file.hasOpened(rows[0])) {
       return;
     }
-    const periods = new Map<string, [Line, ...Line[]]>();
-    for (const row of rows.toSorted((a, b) => a.periodStart.localeCompare(b.periodStart))) {
-      const lines = periods.get(row.periodStart);
-      if (lines) {
-        lines.push(row);
-      } else {
-        periods.set(row.periodStart, [row]);
-      }
+    const versions = groupBy(
+      rows,
+      row => `${row.invoiceNumber ?? row.periodStart} ${row.revisedAt} ${Boolean(row.void)}`,
+    );
+    const orderOf = ([row]: [Row, ...Row[]]) =>
+      `${Number(row.void ?? 0)}${row.periodStart}${row.revisedAt ?? ''}`;
+    for (const lines of [...versions.values()].sort((a, b) =>
+      compareText(orderOf(a), orderOf(b)),
+    )) {
+      await (lines[0].void ? countVoid : countLines)(file, lines);
     }
-    for (const lines of periods.values()) {
-      await putLines(locked, lines, findings);
-    }
-  }),
+    postBills(file.books);
+  },
 });
