@@ -79,3 +79,37 @@ test('a file can say that a modem was handed back', async () => {
   await load('devices', devices('yes'));
   expect((await person.get('/v1/devices')).items).toEqual([]);
 });
+
+test('rows dated within the opening balance are listed, with their dates as read', async () => {
+  const {accountNumber, ...report} = await pay('#,A,01/03/2027,19.99\n#,B,03/03/2027,120.00\n');
+  expect(report).toMatchObject({
+    alreadyCounted: 1,
+    beforeOpeningCount: 1,
+    beforeOpening: [{line: 2, accountNumber, date: '2027-01-03'}],
+    paidCents: 12000,
+  });
+});
+
+const manyRows = (count: number, paidOn: string) =>
+  Array.from({length: count}, (_, index) => `#,P${index},${paidOn},1.00\n`).join('');
+
+test('a report lists the first hundred such rows, and counts them all', async () => {
+  const report = await pay(manyRows(250, '1/3/2027'));
+  expect([report.beforeOpeningCount, report.beforeOpening.length]).toEqual([250, 100]);
+});
+
+test('a dry run of 20,000 rows for one account runs beside a write that never lets go', async () => {
+  const {accountNumber} = await pay('');
+  const file = HEADER + manyRows(20_000, '3/1/2027').replaceAll('#', accountNumber);
+  const report = await withAccountNumber(stack.services, accountNumber, () =>
+    upload('payments', file, '?dryRun=true'),
+  );
+  expect(report).toMatchObject({rows: 20_000, dryRun: true});
+});
+
+test('rows that are written one by one stop at 500 for an account', async () => {
+  const {accountNumber} = await world.account();
+  const row = `${accountNumber},00:00:5E:00:53:07,modem,M1,no\n`;
+  const {faults} = await upload('devices', `account_number,mac,type,model,online\n${row.repeat(501)}`);
+  expect(faults).toMatchObject([{line: 502, message: expect.stringContaining('over 500 rows')}]);
+});
