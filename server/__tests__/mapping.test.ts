@@ -70,17 +70,20 @@ test("the sample export gives the billing system's own balances, however often i
 test.each([
   ['windows-1252', 'latin1', '', '600000001'],
   ['utf-16le', 'utf16le', '\uFEFF', '600000002'],
-] as const)('a rejects file in %s keeps its bytes, and loads once mended', async (encoding, bytes, mark, number) => {
-  const top = `${mark}Nightly export\nACCT;name;status;line1;city;state;zip;services;phone;note\n`;
-  const row = (account: string, status: string) =>
-    `${account};Zoë;${status};1 A St;Madison;WI;53703;tv;0142;"two\nlines"\n`;
-  const night = newFolder({
-    'mapping.yaml': `encoding: ${encoding}\ncolumns: {account_number: ACCT}`,
-    'accounts.csv': Buffer.from(top + row('600000009', 'active') + row(number, 'A'), bytes),
-  });
-  const [{rejectsFile}] = (await night.load({skipFaulty: true})).files;
-  expect(readFileSync(rejectsFile, bytes)).toBe(top + row(number, 'A'));
-  writeFileSync(rejectsFile, top + row(number, 'active'), bytes);
-  await night.load({}, 'rejects');
-  expect((await findAccountByNumber(stack.services.db.read, number)).name).toBe('Zoë');
-});
+] as const)(
+  'a rejects file in %s keeps its bytes, and loads once mended',
+  async (encoding, bytes, mark, number) => {
+    const top = `${mark}Nightly export\nACCT;name;status;line1;city;state;zip;services;phone;note\n`;
+    const row = (account: string, status: string) =>
+      `${account};Zoë;${status};1 A St;Madison;WI;53703;tv;0142;"two\nlines"\n`;
+    const night = newFolder({
+      'mapping.yaml': `encoding: ${encoding}\ncolumns: {account_number: ACCT}`,
+      'accounts.csv': Buffer.from(top + row('600000009', 'active') + row(number, 'A'), bytes),
+    });
+    const [{rejectsFile}] = (await night.load({skipFaulty: true})).files;
+    expect(readFileSync(rejectsFile, bytes)).toBe(top + row(number, 'A'));
+    writeFileSync(rejectsFile, top + row(number, 'active'), bytes);
+    await night.load({}, 'rejects');
+    expect((await findAccountByNumber(stack.services.db.read, number)).name).toBe('Zoë');
+  },
+);

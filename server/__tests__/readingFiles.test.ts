@@ -1,4 +1,5 @@
 import {importer} from '../../testing/imports';
+import {withAccountNumber} from '../src/accounts/lock';
 import {withStack} from './support/stack';
 
 const {stack, world} = withStack();
@@ -110,6 +111,9 @@ test('a dry run of 20,000 rows for one account runs beside a write that never le
 test('rows that are written one by one stop at 500 for an account', async () => {
   const {accountNumber} = await world.account();
   const row = `${accountNumber},00:00:5E:00:53:07,modem,M1,no\n`;
-  const {faults} = await upload('devices', `account_number,mac,type,model,online\n${row.repeat(501)}`);
+  const {faults} = await upload(
+    'devices',
+    `account_number,mac,type,model,online\n${row.repeat(501)}`,
+  );
   expect(faults).toMatchObject([{line: 502, message: expect.stringContaining('over 500 rows')}]);
 });
