@@ -54,7 +54,6 @@ test('a forgotten password is reset with the emailed code', async () => {
   await phone.sees('That email or password is wrong.');
   await phone.tap('Forgot password');
   await phone.sees(/We will email you a code/);
-  await phone.type('Email', email);
   await phone.tap('Email me a code');
   await phone.type('Code', await world.codeSentTo(email));
   await phone.type('New password', 'a brand new phrase');

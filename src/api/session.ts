@@ -1,7 +1,10 @@
+import {onlineManager} from '@tanstack/react-query';
 import {useSyncExternalStore} from 'react';
 import type {Tokens} from '../../common/auth';
+import {sessionIdIn} from '../../common/refreshToken';
 import {reportError} from '../device/crashReports';
 import {tokenVault} from '../device/tokenVault';
+import {abandonSession, endAbandonedSessions} from './abandonedSessions';
 import {ApiError, problemOf} from './errors';
 import {loadOwner, setOwner} from './storage';
 import {send} from './transport';
@@ -34,7 +37,20 @@ export const useSession = () => useSyncExternalStore(subscribe, () => state);
 
 export const isSignedIn = () => current !== null;
 
+onlineManager.subscribe(online => online && endAbandonedSessions());
+
+const tradeToken = (refreshToken: string, userId: string) =>
+  send<Tokens>({method: 'post', url: '/v1/sessions/refresh', data: {refreshToken, userId}});
+
+/** Saved data outlives an ended session, for its owner's return, but not a deleted login. */
+async function wipeIfRemoved(refusal: unknown): Promise<void> {
+  if (problemOf(refusal)?.loginRemoved && !current) {
+    await setOwner(null).catch(reportError);
+  }
+}
+
 export async function restoreSession(): Promise<void> {
+  endAbandonedSessions();
   try {
     const [tokens, owner] = await Promise.all([tokenVault.read(), loadOwner()]);
     // The iOS keychain outlives an uninstall, but the app's own storage does not.
@@ -43,6 +59,9 @@ export async function restoreSession(): Promise<void> {
       await tokenVault.clear();
     }
     enter(isLeftOver ? null : tokens);
+    if (owner && !tokens) {
+      tradeToken('', owner).catch(wipeIfRemoved);
+    }
   } catch (error) {
     reportError(error);
     enter(null);
@@ -53,14 +72,18 @@ export async function beginSession(tokens: Tokens): Promise<void> {
   await setOwner(tokens.userId);
   await tokenVault.write(tokens);
   enter(tokens);
+  endAbandonedSessions();
 }
 
 export async function signOut(): Promise<void> {
   const refreshToken = current?.tokens.refreshToken;
   enter(null);
-  // Signing out works offline too; the server then drops the session when it has gone unused.
-  send({method: 'post', url: '/v1/sessions/revoke', data: {refreshToken}}).catch(() => {});
-  await Promise.all([tokenVault.clear(), setOwner(null)]).catch(reportError);
+  await Promise.all([
+    refreshToken && abandonSession(sessionIdIn(refreshToken)),
+    tokenVault.clear(),
+    setOwner(null),
+  ]).catch(reportError);
+  endAbandonedSessions();
 }
 
 const isExpiry = (error: unknown) => problemOf(error)?.code === 'session_expired';
@@ -70,11 +93,7 @@ async function refresh(session: Session): Promise<void> {
   const stored = await tokenVault.read();
   const {refreshToken} = stored?.userId === session.tokens.userId ? stored : session.tokens;
   try {
-    const tokens = await send<Tokens>({
-      method: 'post',
-      url: '/v1/sessions/refresh',
-      data: {refreshToken},
-    });
+    const tokens = await tradeToken(refreshToken, session.tokens.userId);
     if (current === session) {
       session.tokens = tokens;
       await tokenVault.write(tokens);
@@ -82,7 +101,8 @@ async function refresh(session: Session): Promise<void> {
   } catch (error) {
     if (current === session && isExpiry(error)) {
       await tokenVault.clear();
-      enter(null, true);
+      enter(null, !problemOf(error)?.loginRemoved);
+      await wipeIfRemoved(error);
     }
     throw error;
   }

@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {Animated, Platform, ScrollView} from 'react-native';
+import {Animated, Platform, ScrollView, View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useChooseScheme, usePalette} from '../../theme/appearance';
@@ -76,9 +76,11 @@ export function SideMenu({destinations, onSignOut, onClose}: SideMenuProps) {
             checked={palette.dark}
             onChange={dark => chooseScheme(dark ? 'dark' : 'light')}
           />
-          <Divider />
-          <MenuItem label="Sign out" icon="logout" ink="bad" onPress={onSignOut} />
         </ScrollView>
+        <Divider />
+        <View style={styles.menuContent}>
+          <MenuItem label="Sign out" icon="logout" ink="bad" onPress={onSignOut} />
+        </View>
       </Animated.View>
     </Overlay>
   );

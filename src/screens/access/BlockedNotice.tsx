@@ -1,8 +1,12 @@
+import {useState} from 'react';
 import type {AccountBlock} from '../../../common/accounts';
 import {formatMoney} from '../../../common/money';
+import {problemOf} from '../../api/errors';
 import {useHome} from '../../api/home';
 import {signOut} from '../../api/session';
+import {useOnline} from '../../api/useOnline';
 import {Button} from '../../components/basics/Button';
+import {Callout, Failure} from '../../components/cards/Callout';
 import {Card} from '../../components/cards/Card';
 import {TotalRow} from '../../components/cards/Rows';
 import {Screen} from '../../components/frame/Screen';
@@ -19,13 +23,38 @@ const ADVICE = {
 /** Stands in for every screen while the account is suspended or closed. */
 export function BlockedNotice({block: {accountStatus, balanceCents}}: {block: AccountBlock}) {
   const home = useHome();
+  const online = useOnline();
   const navigation = useNav();
+  const [lastCheck, setLastCheck] = useState<unknown>();
+
+  async function checkAgain() {
+    setLastCheck(undefined);
+    const {error} = await home.refetch();
+    if (error) {
+      setLastCheck(error);
+    } else {
+      navigation.popTo('Home');
+    }
+  }
+
   return (
     <Screen
       title={`Account ${accountStatus}`}
       actions={[
-        {label: 'Check again', icon: 'refresh', busy: home.isFetching, onPress: home.refetch},
+        {
+          label: 'Check again',
+          icon: 'refresh',
+          busy: home.isFetching,
+          disabled: !online,
+          onPress: checkAgain,
+        },
+        {label: 'Sign out', icon: 'logout', onPress: signOut},
       ]}>
+      {problemOf(lastCheck)?.code === 'account_inactive' ? (
+        <Callout tone="info" title={`It is still ${accountStatus}`} announce />
+      ) : (
+        <Failure error={lastCheck} />
+      )}
       <Card>
         <EmptyView
           icon="account-lock-outline"
@@ -42,7 +71,6 @@ export function BlockedNotice({block: {accountStatus, balanceCents}}: {block: Ac
         icon="headset"
         onPress={() => navigation.navigate('Contact')}
       />
-      <Button look="outline" label="Sign out" icon="logout" onPress={signOut} />
     </Screen>
   );
 }

@@ -1,37 +1,27 @@
-import {z} from 'zod';
-import {codeField, type Registration} from '../../../common/auth';
-import {problemOf} from '../../api/errors';
+import {codeSchema, type Registration} from '../../../common/auth';
 import {Button} from '../../components/basics/Button';
 import {Copy} from '../../components/basics/Copy';
 import {Failure} from '../../components/cards/Callout';
 import {Field} from '../../components/forms/Field';
 import {useServerForm} from '../../components/forms/useServerForm';
 import {callSupport} from '../../device/dialer';
-import {register} from './api';
 import {CODE_FIELD} from './fieldPresets';
 import {GuestFrame} from './GuestFrame';
 import {ResendCode} from './ResendCode';
 
-const codeSchema = z.object({code: codeField});
-
 interface CodeStepProps {
   registration: Registration;
   sentTo: string;
+  /** Sends the registration, which may ask for a further code. */
+  send(registration: Registration): Promise<void>;
   onEdit(): void;
 }
 
-export function CodeStep({registration, sentTo, onEdit}: CodeStepProps) {
-  const form = useServerForm(codeSchema, {code: ''}, ({code}) => register({...registration, code}));
-  const resend = () =>
-    register(registration).catch(
-      error => problemOf(error)?.code === 'code_required' || Promise.reject(error),
-    );
+export function CodeStep({registration, sentTo, send, onEdit}: CodeStepProps) {
+  const form = useServerForm(codeSchema, {code: ''}, ({code}) => send({...registration, code}));
 
   return (
-    <GuestFrame
-      compact
-      title="Check your email"
-      subtitle={`We sent a code to ${sentTo}, the address on this account.`}>
+    <GuestFrame compact title="Check your email" subtitle={`We sent a code to ${sentTo}.`}>
       <Field
         {...CODE_FIELD}
         control={form.control}
@@ -41,7 +31,7 @@ export function CodeStep({registration, sentTo, onEdit}: CodeStepProps) {
       />
       <Failure error={form.failure} />
       <Button look="white" label="Finish registering" busy={form.sending} onPress={form.submit} />
-      <ResendCode send={resend} />
+      <ResendCode send={() => send(registration)} />
       <Button look="whiteLink" label="Change my details" onPress={onEdit} />
       <Copy ink="onFill" centered>
         Cannot get mail at that address?

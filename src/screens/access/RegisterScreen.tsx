@@ -6,56 +6,47 @@ import {Failure} from '../../components/cards/Callout';
 import {Field} from '../../components/forms/Field';
 import {useServerForm} from '../../components/forms/useServerForm';
 import {callSupport} from '../../device/dialer';
+import {AccountFactFields, BLANK_FACTS} from './AccountFactFields';
 import {register} from './api';
 import {CodeStep} from './CodeStep';
 import {EMAIL_FIELD, NEW_PASSWORD_FIELD} from './fieldPresets';
 import {GuestFrame} from './GuestFrame';
 
-const BLANK = {accountNumber: '', zip: '', phoneLast4: '', email: '', password: ''};
-const DIGITS = {look: 'glass', inputMode: 'numeric'} as const;
+const BLANK = {...BLANK_FACTS, email: '', password: ''};
+
+interface AwaitedCode {
+  registration: Registration;
+  sentTo: string;
+  /** The code that earned this one, when two addresses must be proved. */
+  earlierCode?: string;
+}
 
 export function RegisterScreen() {
-  const [awaitingCode, setAwaitingCode] = useState<{registration: Registration; sentTo: string}>();
-  const form = useServerForm(registrationSchema, BLANK, registration =>
-    register(registration).catch(error => {
+  const [awaitingCode, setAwaitingCode] = useState<AwaitedCode>();
+  const send = ({code, ...registration}: Registration) =>
+    register({...registration, code}).catch(error => {
       const problem = problemOf(error);
       if (problem?.code !== 'code_required') {
         throw error;
       }
-      setAwaitingCode({registration, sentTo: String(problem.sentTo)});
-    }),
-  );
+      setAwaitingCode({registration, sentTo: String(problem.sentTo), earlierCode: code});
+    });
+  const form = useServerForm(registrationSchema, BLANK, send);
 
   if (awaitingCode) {
-    return <CodeStep {...awaitingCode} onEdit={() => setAwaitingCode(undefined)} />;
+    return (
+      <CodeStep
+        key={awaitingCode.earlierCode}
+        {...awaitingCode}
+        send={send}
+        onEdit={() => setAwaitingCode(undefined)}
+      />
+    );
   }
   const {control} = form;
   return (
     <GuestFrame compact title="Register" subtitle="You will find the first three on your bill">
-      <Field
-        {...DIGITS}
-        control={control}
-        name="accountNumber"
-        label="Account number"
-        icon="pound"
-        autoComplete="off"
-      />
-      <Field
-        {...DIGITS}
-        control={control}
-        name="zip"
-        label="Service ZIP code"
-        icon="map-marker-outline"
-        autoComplete="postal-code"
-      />
-      <Field
-        {...DIGITS}
-        control={control}
-        name="phoneLast4"
-        label="Last 4 digits of your phone"
-        icon="phone-outline"
-        autoComplete="off"
-      />
+      <AccountFactFields control={control} />
       <Field
         {...EMAIL_FIELD}
         control={control}

@@ -2,16 +2,16 @@ import {useMutation} from '@tanstack/react-query';
 import {Button} from '../../components/basics/Button';
 import {Callout, Failure} from '../../components/cards/Callout';
 
-export function ResendCode({send}: {send(): Promise<unknown>}) {
+interface ResendCodeProps {
+  look?: 'link' | 'whiteLink';
+  send(): Promise<unknown>;
+}
+
+export function ResendCode({look = 'whiteLink', send}: ResendCodeProps) {
   const resend = useMutation({mutationFn: send});
   return (
     <>
-      <Button
-        look="whiteLink"
-        label="Send a new code"
-        busy={resend.isPending}
-        onPress={resend.mutate}
-      />
+      <Button look={look} label="Send a new code" busy={resend.isPending} onPress={resend.mutate} />
       <Failure error={resend.error} />
       {resend.isSuccess && (
         <Callout

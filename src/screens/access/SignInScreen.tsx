@@ -7,8 +7,9 @@ import {Field} from '../../components/forms/Field';
 import {useServerForm} from '../../components/forms/useServerForm';
 import type {RouteProps} from '../../navigation/routes';
 import {signIn} from './api';
-import {EMAIL_FIELD} from './fieldPresets';
+import {CURRENT_PASSWORD_FIELD, EMAIL_FIELD} from './fieldPresets';
 import {GuestFrame} from './GuestFrame';
+import {typedEmail} from './typedEmail';
 
 export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
   const session = useSession();
@@ -31,13 +32,11 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
         onSubmitEditing={() => form.setFocus('password')}
       />
       <Field
+        {...CURRENT_PASSWORD_FIELD}
         look="glass"
         control={form.control}
         name="password"
         label="Password"
-        icon="lock-outline"
-        secret
-        autoComplete="current-password"
         returnKeyType="go"
         onSubmitEditing={form.submit}
       />
@@ -46,7 +45,10 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
       <Button
         look="whiteLink"
         label="Forgot password"
-        onPress={() => navigation.navigate('ForgotPassword')}
+        onPress={() => {
+          typedEmail.current = form.getValues('email');
+          navigation.navigate('ForgotPassword');
+        }}
       />
     </GuestFrame>
   );

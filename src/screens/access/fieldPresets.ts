@@ -8,6 +8,12 @@ export const EMAIL_FIELD = {
   textContentType: 'username',
 } as const;
 
+export const CURRENT_PASSWORD_FIELD = {
+  icon: 'lock-outline',
+  secret: true,
+  autoComplete: 'current-password',
+} as const;
+
 export const NEW_PASSWORD_FIELD = {
   look: 'glass',
   icon: 'lock-outline',

@@ -34,13 +34,14 @@ export function NoticeSettingsScreen() {
                 label={label}
                 checked={prefs[name]}
                 disabled={!online || save.isPending}
-                onChange={on => save.mutate({...prefs, [name]: on})}
+                onChange={on => save.mutate({[name]: on})}
               />
             ))}
           </Rows>
           <Failure error={save.error} />
           <Copy kind="small">
-            Your inbox always gets everything, and an outage that you watch always notifies.
+            Your inbox always gets everything, and an outage that you watch always notifies. Changes
+            to your login or your account's status are always emailed.
           </Copy>
         </Card>
       )}

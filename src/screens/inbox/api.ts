@@ -47,7 +47,7 @@ export const usePrefs = () => useQuery(prefsQuery);
 export function useSavePrefs() {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: (prefs: NotificationPrefs) => api.put<NotificationPrefs>(PREFS, prefs),
+    mutationFn: (changed: Partial<NotificationPrefs>) => api.put<NotificationPrefs>(PREFS, changed),
     onSuccess: prefs => client.setQueryData(prefsQuery.queryKey, prefs),
   });
 }

@@ -7,7 +7,7 @@ import {FormCard} from '../../components/cards/Card';
 import {Field} from '../../components/forms/Field';
 import {useServerForm} from '../../components/forms/useServerForm';
 import {Screen} from '../../components/frame/Screen';
-import {NEW_PASSWORD_FIELD} from '../access/fieldPresets';
+import {CURRENT_PASSWORD_FIELD, NEW_PASSWORD_FIELD} from '../access/fieldPresets';
 import {changePassword} from './api';
 
 export function ChangePasswordScreen() {
@@ -28,12 +28,10 @@ export function ChangePasswordScreen() {
       ) : (
         <FormCard>
           <Field
+            {...CURRENT_PASSWORD_FIELD}
             control={form.control}
             name="currentPassword"
             label="Current password"
-            icon="lock-outline"
-            secret
-            autoComplete="current-password"
           />
           <Field
             {...NEW_PASSWORD_FIELD}

@@ -8,6 +8,7 @@ import {Card} from '../../components/cards/Card';
 import {ConfirmSheet} from '../../components/frame/ConfirmSheet';
 import {DataScreen} from '../../components/frame/DataScreen';
 import {useProfile, useRequestDeletion} from './api';
+import {DeletionEffects} from './DeletionEffects';
 
 export function DataDeletionScreen() {
   const online = useOnline();
@@ -16,7 +17,7 @@ export function DataDeletionScreen() {
   const stopConfirming = () => setConfirming(false);
   return (
     <DataScreen query={useProfile()} what="your request" title="Data deletion">
-      {({deletionRequestedAt}) => (
+      {profile => (
         <>
           <Card title="What is deleted">
             <Copy>Your login, saved cards, chats and preferences.</Copy>
@@ -26,10 +27,10 @@ export function DataDeletionScreen() {
             </Copy>
           </Card>
           <Failure error={request.error} />
-          {deletionRequestedAt ? (
+          {profile.deletionRequestedAt ? (
             <Callout
               tone="good"
-              title={`We have your request of ${formatDate(deletionRequestedAt)}`}
+              title={`We have your request of ${formatDate(profile.deletionRequestedAt)}`}
               message="Your login will stop working once it is carried out."
               announce
             />
@@ -51,7 +52,8 @@ export function DataDeletionScreen() {
                 onPress: () => request.mutate(undefined, {onSettled: stopConfirming}),
               }}
               onCancel={stopConfirming}>
-              <Copy>Once it is carried out, it cannot be undone.</Copy>
+              <DeletionEffects profile={profile} />
+              <Copy>We will email you once it is carried out. It cannot be undone.</Copy>
             </ConfirmSheet>
           )}
         </>

@@ -1,18 +1,24 @@
 import {maskAccountNumber} from '../../../common/words';
 import {useHome} from '../../api/home';
 import {signOut} from '../../api/session';
-import {Button} from '../../components/basics/Button';
 import {Card} from '../../components/cards/Card';
 import {OptionRow} from '../../components/cards/OptionRow';
 import {Row, Rows} from '../../components/cards/Rows';
 import {DataScreen} from '../../components/frame/DataScreen';
 import type {RouteProps} from '../../navigation/routes';
 import {useProfile} from './api';
+import {ConfirmEmailBanner} from './ConfirmEmailBanner';
+import {OtherDevices} from './OtherDevices';
 
 export function ProfileScreen({navigation}: RouteProps<'Profile'>) {
   const email = useProfile().data?.email;
   return (
-    <DataScreen query={useHome()} what="your profile" title="Profile" subtitle={email}>
+    <DataScreen
+      query={useHome()}
+      what="your profile"
+      title="Profile"
+      subtitle={email}
+      actions={[{label: 'Sign out', icon: 'logout', onPress: signOut}]}>
       {({account: {name, accountNumber, serviceAddress: address}}) => (
         <>
           <Card title={name}>
@@ -24,6 +30,13 @@ export function ProfileScreen({navigation}: RouteProps<'Profile'>) {
               />
             </Rows>
           </Card>
+          <ConfirmEmailBanner />
+          <OptionRow
+            label="Change email"
+            icon="email-outline"
+            fill="brand"
+            onPress={() => navigation.navigate('ChangeEmail')}
+          />
           <OptionRow
             label="Change password"
             icon="lock"
@@ -36,7 +49,7 @@ export function ProfileScreen({navigation}: RouteProps<'Profile'>) {
             fill="destroy"
             onPress={() => navigation.navigate('DataDeletion')}
           />
-          <Button look="outline" icon="logout" label="Sign out" onPress={signOut} />
+          <OtherDevices />
         </>
       )}
     </DataScreen>

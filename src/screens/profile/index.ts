@@ -1,9 +1,12 @@
 import type {Domain} from '../../navigation/domain';
+import {ConfirmEmailBanner} from './ConfirmEmailBanner';
 
 declare module '../../navigation/routes' {
   interface Routes {
     Profile: undefined;
     ChangePassword: undefined;
+    ChangeEmail: undefined;
+    ConfirmEmail: undefined;
     DataDeletion: undefined;
   }
 }
@@ -21,6 +24,16 @@ export const profile: Domain = {
       path: 'password',
       load: async () => (await import('./ChangePasswordScreen')).ChangePasswordScreen,
     },
+    ChangeEmail: {
+      title: 'Change email',
+      path: 'email',
+      load: async () => (await import('./ChangeEmailScreen')).ChangeEmailScreen,
+    },
+    ConfirmEmail: {
+      title: 'Confirm email',
+      path: 'confirm-email',
+      load: async () => (await import('./ConfirmEmailScreen')).ConfirmEmailScreen,
+    },
     DataDeletion: {
       title: 'Data deletion',
       path: 'data-deletion',
@@ -28,4 +41,5 @@ export const profile: Domain = {
       load: async () => (await import('./DataDeletionScreen')).DataDeletionScreen,
     },
   },
+  HomeBanner: ConfirmEmailBanner,
 };
