@@ -8,13 +8,21 @@ export interface StackOptions {
   settings?: Record<string, string>;
   /** Runs timed work and webhooks as in production. Otherwise tests call `sweep`. */
   live?: boolean;
+  /** What the clock reads as the server starts. By default, the real time. */
+  startAt?: string;
 }
 
 /** The real server on an empty database, with the sandbox and a clock that tests can move. */
-export async function startStack({database = 'sqlite', settings, live = false}: StackOptions = {}) {
+export async function startStack({
+  database = 'sqlite',
+  settings,
+  live = false,
+  startAt,
+}: StackOptions = {}) {
   const scratch = await scratchDatabase(database);
   const logs: string[] = [];
-  let shift = 0;
+  const shiftTo = (time?: string) => (time ? Date.parse(time) - Date.now() : 0);
+  let shift = shiftTo(startAt);
   const clock = () => Date.now() + shift;
   const options = {clock, timers: live, logDestination: {write: (line: string) => logs.push(line)}};
   const environment = {
@@ -44,7 +52,7 @@ export async function startStack({database = 'sqlite', settings, live = false}: 
     now: async () => clock(),
     advance: async (milliseconds: number) => (shift += milliseconds),
     /** With no time, goes back to the real one. */
-    setTime: async (time?: string) => (shift = time ? Date.parse(time) - Date.now() : 0),
+    setTime: async (time?: string) => (shift = shiftTo(time)),
     sweep: (only?: string) => server.sweep(only),
     /** Stops the server and starts another on the same port and database. */
     async restart(changed: Record<string, string> = {}) {
