@@ -7,6 +7,9 @@ import {withStack} from './support/stack';
 
 const {stack, world} = withStack();
 
+// smtp-server warns, each time, that its built-in certificate is for tests only.
+jest.spyOn(console, 'error').mockImplementation(() => {});
+
 let smtp;
 async function useSmtp(serverOptions = {}, urlOptions = {}) {
   smtp = await startSmtpServer(serverOptions);

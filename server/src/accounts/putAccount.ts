@@ -7,6 +7,7 @@ import {newId} from '../ids';
 import {notify} from '../notifications/notify';
 import type {Work} from '../services';
 import {findAccountByNumber, lockAccount} from './lock';
+import {indexNames} from './nameIndex';
 import {isTimeZone, timeZoneOfZip} from './places';
 import {statusNotice} from './statusNotice';
 import type {AccountRow} from './tables';
@@ -69,12 +70,16 @@ export async function putAccount(
       reviewAt: null,
     };
     await tx.insertInto('accounts').values(account).execute();
+    await indexNames(tx, [account]);
     return account;
   }
   const locked = await lockAccount(work, existing.id);
   const {account} = locked;
   const facts = accountFacts(input, account);
   await tx.updateTable('accounts').set(facts).where('id', '=', account.id).execute();
+  if (facts.name !== account.name) {
+    await indexNames(tx, [{id: account.id, name: facts.name}]);
+  }
   const formerStatus = account.status;
   // Notices below go by the new contact email.
   Object.assign(account, facts);

@@ -1,4 +1,3 @@
-import {addDays} from '../../../common/dates';
 import {listOf} from '../../../common/fields';
 import {
   notificationPrefsSchema,
@@ -10,34 +9,17 @@ import {upcomingAppointments} from '../appointments/read';
 import {appointmentNotice, dayBeforeAt} from '../appointments/reminders';
 import type {Subscriber} from '../auth/subscriber';
 import {findUserOfAccount} from '../auth/users';
-import {autopayNote} from '../autopay/terms';
 import type {Reader} from '../db/database';
 import {route} from '../http/route';
-import {DAYS_BEFORE_DUE} from '../statements/reminderTimes';
-import {dueNotice} from '../statements/reminders';
+import {comingDueNotices} from '../statements/reminders';
 import {serviceTime} from '../time';
-import {morningOf} from './daytime';
 import {prefsOf} from './prefs';
 
 async function upcomingReminders(db: Reader, caller: Subscriber): Promise<Reminder[]> {
-  const {id, timeZone} = caller.account;
-  const unpaid = await db
-    .selectFrom('statements')
-    .selectAll()
-    .where('accountId', '=', id)
-    .where('remainingDueDate', '>=', caller.today)
-    .execute();
-  const notes = await Promise.all(
-    unpaid.map(each => autopayNote(db, caller.account, each.remainingDueDate ?? '')),
-  );
+  const {timeZone} = caller.account;
   const visits = (await upcomingAppointments(db, caller)).filter(row => row.status === 'scheduled');
   return [
-    ...unpaid.flatMap((statement, index) =>
-      DAYS_BEFORE_DUE.map(days => ({
-        ...dueNotice(statement, days, notes[index] ?? ''),
-        at: morningOf(addDays(statement.remainingDueDate ?? '', -days), timeZone),
-      })),
-    ),
+    ...(await comingDueNotices(db, caller)),
     ...visits.map(row => ({
       ...appointmentNotice(row, timeZone),
       at: dayBeforeAt(row.windowStart, timeZone),
