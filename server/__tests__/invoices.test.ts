@@ -57,6 +57,15 @@ describe('an adjustment that a bill repeats', () => {
     expect(await person.balance()).toBe(17999);
   });
 
+  test('does not reopen the bill that its credit was spent on', async () => {
+    const person = await household();
+    await person.statement(monthly(3, 12000));
+    await person.adjustment('A1', {...VISIT, amountCents: -750, description: 'Outage credit'});
+    await person.payment('P1', {amountCents: 11250, paidOn: '2027-03-18'});
+    await person.statement(aprilWith({label: 'Outage credit', amountCents: -750}));
+    expect((await person.billing()).due).toEqual([{date: '2027-04-20', amountCents: 12000}]);
+  });
+
   test('follows the bill to its re-issue, and stands alone again if that is voided', async () => {
     const person = await household();
     const bill = aprilWith({label: 'Technician visit'});
@@ -240,6 +249,12 @@ describe('invoices', () => {
     expect(await person.balance()).toBe(10800);
     await person.statement(monthly(4, 12000, {revisedAt: '2027-04-10'}));
     expect(await person.balance()).toBe(12000);
+  });
+
+  test('new figures with no revisedAt are doubtful when the original had one', async () => {
+    const person = await household();
+    await person.statement(monthly(4, 9012, {revisedAt: '2027-04-01T11:00:00-07:00'}));
+    expect(await person.statement(monthly(4, 7710))).toMatchObject({code: 'doubtful_revision'});
   });
 
   test('a re-issue of a bill in the opening balance takes that bill out of it', async () => {

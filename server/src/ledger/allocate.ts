@@ -26,23 +26,39 @@ function placeInDay({kind, amountCents}: LedgerRow): number {
   }
 }
 
-/** An adjustment that a bill has taken over is owed with that bill, so both entries are left out. */
-function inReplayOrder(entries: LedgerRow[], statements: Statements): LedgerRow[] {
+/**
+ * A charge that a bill has taken over is owed with that bill, so it and its move are left out.
+ * A credit may have been spent by then, so it stays, and its line's worth is owed with the bill.
+ */
+function withMovesApplied(entries: LedgerRow[], statements: Statements): LedgerRow[] {
   const moves = groupBy(entries.filter(isMoveToBill), entry => entry.reverses);
+  const others = entries.filter(entry => {
+    const isOnBill = totalOf(moves.get(entry.reference) ?? []) < 0 && moves.delete(entry.reference);
+    return !isOnBill && !isMoveToBill(entry);
+  });
+  const unpaired = [...moves.values()].map((some): LedgerRow => {
+    const [move, amountCents] = [some[0], totalOf(some)];
+    const bill = [...statements.values()]
+      .sort(newestFirst)
+      .find(each => !each.withdrawn && each.dueDate === move.dueDate);
+    return {...move, kind: 'statement', amountCents, statementId: bill?.id ?? null};
+  });
+  return [...others, ...unpaired];
+}
+
+function inReplayOrder(entries: LedgerRow[], statements: Statements): LedgerRow[] {
   const nameOf = ({statementId}: LedgerRow) => {
     const statement = statements.get(statementId ?? '');
     return `${statement?.periodStart}${statement?.invoiceNumber}`;
   };
-  return entries
-    .filter(entry => !isMoveToBill(entry) && !totalOf(moves.get(entry.reference) ?? []))
-    .sort(
-      (a, b) =>
-        compareText(a.date, b.date) ||
-        placeInDay(a) - placeInDay(b) ||
-        compareText(a.dueDate ?? '', b.dueDate ?? '') ||
-        b.amountCents - a.amountCents ||
-        compareText(nameOf(a), nameOf(b)),
-    );
+  return withMovesApplied(entries, statements).sort(
+    (a, b) =>
+      compareText(a.date, b.date) ||
+      placeInDay(a) - placeInDay(b) ||
+      compareText(a.dueDate ?? '', b.dueDate ?? '') ||
+      b.amountCents - a.amountCents ||
+      compareText(nameOf(a), nameOf(b)),
+  );
 }
 
 const dueOn = (dueDate: CalendarDate, cents: number, statement?: StatementRow): Due => ({

@@ -1,6 +1,8 @@
+import {sumCents} from '../../../common/money';
 import {groupBy} from '../collections';
 import type {Reader} from '../db/database';
 import {Books} from './books';
+import {duesOf} from './dues';
 import {totalOf} from './entries';
 import {deriveFigures} from './figures';
 
@@ -28,7 +30,8 @@ export async function findLedgerFaults(db: Reader, books: Books): Promise<string
   const isOutdated =
     deriveFigures(books).figures.dues !== account.dues ||
     books.stored.statements.some(row => books.statements.get(row.id) !== row);
-  if (isOutdated && account.reviewAt === null) {
+  const owedCents = sumCents(duesOf(account), due => due.cents);
+  if ((isOutdated || owedCents !== Math.max(0, runningCents)) && account.reviewAt === null) {
     faults.push('the amounts due differ from the ledger');
   }
 

@@ -86,9 +86,10 @@ function stepsOf(books: Books, statement: StatementRow): Wanted[] {
 
 /** Takes an adjustment off while a bill has it as a line. */
 function movesOf(books: Books, adjustment: Adjustment, bills: StatementRow[]): Wanted[] {
+  const {dueDate} = bills.find(bill => !bill.withdrawn) ?? bills[0]!;
   const moves = bills.flatMap(bill => {
     const date = latest(adjustment.date, bill.inOpening ? '' : bill.postedOn);
-    const move = {kind: 'adjustment' as const, reverses: adjustment.reference};
+    const move = {kind: 'adjustment' as const, reverses: adjustment.reference, dueDate};
     const onto = {
       ...move,
       amountCents: -adjustment.amountCents,
@@ -113,7 +114,7 @@ function movesOf(books: Books, adjustment: Adjustment, bills: StatementRow[]): W
 }
 
 const signatureOf = (entry: Wanted | LedgerRow) =>
-  `${entry.kind} ${entry.statementId ?? entry.reverses} ${entry.date} ${entry.amountCents}`;
+  `${entry.kind} ${entry.statementId ?? `${entry.reverses} ${entry.dueDate}`} ${entry.date} ${entry.amountCents}`;
 
 function bringLedgerInLine(books: Books): void {
   const wanted = [

@@ -51,7 +51,7 @@ export function placeVersion(statement: StatementRow, arriving: Version) {
   const isKnown = known.some(version => version.totalCents === totalCents);
   if (current.revisedAt !== null) {
     // Where revisions are dated, a copy with no date is the one that was never revised.
-    const lacksOriginal = known[0]!.revisedAt !== null;
+    const lacksOriginal = known[0]!.revisedAt !== null && known[0]!.date > statement.postedOn;
     if (!lacksOriginal && !isKnown) {
       throw unknownOrder(statement, arriving, 'it has no revisedAt');
     }
