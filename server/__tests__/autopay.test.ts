@@ -1,56 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {CARDS} from '../../testing/world';
 import {startServer} from '../src/server';
+import {APRIL, autopayTools, DUE, MARCH, MARCH_FIRST, MORNING} from './support/autopay';
 import {times, withStack} from './support/stack';
 
 const {stack, world} = withStack();
-// The day after the clocks change in Los Angeles, where 9 AM is then 16:00Z.
-const DUE = '2027-03-15';
-const MORNING = '2027-03-15T16:00:00Z';
-const MARCH = {periodStart: '2027-02-01', dueDate: DUE};
-const APRIL = {periodStart: '2027-03-01', dueDate: '2027-04-15'};
+const {enrolled, sweepAt} = autopayTools(stack, world);
 
-beforeEach(() => stack.setTime('2027-03-01T18:00:00Z'));
-
-async function enrolled({
-  card = CARDS.visa,
-  maxCents = undefined,
-  cents = 12000,
-  expiry = {},
-} = {}) {
-  const person = await world.subscriber();
-  await person.bill(cents, MARCH);
-  const methodId = await person.addCard(card, expiry);
-  const autopay = await person.put('/v1/autopay', {methodId, maxCents, consent: true});
-  const rows = () =>
-    stack.services.db.read
-      .selectFrom('payments')
-      .selectAll()
-      .where('accountId', '=', person.id)
-      .orderBy('id')
-      .execute();
-  return {
-    ...person,
-    methodId,
-    autopay,
-    /** What the processor took through AutoPay. */
-    async taken() {
-      const ids = (await rows()).flatMap(row =>
-        row.origin === 'autopay' ? row.providerPaymentId : [],
-      );
-      return (await world.charges()).flatMap(charge =>
-        ids.includes(charge.id) && charge.status === 'completed' ? charge.amountCents : [],
-      );
-    },
-    attempts: async () => (await rows()).length,
-    told: async () => (await person.notices()).map(notice => notice.body).join('\n'),
-  };
-}
-
-async function sweepAt(time: string) {
-  await stack.setTime(time);
-  await stack.sweep();
-}
+beforeEach(() => stack.setTime(MARCH_FIRST));
 
 test('it is announced, reminded of, and charged once on the morning of the due date', async () => {
   const person = await enrolled();

@@ -5,7 +5,10 @@ import {paymentTools} from './support/payments';
 import {times, withStack} from './support/stack';
 
 const {stack, world} = withStack();
-const {chargesOf, later, pendingPayment, cutOffProcessor, sendEvent} = paymentTools(stack, world);
+const {chargesOf, later, pendingPayment, unsentPayment, cutOffProcessor, sendEvent} = paymentTools(
+  stack,
+  world,
+);
 
 describe('the operator', () => {
   const stuckIds = async () =>
@@ -55,9 +58,8 @@ describe('a payment that the operator marked completed while the processor was c
   }
 
   test('loses its credit if the charge never reached the processor', async () => {
-    const person = await world.debtor();
+    const {person, payment} = await unsentPayment();
     await cutOffProcessor();
-    const payment = await person.pay(12000, person.methodId);
     await markCompleted(person, payment);
     await later(HOUR);
     expect([await chargesOf(payment), await person.balance()]).toEqual([[], 12000]);

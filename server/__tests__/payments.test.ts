@@ -5,7 +5,10 @@ import {paymentTools} from './support/payments';
 import {times, withStack} from './support/stack';
 
 const {stack, world} = withStack();
-const {chargesOf, later, pendingPayment, cutOffProcessor, sendEvent} = paymentTools(stack, world);
+const {chargesOf, later, pendingPayment, unsentPayment, cutOffProcessor, sendEvent} = paymentTools(
+  stack,
+  world,
+);
 
 test('acceptance check 4: paying $120.00 gives a confirmation ID and a $0.00 balance', async () => {
   const person = await world.debtor();
@@ -149,25 +152,32 @@ describe('webhooks', () => {
 });
 
 describe('a charge that never reached the processor', () => {
-  async function unsentPayment() {
-    const person = await world.debtor();
-    await cutOffProcessor();
-    const payment = await person.pay(12000, person.methodId);
-    expect(payment.status).toBe('pending');
-    return {person, payment, reread: () => person.get(`/v1/payments/${payment.id}`)};
-  }
-
   test('is sent again, once', async () => {
     const {payment, reread} = await unsentPayment();
-    await stack.restart();
     await stack.advance(MINUTE);
     await times(3, () => stack.sweep());
     expect((await reread()).status).toBe('completed');
     expect(await chargesOf(payment)).toHaveLength(1);
   });
 
+  test('is not sent again once the bill has been paid elsewhere', async () => {
+    const {person, payment, reread} = await unsentPayment();
+    await world.admin.put(`${person.path}/outside-payments/A`, {
+      amountCents: 12000,
+      paidOn: await world.today(), channel: 'mail',
+    });
+    await later(MINUTE);
+    await later(15 * MINUTE);
+    expect([(await reread()).status, await chargesOf(payment), await person.balance()]).toEqual([
+      'failed',
+      [],
+      0,
+    ]);
+  });
+
   test('stays pending while the processor refuses, and fails unsent after 15 minutes', async () => {
     const {person, payment, reread} = await unsentPayment();
+    await cutOffProcessor();
     await later(30 * MINUTE);
     expect((await reread()).status).toBe('pending');
     await stack.restart();
@@ -178,7 +188,6 @@ describe('a charge that never reached the processor', () => {
 
   test('is credited once if it turns up late, and both sides are told', async () => {
     const {person, payment, reread} = await unsentPayment();
-    await stack.restart();
     await later(16 * MINUTE);
     expect((await reread()).status).toBe('failed');
     const row = await stack.services.db.read
@@ -203,4 +212,42 @@ test('a charge stuck on a bank check is cancelled after 5 minutes, then fails', 
   await later(2 * MINUTE);
   expect((await reread()).status).toBe('failed');
   expect(await chargesOf(payment)).toMatchObject([{status: 'failed'}]);
+});
+
+test.each([
+  ['another phone pays', person => person.pay(12000, person.methodId), 0],
+  [
+    'a credit is posted',
+    person =>
+      world.admin.put(`${person.path}/adjustments/C`, {amountCents: -1, description: 'Credit'}),
+    11999,
+  ],
+])(
+  'after %s, a payment against the old balance is told the new one',
+  async (_, act, balanceCents) => {
+    const person = await world.debtor();
+    await act(person);
+    const request = {amountCents: 12000, methodId: person.methodId, idempotencyKey: randomUUID()};
+    const reply = await person.send('POST', '/v1/payments', {...request, seenBalanceCents: 12000});
+    expect(reply.body).toMatchObject({status: 409, code: 'balance_changed', balanceCents});
+    expect(await person.balance()).toBe(balanceCents);
+  },
+);
+
+test('Home keeps a failed attempt until its bill is paid, and the list keeps it for good', async () => {
+  const person = await world.debtor(CARDS.declined);
+  const onHome = async () => (await person.get('/v1/home')).failedPayment;
+  const {id} = await person.pay(12000, person.methodId);
+  const good = await person.addCard();
+  await person.pay(2000, good);
+  expect(await onHome()).toMatchObject({id, origin: 'manual', failureCode: 'declined'});
+  const {confirmationId} = await person.pay(10000, good);
+  expect(await onHome()).toBeNull();
+  await world.admin.put(`${person.path}/reversals/R`, {
+    payment: confirmationId,
+    amountCents: 500,
+    reason: 'refund',
+  });
+  expect(await onHome()).toBeNull();
+  expect((await person.get('/v1/payments?status=failed')).items).toMatchObject([{id}]);
 });

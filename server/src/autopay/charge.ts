@@ -1,65 +1,186 @@
-import {daysBetween, formatDay, MINUTE} from '../../../common/dates';
+import {type CalendarDate, daysBetween, formatDay, HOUR, SECOND} from '../../../common/dates';
 import {formatMoney} from '../../../common/money';
 import {type LockedAccount, withAccount} from '../accounts/lock';
+import type {AccountRow} from '../accounts/tables';
+import type {Tx} from '../db/database';
+import {readBooks} from '../ledger/readBooks';
 import {notify} from '../notifications/notify';
-import {beginPayment} from '../payments/begin';
+import {beginAutomaticPayment} from '../payments/automatic';
 import {sendPayment} from '../payments/follow';
-import {findPaymentBy} from '../payments/read';
-import type {Settings} from '../settings';
+import {readPayment} from '../payments/read';
+import {mayCollect} from '../payments/readBack';
+import {isPostponed} from '../payments/settle';
+import type {PaymentRow} from '../payments/tables';
+import {reportTrouble} from '../processor/state';
+import type {Services} from '../services';
 import {sweepDueRows} from '../sweeps/sweep';
-import {findTerms, reasonToSkip, openRuns} from './terms';
+import {dateAt, instantOf} from '../time';
+import {statementDues} from './collectible';
+import {reasonToWait} from './delays';
+import {confirmAuthorization} from './endings';
+import {planAutopay} from './plan';
+import type {Delay, RunRow} from './tables';
+import {findTerms, plannedRuns, reasonToSkip} from './terms';
 
-/** Any later, and the charge would come as a surprise. */
-const MAX_DAYS_LATE = 7;
+/** Counted from the announced day. Any later, and the charge would come as a surprise. */
+const GRACE_DAYS = 7;
+const RETRY_DELAY = 30 * SECOND;
+const LONGEST_RETRY_DELAY = 2 * HOUR;
+const PROCESSOR_REST = 10 * SECOND;
 
-/** Gives a due date its one turn. The pending payment and the end of the turn commit together. */
-async function takeTurn(locked: LockedAccount, runId: string, settings: Settings) {
+const CLOSED = {runAt: null, waitingFor: null, lateFrom: null};
+
+async function updateRun(tx: Tx, {id}: RunRow, changes: Partial<RunRow>) {
+  await tx.updateTable('autopay_runs').set(changes).where('id', '=', id).execute();
+  return null;
+}
+
+const isPastGrace = (run: RunRow, today: CalendarDate) =>
+  daysBetween(run.dueDate, today) > GRACE_DAYS;
+
+/** The AutoPay payments since a run's day began that belong to no other run. */
+function attemptsAt({tx, account}: LockedAccount, run: RunRow) {
+  const claimed = tx
+    .selectFrom('autopay_runs')
+    .select('paymentId')
+    .where('accountId', '=', account.id)
+    .where('id', '!=', run.id)
+    .where('paymentId', 'is not', null);
+  return tx
+    .selectFrom('payments')
+    .selectAll()
+    .where('accountId', '=', account.id)
+    .where('createdAt', '>=', instantOf(run.dueDate, 0, account.timeZone))
+    .where('origin', '=', 'autopay')
+    .where('id', 'not in', claimed)
+    .execute();
+}
+
+async function skipRun(locked: LockedAccount, run: RunRow, reason: string) {
+  const what = `the ${formatMoney(run.amountCents)} due ${formatDay(run.lateFrom ?? run.dueDate)}`;
+  if (run.amountCents > 0) {
+    await notify(locked, {
+      key: `autopay:${run.id}:skipped`,
+      type: 'billing',
+      title: 'AutoPay did not pay your bill',
+      body: `AutoPay did not pay ${what}, because ${reason}. It will not try again for this date, so please pay it yourself.`,
+      bodyForUnconfirmed: `AutoPay did not pay ${what}.`,
+      link: {screen: 'Billing'},
+    });
+  }
+  return updateRun(locked.tx, run, CLOSED);
+}
+
+/** Charges, skips or puts off a run that is due. Its pending payment commits with the run's link to it. */
+async function collectBill(
+  locked: LockedAccount,
+  runId: string,
+  {settings}: Services,
+  knownDelay: Delay | null,
+): Promise<PaymentRow | null> {
   const {tx, account, now, today} = locked;
-  const run = (await openRuns(tx, account.id)).find(each => each.id === runId);
+  const waitingFor = knownDelay ?? (await reasonToWait(tx, account, now));
+  if (!waitingFor) {
+    await planAutopay(locked, await readBooks(tx, locked));
+  }
+  const run = (await plannedRuns(tx, account.id)).find(each => each.id === runId);
   const terms = await findTerms(tx, account);
   if (!run || !terms) {
     return null;
   }
-  const {amountCents, dueDate} = run;
-  const setNextTurn = (runAt: number | null) =>
-    tx.updateTable('autopay_runs').set({runAt}).where('id', '=', runId).execute();
-  const obstacle =
-    (settings.AUTOPAY !== 'on' && 'it is unavailable') ||
-    (daysBetween(dueDate, today) > MAX_DAYS_LATE && 'it could not be made in time') ||
-    reasonToSkip({amountCents, dueDate: today}, terms, account);
-  // A pending payment may lower the amount, and so may also remove an obstacle.
-  const mustWait = daysBetween(dueDate, today) <= MAX_DAYS_LATE && amountCents > 0;
-  if (mustWait && (await findPaymentBy(tx, 'pendingAccountId', account.id))) {
-    await setNextTurn(now + MINUTE);
-    return null;
+  // After a restore, an attempt comes back from the processor with no link from its run.
+  const forgotten = (await attemptsAt(locked, run)).find(attempt => !isPostponed(attempt));
+  if (forgotten) {
+    return updateRun(tx, run, {paymentId: forgotten.id, waitingFor: null});
   }
-  await setNextTurn(null);
-  if (!obstacle) {
-    const request = {amountCents, methodId: terms.methodId, idempotencyKey: runId};
-    return beginPayment(locked, request, 'autopay');
+  if (settings.AUTOPAY !== 'on') {
+    return skipRun(locked, run, 'it is unavailable');
   }
-  if (amountCents > 0) {
-    await notify(locked, {
-      key: `autopay:${runId}:skipped`,
-      type: 'billing',
-      title: 'AutoPay did not pay your bill',
-      body: `AutoPay did not pay the ${formatMoney(amountCents)} due ${formatDay(dueDate)}, because ${obstacle}. It will not try again for this date, so please pay it yourself.`,
-      link: {screen: 'Billing'},
-    });
+  if (isPastGrace(run, today)) {
+    return skipRun(locked, run, 'it could not be made in time');
   }
-  return null;
+  // What it waits for may lower the amount, and so may also remove a reason to skip.
+  if (waitingFor && run.amountCents > 0) {
+    return updateRun(tx, run, {waitingFor, runAt: now + RETRY_DELAY});
+  }
+  const reason = reasonToSkip({...run, dueDate: today}, terms, account);
+  if (reason) {
+    return skipRun(locked, run, reason);
+  }
+  const newest = statementDues(account).findLast(due => due.dueDate <= run.dueDate);
+  const payment = await beginAutomaticPayment(locked, {
+    origin: 'autopay',
+    collects: `statements through ${newest?.periodStart}`,
+    amountCents: run.amountCents,
+    methodId: terms.methodId,
+  });
+  await updateRun(tx, run, {paymentId: payment.id, waitingFor: null});
+  return payment;
+}
+
+/** Closes the run once its payment has a result, or reopens it if the processor was at fault. */
+async function followAttempt(services: Services, run: RunRow, payment: PaymentRow): Promise<void> {
+  if (payment.status === 'pending') {
+    return;
+  }
+  await withAccount(services, run.accountId, async locked => {
+    const {tx, now} = locked;
+    const update = tx
+      .updateTable('autopay_runs')
+      .where('id', '=', run.id)
+      .where('paymentId', '=', payment.id);
+    if (!isPostponed(payment)) {
+      await update.set(CLOSED).execute();
+      return;
+    }
+    const attempts = (await attemptsAt(locked, run)).length;
+    const runAt = now + Math.min(RETRY_DELAY * 2 ** (attempts - 1), LONGEST_RETRY_DELAY);
+    await update.set({paymentId: null, waitingFor: 'processor', runAt}).execute();
+    await planAutopay(locked, await readBooks(tx, locked));
+  });
+}
+
+/** Asked outside the account's lock, since it calls the processor. */
+async function findDelay(services: Services, account: AccountRow): Promise<Delay | null> {
+  if (!(await mayCollect(services, PROCESSOR_REST))) {
+    return 'processor';
+  }
+  return (
+    (await reasonToWait(services.db.read, account, services.clock())) ??
+    confirmAuthorization(services, account).then(
+      () => null,
+      async error => {
+        await reportTrouble(services, error);
+        return 'processor' as const;
+      },
+    )
+  );
 }
 
 export const autopayCharges = sweepDueRows({
   table: 'autopay_runs',
   dueAt: 'runAt',
   concurrency: 16,
-  async work(services, {id, accountId}) {
-    const payment = await withAccount(services, accountId, locked =>
-      takeTurn(locked, id, services.settings),
+  leaseMs: RETRY_DELAY,
+  async work(services, run) {
+    const {db, clock} = services;
+    if (run.paymentId) {
+      return followAttempt(services, run, await readPayment(db.read, run.paymentId));
+    }
+    const account = await db.read
+      .selectFrom('accounts')
+      .selectAll()
+      .where('id', '=', run.accountId)
+      .executeTakeFirstOrThrow();
+    const delay = await findDelay(services, account);
+    if (delay && delay === run.waitingFor && !isPastGrace(run, dateAt(clock(), account.timeZone))) {
+      return;
+    }
+    const payment = await withAccount(services, account.id, locked =>
+      collectBill(locked, run.id, services, delay),
     );
     if (payment) {
-      await sendPayment(services, payment);
+      await followAttempt(services, run, await sendPayment(services, payment));
     }
   },
 });

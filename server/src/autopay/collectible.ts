@@ -1,24 +1,38 @@
+import type {AutopayCharge} from '../../../common/autopay';
 import type {CalendarDate} from '../../../common/dates';
 import {sumCents} from '../../../common/money';
 import type {AccountRow} from '../accounts/tables';
 import type {Reader} from '../db/database';
 import type {Books} from '../ledger/books';
-import {duesOf} from '../ledger/dues';
-import {returnedCents} from './returnedMoney';
+import {duesOf, unconfirmedCents} from '../ledger/dues';
+import {findPaymentBy} from '../payments/read';
+import type {Collectible} from './schedule';
 
 export const statementDues = (account: AccountRow) =>
   duesOf(account).filter(due => due.statementId);
 
-/** The most that AutoPay may take, in all, for the statements that are due by a date. */
-export async function readCollectible(db: Reader, account: AccountRow, books: Books) {
-  const underWay = await db
-    .selectFrom('payments')
-    .select('amountCents')
-    .where('pendingAccountId', '=', account.id)
-    .where('origin', '=', 'autopay')
-    .executeTakeFirst();
-  const leftOutCents = returnedCents(books) + (underWay?.amountCents ?? 0);
-  const dues = statementDues(account);
-  return (date: CalendarDate) =>
-    Math.max(0, sumCents(dues, due => (due.dueDate <= date ? due.cents : 0)) - leftOutCents);
+/** The amount of the AutoPay charge that is waiting for its result, or 0. */
+export async function underWayCents(db: Reader, account: AccountRow): Promise<number> {
+  const pending = await findPaymentBy(db, 'pendingAccountId', account.id);
+  return pending?.origin === 'autopay' ? pending.amountCents : 0;
+}
+
+export const readCollectible = async (
+  db: Reader,
+  account: AccountRow,
+  books: Books,
+): Promise<Collectible> => ({
+  dues: statementDues(account),
+  leftOutCents:
+    books.returnedCents() + unconfirmedCents(account) + (await underWayCents(db, account)),
+});
+
+/** What turning AutoPay on today would start with. */
+export function firstCharge(
+  {dues, leftOutCents}: Collectible,
+  today: CalendarDate,
+): AutopayCharge | null {
+  const date = dues.find(due => due.dueDate > today)?.dueDate ?? '';
+  const amountCents = sumCents(dues, due => (due.dueDate <= date ? due.cents : 0)) - leftOutCents;
+  return amountCents > 0 ? {date, amountCents} : null;
 }

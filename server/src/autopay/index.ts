@@ -6,6 +6,8 @@ import {route} from '../http/route';
 import type {Services} from '../services';
 import type {Sweep} from '../sweeps/sweep';
 import {autopayCharges} from './charge';
+import {endedAuthorizations, reportEnding, restoredAuthorizations} from './endings';
+import {lateChargesRoute, waitingCharges} from './operatorViews';
 import {readAutopay} from './read';
 import {turnOffAutopay} from './turnOff';
 import {turnOnAutopay} from './turnOn';
@@ -61,11 +63,19 @@ export const autopay: Feature = {
       path: '/v1/autopay',
       summary: 'Turn AutoPay off',
       access: 'anySubscriber',
-      handle: ({caller}, services) =>
-        withAccount(services, caller.account.id, locked =>
+      async handle({caller: {account}}, services) {
+        await withAccount(services, account.id, locked =>
           turnOffAutopay(locked, 'You turned it off.'),
-        ),
+        );
+        if (account.autopayId) {
+          await reportEnding(services, {id: account.autopayId, accountId: account.id}).catch(err =>
+            services.log.warn({err}, 'the end of an authorization is left for the sweep to report'),
+          );
+        }
+      },
     }),
+    lateChargesRoute,
   ],
-  sweeps: {withdrawnAutopay, autopayCharges},
+  sweeps: {withdrawnAutopay, endedAuthorizations, restoredAuthorizations, autopayCharges},
+  gauges: {autopay_waiting: waitingCharges},
 };

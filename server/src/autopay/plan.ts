@@ -1,63 +1,152 @@
+import {isDeepStrictEqual} from 'node:util';
+import {type CalendarDate, formatDay} from '../../../common/dates';
+import {formatMoney} from '../../../common/money';
 import type {LockedAccount} from '../accounts/lock';
 import {newId} from '../ids';
 import type {Books} from '../ledger/books';
-import {morningOf} from '../notifications/daytime';
+import type {Due} from '../ledger/dues';
+import type {LedgerRow} from '../ledger/tables';
 import {notify} from '../notifications/notify';
-import {readCollectible, statementDues} from './collectible';
+import {readCollectible} from './collectible';
+import {
+  billName,
+  billsOf,
+  type Collectible,
+  formerNames,
+  priceRuns,
+  scheduleBills,
+} from './schedule';
 import type {RunRow} from './tables';
-import {describeCharge, findTerms, reasonToSkip} from './terms';
+import {describeCharge, findTerms, reasonToSkip, type Terms} from './terms';
+
+async function lastChargeCents({tx, account}: LockedAccount) {
+  const last = await tx
+    .selectFrom('payments')
+    .select('amountCents')
+    .where('accountId', '=', account.id)
+    .where('origin', '=', 'autopay')
+    .where('status', '=', 'completed')
+    .orderBy('createdAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return last?.amountCents;
+}
+
+const reopensBill = (entry: LedgerRow) => entry.reason === 'misapplied' && entry.amountCents > 0;
+
+/** A bill that is past due waits for the next announcement, unless it has only just come or reopened. */
+function billsToAnnounce(
+  runs: RunRow[],
+  collectible: Collectible,
+  news: LedgerRow[],
+  today: CalendarDate,
+): Due[] {
+  const isReopened = news.some(reopensBill);
+  const priced = priceRuns(runs, collectible);
+  return collectible.dues.filter(due => {
+    const own = priced.find(({run}) => billsOf(run).includes(billName(due)));
+    return own
+      ? isReopened && own.owedCents > own.run.announcedCents
+      : isReopened ||
+          due.dueDate > today ||
+          news.some(entry => entry.statementId === due.statementId) ||
+          runs.some(run => formerNames(run, due, collectible.dues).length > 0);
+  });
+}
+
+async function saveRuns({tx}: LockedAccount, before: RunRow[], after: RunRow[]): Promise<void> {
+  for (const {id} of before.filter(old => !after.some(run => run.id === old.id))) {
+    await tx.deleteFrom('autopay_runs').where('id', '=', id).execute();
+  }
+  for (const {runAt, ...run} of after) {
+    const old = before.find(each => each.id === run.id);
+    if (!old) {
+      await tx
+        .insertInto('autopay_runs')
+        .values({...run, runAt})
+        .execute();
+    } else if (!isDeepStrictEqual({...old}, {...run, runAt})) {
+      await tx.updateTable('autopay_runs').set(run).where('id', '=', run.id).execute();
+    }
+  }
+}
+
+function announceRun(locked: LockedAccount, run: RunRow, terms: Terms) {
+  const willSkip = reasonToSkip(run, terms, locked.account);
+  const lateness =
+    run.lateFrom && !willSkip
+      ? ` That is after the ${formatDay(run.lateFrom)} due date, to give you notice of the amount.`
+      : '';
+  return notify(locked, {
+    key: `autopay:${newId()}`,
+    type: 'billing',
+    title: willSkip ? 'AutoPay cannot pay your next bill' : 'Your next AutoPay charge',
+    body: describeCharge(run, terms, locked.account) + lateness,
+    bodyForUnconfirmed: `AutoPay will ${willSkip ? 'not ' : ''}charge ${formatMoney(run.amountCents)} on ${formatDay(run.dueDate)}.`,
+    isMandatory: true,
+    link: {screen: 'Autopay'},
+  });
+}
 
 /**
  * Keeps the coming charges in step with the ledger, in the transaction that changed it. An amount
- * is set only together with its notice, and before its day. After that it can only fall.
+ * and its day are set only together with their notice, and no charge passes what was announced.
+ * `seenDate` is the first charge's, when the subscriber is turning AutoPay on.
  */
-export async function planAutopay(locked: LockedAccount, books: Books): Promise<void> {
+export async function planAutopay(
+  locked: LockedAccount,
+  books: Books,
+  seenDate?: CalendarDate,
+): Promise<void> {
   const {tx, account, today} = locked;
   const terms = await findTerms(tx, account);
   if (!terms) {
     return;
   }
-  const runs = await tx
+  const stored = await tx
     .selectFrom('autopay_runs')
     .selectAll()
     .where('accountId', '=', account.id)
     .where(eb => eb('runAt', 'is not', null).or('dueDate', '>', today))
     .execute();
-  const coming = statementDues(account).filter(due => due.dueDate > today);
-  const collectibleBy = await readCollectible(tx, account, books);
-  let plannedCents = 0;
-  for (const dueDate of [...new Set([...runs, ...coming].map(each => each.dueDate))].sort()) {
-    const before = runs.find(run => run.dueDate === dueDate);
-    if (before?.runAt === null) {
-      continue;
-    }
-    const covered: string[] = JSON.parse(before?.statementIds ?? '[]');
-    const added = coming.flatMap(due =>
-      due.dueDate === dueDate && !covered.includes(due.statementId!) ? due.statementId! : [],
+  const before: RunRow[] = stored.filter(run => run.runAt !== null && !run.paymentId);
+  const spentDays = stored.flatMap(run => (before.includes(run) ? [] : run.dueDate));
+  const collectible = await readCollectible(tx, account, books);
+  const news = books.ledger.filter(
+    entry =>
+      entry.position > terms.plannedThrough && (entry.kind === 'statement' || reopensBill(entry)),
+  );
+  const bills = billsToAnnounce(before, collectible, news, today);
+  const lastCents = bills.length > 0 && (await lastChargeCents(locked));
+
+  let runs = before;
+  const announced = new Set<string>();
+  for (const date of new Set(bills.map(due => due.dueDate))) {
+    const {others, run} = scheduleBills(
+      runs,
+      bills.filter(due => due.dueDate === date),
+      {
+        ...collectible,
+        account,
+        today,
+        needsNoNotice: (dueDate, amountCents) => dueDate === seenDate || amountCents === lastCents,
+      },
     );
-    const owedCents = Math.max(0, collectibleBy(dueDate) - plannedCents);
-    const run: RunRow = {
-      id: before?.id ?? newId(),
-      accountId: account.id,
-      dueDate,
-      amountCents: added.length > 0 ? owedCents : Math.min(owedCents, before?.amountCents ?? 0),
-      statementIds: JSON.stringify([...covered, ...added]),
-      runAt: before?.runAt ?? morningOf(dueDate, account.timeZone),
-    };
-    plannedCents += run.amountCents;
-    await (before
-      ? tx.updateTable('autopay_runs').set(run).where('id', '=', run.id).execute()
-      : tx.insertInto('autopay_runs').values(run).execute());
-    if (added.length > 0 && run.amountCents > 0) {
-      await notify(locked, {
-        key: `autopay:${run.id}:${added[0]}`,
-        type: 'billing',
-        title: reasonToSkip(run, terms, account)
-          ? 'AutoPay cannot pay your next bill'
-          : 'Your next AutoPay charge',
-        body: describeCharge(run, terms, account),
-        link: {screen: 'Autopay'},
-      });
+    if (run.announcedCents > 0 && !spentDays.includes(run.dueDate)) {
+      runs = [...others, run];
+      announced.add(run.id);
     }
+  }
+  runs = priceRuns(runs, collectible).map(({run}) => run);
+  await saveRuns(locked, before, runs);
+  for (const run of runs.filter(each => announced.has(each.id) && each.amountCents > 0)) {
+    await announceRun(locked, run, terms);
+  }
+  if (news.length > 0) {
+    await tx
+      .updateTable('autopay_authorizations')
+      .set({plannedThrough: news.at(-1)!.position})
+      .where('id', '=', account.autopayId)
+      .execute();
   }
 }

@@ -1,11 +1,19 @@
 import type {Autopay, AutopaySummary} from '../../../common/autopay';
-import type {CalendarDate} from '../../../common/dates';
+import type {LockedAccount} from '../accounts/lock';
 import type {AccountRow} from '../accounts/tables';
 import type {Reader} from '../db/database';
-import {readBooks} from '../ledger/books';
+import {readBooks} from '../ledger/readBooks';
 import {serviceTime} from '../time';
-import {readCollectible, statementDues} from './collectible';
-import {type Charge, describeCharge, findTerms, reasonToSkip, openRuns, type Terms} from './terms';
+import {firstCharge, readCollectible, underWayCents} from './collectible';
+import {
+  describeCharge,
+  describeUnderWay,
+  findTerms,
+  type PlannedCharge,
+  plannedRuns,
+  reasonToSkip,
+  type Terms,
+} from './terms';
 
 export const PAYS_ELSEWHERE =
   'This account already pays automatically another way. Contact us to change that.';
@@ -13,7 +21,8 @@ export const PAYS_ELSEWHERE =
 export function summarizeAutopay(
   account: AccountRow,
   terms?: Terms,
-  next?: Charge,
+  next?: PlannedCharge,
+  chargingCents = 0,
 ): AutopaySummary {
   if (!terms) {
     const off = {methodId: null, maxCents: null, next: null};
@@ -32,34 +41,30 @@ export function summarizeAutopay(
           willCharge: !reasonToSkip(next, terms, account),
         }
       : null,
-    message: describeCharge(next, terms, account),
+    message: chargingCents ? describeUnderWay(chargingCents) : describeCharge(next, terms, account),
   };
-}
-
-async function firstCharge(db: Reader, account: AccountRow, today: CalendarDate) {
-  const date = statementDues(account).find(due => due.dueDate > today)?.dueDate;
-  const amountCents =
-    date && (await readCollectible(db, account, await readBooks(db, account.id)))(date);
-  return amountCents ? {date, amountCents} : null;
 }
 
 export async function readAutopay(
   db: Reader,
-  {account, today}: {account: AccountRow; today: CalendarDate},
+  {account, now, today}: Pick<LockedAccount, 'account' | 'now' | 'today'>,
 ): Promise<Autopay> {
   const terms = await findTerms(db, account);
   if (!terms) {
-    const first = await firstCharge(db, account, today);
+    const first = firstCharge(
+      await readCollectible(db, account, await readBooks(db, {account, now})),
+      today,
+    );
     return {...summarizeAutopay(account), firstCharge: first, authorization: null};
   }
-  const next = (await openRuns(db, account.id)).find(run => run.amountCents > 0);
+  const next = (await plannedRuns(db, account.id)).find(run => run.amountCents > 0);
   const {wording, createdAt} = await db
     .selectFrom('autopay_authorizations')
     .selectAll()
     .where('id', '=', account.autopayId)
     .executeTakeFirstOrThrow();
   return {
-    ...summarizeAutopay(account, terms, next),
+    ...summarizeAutopay(account, terms, next, await underWayCents(db, account)),
     firstCharge: null,
     authorization: {wording, givenAt: serviceTime(createdAt, account.timeZone)},
   };

@@ -7,18 +7,33 @@ export interface AuthorizationRow {
   wording: string;
   createdAt: number;
   endedAt: number | null;
+  /** The last ledger position whose new or reopened bill has been planned for. */
+  plannedThrough: number;
+  /** Set from its end until the processor's customer record says so too. */
+  reportAt: number | null;
 }
 
-/** One for each account and due date, by a unique key. */
+export type Delay = 'processor' | 'payment' | 'nightly_load' | 'held_records';
+
+/** One announced charge. There is one for each account and day, by a unique key. */
 export interface RunRow {
   id: string;
   accountId: string;
+  /** The day that the charge is due, which is after the bill's own if the bill came late. */
   dueDate: string;
-  /** What was announced, lowered by whatever has been paid or credited since. */
+  announcedCents: number;
+  /** What is still owed of that. */
   amountCents: number;
-  /** JSON: the statements that the announcement covered. */
-  statementIds: string;
-  /** Null once it has had its turn, whatever came of it. */
+  /** The first day that the subscriber has had enough notice of the amount. */
+  noticeEndsOn: string;
+  /** JSON: the bills that it was announced for, each as a statement's ID and a due date. */
+  bills: string;
+  /** While it is open: the due date that it was put back from, to give notice. */
+  lateFrom: string | null;
+  waitingFor: Delay | null;
+  /** The attempt that is under way, or that ended it. */
+  paymentId: string | null;
+  /** Null once it is closed, whatever came of it. */
   runAt: number | null;
 }
 

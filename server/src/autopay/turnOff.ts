@@ -8,7 +8,7 @@ export async function replaceAuthorization(
 ) {
   await tx
     .updateTable('autopay_authorizations')
-    .set({endedAt: now})
+    .set({endedAt: now, reportAt: now})
     .where('id', '=', account.autopayId ?? '')
     .execute();
   await tx.updateTable('accounts').set({autopayId}).where('id', '=', account.id).execute();

@@ -1,13 +1,15 @@
 import {authorizationWording, type AutopayRequest} from '../../../common/autopay';
 import {formatDateTime} from '../../../common/dates';
+import {formatMoney} from '../../../common/money';
 import type {LockedAccount} from '../accounts/lock';
 import {requireActive} from '../auth/subscriber';
 import {requireSavedCard, requireUnexpired} from '../cards/wallet';
 import {Problem} from '../http/problem';
 import {newId} from '../ids';
-import {readBooks} from '../ledger/books';
+import {readBooks} from '../ledger/readBooks';
 import {notify} from '../notifications/notify';
 import {serviceTime} from '../time';
+import {firstCharge, readCollectible} from './collectible';
 import {planAutopay} from './plan';
 import {PAYS_ELSEWHERE, readAutopay} from './read';
 import {findTerms} from './terms';
@@ -16,7 +18,7 @@ import {replaceAuthorization} from './turnOff';
 /** Turns AutoPay on, or changes its card or limit. Charges already announced keep their dates. */
 export async function turnOnAutopay(locked: LockedAccount, request: AutopayRequest) {
   const {tx, account, now} = requireActive(locked);
-  const {methodId, maxCents = null} = request;
+  const {methodId, maxCents = null, seenAmountCents = Infinity} = request;
   if (account.autopayElsewhere) {
     throw new Problem(409, 'autopay_elsewhere', PAYS_ELSEWHERE);
   }
@@ -25,14 +27,35 @@ export async function turnOnAutopay(locked: LockedAccount, request: AutopayReque
   if (before?.methodId === methodId && before.maxCents === maxCents) {
     return readAutopay(tx, locked);
   }
+  const books = await readBooks(tx, locked);
+  const first = before
+    ? null
+    : firstCharge(await readCollectible(tx, account, books), locked.today);
+  if (first && first.amountCents > seenAmountCents) {
+    throw new Problem(
+      409,
+      'first_charge_changed',
+      `The first charge would now be ${formatMoney(first.amountCents)}, so AutoPay was not turned on.`,
+      {firstCharge: first},
+    );
+  }
+  const plannedThrough = before?.plannedThrough ?? books.ledger.at(-1)?.position ?? 0;
   const id = newId();
   const wording = authorizationWording(card, maxCents);
   await tx
     .insertInto('autopay_authorizations')
-    .values({id, accountId: account.id, methodId, maxCents, wording, createdAt: now})
+    .values({
+      id,
+      accountId: account.id,
+      methodId,
+      maxCents,
+      wording,
+      plannedThrough,
+      createdAt: now,
+    })
     .execute();
   await replaceAuthorization(locked, id);
-  await planAutopay(locked, await readBooks(tx, account.id));
+  await planAutopay(locked, books, first?.date);
   const autopay = await readAutopay(tx, locked);
   await notify(locked, {
     key: `autopay-on:${id}`,

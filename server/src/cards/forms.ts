@@ -1,4 +1,4 @@
-import {CARD_LIMIT_MESSAGE, MAX_SAVED_CARDS} from '../../../common/cards';
+import {CARD_LIMIT_MESSAGE, cardExpiry, isExpired, MAX_SAVED_CARDS} from '../../../common/cards';
 import {DAY, MINUTE, SECOND} from '../../../common/dates';
 import {type LockedAccount, withAccount} from '../accounts/lock';
 import type {Reader} from '../db/database';
@@ -6,15 +6,17 @@ import {Problem} from '../http/problem';
 import {newId} from '../ids';
 import type {ProcessorRecord} from '../processor/cardProcessor';
 import {newProcessorId} from '../processor/hyperswitch';
+import {alertRefusal} from '../processor/state';
 import type {Services} from '../services';
 import {atMostEvery, backOff, sweepDueRows} from '../sweeps/sweep';
 import type {CardFormRow} from './tables';
-import {acceptCard, savedCards} from './wallet';
+import {acceptCard, customerIdOf, savedCards} from './wallet';
 
 const FORM_LIFETIME = 30 * MINUTE;
 /** A form sent in its last moment still gets time to finish. */
 const FORM_GRACE = 15 * MINUTE;
 const FORM_RETENTION = 7 * DAY;
+const FORMS_UNAVAILABLE = 'Cards cannot be added right now. Try again soon.';
 
 export const findForm = (db: Reader, id: string) =>
   db.selectFrom('card_forms').selectAll().where('id', '=', id).executeTakeFirst();
@@ -30,17 +32,13 @@ export async function openForm(services: Services, accountId: string, save: bool
   await services.throttles.count(['action', `card-form:${accountId}`]);
   const id = newProcessorId();
   // One customer and card always get one ID, so a one-time card needs a customer of its own.
-  const customerId = save ? `account_${accountId}` : `once_${newId()}`;
+  const customerId = save ? customerIdOf(accountId) : `once_${newId()}`;
   const returnUrl = `${formPageUrl(services, id)}/done`;
   const link = await processor
     .createCardForm({id, customerId, returnUrl, lifetimeSeconds: FORM_LIFETIME / SECOND})
     .catch(err => {
       log.error({err}, 'the processor gave no card form');
-      throw new Problem(
-        503,
-        'processor_unavailable',
-        'Cards cannot be added right now. Try again soon.',
-      );
+      throw new Problem(503, 'processor_unavailable', FORMS_UNAVAILABLE);
     });
   const createdAt = clock();
   const form: CardFormRow = {
@@ -64,17 +62,27 @@ const failure = (failureReason: string) => ({status: 'failed' as const, failureR
 function isOver(form: CardFormRow, record: ProcessorRecord, now: number): boolean {
   return (
     (record.state === 'succeeded' && record.card !== null) ||
-    record.state === 'declined' ||
-    record.state === 'cancelled' ||
+    ['declined', 'refused', 'timed_out', 'cancelled'].includes(record.state) ||
     now > form.createdAt + FORM_LIFETIME + FORM_GRACE
   );
 }
 
 async function outcomeOf(locked: LockedAccount, form: CardFormRow, record: ProcessorRecord) {
+  if (record.state === 'refused') {
+    await alertRefusal(locked, record.cause);
+  }
+  if (record.state === 'refused' || record.state === 'timed_out') {
+    return failure(FORMS_UNAVAILABLE);
+  }
   if (record.state !== 'succeeded' || !record.card) {
     return failure(record.state === 'declined' ? record.reason : 'The card form has expired.');
   }
   const card = await acceptCard(locked, form, record.card);
+  if (isExpired(record.card, locked.today)) {
+    return failure(
+      `That card expired in ${cardExpiry(record.card)}. Check the date, or use another.`,
+    );
+  }
   return card.standing === 'retired'
     ? failure(CARD_LIMIT_MESSAGE)
     : {status: 'completed' as const, methodId: card.id};

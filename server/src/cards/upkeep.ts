@@ -1,5 +1,6 @@
 import {cardExpiry, cardName, firstOfExpiryMonth, isExpired} from '../../../common/cards';
 import {type LockedAccount, withAccount} from '../accounts/lock';
+import {alertOperator} from '../alerts/alertOperator';
 import {morningAfterNight} from '../notifications/daytime';
 import {notify} from '../notifications/notify';
 import {sweepDueRows} from '../sweeps/sweep';
@@ -24,6 +25,24 @@ async function isStillNeeded({tx, account}: LockedAccount, card: CardRow): Promi
   return Boolean(payment ?? form);
 }
 
+/** A card that the processor will not delete keeps its row, as the record of what is left there. */
+async function forgetCard(locked: LockedAccount, {id}: CardRow, refusal: string | null) {
+  const {tx, account} = locked;
+  if (await findCard(tx, account.id, id)) {
+    return;
+  }
+  if (!refusal) {
+    await tx.deleteFrom('payment_methods').where('id', '=', id).execute();
+    return;
+  }
+  await tx.updateTable('payment_methods').set({removeAt: null}).where('id', '=', id).execute();
+  await alertOperator(locked, {
+    kind: 'card_removal_refused',
+    key: refusal.slice(0, 200),
+    message: `Cards that subscribers delete stay in the processor's vault, though they are never charged again. ${refusal}`,
+  });
+}
+
 export const removeRetiredCards = sweepDueRows({
   table: 'payment_methods',
   dueAt: 'removeAt',
@@ -36,14 +55,8 @@ export const removeRetiredCards = sweepDueRows({
       return usable?.standing !== 'saved' && !(await isStillNeeded(locked, card));
     });
     if (removable) {
-      await services.processor.removeCard(card.providerCardId);
-      await services.db.write(tx =>
-        tx
-          .deleteFrom('payment_methods')
-          .where('id', '=', card.id)
-          .where('standing', '=', 'retired')
-          .execute(),
-      );
+      const refusal = await services.processor.removeCard(card.providerCardId);
+      await withAccount(services, card.accountId, locked => forgetCard(locked, card, refusal));
     }
   },
 });

@@ -19,6 +19,12 @@ import type {CardFormRow, CardRow} from './tables';
 const SLOTS = Array.from({length: MAX_SAVED_CARDS}, (_, index) => index + 1);
 const UNUSED_CARD_LIFETIME = HOUR;
 
+const CUSTOMER_PREFIX = 'account_';
+
+/** The processor's customer that holds an account's saved cards. */
+export const customerIdOf = (accountId: string) => CUSTOMER_PREFIX + accountId;
+export const accountIdOfCustomer = (customerId: string) => customerId.replace(CUSTOMER_PREFIX, '');
+
 /** Newest first. */
 export const savedCards = (db: Reader, accountId: string) =>
   db
@@ -75,34 +81,49 @@ export async function makeDefault({tx, account}: LockedAccount, card: CardRow): 
 }
 
 /** Takes a card out of use. A sweep removes it at the processor once no payment needs it. */
-export async function retireCard(locked: LockedAccount, card: CardRow): Promise<void> {
+export async function retireCard(
+  locked: LockedAccount,
+  card: CardRow,
+  fate = 'was deleted',
+): Promise<void> {
   const {tx, account, now} = locked;
   if ((await findTerms(tx, account))?.methodId === card.id) {
-    await turnOffAutopay(locked, `Its card, ${cardName(card)}, was deleted.`);
+    await turnOffAutopay(locked, `Its card, ${cardName(card)}, ${fate}.`);
   }
   await tx
     .updateTable('payment_methods')
     .set({standing: 'retired', slot: null, isDefault: 0, removeAt: now, remindAt: null})
     .where('id', '=', card.id)
     .execute();
-  const [newest] = card.isDefault ? await savedCards(tx, account.id) : [];
+  const others = card.isDefault ? await savedCards(tx, account.id) : [];
+  const newest = others.find(other => !isExpired(other, locked.today)) ?? others[0];
   if (newest) {
     await makeDefault(locked, newest);
   }
 }
 
-async function placeFor({tx, account, now}: LockedAccount, form: CardFormRow, known?: CardRow) {
+async function placeFor(
+  {tx, account, now, today}: LockedAccount,
+  form: CardFormRow,
+  taken: ProcessorCard,
+  known?: CardRow,
+) {
+  const nowhere = {standing: 'retired' as const, slot: null, removeAt: now};
+  if (isExpired(taken, today)) {
+    return nowhere;
+  }
   if (!form.save) {
     return {standing: 'once' as const, slot: null, removeAt: now + UNUSED_CARD_LIFETIME};
   }
-  const taken = (await savedCards(tx, account.id)).map(card => card.slot);
-  const slot = known?.slot ?? SLOTS.find(each => !taken.includes(each));
-  return slot
-    ? {standing: 'saved' as const, slot, removeAt: null}
-    : {standing: 'retired' as const, slot: null, removeAt: now};
+  const filled = (await savedCards(tx, account.id)).map(card => card.slot);
+  const slot = known?.slot ?? SLOTS.find(each => !filled.includes(each));
+  return slot ? {standing: 'saved' as const, slot, removeAt: null} : nowhere;
 }
 
-/** Stores the card that a form took. It comes back `retired` when there was no room for it. */
+/**
+ * Stores the card that a form took. A new one comes back `retired` when it has expired or there
+ * was no room for it. A past expiry never changes a card that we have.
+ */
 export async function acceptCard(locked: LockedAccount, form: CardFormRow, taken: ProcessorCard) {
   const {tx, account, now} = locked;
   const known = await tx
@@ -111,6 +132,9 @@ export async function acceptCard(locked: LockedAccount, form: CardFormRow, taken
     .where('accountId', '=', account.id)
     .where('providerCardId', '=', taken.providerCardId)
     .executeTakeFirst();
+  if (known && isExpired(taken, locked.today)) {
+    return known;
+  }
   const card: CardRow = {
     id: known?.id ?? newId(),
     accountId: account.id,
@@ -120,7 +144,7 @@ export async function acceptCard(locked: LockedAccount, form: CardFormRow, taken
     createdAt: known?.standing === 'saved' ? known.createdAt : now,
     remindAt: null,
     ...taken,
-    ...(await placeFor(locked, form, known)),
+    ...(await placeFor(locked, form, taken, known)),
   };
   await (known
     ? tx.updateTable('payment_methods').set(card).where('id', '=', card.id).execute()

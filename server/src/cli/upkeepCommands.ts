@@ -1,5 +1,6 @@
 import type {Command} from 'commander';
 import {backupCommand, restoreCommand} from './backupCommands';
+import {reconcileCommand} from './reconcileCommand';
 import {verifyCommand} from './verifyCommand';
 
 /** The commands that check and protect the data. */
@@ -9,6 +10,12 @@ export function addUpkeepCommands(program: Command): void {
     .description("check every account's ledger, statements and payments against each other")
     .argument('[file]', "also compare balances with the provider's CSV: account_number,balance")
     .action(verifyCommand);
+
+  program
+    .command('reconcile')
+    .description('compare payments, refunds and disputes with the processor, and mend the ledger')
+    .option('--days <count>', 'how far back to compare', '180')
+    .action(reconcileCommand);
 
   program
     .command('backup')

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import type {Feature} from '../feature';
 import {Content, route} from '../http/route';
 import {alertsRoute, recentAlerts} from './alerts';
+import {requireReady} from './readiness';
 
 const statusSchema = z.object({status: z.literal('ok')});
 
@@ -18,11 +19,11 @@ export const operation: Feature = {
     route({
       method: 'get',
       path: '/ready',
-      summary: 'Whether the process can reach its database; 503 if not',
+      summary: 'Whether the process can write to its database; 503 if not',
       access: 'public',
       reply: statusSchema,
-      async handle(_, {db}) {
-        await db.read.selectFrom('migrations').select('name').limit(1).execute();
+      async handle(_, services) {
+        await requireReady(services);
         return {status: 'ok' as const};
       },
     }),

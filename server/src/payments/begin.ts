@@ -6,7 +6,7 @@ import {requireActive} from '../auth/subscriber';
 import {findCard, requireCard, requireUnexpired, retireCard} from '../cards/wallet';
 import {Problem} from '../http/problem';
 import {newId, randomCode} from '../ids';
-import {newProcessorId} from '../processor/hyperswitch';
+import {processorIdFor} from '../processor/hyperswitch';
 import {findPaymentBy, presentPayment} from './read';
 import type {PaymentRow} from './tables';
 
@@ -14,6 +14,30 @@ import type {PaymentRow} from './tables';
 const FIRST_CHECK_DELAY = 5 * SECOND;
 
 const newConfirmationId = () => [4, 4, 2].map(length => randomCode(length)).join('-');
+
+const UNSETTLED = {
+  status: 'pending',
+  failureCode: null,
+  failureReason: null,
+  failedAt: null,
+  billDueDate: null,
+  appliedTo: null,
+  balanceAfterCents: null,
+  reversedCents: 0,
+  stuckSince: null,
+  settledAt: null,
+  recheckUntil: null,
+} as const;
+
+export const newPaymentRow = (
+  facts: Omit<PaymentRow, keyof typeof UNSETTLED | 'pendingAccountId' | 'lastSentAt' | 'checkAt'>,
+): PaymentRow => ({
+  ...facts,
+  ...UNSETTLED,
+  pendingAccountId: facts.accountId,
+  lastSentAt: facts.createdAt,
+  checkAt: facts.createdAt + FIRST_CHECK_DELAY,
+});
 
 /** A key names one attempt: the same request gets its payment, and any other is refused. */
 export function requireSameAttempt(earlier: PaymentRow, request: PaymentRequest): PaymentRow {
@@ -53,34 +77,20 @@ export async function beginPayment(
     );
   }
   requireUnexpired(card, locked);
-  const payment: PaymentRow = {
+  const payment = newPaymentRow({
     ...request,
     id: newId(),
     accountId: account.id,
-    pendingAccountId: account.id,
     customerId: card.customerId,
     providerCardId: card.providerCardId,
     brand: card.brand,
     last4: card.last4,
-    status: 'pending',
-    providerPaymentId: newProcessorId(),
+    providerPaymentId: processorIdFor(`${account.id} ${request.idempotencyKey}`),
     confirmationId: newConfirmationId(),
-    failureCode: null,
-    failureReason: null,
-    appliedTo: null,
-    balanceAfterCents: null,
-    reversedCents: 0,
     origin,
     balanceBeforeCents: account.balanceCents,
-    failedAt: null,
-    billDueDate: null,
     createdAt: now,
-    lastSentAt: now,
-    stuckSince: null,
-    settledAt: null,
-    recheckUntil: null,
-    checkAt: now + FIRST_CHECK_DELAY,
-  };
+  });
   await tx.insertInto('payments').values(payment).execute();
   if (card.standing === 'once') {
     await retireCard(locked, card);

@@ -1,98 +1,111 @@
 // Brings a payment in line with the processor, whether a reply, a webhook or the sweep asks.
 import {HOUR, MINUTE, SECOND} from '../../../common/dates';
-import type {FailureCode} from '../../../common/payments';
-import {withAccount} from '../accounts/lock';
-import type {ProcessorRecord} from '../processor/cardProcessor';
+import {type LockedAccount, withAccount} from '../accounts/lock';
+import type {Reader} from '../db/database';
+import {
+  type ChargeLabel,
+  chargeLabelSchema,
+  type ProcessorRecord,
+  type ProcessorServices,
+} from '../processor/cardProcessor';
+import {describeTrouble} from '../processor/hyperswitchCalls';
+import {alertRefusal, markProcessorDown} from '../processor/state';
 import type {Services} from '../services';
 import {backOff, sweepDueRows} from '../sweeps/sweep';
+import {alertAboutPayment} from './announce';
 import {readPayment} from './read';
-import {type Result, settle} from './settle';
+import {mayCollect} from './readBack';
+import {adoptOriginal, originalFacts} from './recover';
+import {RESEND_PERIOD, resultOf} from './result';
+import {settle} from './settle';
 import type {PaymentRow} from './tables';
 
-const RESEND_PERIOD = 15 * MINUTE;
-/** How long after the last try a request might still be on its way to the processor. */
-const LAST_TRY_WAIT = 5 * MINUTE;
 const STUCK_LIMIT = 5 * MINUTE;
 
-/** No money was taken. That is only presumed, unless it must overrule an operator's "completed". */
-const notCharged = (payment: PaymentRow, code: FailureCode, reason: string): Result => ({
-  status: 'failed',
-  code,
-  reason,
-  certain: payment.status === 'completed',
-});
-
-function resultOf(payment: PaymentRow, record: ProcessorRecord, askedAt: number): Result | null {
-  switch (record.state) {
-    case 'succeeded':
-      return record.amountCents === payment.amountCents
-        ? {status: 'completed', certain: true}
-        : null;
-    case 'declined':
-      return {status: 'failed', code: 'declined', reason: record.reason, certain: true};
-    case 'cancelled':
-      return notCharged(
-        payment,
-        'declined',
-        'Your bank asked for a check that could not be completed. Try another card.',
-      );
-    case 'unknown':
-      return askedAt >= payment.createdAt + RESEND_PERIOD &&
-        askedAt >= payment.lastSentAt + LAST_TRY_WAIT
-        ? notCharged(
-            payment,
-            'processor_unavailable',
-            'The payment did not reach the card processor.',
-          )
-        : null;
-    default:
-      return null;
+async function alertIfOperatorMustAct(
+  locked: LockedAccount,
+  payment: PaymentRow,
+  record: ProcessorRecord,
+) {
+  if (record.state === 'refused') {
+    await alertRefusal(locked, record.cause);
+  } else if (record.state === 'timed_out') {
+    await alertAboutPayment(locked, payment, {
+      kind: 'payment_unconfirmed',
+      message: `The processor's connector timed out on ${payment.providerPaymentId}. Look for the charge at the connector, and resolve the payment as completed if it is there.`,
+    });
   }
 }
 
-async function apply(
-  services: Services,
+export async function applyRecord(
+  services: ProcessorServices,
   payment: PaymentRow,
   record: ProcessorRecord,
   askedAt: number,
 ) {
-  if (!resultOf(payment, record, askedAt)) {
+  const original = originalFacts(payment, record);
+  if (!original && !resultOf(payment, record, askedAt)) {
     return payment;
   }
   return withAccount(services, payment.accountId, async locked => {
     // Judged again under the lock, since another process may just have sent or settled it.
-    const current = await readPayment(locked.tx, payment.id);
+    const current = await adoptOriginal(locked, await readPayment(locked.tx, payment.id), record);
     const result = resultOf(current, record, askedAt);
+    if (result && current.status === 'pending') {
+      await alertIfOperatorMustAct(locked, current, record);
+    }
     return result ? settle(locked, current, result) : current;
   });
 }
 
-export async function retrievePayment(services: Services, payment: PaymentRow) {
-  const askedAt = services.clock();
-  const record = await services.processor.retrieve(payment.providerPaymentId);
-  return {record, payment: await apply(services, payment, record, askedAt)};
+export async function retrievePayment(services: ProcessorServices, payment: PaymentRow) {
+  const {processor, clock} = services;
+  const askedAt = clock();
+  let record = await processor.retrieve(payment.providerPaymentId);
+  if (record.state === 'untried') {
+    await processor.cancel(payment.providerPaymentId, 'untried');
+    record = await processor.retrieve(payment.providerPaymentId);
+  }
+  return {record, payment: await applyRecord(services, payment, record, askedAt)};
+}
+
+async function labelOf(db: Reader, payment: PaymentRow): Promise<ChargeLabel> {
+  const owner = await db
+    .selectFrom(['accounts', 'processor_state'])
+    .select(['accountNumber', 'installationId'])
+    .where('accounts.id', '=', payment.accountId)
+    .executeTakeFirstOrThrow();
+  return chargeLabelSchema.parse({...payment, ...owner, paymentId: payment.id});
 }
 
 /** Sends the charge. An error or a timeout settles nothing, and leaves the payment pending. */
-export async function sendPayment(services: Services, payment: PaymentRow): Promise<PaymentRow> {
-  const {processor, log, clock} = services;
+export async function sendPayment(
+  services: ProcessorServices,
+  payment: PaymentRow,
+): Promise<PaymentRow> {
+  const {processor, db, log, clock} = services;
+  const label = await labelOf(db.read, payment);
   try {
-    const record = await processor.charge(payment).catch(err => {
+    const record = await processor.charge({...payment, label}).catch(err => {
       log.warn({err, paymentId: payment.id}, 'a charge had no clear reply');
       return null;
     });
+    if (record?.state === 'unsent') {
+      await markProcessorDown(services, record.cause);
+    }
     return record
-      ? await apply(services, payment, record, clock())
+      ? await applyRecord(services, payment, record, clock())
       : (await retrievePayment(services, payment)).payment;
   } catch (err) {
     log.warn({err, paymentId: payment.id}, 'a payment stays pending');
+    await markProcessorDown(services, describeTrouble(err));
     return payment;
   }
 }
 
 /** Changes a payment only if no one has settled it, and says whether it did. */
 async function updateUnlessSettled(
-  {db}: Services,
+  {db}: ProcessorServices,
   payment: PaymentRow,
   changes: Partial<PaymentRow>,
 ) {
@@ -108,10 +121,28 @@ async function updateUnlessSettled(
   return result.numUpdatedRows > 0;
 }
 
-async function pressOn(services: Services, payment: PaymentRow, record: ProcessorRecord) {
+/** A charge goes out again only on the terms that it was begun on. */
+async function isStillWanted(services: Services, payment: PaymentRow): Promise<boolean> {
+  const {db, clock} = services;
+  if (!(await mayCollect(services))) {
+    return false;
+  }
+  const account = await db.read
+    .selectFrom('accounts')
+    .select(['balanceCents', 'autopayId'])
+    .where('id', '=', payment.accountId)
+    .executeTakeFirstOrThrow();
+  return (
+    payment.status === 'pending' &&
+    clock() < payment.createdAt + RESEND_PERIOD &&
+    account.balanceCents >= (payment.balanceBeforeCents ?? -Infinity) &&
+    (payment.origin !== 'autopay' || account.autopayId !== null)
+  );
+}
+
+async function resendOrCancel(services: Services, payment: PaymentRow, record: ProcessorRecord) {
   const now = services.clock();
-  const maySend = payment.status === 'pending' && now < payment.createdAt + RESEND_PERIOD;
-  if (record.state === 'unknown' && maySend) {
+  if (record.state === 'unknown' && (await isStillWanted(services, payment))) {
     // Written first, so that no process gives up on a charge that is on its way.
     if (await updateUnlessSettled(services, payment, {lastSentAt: now})) {
       await sendPayment(services, payment);
@@ -119,7 +150,7 @@ async function pressOn(services: Services, payment: PaymentRow, record: Processo
   } else if (record.state === 'waiting' && payment.stuckSince === null) {
     await updateUnlessSettled(services, payment, {stuckSince: now});
   } else if (record.state === 'waiting' && now >= Number(payment.stuckSince) + STUCK_LIMIT) {
-    await services.processor.cancel(payment.providerPaymentId);
+    await services.processor.cancel(payment.providerPaymentId, 'abandoned');
     await retrievePayment(services, payment);
   }
 }
@@ -145,7 +176,7 @@ export const unsettledPayments = sweepDueRows({
       const retrieved = await retrievePayment(services, due);
       payment = retrieved.payment;
       wasAnswered = true;
-      await pressOn(services, payment, retrieved.record);
+      await resendOrCancel(services, payment, retrieved.record);
     } catch (err) {
       // Someone may be watching this payment, so it is not left to wait out its lease.
       services.log.warn({err, paymentId: due.id}, 'a payment could not be checked');

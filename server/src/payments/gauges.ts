@@ -1,6 +1,8 @@
 import {SECOND} from '../../../common/dates';
 import type {Reader} from '../db/database';
 import type {GaugeRule} from '../operation/metrics';
+import {readProcessorState} from '../processor/state';
+import {selectUnreconciled} from './watchList';
 
 const readPending = (db: Reader) =>
   db
@@ -10,6 +12,14 @@ const readPending = (db: Reader) =>
     .executeTakeFirstOrThrow();
 
 export const paymentGauges: Record<string, GaugeRule> = {
+  processor_up: {
+    help: '0 while the card processor cannot be reached, or refuses our key.',
+    read: async ({db}) => Number((await readProcessorState(db.read)).downSince === null),
+  },
+  unreconciled_charges: {
+    help: 'Charges at the processor that differ from the ledger in a way that needs the operator.',
+    read: async ({db}) => (await selectUnreconciled(db.read).execute()).length,
+  },
   pending_payments: {
     help: 'Payments that have no result yet.',
     read: async ({db}) => (await readPending(db.read)).count,

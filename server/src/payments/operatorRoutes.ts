@@ -10,6 +10,7 @@ import {route} from '../http/route';
 import {retrievePayment} from './follow';
 import {findPaymentBy, presentPayment, readPayment} from './read';
 import {settle} from './settle';
+import {selectUnreconciled} from './watchList';
 
 const MAX_LISTED = 1000;
 
@@ -42,6 +43,16 @@ export const operatorRoutes = [
     },
   }),
   route({
+    method: 'get',
+    path: '/admin/v1/payments/unreconciled',
+    summary: 'What the processor has that the ledger could not take in by itself',
+    access: 'admin',
+    reply: listOf(z.object({providerPaymentId: z.string(), problem: z.string()})),
+    handle: async (_, {db}) => ({
+      items: await selectUnreconciled(db.read).limit(MAX_LISTED).execute(),
+    }),
+  }),
+  route({
     method: 'put',
     path: '/admin/v1/payments/:id/resolution',
     summary: "Settle a pending payment by hand; the processor's record still wins for 7 days",
@@ -55,15 +66,18 @@ export const operatorRoutes = [
     async handle({params, body}, services) {
       const stored = found(await findPaymentBy(services.db.read, 'id', params.id), 'payment');
       // The processor is often unreachable just when this route is needed.
-      await retrievePayment(services, stored).catch(err =>
-        services.log.warn({err, paymentId: stored.id}, 'resolving without the processor'),
-      );
+      const retrieved = await retrievePayment(services, stored).catch(err => {
+        services.log.warn({err, paymentId: stored.id}, 'resolving without the processor');
+        return null;
+      });
+      // The processor will never learn of a charge that its connector made after timing out.
+      const certain = retrieved?.record.state === 'timed_out' && body.status === 'completed';
       return withAccount(services, stored.accountId, async locked => {
         const current = await readPayment(locked.tx, stored.id);
         const payment = await settle(locked, current, {
           ...body,
           code: 'unconfirmed',
-          certain: false,
+          certain,
         });
         if (payment.status !== body.status) {
           throw new Problem(409, 'already_settled', `That payment has already ${payment.status}.`);

@@ -1,3 +1,5 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import {SECOND} from '../../../common/dates';
 import type {PaymentRequest} from '../../../common/payments';
 import {withAccount} from '../accounts/lock';
 import type {Subscriber} from '../auth/subscriber';
@@ -5,7 +7,12 @@ import type {Services} from '../services';
 import {beginPayment, requireSameAttempt} from './begin';
 import {sendPayment} from './follow';
 import {findPaymentByKey} from './read';
+import {mayCollect} from './readBack';
+import {failedAs} from './result';
+import {settle} from './settle';
 import type {PaymentRow} from './tables';
+
+const READ_BACK_WAIT = 4 * SECOND;
 
 /** A known key is answered before any other check, so a retry always learns its result. */
 export async function pay(
@@ -18,11 +25,22 @@ export async function pay(
   if (known) {
     return requireSameAttempt(known, request);
   }
-  const {payment, isNew} = await withAccount(services, accountId, async locked => {
+  const maySend = await Promise.race([
+    mayCollect(services),
+    sleep(READ_BACK_WAIT, false, {ref: false}),
+  ]);
+  const {payment, isToSend} = await withAccount(services, accountId, async locked => {
     const raced = await findPaymentByKey(locked.tx, accountId, request.idempotencyKey);
-    return raced
-      ? {payment: requireSameAttempt(raced, request), isNew: false}
-      : {payment: await beginPayment(locked, request), isNew: true};
+    if (raced) {
+      return {payment: requireSameAttempt(raced, request), isToSend: false};
+    }
+    const begun = await beginPayment(locked, request);
+    return {
+      payment: maySend
+        ? begun
+        : await settle(locked, begun, failedAs('processor_unavailable', true)),
+      isToSend: maySend,
+    };
   });
-  return isNew ? sendPayment(services, payment) : payment;
+  return isToSend ? sendPayment(services, payment) : payment;
 }

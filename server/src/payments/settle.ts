@@ -1,35 +1,35 @@
 import {cardName} from '../../../common/cards';
-import {DAY, MINUTE} from '../../../common/dates';
-import {formatBalance, formatMoney} from '../../../common/money';
+import {type CalendarDate, DAY, MINUTE} from '../../../common/dates';
 import type {FailureCode} from '../../../common/payments';
 import {statementMonth} from '../../../common/statements';
 import type {LockedAccount} from '../accounts/lock';
-import {alertOperator} from '../alerts/alertOperator';
-import {type Due, duesOf} from '../ledger/dues';
+import type {AccountRow} from '../accounts/tables';
+import {findCard, retireCard} from '../cards/wallet';
+import {duesOf} from '../ledger/dues';
 import {findEntry, post} from '../ledger/post';
-import {notify} from '../notifications/notify';
+import {dateAt} from '../time';
+import {announceResult} from './announce';
+import type {Result} from './result';
 import type {PaymentRow} from './tables';
 
 const RECHECK_PERIOD = 7 * DAY;
 
-export type Result = (
-  {status: 'completed'} | {status: 'failed'; code: FailureCode; reason: string}
-) & {
-  /** False unless the processor clearly said so; such a result is rechecked for a week. */
-  certain: boolean;
-};
-
 const entryReference = (payment: PaymentRow) => `payment:${payment.confirmationId}`;
 const keptCents = (payment: PaymentRow) => payment.amountCents - payment.reversedCents;
 
-/** Names what a payment covers, such as `November and December statements`. */
-async function describeCoverage({tx}: LockedAccount, dues: Due[], amountCents: number) {
+function duesCoveredBy(account: AccountRow, amountCents: number) {
   let left = amountCents;
-  const covered = dues.filter(due => {
+  const covered = duesOf(account).filter(due => {
     const reached = left > 0;
     left -= due.cents;
     return reached;
   });
+  return {covered, left};
+}
+
+/** Names what a payment covers, such as `November and December statements`. */
+async function describeCoverage({tx, account}: LockedAccount, amountCents: number) {
+  const {covered, left} = duesCoveredBy(account, amountCents);
   const ids = covered.flatMap(due => due.statementId ?? []);
   const statements = await tx
     .selectFrom('statements')
@@ -47,8 +47,9 @@ async function describeCoverage({tx}: LockedAccount, dues: Due[], amountCents: n
     .join('; ');
 }
 
-async function credit(locked: LockedAccount, payment: PaymentRow) {
-  const appliedTo = await describeCoverage(locked, duesOf(locked.account), keptCents(payment));
+async function credit(locked: LockedAccount, payment: PaymentRow, date: CalendarDate) {
+  const {tx, account} = locked;
+  const appliedTo = await describeCoverage(locked, keptCents(payment));
   const reference = entryReference(payment);
   const entry = await post(locked, {
     // An earlier credit, set by the operator, may have been withdrawn.
@@ -56,8 +57,17 @@ async function credit(locked: LockedAccount, payment: PaymentRow) {
     kind: 'payment',
     description: `${payment.origin === 'autopay' ? 'AutoPay' : 'Payment'} with ${cardName(payment)}`,
     amountCents: -keptCents(payment),
+    date,
     paymentId: payment.id,
   });
+  // Home forgets the failures whose bills are now paid, even if one is later reopened.
+  await tx
+    .updateTable('payments')
+    .set({failedAt: null})
+    .where('accountId', '=', account.id)
+    .where('failedAt', '>', 0)
+    .where('billDueDate', '<', duesOf(account)[0]?.dueDate ?? '9999')
+    .execute();
   return {
     appliedTo,
     balanceAfterCents: entry.balanceCents,
@@ -81,32 +91,31 @@ async function withdrawCredit(locked: LockedAccount, payment: PaymentRow): Promi
   }
 }
 
-async function announce(locked: LockedAccount, payment: PaymentRow, result: Result): Promise<void> {
-  const {account} = locked;
-  const overruled = payment.status !== 'pending';
-  const what = `Your ${formatMoney(payment.amountCents)} ${payment.origin === 'autopay' ? 'AutoPay ' : ''}payment with ${cardName(payment)}`;
-  const outcome =
-    result.status === 'completed'
-      ? `${what} went through${overruled ? ' after all' : ''}. Confirmation ID ${payment.confirmationId}.`
-      : `${what} did not go through: ${result.reason.replace(/\.?$/, '.')}${payment.origin === 'autopay' ? ' AutoPay will not try again for this date, so please pay it yourself.' : ''}`;
-  await notify(locked, {
-    key: `payment:${payment.id}:${result.status}${overruled ? ':overruled' : ''}`,
-    type: 'billing',
-    title: result.status === 'completed' ? 'Payment received' : 'Payment failed',
-    body: `${outcome} Your balance is ${formatBalance(account.balanceCents)}.`,
-    link: {screen: 'Receipt', params: {paymentId: payment.id}},
-  });
-  if (overruled) {
-    const message = `This payment was marked ${payment.status}, but the processor reports it ${result.status}. The ledger now follows the processor.`;
-    await alertOperator(locked, {
-      kind: 'payment_overruled',
-      key: `${payment.id}:${result.status}`,
-      message,
-      accountNumber: account.accountNumber,
-      paymentId: payment.id,
-      confirmationId: payment.confirmationId,
-    });
+/** Such a charge is made again later, so the subscriber hears nothing of it. */
+export const isPostponed = (payment: Pick<PaymentRow, 'origin' | 'failureCode'>) =>
+  payment.origin !== 'manual' && payment.failureCode === 'processor_unavailable';
+
+async function markFailed(
+  locked: LockedAccount,
+  payment: PaymentRow,
+  failureCode: FailureCode,
+  failureReason: string,
+) {
+  const {tx, account, now} = locked;
+  await withdrawCredit(locked, payment);
+  const card = failureCode === 'card_gone' && (await findCard(tx, account.id, payment.methodId));
+  if (card) {
+    await retireCard(locked, card, 'is no longer on file');
   }
+  const isUntold = payment.status === 'pending' && isPostponed({...payment, failureCode});
+  return {
+    failureCode,
+    failureReason,
+    failedAt: isUntold ? null : now,
+    billDueDate: duesCoveredBy(account, payment.amountCents).covered.at(-1)?.dueDate ?? null,
+    appliedTo: null,
+    balanceAfterCents: null,
+  };
 }
 
 /**
@@ -114,35 +123,42 @@ async function announce(locked: LockedAccount, payment: PaymentRow, result: Resu
  * the lock. A certain result overrules a presumed one, and a certain success overrules even
  * a decline, since the money has then been taken.
  */
-export async function settle(locked: LockedAccount, payment: PaymentRow, result: Result) {
-  const {tx, now} = locked;
-  const isOpenToDoubt =
+export async function settle(
+  locked: LockedAccount,
+  payment: PaymentRow,
+  result: Result,
+  {isRecovered = false} = {},
+): Promise<PaymentRow> {
+  const {tx, account, now, today} = locked;
+  const canBeOverruled =
     payment.recheckUntil !== null || (payment.status === 'failed' && result.status === 'completed');
-  if (payment.status !== 'pending' && !(isOpenToDoubt && result.certain)) {
+  if (payment.status !== 'pending' && !(canBeOverruled && result.certain)) {
     return payment;
   }
-  const changes: Partial<PaymentRow> = {
+  const update = tx.updateTable('payments').where('id', '=', payment.id);
+  const standing = {
+    status: result.status,
     pendingAccountId: null,
     recheckUntil: result.certain ? null : now + RECHECK_PERIOD,
     checkAt: result.certain ? null : now + MINUTE,
   };
-  if (result.status !== payment.status) {
-    if (result.status === 'completed') {
-      Object.assign(changes, await credit(locked, payment));
-    } else {
-      await withdrawCredit(locked, payment);
-      Object.assign(changes, {
-        failureCode: result.code,
-        failureReason: result.reason,
-        failedAt: now,
-        billDueDate: duesOf(locked.account).at(-1)?.dueDate ?? null,
-        appliedTo: null,
-        balanceAfterCents: null,
-      });
-    }
-    Object.assign(changes, {status: result.status, settledAt: now, exportSequence: null});
-    await announce(locked, payment, result);
+  // Written before the ledger changes, so that nothing counts it as both pending and paid.
+  await update.set(standing).execute();
+  if (result.status === payment.status) {
+    return {...payment, ...standing};
   }
-  await tx.updateTable('payments').set(changes).where('id', '=', payment.id).execute();
-  return {...payment, ...changes};
+  const effects =
+    result.status === 'completed'
+      ? await credit(
+          locked,
+          payment,
+          isRecovered ? dateAt(payment.createdAt, account.timeZone) : today,
+        )
+      : await markFailed(locked, payment, result.code, result.reason);
+  const changes = {...effects, settledAt: now, exportSequence: null};
+  await update.set(changes).execute();
+  if (!isRecovered && (result.status === 'completed' || effects.failedAt)) {
+    await announceResult(locked, payment, result);
+  }
+  return {...payment, ...standing, ...changes};
 }

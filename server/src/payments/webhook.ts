@@ -4,6 +4,7 @@ import {Problem} from '../http/problem';
 import {route} from '../http/route';
 import {retrievePayment} from './follow';
 import {findPaymentBy} from './read';
+import {reconcileCharge} from './reconcileCharge';
 
 /** Events repeat and arrive out of order, so one is only a reason to ask the processor. */
 export const webhookRoute = route({
@@ -25,10 +26,12 @@ export const webhookRoute = route({
     if (event.id) {
       const payment = await findPaymentBy(db.read, 'providerPaymentId', event.id);
       const form = payment ? undefined : await findForm(db.read, event.id);
-      if (payment && (payment.status !== 'completed' || payment.recheckUntil)) {
-        await retrievePayment(services, payment);
-      } else if (form) {
+      if (form) {
         await checkForm(services, form);
+      } else if (!payment || event.isReversal) {
+        await reconcileCharge(services, event.id);
+      } else if (payment.status !== 'completed' || payment.recheckUntil) {
+        await retrievePayment(services, payment);
       }
     }
     return {received: true};

@@ -1,14 +1,29 @@
 import creditCardType from 'credit-card-type';
 import {z} from 'zod';
-import type {ProcessorCard, ProcessorRecord} from './cardProcessor';
+import {
+  chargeLabelSchema,
+  type ProcessorCard,
+  type ProcessorOutcome,
+  type ProcessorRecord,
+} from './cardProcessor';
+import {readFailure} from './failures';
+import {disputeSchema, instant, refundSchema} from './hyperswitchReversals';
 
 const text = z.string().nullish();
 
 /** The parts of Hyperswitch's v1 `PaymentsResponse` that are read here. */
 export const paymentResponseSchema = z.object({
+  payment_id: z.string(),
   status: z.string(),
   amount: z.int(),
   amount_received: z.int().nullish(),
+  created: instant,
+  customer_id: text,
+  metadata: z.unknown().optional(),
+  refunds: z.array(refundSchema).nullish(),
+  disputes: z.array(disputeSchema).nullish(),
+  cancellation_reason: text,
+  error_code: text,
   error_message: text,
   payment_method_id: text,
   payment_method_data: z
@@ -55,7 +70,7 @@ function cardOf(response: PaymentResponse): ProcessorCard | null {
   };
 }
 
-export function toRecord(response: PaymentResponse): ProcessorRecord {
+function outcomeOf(response: PaymentResponse): ProcessorOutcome {
   switch (response.status) {
     case 'succeeded':
       return {
@@ -64,12 +79,16 @@ export function toRecord(response: PaymentResponse): ProcessorRecord {
         card: cardOf(response),
       };
     case 'failed':
-      return {state: 'declined', reason: response.error_message || 'The card was declined.'};
+      return readFailure(`${response.error_code} ${response.error_message}`);
     case 'cancelled':
+      return response.cancellation_reason === 'untried'
+        ? {state: 'refused', cause: 'It tried no connector'}
+        : {state: 'cancelled'};
     case 'cancelled_post_capture':
     case 'expired':
       return {state: 'cancelled'};
     case 'requires_payment_method':
+      return {state: 'untried'};
     case 'requires_confirmation':
     case 'requires_customer_action':
       return {state: 'waiting'};
@@ -77,3 +96,18 @@ export function toRecord(response: PaymentResponse): ProcessorRecord {
       return {state: 'processing'};
   }
 }
+
+export const toRecord = (response: PaymentResponse): ProcessorRecord => ({
+  ...outcomeOf(response),
+  charge: {
+    providerPaymentId: response.payment_id,
+    amountCents: response.amount,
+    customerId: response.customer_id ?? '',
+    providerCardId: response.payment_method_id ?? '',
+    label: chargeLabelSchema.safeParse(response.metadata).data ?? null,
+    createdAt: response.created,
+    reversals: [...(response.refunds ?? []), ...(response.disputes ?? [])].sort(
+      (a, b) => a.createdAt - b.createdAt,
+    ),
+  },
+});

@@ -1,0 +1,58 @@
+import pMap from 'p-map';
+import {z} from 'zod';
+import {DAY} from '../../../common/dates';
+import {countOf} from '../../../common/words';
+import {confirmAuthorizations} from '../autopay/endings';
+import {createLog} from '../log';
+import {readBack} from '../payments/readBack';
+import {reconcileCharge} from '../payments/reconcileCharge';
+import {findUnlistedCharges} from '../payments/unlisted';
+import {selectUnreconciled} from '../payments/watchList';
+import {createHyperswitch} from '../processor/hyperswitch';
+import {describeTrouble} from '../processor/hyperswitchCalls';
+import {readSettings, settingsSchema, UsageError} from '../settings';
+import {withStorage} from './withStorage';
+
+const processorSettingsSchema = settingsSchema.pick({PAYMENTS_URL: true, PAYMENTS_API_KEY: true});
+
+export async function reconcileCommand(options: {days: string}) {
+  const days = z.coerce.number().int().min(0).safeParse(options.days).data;
+  if (days === undefined) {
+    throw new UsageError('--days must be a whole number.');
+  }
+  // No webhook is read here, so its key is not asked for.
+  const processor = createHyperswitch({
+    ...readSettings(processorSettingsSchema, process.env),
+    PAYMENTS_WEBHOOK_KEY: '',
+  });
+  await withStorage(async storage => {
+    const services = {...storage, processor, log: createLog('warn', process.stderr)};
+    await readBack(services, days * DAY).catch(error => {
+      throw new UsageError(`Cannot read from the processor. ${describeTrouble(error)}`);
+    });
+    const {read} = storage.db;
+    const open = await read
+      .selectFrom('watched_charges')
+      .select('id')
+      .union(
+        read
+          .selectFrom('payments')
+          .select('providerPaymentId as id')
+          .where('checkAt', 'is not', null),
+      )
+      .execute();
+    const unlisted = await findUnlistedCharges(services, Math.max(0, storage.clock() - days * DAY));
+    await pMap(
+      new Set([...open.map(({id}) => id), ...unlisted]),
+      id => reconcileCharge(services, id),
+      {concurrency: 8},
+    );
+    await confirmAuthorizations(services);
+    const left = await selectUnreconciled(read).execute();
+    left.forEach(({problem}) => console.log(problem));
+    console.log(
+      `Compared ${countOf(days, 'day')} with the processor: ${countOf(left.length, 'difference')} left.`,
+    );
+    process.exitCode = left.length > 0 ? 1 : 0;
+  });
+}

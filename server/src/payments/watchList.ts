@@ -1,0 +1,52 @@
+import type {NotNull} from 'kysely';
+import type {Reader} from '../db/database';
+import {isDuplicateKey} from '../db/dialects';
+import type {Work} from '../services';
+
+declare module '../db/tables' {
+  interface Tables {
+    /** Charges to read again: for a new or undecided reversal, or until a problem is put right. */
+    watched_charges: {
+      /** The processor's ID. */
+      id: string;
+      problem: string | null;
+      uncreditedAccountId: string | null;
+      createdAt: number;
+      checkAt: number;
+    };
+  }
+}
+
+/** Has the charge read again soon. */
+export async function watchCharge({tx, now}: Work, id: string) {
+  await tx
+    .insertInto('watched_charges')
+    .values({id, createdAt: now, checkAt: now})
+    .execute()
+    .catch(error =>
+      isDuplicateKey(error)
+        ? tx.updateTable('watched_charges').set({checkAt: now}).where('id', '=', id).execute()
+        : Promise.reject(error),
+    );
+  return tx
+    .selectFrom('watched_charges')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+}
+
+export const selectUnreconciled = (db: Reader) =>
+  db
+    .selectFrom('watched_charges')
+    .select(['id as providerPaymentId', 'problem'])
+    .where('problem', 'is not', null)
+    .orderBy('id')
+    .$narrowType<{problem: NotNull}>();
+
+export const hasUncreditedCharge = async (db: Reader, accountId: string) =>
+  undefined !==
+  (await db
+    .selectFrom('watched_charges')
+    .select('id')
+    .where('uncreditedAccountId', '=', accountId)
+    .executeTakeFirst());
