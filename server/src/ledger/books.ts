@@ -1,11 +1,9 @@
 import type {CalendarDate} from '../../../common/dates';
 import type {AccountRow} from '../accounts/tables';
 import {compareText, differs} from '../collections';
-import type {Reader} from '../db/database';
 import type {Notice} from '../notifications/notify';
 import {dateAt} from '../time';
 import {allocate} from './allocate';
-import {readAllBooks} from './readBooks';
 import type {StatementRow} from './statementRow';
 import type {CountedRecord, HeldRow, LedgerRow} from './tables';
 
@@ -146,13 +144,4 @@ export function inDateOrder(ledger: LedgerRow[]): LedgerRow[] {
   return ledger
     .filter(entry => !entry.cancels && !struck.has(entry.position))
     .sort((a, b) => compareText(a.date, b.date));
-}
-
-export async function readBooks(db: Reader, accountId: string): Promise<Books> {
-  const account = await db
-    .selectFrom('accounts')
-    .selectAll()
-    .where('id', '=', accountId)
-    .executeTakeFirstOrThrow();
-  return (await readAllBooks(db, [account], Date.now()))[0]!;
 }

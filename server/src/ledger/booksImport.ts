@@ -1,4 +1,3 @@
-import {setImmediate} from 'node:timers/promises';
 import {findAccountsByNumber, lockAccounts} from '../accounts/lock';
 import type {Reader, Tx} from '../db/database';
 import type {Columns, RowOf} from '../imports/columns';
@@ -10,14 +9,11 @@ import {AlreadyCounted} from './providerRecords';
 import {readAllBooks} from './readBooks';
 import {saveBooks} from './saveBooks';
 
-const RECORDS_BETWEEN_PAUSES = 200;
-
 type Lined = {line: number};
 
 /** One account's part of a file. */
 export class AccountFile {
   private readonly held: {row: Lined; key: string}[] = [];
-  private records = 0;
 
   constructor(
     readonly books: Books,
@@ -28,9 +24,6 @@ export class AccountFile {
   async count<Item, Result>(row: Lined, kind: RecordKind<Item, Result>, read: () => Item) {
     const {books, findings} = this;
     let result: Result | undefined;
-    if (++this.records % RECORDS_BETWEEN_PAUSES === 0) {
-      await setImmediate();
-    }
     await findings.attempt(row, async () => {
       const record = read();
       this.held.push({row, key: heldKey(kind, record)});

@@ -100,14 +100,3 @@ export const dueDateReminders = sweepDueRows({
       await tx.updateTable('statements').set({remindAt}).where('id', '=', id).execute();
     }),
 });
-
-export function dueNotice(statement: StatementRow, daysLeft: number, autopay: string): Notice {
-  const dueDate = statement.remainingDueDate ?? statement.dueDate;
-  return {
-    key: `due:${statement.id}:${dueDate}:${daysLeft === 0 ? 'today' : 'soon'}`,
-    type: 'due_date',
-    title: `Your bill is due ${daysLeft === 0 ? 'today' : `in ${countOf(daysLeft, 'day')}`}`,
-    body: `${formatMoney(statement.remainingCents)} of your ${statementMonth(statement)} statement is due ${formatDate(dueDate)}. ${autopay}`.trim(),
-    link: {screen: 'Billing'},
-  };
-}

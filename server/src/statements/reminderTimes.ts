@@ -1,1 +1,0 @@
-export {DAYS_BEFORE_DUE} from '../ledger/reminderTimes';
