@@ -1,6 +1,7 @@
 import {
   DarkTheme,
   DefaultTheme,
+  getStateFromPath,
   type InitialState,
   NavigationContainer,
 } from '@react-navigation/native';
@@ -8,6 +9,7 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {useMemo} from 'react';
 import {Platform} from 'react-native';
 import provider from '../../provider.json';
+import {openedPath} from '../device/openedPath';
 import {usePalette} from '../theme/appearance';
 import {useReducedMotion} from '../theme/useReducedMotion';
 import {screenNames, screens} from './domains';
@@ -32,6 +34,13 @@ function routesFor(audience: 'guest' | 'member') {
 }
 
 const ROUTES = {guest: routesFor('guest'), member: routesFor('member')};
+
+const placeAt = (path: string, audience: keyof typeof ROUTES) =>
+  getStateFromPath<RouteTable>(path, ROUTES[audience].linking.config);
+
+/** Where a link, such as one in an email, leads once its reader has signed in. */
+export const linkedPlace = () =>
+  openedPath && !placeAt(openedPath, 'guest') ? placeAt(openedPath, 'member') : undefined;
 
 const documentTitle = {
   formatter: (options?: {title?: string}) =>

@@ -3,7 +3,7 @@ import {useRef} from 'react';
 import {useSession} from '../api/session';
 import {UserScope} from '../api/UserScope';
 import {MemberShell} from './MemberShell';
-import {Navigator} from './Navigator';
+import {linkedPlace, Navigator} from './Navigator';
 
 const AT_WELCOME = {routes: [{name: 'Welcome'}]};
 const AT_SIGN_IN = {routes: [{name: 'Welcome'}, {name: 'SignIn'}]};
@@ -13,6 +13,7 @@ const AT_HOME = {routes: [{name: 'Home'}]};
 export function Root() {
   const session = useSession();
   const lastPlace = useRef<{userId: string; state?: InitialState}>(undefined);
+  const awaitedPlace = useRef<InitialState>(undefined);
 
   if (session.status === 'restoring') {
     return null;
@@ -20,6 +21,7 @@ export function Root() {
   // Before anyone has been signed in, a browser's address picks the screen.
   const last = lastPlace.current;
   if (session.status === 'guest') {
+    awaitedPlace.current ??= linkedPlace();
     if (last && !session.expired) {
       last.state = AT_HOME;
     }
@@ -33,12 +35,13 @@ export function Root() {
     );
   }
   const {userId} = session;
+  const resumed = last?.userId === userId ? last.state : AT_HOME;
   return (
     <UserScope key={userId} userId={userId}>
       <MemberShell>
         <Navigator
           audience="member"
-          initialState={last && (last.userId === userId ? last.state : AT_HOME)}
+          initialState={last ? resumed : awaitedPlace.current}
           onPlaceChange={state => (lastPlace.current = {userId, state})}
         />
       </MemberShell>

@@ -1,0 +1,2 @@
+/** No link opens the phone app. */
+export const openedPath: string | undefined = undefined;

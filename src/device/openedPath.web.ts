@@ -1,0 +1,2 @@
+/** Read before navigation rewrites the address. */
+export const openedPath: string | undefined = window.location.pathname;
