@@ -240,6 +240,22 @@ test('rows that were rejected for want of a late accounts file load with it', as
   expect(await waits(numbers[0])).toBe(false);
 });
 
+test('a held record and a row within the opening balance are listed, and are no fault', async () => {
+  const numbers = newNumbers(1);
+  const [accountNumber] = numbers;
+  const more = `${accountNumber},P0,2026-12-01,mail,5.00\n${accountNumber},R1,2027-01-05,,-75.00\n`;
+  const night = newFolder({...firstNight(numbers), 'payments.csv': payments(numbers) + more});
+  const {outcome, files} = await night.load();
+  expect(outcome).toBe('loaded');
+  expect(files[2]).toMatchObject({
+    beforeOpeningCount: 1,
+    beforeOpening: [{line: 3, accountNumber, date: '2026-12-01'}],
+    heldCount: 1,
+    held: [{line: 4, accountNumber, message: expect.stringContaining('R1')}],
+  });
+  expect(await balances(numbers)).toEqual([10000]);
+});
+
 test('of two loads at once, the second waits its turn or gives up', async () => {
   const night = newFolder(firstNight(newNumbers(2)));
   await asOnlyLoad(stack.services, async () => {

@@ -8,6 +8,8 @@ import type {Fault} from './faults';
 import {giveWay} from './giveWay';
 import type {Group} from './spool';
 
+const MAX_COSTLY_RECORDS = 500;
+
 /** What one batch of rows came to. */
 export class Findings {
   readonly faults: Fault[] = [];
@@ -32,6 +34,19 @@ export class Findings {
       'accountNumber',
       `There is no account ${key}. Import it first, and check that the number kept its leading zeros.`,
     );
+  }
+
+  /** For records that each take queries or a search of their own, while a payment may be waiting. */
+  requireFew(records: {line: number}[], noun: string): boolean {
+    const tooMany = records[MAX_COSTLY_RECORDS];
+    if (tooMany) {
+      this.fault(
+        tooMany,
+        '',
+        `One account has over ${MAX_COSTLY_RECORDS} ${noun}. Split the file by date.`,
+      );
+    }
+    return !tooMany;
   }
 
   /** Runs an admin route's rule, and records its refusal against this row. */
@@ -108,21 +123,17 @@ export const importKind = <Shape extends Columns>(
   kind: Omit<ImportKind<Shape>, 'groupBy'> & {groupBy?: string},
 ) => ({groupBy: 'accountNumber', ...kind}) as unknown as ImportKind;
 
-/** Each such row takes queries of its own, and on SQLite a payment waits for all of them. */
-const MAX_ROWS_ONE_BY_ONE = 500;
-
 /** A `write` that takes one account at a time, under its lock. */
 export function byAccount<Row extends {line: number}>(
   write: (locked: LockedAccount, rows: Group<Row>['rows'], context: Context) => Promise<void>,
 ) {
   return async (groups: Group<Row>[], context: WriteContext) => {
     for (const group of groups) {
+      if (!context.findings.requireFew(group.rows, 'rows')) {
+        continue;
+      }
       const account = await findAccountByNumber(context.tx, group.key);
-      const tooMany = group.rows[MAX_ROWS_ONE_BY_ONE];
-      if (tooMany) {
-        const message = `The file has over ${MAX_ROWS_ONE_BY_ONE} rows for ${group.key}. Split it by date.`;
-        context.findings.fault(tooMany, '', message);
-      } else if (account) {
+      if (account) {
         await write(await lockAccount(context, account.id), group.rows, context);
       } else {
         context.findings.unknownAccount(group);

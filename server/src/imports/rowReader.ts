@@ -60,10 +60,12 @@ export function rowReader<Each extends Part>(layout: Layout<Each>, header: Heade
     types: part.when?.map(asCode),
   }));
 
-  /** A fault in the record as a whole. Its cells are still read, to learn whose it is. */
-  const unreadable = (cells: string[], fault: Fault) => [
-    {...readCells(parts[0]!, cells, fault.line), faults: [fault]},
-  ];
+  /** The record may be any part's, so each learns whose it is, and the first tells the fault. */
+  const unreadable = (cells: string[], fault: Fault) =>
+    parts.map((part, index) => ({
+      ...readCells(part, cells, fault.line),
+      faults: index === 0 ? [fault] : [],
+    }));
 
   function read(cells: string[], line: number): Reading<Each>[] {
     if (spillsOver(cells, header.cells.length)) {
