@@ -58,7 +58,8 @@ export const payments = booksImport({
     ),
   async apply(file, rows, appPayments) {
     const {findings} = file;
-    if (!file.hasOpened(rows[0])) {
+    const negative = rows.filter(each => each.amount < 0);
+    if (!file.hasOpened(rows[0]) || !findings.requireFew(negative, 'negative rows')) {
       return;
     }
     const inDateOrder = rows.toSorted((a, b) => compareText(a.paidOn, b.paidOn));

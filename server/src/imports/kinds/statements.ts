@@ -172,6 +172,14 @@ export const statements = booksImport({
       rows,
       row => `${row.invoiceNumber ?? row.periodStart} ${row.revisedAt} ${Boolean(row.void)}`,
     );
+    if (
+      !file.findings.requireFew(
+        [...versions.values()].map(([first]) => first),
+        'statements',
+      )
+    ) {
+      return;
+    }
     const orderOf = ([row]: [Row, ...Row[]]) =>
       `${Number(row.void ?? 0)}${row.periodStart}${row.revisedAt ?? ''}`;
     for (const lines of [...versions.values()].sort((a, b) =>

@@ -101,29 +101,36 @@ const lookalikeOf = ({today}: Books, paid: Paid, {amountCents, reversedOn = toda
 /** Payments of the very amount come before those that it would be a part of. */
 export function onlyPaymentThatFits(books: Books, reversal: Unnamed): Paid {
   const {amountCents, reversedOn = books.today} = reversal;
+  const isPayment = ({kind, reference}: LedgerRow) =>
+    kind === 'payment' ||
+    (kind === 'outside_payment' && !books.counted.get(reference)?.countedAs.startsWith('payment:'));
   const payments = [
     ...recordsInOpening(books, 'outside:'),
-    ...books.ledger.filter(
-      entry =>
-        /^(payment|outside):/.test(entry.reference) &&
-        !books.counted.get(entry.reference)?.countedAs.startsWith('payment:'),
-    ),
-  ].flatMap(
-    each =>
-      (each.date <= reversedOn &&
-        -each.amountCents >= amountCents &&
-        paidUnder(books, each.reference)) ||
-      [],
-  );
-  const possible = payments.filter(
-    paid => paid.leftCents >= amountCents || lookalikeOf(books, paid, reversal),
-  );
+    ...books.ledger.filter(isPayment),
+  ].filter(each => each.date <= reversedOn && -each.amountCents >= amountCents);
+  const hasRoom = (paid: Paid) =>
+    paid.leftCents >= amountCents || lookalikeOf(books, paid, reversal);
+  function firstTwo(some: typeof payments, fits: (paid: Paid) => unknown): Paid[] | null {
+    const fitting: Paid[] = [];
+    for (const {reference} of some) {
+      const paid = paidUnder(books, reference);
+      if (paid && fits(paid) && fitting.push(paid) === 2) {
+        break;
+      }
+    }
+    return fitting.length > 0 ? fitting : null;
+  }
   const [first, second] =
-    [
-      payments.filter(paid => findTwin(books, paid, 'processor:', reversal, {mayBeUndone: false})),
-      possible.filter(paid => paid.cents === amountCents),
-      possible,
-    ].find(some => some.length > 0) ?? [];
+    firstTwo(
+      payments.filter(each => each.reference.startsWith('payment:')),
+      paid => findTwin(books, paid, 'processor:', reversal, {mayBeUndone: false}),
+    ) ??
+    firstTwo(
+      payments.filter(each => each.amountCents === -amountCents),
+      hasRoom,
+    ) ??
+    firstTwo(payments, hasRoom) ??
+    [];
   if (first && !second) {
     return first;
   }
