@@ -6,6 +6,7 @@ import type {
 import type {AccountBlock} from '../../common/accounts';
 import {SECOND} from '../../common/dates';
 import {reportError} from '../device/crashReports';
+import {CACHE_VERSION} from './cacheVersion';
 import {ApiError, isRefusal, problemOf} from './errors';
 import type {Storage} from './storage';
 
@@ -78,6 +79,7 @@ export function persistenceIn(storage: Storage): Omit<PersistQueryClientOptions,
   }
   return {
     maxAge: Infinity,
+    buster: String(CACHE_VERSION),
     dehydrateOptions: {
       shouldDehydrateQuery: query => query.state.data !== undefined && !query.meta?.unsaved,
     },
