@@ -60,6 +60,7 @@ test('migrating keeps every value of every row of every table', async () => {
   const after = await storedRows();
   // What has moved, read back in its released form.
   after.operator_alerts = after.alerts;
+  after.autopay_runs.forEach(row => (row.statementIds = row.bills.replaceAll(` ${row.dueDate}`, '')));
   after.payments.forEach(row => (row.isAutopay = Number(row.origin === 'autopay')));
   for (const [table, rows] of Object.entries(before)) {
     expect({table, isEmpty: rows.length === 0}).toEqual({table, isEmpty: false});
