@@ -106,6 +106,7 @@ test('the stranger learns nothing from any mail, and gains nothing by any route'
   ];
   expect(secrets.filter(secret => learned.includes(secret))).toEqual([]);
   const withAmounts = mail.filter(each => JSON.stringify(each).includes('$'));
+  expect(withAmounts.length).toBeGreaterThan(0);
   expect(withAmounts.filter(({subject}) => !subject.includes('AutoPay'))).toEqual([]);
 
   await holder.pay(500, methodId);
