@@ -103,6 +103,7 @@ test('a reversed payment is never collected again, this month or later', async (
   expect([await early.taken(), await charged.taken()]).toEqual([[5000], [12000, 5000]]);
 
   await charged.pay(12000, charged.methodId);
+  await stack.setTime('2027-05-01T18:00:00Z');
   await charged.bill(6000, {periodStart: '2027-04-01', dueDate: '2027-05-15'});
   await sweepAt('2027-05-15T16:00:00Z');
   expect([await charged.taken(), await charged.balance()]).toEqual([[12000, 5000, 6000], 0]);
@@ -245,4 +246,21 @@ test('without the setting it is hidden and charges nothing; "off" also ends it f
     'off',
     expect.stringContaining('no longer offer'),
   ]);
+});
+
+test('two bills that are open together are each collected in full', async () => {
+  const person = await enrolled({cents: 750});
+  await person.bill(17371, {periodStart: '2027-03-01', dueDate: '2027-03-19'});
+  await sweepAt(MORNING);
+  expect(await person.next()).toMatchObject({amountCents: 17371});
+  await sweepAt('2027-03-19T16:00:00Z');
+  expect(await person.taken()).toEqual([750, 17371]);
+});
+
+test('when the processor has lost its card, it turns off and asks for the card again', async () => {
+  const person = await enrolled();
+  await world.sandbox.delete(`/control/cards/${(await person.cards())[0].providerCardId}`);
+  await sweepAt(MORNING);
+  expect(await person.get('/v1/home')).toMatchObject({autopay: {state: 'off'}, failedPayment: {failureCode: 'card_gone'}});
+  expect(await person.told()).toContain('enter it again');
 });

@@ -122,3 +122,15 @@ test('it leaves out what the billing system does not count as owed', async () =>
   await sweepAt(MORNING);
   expect(await person.balance()).toBe(5000);
 });
+
+test('it waits while a payment that may have paid the bill is held', async () => {
+  const person = await enrolled();
+  await person.pay(5000, person.methodId);
+  const record = (more = {}) => world.admin.send('PUT', `${person.path}/outside-payments/A`, {amountCents: 5000, paidOn: '2027-03-01', ...more});
+  expect((await record()).body.code).toBe('doubtful_payment');
+  await sweepAt(MORNING);
+  expect(await person.taken()).toEqual([]);
+  await record({channel: 'mail'});
+  await later(MINUTE);
+  expect(await person.taken()).toEqual([2000]);
+});

@@ -19,13 +19,14 @@ test('three processes, killed before and after the processor hears, charge each 
   });
   await stack.setTime();
 
-  // Lets every other charge through, and answers none.
+  // Lets every other charge through, and says nothing of any.
   let held = 0;
-  const stalling = createServer((req, _res) => {
-    if ((held += 1) % 2) {
+  const stalling = createServer((req, res) => {
+    const isCharge = req.url === '/payments';
+    if (isCharge ? (held += 1) % 2 : !req.url.startsWith('/payments/pay_')) {
       req.pipe(
         request(stack.sandboxUrl + req.url, {method: req.method, headers: req.headers}, reply =>
-          reply.resume(),
+          isCharge ? reply.resume() : reply.pipe(res),
         ),
       );
     }

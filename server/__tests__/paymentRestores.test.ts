@@ -1,7 +1,7 @@
 import {MINUTE} from '../../common/dates';
 import {takeDump} from '../../testing/dump';
 import {CARDS} from '../../testing/world';
-import {customerIdOf} from '../src/cards/wallet';
+import {customerIdOf} from '../src/processor/customers';
 import {newProcessorId} from '../src/processor/hyperswitch';
 import {autopayTools, MARCH, MARCH_FIRST, MORNING} from './support/autopay';
 import {paymentTools} from './support/payments';

@@ -115,3 +115,13 @@ test('reconcile says so when it cannot read the processor', async () => {
     stderr: expect.stringMatching(/^Cannot read from the processor.*401/),
   });
 });
+
+test('a chargeback of money that was already refunded is listed until the operator dismisses it', async () => {
+  const {person, payment, reverse} = await paid();
+  await reverse('A', 5000);
+  await dispute(payment, 'lost');
+  await later(MINUTE);
+  expect((await world.admin.get('/payments/unreconciled')).items).toMatchObject([{problem: expect.stringContaining('more than is left')}]);
+  await world.admin.delete(`/payments/unreconciled/${payment.providerPaymentId}`);
+  expect([(await reconcile()).code, await person.balance()]).toEqual([0, 5000]);
+});

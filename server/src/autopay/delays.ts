@@ -12,7 +12,7 @@ const EVENING_HOUR = 18;
 /** Loads that are further apart than a long weekend do not count as nightly. */
 const LONGEST_NIGHTLY_GAP = 4 * DAY;
 /** After this long without one, loads have stopped rather than slipped. */
-const LONGEST_SILENCE = 14 * DAY;
+const LONGEST_SILENCE = 45 * DAY;
 
 async function awaitsNightlyLoad(db: Reader, {timeZone, reviewAt}: AccountRow, now: number) {
   const {isRunning, succeededAt, succeededBeforeAt} = await readNightlyLoad(db, now);

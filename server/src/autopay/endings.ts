@@ -1,14 +1,14 @@
 // The processor's customer record names the last authorization that ended, so that a restored
 // backup cannot bring one back to life. IDs sort by time.
 import pMap from 'p-map';
-import {MINUTE} from '../../../common/dates';
+import {HOUR, MINUTE, SECOND} from '../../../common/dates';
 import {withAccount} from '../accounts/lock';
 import type {AccountRow} from '../accounts/tables';
-import {customerIdOf} from '../cards/wallet';
 import {mayCollect} from '../payments/readBack';
 import type {ProcessorServices} from '../processor/cardProcessor';
+import {customerIdOf} from '../processor/customers';
 import {perServer} from '../services';
-import {type Sweep, sweepDueRows} from '../sweeps/sweep';
+import {backOff, type Sweep, sweepDueRows} from '../sweeps/sweep';
 import type {AuthorizationRow} from './tables';
 import {turnOffAutopay} from './turnOff';
 
@@ -37,7 +37,7 @@ export async function reportEnding(
 export const endedAuthorizations = sweepDueRows({
   table: 'autopay_authorizations',
   dueAt: 'reportAt',
-  async work(services, {accountId}) {
+  async work(services, {id, accountId, endedAt}) {
     // Always the account's latest, so that two reports at once cannot leave the earlier standing.
     const last = await services.db.read
       .selectFrom('autopay_authorizations')
@@ -47,7 +47,11 @@ export const endedAuthorizations = sweepDueRows({
       .orderBy('id', 'desc')
       .limit(1)
       .executeTakeFirstOrThrow();
-    await reportEnding(services, last);
+    await reportEnding(services, last).catch(async error => {
+      const reportAt = backOff(services.clock(), endedAt ?? 0, 30 * SECOND, HOUR);
+      await services.db.write(tx => tx.updateTable('autopay_authorizations').set({reportAt}).where('id', '=', id).execute());
+      throw error;
+    });
   },
 });
 

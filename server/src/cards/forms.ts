@@ -3,14 +3,14 @@ import {DAY, MINUTE, SECOND} from '../../../common/dates';
 import {type LockedAccount, withAccount} from '../accounts/lock';
 import type {Reader} from '../db/database';
 import {Problem} from '../http/problem';
-import {newId} from '../ids';
 import type {ProcessorRecord} from '../processor/cardProcessor';
+import {customerIdOf, newOneTimeCustomerId} from '../processor/customers';
 import {newProcessorId} from '../processor/hyperswitch';
 import {alertRefusal} from '../processor/state';
 import type {Services} from '../services';
 import {atMostEvery, backOff, sweepDueRows} from '../sweeps/sweep';
 import type {CardFormRow} from './tables';
-import {acceptCard, customerIdOf, savedCards} from './wallet';
+import {acceptCard, savedCards} from './wallet';
 
 const FORM_LIFETIME = 30 * MINUTE;
 /** A form sent in its last moment still gets time to finish. */
@@ -31,8 +31,7 @@ export async function openForm(services: Services, accountId: string, save: bool
   }
   await services.throttles.count(['action', `card-form:${accountId}`]);
   const id = newProcessorId();
-  // One customer and card always get one ID, so a one-time card needs a customer of its own.
-  const customerId = save ? customerIdOf(accountId) : `once_${newId()}`;
+  const customerId = save ? customerIdOf(accountId) : newOneTimeCustomerId();
   const returnUrl = `${formPageUrl(services, id)}/done`;
   const link = await processor
     .createCardForm({id, customerId, returnUrl, lifetimeSeconds: FORM_LIFETIME / SECOND})

@@ -19,12 +19,6 @@ import type {CardFormRow, CardRow} from './tables';
 const SLOTS = Array.from({length: MAX_SAVED_CARDS}, (_, index) => index + 1);
 const UNUSED_CARD_LIFETIME = HOUR;
 
-const CUSTOMER_PREFIX = 'account_';
-
-/** The processor's customer that holds an account's saved cards. */
-export const customerIdOf = (accountId: string) => CUSTOMER_PREFIX + accountId;
-export const accountIdOfCustomer = (customerId: string) => customerId.replace(CUSTOMER_PREFIX, '');
-
 /** Newest first. */
 export const savedCards = (db: Reader, accountId: string) =>
   db

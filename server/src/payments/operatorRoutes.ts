@@ -5,7 +5,7 @@ import {line, listOf} from '../../../common/fields';
 import {paymentSchema} from '../../../common/payments';
 import {withAccount} from '../accounts/lock';
 import {byId} from '../http/params';
-import {found, Problem} from '../http/problem';
+import {found, notFound, Problem} from '../http/problem';
 import {route} from '../http/route';
 import {retrievePayment} from './follow';
 import {findPaymentBy, presentPayment, readPayment} from './read';
@@ -51,6 +51,20 @@ export const operatorRoutes = [
     handle: async (_, {db}) => ({
       items: await selectUnreconciled(db.read).limit(MAX_LISTED).execute(),
     }),
+  }),
+  route({
+    method: 'delete',
+    path: '/admin/v1/payments/unreconciled/:id',
+    summary: "Dismiss a difference that was dealt with another way, by the processor's ID",
+    access: 'admin',
+    params: byId,
+    handle: ({params}, {db}) =>
+      db.write(async tx => {
+        const {numUpdatedRows} = await tx.updateTable('watched_charges').set(eb => ({dismissed: eb.ref('problem')})).where('id', '=', params.id).executeTakeFirst();
+        if (!numUpdatedRows) {
+          throw notFound('charge');
+        }
+      }),
   }),
   route({
     method: 'put',

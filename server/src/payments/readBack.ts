@@ -2,6 +2,7 @@
 import pMap from 'p-map';
 import {MINUTE, SECOND} from '../../../common/dates';
 import type {ProcessorServices} from '../processor/cardProcessor';
+import {isAppCustomer} from '../processor/customers';
 import {describeTrouble} from '../processor/hyperswitchCalls';
 import {markProcessorDown, readProcessorState} from '../processor/state';
 import {perServer, type Services} from '../services';
@@ -17,7 +18,8 @@ const FRESH_FOR = 5 * MINUTE;
 /** Takes in each charge since an instant that we lack, or hold with another result. */
 async function compareCharges(services: ProcessorServices, since: number) {
   const differing: string[] = [];
-  for await (const charges of services.processor.listCharges(since)) {
+  for await (const page of services.processor.listCharges(since)) {
+const charges = page.filter(charge => isAppCustomer(charge.customerId));
     const ids = charges.map(charge => charge.id);
     const payments = await services.db.read
       .selectFrom('payments')

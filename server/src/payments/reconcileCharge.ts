@@ -2,10 +2,10 @@ import {HOUR, SECOND} from '../../../common/dates';
 import {formatMoney} from '../../../common/money';
 import {findAccountByNumber, type LockedAccount, withAccount} from '../accounts/lock';
 import {alertOperator} from '../alerts/alertOperator';
-import {accountIdOfCustomer} from '../cards/wallet';
 import type {Reader} from '../db/database';
 import {findEntry} from '../ledger/post';
 import type {ProcessorServices, StoredCharge} from '../processor/cardProcessor';
+import {accountIdOfCustomer} from '../processor/customers';
 import {readProcessorState} from '../processor/state';
 import {backOff, sweepDueRows} from '../sweeps/sweep';
 import {dateAt} from '../time';
@@ -74,8 +74,8 @@ async function postReversals(
       const what = `Account ${account.accountNumber}: the ${formatMoney(amountCents)} ${reason} of payment ${payment.confirmationId} on ${date}`;
       problems.push(
         outcome === 'unpaired'
-          ? `${what} is from before the upgrade and pairs with no reversal. Send one for it.`
-          : `${what} is more than is left of that payment.`,
+          ? `${what} is from before the upgrade and pairs with no reversal. Send one for it, or dismiss this.`
+          : `${what} is more than is left of that payment. Post an adjustment if one is owed, and dismiss this.`,
       );
     }
   }

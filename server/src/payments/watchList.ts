@@ -10,6 +10,8 @@ declare module '../db/tables' {
       /** The processor's ID. */
       id: string;
       problem: string | null;
+      /** A problem that the operator has dealt with another way. */
+      dismissed: string | null;
       uncreditedAccountId: string | null;
       createdAt: number;
       checkAt: number;
@@ -39,14 +41,9 @@ export const selectUnreconciled = (db: Reader) =>
   db
     .selectFrom('watched_charges')
     .select(['id as providerPaymentId', 'problem'])
-    .where('problem', 'is not', null)
+    .where(eb => eb('problem', '!=', eb.fn.coalesce('dismissed', eb.val(''))))
     .orderBy('id')
     .$narrowType<{problem: NotNull}>();
 
 export const hasUncreditedCharge = async (db: Reader, accountId: string) =>
-  undefined !==
-  (await db
-    .selectFrom('watched_charges')
-    .select('id')
-    .where('uncreditedAccountId', '=', accountId)
-    .executeTakeFirst());
+  undefined !== (await selectUnreconciled(db).where('uncreditedAccountId', '=', accountId).executeTakeFirst());

@@ -33,7 +33,7 @@ const readingBack: Migration = async ({db, addTable}) => {
     'watched_charges',
     {
       id: 'id',
-      problem: 'text?',
+      problem: 'text?', dismissed: 'text?',
       uncreditedAccountId: 'id?',
       createdAt: 'instant',
       checkAt: 'instant',
