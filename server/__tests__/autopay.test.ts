@@ -261,6 +261,9 @@ test('when the processor has lost its card, it turns off and asks for the card a
   const person = await enrolled();
   await world.sandbox.delete(`/control/cards/${(await person.cards())[0].providerCardId}`);
   await sweepAt(MORNING);
-  expect(await person.get('/v1/home')).toMatchObject({autopay: {state: 'off'}, failedPayment: {failureCode: 'card_gone'}});
+  expect(await person.get('/v1/home')).toMatchObject({
+    autopay: {state: 'off'},
+    failedPayment: {failureCode: 'card_gone'},
+  });
   expect(await person.told()).toContain('enter it again');
 });

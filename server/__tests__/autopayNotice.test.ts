@@ -146,3 +146,35 @@ test('no toggle silences the notice', async () => {
   await person.bill(12000, MARCH);
   expect(JSON.stringify(await world.mailTo(person.email))).toContain('AutoPay will charge $120.00');
 });
+
+test.each([
+  [
+    'a payment brings it under the limit',
+    {maxCents: 10000},
+    person => person.pay(2000, person.methodId),
+    '03-22',
+  ],
+  [
+    'its card is renewed',
+    {expiry: {expMonth: 2, expYear: 2027}},
+    person => person.addCard(),
+    '03-22',
+  ],
+  [
+    'its limit is lifted on the form',
+    {maxCents: 10000},
+    ({put, methodId}) => put('/v1/autopay', {methodId, consent: true}),
+    '03-15',
+  ],
+])('a charge that was ruled out is announced afresh when %s', async (_, terms, act, day) => {
+  await morningOf('02-28');
+  const person = await enrolled(terms);
+  await morningOf('03-12');
+  await act(person);
+  await sweepAt('2027-03-12T18:00:00Z');
+  expect(await person.told()).toContain(`to Visa •••• 4242 on Mar ${day.slice(3)}.`);
+  await sweepAt(`2027-${day}T15:00:00Z`);
+  expect(await person.taken()).toEqual([]);
+  await morningOf(day);
+  expect(await person.balance()).toBe(0);
+});

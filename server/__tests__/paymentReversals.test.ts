@@ -6,6 +6,9 @@ import {times, withStack} from './support/stack';
 const {stack, world} = withStack();
 const {later, refund, dispute, reconcile, setOutage} = paymentTools(stack, world);
 
+// Reading back keeps its own pace, so each test starts it from the present.
+beforeEach(() => stack.sweep());
+
 async function paid() {
   const person = await world.debtor();
   const payment = await person.pay(12000, person.methodId);
@@ -120,8 +123,10 @@ test('a chargeback of money that was already refunded is listed until the operat
   const {person, payment, reverse} = await paid();
   await reverse('A', 5000);
   await dispute(payment, 'lost');
-  await later(MINUTE);
-  expect((await world.admin.get('/payments/unreconciled')).items).toMatchObject([{problem: expect.stringContaining('more than is left')}]);
+  await later(DAY);
+  expect((await world.admin.get('/payments/unreconciled')).items).toMatchObject([
+    {problem: expect.stringContaining('more than is left')},
+  ]);
   await world.admin.delete(`/payments/unreconciled/${payment.providerPaymentId}`);
   expect([(await reconcile()).code, await person.balance()]).toEqual([0, 5000]);
 });

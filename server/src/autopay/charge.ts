@@ -3,7 +3,6 @@ import {formatMoney} from '../../../common/money';
 import {type LockedAccount, withAccount} from '../accounts/lock';
 import type {AccountRow} from '../accounts/tables';
 import type {Tx} from '../db/database';
-import {readBooks} from '../ledger/readBooks';
 import {notify} from '../notifications/notify';
 import {beginAutomaticPayment} from '../payments/automatic';
 import {sendPayment} from '../payments/follow';
@@ -18,7 +17,7 @@ import {dateAt, instantOf} from '../time';
 import {statementDues} from './collectible';
 import {reasonToWait} from './delays';
 import {confirmAuthorization} from './endings';
-import {planAutopay} from './plan';
+import {replanAutopay} from './plan';
 import type {Delay, RunRow} from './tables';
 import {findTerms, plannedRuns, reasonToSkip} from './terms';
 
@@ -28,7 +27,7 @@ const RETRY_DELAY = 30 * SECOND;
 const LONGEST_RETRY_DELAY = 2 * HOUR;
 const PROCESSOR_REST = 10 * SECOND;
 
-const CLOSED = {runAt: null, waitingFor: null, lateFrom: null};
+const CLOSED = {runAt: null, waitingFor: null, lateFrom: null, reconsiderAt: null};
 
 async function updateRun(tx: Tx, {id}: RunRow, changes: Partial<RunRow>) {
   await tx.updateTable('autopay_runs').set(changes).where('id', '=', id).execute();
@@ -81,7 +80,7 @@ async function collectBill(
   const {tx, account, now, today} = locked;
   const waitingFor = knownDelay ?? (await reasonToWait(tx, account, now));
   if (!waitingFor) {
-    await planAutopay(locked, await readBooks(tx, locked));
+    await replanAutopay(locked);
   }
   const run = (await plannedRuns(tx, account.id)).find(each => each.id === runId);
   const terms = await findTerms(tx, account);
@@ -103,7 +102,9 @@ async function collectBill(
   if (waitingFor && run.amountCents > 0) {
     return updateRun(tx, run, {waitingFor, runAt: now + RETRY_DELAY});
   }
-  const reason = reasonToSkip({...run, dueDate: today}, terms, account);
+  const reason =
+    reasonToSkip({...run, dueDate: today}, terms, account) ||
+    (run.reconsiderAt && 'we had told you that it would not');
   if (reason) {
     return skipRun(locked, run, reason);
   }
@@ -136,7 +137,7 @@ async function followAttempt(services: Services, run: RunRow, payment: PaymentRo
     const attempts = (await attemptsAt(locked, run)).length;
     const runAt = now + Math.min(RETRY_DELAY * 2 ** (attempts - 1), LONGEST_RETRY_DELAY);
     await update.set({paymentId: null, waitingFor: 'processor', runAt}).execute();
-    await planAutopay(locked, await readBooks(tx, locked));
+    await replanAutopay(locked);
   });
 }
 

@@ -49,7 +49,9 @@ export const endedAuthorizations = sweepDueRows({
       .executeTakeFirstOrThrow();
     await reportEnding(services, last).catch(async error => {
       const reportAt = backOff(services.clock(), endedAt ?? 0, 30 * SECOND, HOUR);
-      await services.db.write(tx => tx.updateTable('autopay_authorizations').set({reportAt}).where('id', '=', id).execute());
+      await services.db.write(tx =>
+        tx.updateTable('autopay_authorizations').set({reportAt}).where('id', '=', id).execute(),
+      );
       throw error;
     });
   },

@@ -8,6 +8,7 @@ import type {Sweep} from '../sweeps/sweep';
 import {autopayCharges} from './charge';
 import {endedAuthorizations, reportEnding, restoredAuthorizations} from './endings';
 import {lateChargesRoute, waitingCharges} from './operatorViews';
+import {ruledOutCharges} from './plan';
 import {readAutopay} from './read';
 import {turnOffAutopay} from './turnOff';
 import {turnOnAutopay} from './turnOn';
@@ -76,6 +77,12 @@ export const autopay: Feature = {
     }),
     lateChargesRoute,
   ],
-  sweeps: {withdrawnAutopay, endedAuthorizations, restoredAuthorizations, autopayCharges},
+  sweeps: {
+    withdrawnAutopay,
+    endedAuthorizations,
+    restoredAuthorizations,
+    ruledOutCharges,
+    autopayCharges,
+  },
   gauges: {autopay_waiting: waitingCharges},
 };

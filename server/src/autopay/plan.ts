@@ -1,12 +1,12 @@
 import {isDeepStrictEqual} from 'node:util';
-import {type CalendarDate, formatDay} from '../../../common/dates';
-import {formatMoney} from '../../../common/money';
-import type {LockedAccount} from '../accounts/lock';
-import {newId} from '../ids';
+import {type CalendarDate, MINUTE} from '../../../common/dates';
+import {type LockedAccount, withAccount} from '../accounts/lock';
 import type {Books} from '../ledger/books';
 import type {Due} from '../ledger/dues';
+import {readBooks} from '../ledger/readBooks';
 import type {LedgerRow} from '../ledger/tables';
-import {notify} from '../notifications/notify';
+import {sweepDueRows} from '../sweeps/sweep';
+import {announceRun} from './announce';
 import {readCollectible} from './collectible';
 import {
   billName,
@@ -17,7 +17,7 @@ import {
   scheduleBills,
 } from './schedule';
 import type {RunRow} from './tables';
-import {describeCharge, findTerms, reasonToSkip, type Terms} from './terms';
+import {findTerms, reasonToSkip, type Terms} from './terms';
 
 async function lastChargeCents({tx, account}: LockedAccount) {
   const last = await tx
@@ -39,14 +39,16 @@ function billsToAnnounce(
   runs: RunRow[],
   collectible: Collectible,
   news: LedgerRow[],
-  today: CalendarDate,
+  terms: Terms,
+  {account, today}: LockedAccount,
 ): Due[] {
   const isReopened = news.some(reopensBill);
   const priced = priceRuns(runs, collectible);
   return collectible.dues.filter(due => {
     const own = priced.find(({run}) => billsOf(run).includes(billName(due)));
     return own
-      ? isReopened && own.owedCents > own.run.announcedCents
+      ? (isReopened && own.owedCents > own.run.announcedCents) ||
+          (own.run.reconsiderAt && !reasonToSkip(own.run, terms, account))
       : isReopened ||
           due.dueDate > today ||
           news.some(entry => entry.statementId === due.statementId) ||
@@ -71,27 +73,10 @@ async function saveRuns({tx}: LockedAccount, before: RunRow[], after: RunRow[]):
   }
 }
 
-function announceRun(locked: LockedAccount, run: RunRow, terms: Terms) {
-  const willSkip = reasonToSkip(run, terms, locked.account);
-  const lateness =
-    run.lateFrom && !willSkip
-      ? ` That is after the ${formatDay(run.lateFrom)} due date, to give you notice of the amount.`
-      : '';
-  return notify(locked, {
-    key: `autopay:${newId()}`,
-    type: 'billing',
-    title: willSkip ? 'AutoPay cannot pay your next bill' : 'Your next AutoPay charge',
-    body: describeCharge(run, terms, locked.account) + lateness,
-    bodyForUnconfirmed: `AutoPay will ${willSkip ? 'not ' : ''}charge ${formatMoney(run.amountCents)} on ${formatDay(run.dueDate)}.`,
-    isMandatory: true,
-    link: {screen: 'Autopay'},
-  });
-}
-
 /**
  * Keeps the coming charges in step with the ledger, in the transaction that changed it. An amount
  * and its day are set only together with their notice, and no charge passes what was announced.
- * `seenDate` is the first charge's, when the subscriber is turning AutoPay on.
+ * `seenDate` is the due date that the form showed, when the subscriber is agreeing to terms.
  */
 export async function planAutopay(
   locked: LockedAccount,
@@ -116,7 +101,7 @@ export async function planAutopay(
     entry =>
       entry.position > terms.plannedThrough && (entry.kind === 'statement' || reopensBill(entry)),
   );
-  const bills = billsToAnnounce(before, collectible, news, today);
+  const bills = billsToAnnounce(before, collectible, news, terms, locked);
   const lastCents = bills.length > 0 && (await lastChargeCents(locked));
 
   let runs = before;
@@ -137,7 +122,11 @@ export async function planAutopay(
       announced.add(run.id);
     }
   }
-  runs = priceRuns(runs, collectible).map(({run}) => run);
+  runs = priceRuns(runs, collectible).map(({run}) =>
+    announced.has(run.id)
+      ? {...run, reconsiderAt: reasonToSkip(run, terms, account) ? locked.now : null}
+      : run,
+  );
   await saveRuns(locked, before, runs);
   for (const run of runs.filter(each => announced.has(each.id) && each.amountCents > 0)) {
     await announceRun(locked, run, terms);
@@ -149,4 +138,16 @@ export async function planAutopay(
       .where('id', '=', account.autopayId)
       .execute();
   }
+}
+
+/** A renewed card or a reopened account changes no books, so these are looked at by the clock. */
+export const ruledOutCharges = sweepDueRows({
+  table: 'autopay_runs',
+  dueAt: 'reconsiderAt',
+  leaseMs: 15 * MINUTE,
+  work: (services, {accountId}) => withAccount(services, accountId, replanAutopay),
+});
+
+export async function replanAutopay(locked: LockedAccount): Promise<void> {
+  await planAutopay(locked, await readBooks(locked.tx, locked));
 }

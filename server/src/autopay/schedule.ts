@@ -61,6 +61,7 @@ const blankRun = ({account}: Circumstances, dueDate: CalendarDate): RunRow => ({
   noticeEndsOn: '',
   bills: '[]',
   lateFrom: null,
+  reconsiderAt: null,
   waitingFor: null,
   paymentId: null,
   runAt: morningOf(dueDate, account.timeZone),
@@ -101,9 +102,10 @@ export function scheduleBills(runs: RunRow[], bills: Due[], given: Circumstances
   if (dueDate > today && given.needsNoNotice(dueDate, onTime.run.announcedCents)) {
     return onTime;
   }
+  const promised = runs.filter(run => !run.reconsiderAt);
   const told =
-    runs.find(run => bills.some(due => formerNames(run, due, dues).length > 0)) ??
-    runs.find(run => run.dueDate === dueDate);
+    promised.find(run => bills.some(due => formerNames(run, due, dues).length > 0)) ??
+    promised.find(run => run.dueDate === dueDate);
   const covered = told && withNoticeTo(told.noticeEndsOn);
   return covered && covered.run.announcedCents <= told.announcedCents
     ? covered

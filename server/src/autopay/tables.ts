@@ -30,6 +30,8 @@ export interface RunRow {
   bills: string;
   /** While it is open: the due date that it was put back from, to give notice. */
   lateFrom: string | null;
+  /** Set while its last notice said that it will not be charged, which may stop being so. */
+  reconsiderAt: number | null;
   waitingFor: Delay | null;
   /** The attempt that is under way, or that ended it. */
   paymentId: string | null;

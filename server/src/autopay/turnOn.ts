@@ -28,10 +28,8 @@ export async function turnOnAutopay(locked: LockedAccount, request: AutopayReque
     return readAutopay(tx, locked);
   }
   const books = await readBooks(tx, locked);
-  const first = before
-    ? null
-    : firstCharge(await readCollectible(tx, account, books), locked.today);
-  if (first && first.amountCents > seenAmountCents) {
+  const first = firstCharge(await readCollectible(tx, account, books), locked.today);
+  if (!before && first && first.amountCents > seenAmountCents) {
     throw new Problem(
       409,
       'first_charge_changed',

@@ -1,6 +1,5 @@
 // Brings a payment in line with the processor, whether a reply, a webhook or the sweep asks.
 import {HOUR, MINUTE, SECOND} from '../../../common/dates';
-import {type LockedAccount, withAccount} from '../accounts/lock';
 import type {Reader} from '../db/database';
 import {
   type ChargeLabel,
@@ -9,54 +8,15 @@ import {
   type ProcessorServices,
 } from '../processor/cardProcessor';
 import {describeTrouble} from '../processor/hyperswitchCalls';
-import {alertRefusal, markProcessorDown} from '../processor/state';
+import {markProcessorDown} from '../processor/state';
 import type {Services} from '../services';
 import {backOff, sweepDueRows} from '../sweeps/sweep';
-import {alertAboutPayment} from './announce';
-import {readPayment} from './read';
+import {applyRecord} from './applyRecord';
 import {mayCollect} from './readBack';
-import {adoptOriginal, originalFacts} from './recover';
-import {RESEND_PERIOD, resultOf} from './result';
-import {settle} from './settle';
+import {RESEND_PERIOD} from './result';
 import type {PaymentRow} from './tables';
 
 const STUCK_LIMIT = 5 * MINUTE;
-
-async function alertIfOperatorMustAct(
-  locked: LockedAccount,
-  payment: PaymentRow,
-  record: ProcessorRecord,
-) {
-  if (record.state === 'refused') {
-    await alertRefusal(locked, record.cause);
-  } else if (record.state === 'timed_out') {
-    await alertAboutPayment(locked, payment, {
-      kind: 'payment_unconfirmed',
-      message: `The processor's connector timed out on ${payment.providerPaymentId}. Look for the charge at the connector, and resolve the payment as completed if it is there.`,
-    });
-  }
-}
-
-export async function applyRecord(
-  services: ProcessorServices,
-  payment: PaymentRow,
-  record: ProcessorRecord,
-  askedAt: number,
-) {
-  const original = originalFacts(payment, record);
-  if (!original && !resultOf(payment, record, askedAt)) {
-    return payment;
-  }
-  return withAccount(services, payment.accountId, async locked => {
-    // Judged again under the lock, since another process may just have sent or settled it.
-    const current = await adoptOriginal(locked, await readPayment(locked.tx, payment.id), record);
-    const result = resultOf(current, record, askedAt);
-    if (result && current.status === 'pending') {
-      await alertIfOperatorMustAct(locked, current, record);
-    }
-    return result ? settle(locked, current, result) : current;
-  });
-}
 
 export async function retrievePayment(services: ProcessorServices, payment: PaymentRow) {
   const {processor, clock} = services;

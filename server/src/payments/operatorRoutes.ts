@@ -60,7 +60,11 @@ export const operatorRoutes = [
     params: byId,
     handle: ({params}, {db}) =>
       db.write(async tx => {
-        const {numUpdatedRows} = await tx.updateTable('watched_charges').set(eb => ({dismissed: eb.ref('problem')})).where('id', '=', params.id).executeTakeFirst();
+        const {numUpdatedRows} = await tx
+          .updateTable('watched_charges')
+          .set(eb => ({dismissed: eb.ref('problem')}))
+          .where('id', '=', params.id)
+          .executeTakeFirst();
         if (!numUpdatedRows) {
           throw notFound('charge');
         }

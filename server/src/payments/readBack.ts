@@ -19,7 +19,7 @@ const FRESH_FOR = 5 * MINUTE;
 async function compareCharges(services: ProcessorServices, since: number) {
   const differing: string[] = [];
   for await (const page of services.processor.listCharges(since)) {
-const charges = page.filter(charge => isAppCustomer(charge.customerId));
+    const charges = page.filter(charge => isAppCustomer(charge.customerId));
     const ids = charges.map(charge => charge.id);
     const payments = await services.db.read
       .selectFrom('payments')

@@ -9,7 +9,7 @@ import {accountIdOfCustomer} from '../processor/customers';
 import {readProcessorState} from '../processor/state';
 import {backOff, sweepDueRows} from '../sweeps/sweep';
 import {dateAt} from '../time';
-import {applyRecord} from './follow';
+import {applyRecord} from './applyRecord';
 import {recordProcessorReversal} from './outside/processorReversals';
 import {findPaymentBy, readPayment} from './read';
 import {recoverPayment} from './recover';

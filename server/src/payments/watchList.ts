@@ -46,4 +46,5 @@ export const selectUnreconciled = (db: Reader) =>
     .$narrowType<{problem: NotNull}>();
 
 export const hasUncreditedCharge = async (db: Reader, accountId: string) =>
-  undefined !== (await selectUnreconciled(db).where('uncreditedAccountId', '=', accountId).executeTakeFirst());
+  undefined !==
+  (await selectUnreconciled(db).where('uncreditedAccountId', '=', accountId).executeTakeFirst());

@@ -91,7 +91,9 @@ export interface CardProcessor {
   /** A charge that is cancelled as `untried` reads as `refused` from then on. */
   cancel(id: string, reason: 'abandoned' | 'untried'): Promise<void>;
   /** Pages of the charges made since an instant, newest first. */
-  listCharges(since: number): AsyncIterable<{id: string; customerId: string; hasSucceeded: boolean}[]>;
+  listCharges(
+    since: number,
+  ): AsyncIterable<{id: string; customerId: string; hasSucceeded: boolean}[]>;
   /** The charges that have had a refund or a dispute opened since an instant. */
   listReversedCharges(since: number): Promise<string[]>;
   /** Gives the processor's reason if it never will, and otherwise null. */

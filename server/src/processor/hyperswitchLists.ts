@@ -6,7 +6,14 @@ const LIMIT = 100;
 
 const entrySchema = z.object({payment_id: z.string()});
 const chargesSchema = z.object({
-  data: z.array(entrySchema.extend({status: z.string(), amount: z.int(), created: instant, customer_id: z.string().nullish()})),
+  data: z.array(
+    entrySchema.extend({
+      status: z.string(),
+      amount: z.int(),
+      created: instant,
+      customer_id: z.string().nullish(),
+    }),
+  ),
 });
 const refundsSchema = z.object({data: z.array(entrySchema)});
 
@@ -21,7 +28,11 @@ export async function* listCharges(read: Call, since: number) {
     const unseen = data.filter(entry => !previousIds.has(entry.payment_id));
     yield unseen
       .filter(entry => entry.amount > 0)
-      .map(entry => ({id: entry.payment_id, customerId: entry.customer_id ?? '', hasSucceeded: entry.status === 'succeeded'}));
+      .map(entry => ({
+        id: entry.payment_id,
+        customerId: entry.customer_id ?? '',
+        hasSucceeded: entry.status === 'succeeded',
+      }));
     if (data.length < LIMIT) {
       return;
     }

@@ -33,7 +33,8 @@ const readingBack: Migration = async ({db, addTable}) => {
     'watched_charges',
     {
       id: 'id',
-      problem: 'text?', dismissed: 'text?',
+      problem: 'text?',
+      dismissed: 'text?',
       uncreditedAccountId: 'id?',
       createdAt: 'instant',
       checkAt: 'instant',
@@ -73,6 +74,8 @@ const autopayNotices: Migration = async ({db, addColumn, addIndex}) => {
   await addColumn('autopay_runs', 'lateFrom', 'date?');
   await addColumn('autopay_runs', 'waitingFor', 'word?');
   await addColumn('autopay_runs', 'paymentId', 'id?');
+  await addColumn('autopay_runs', 'reconsiderAt', 'instant?');
+  await addIndex('autopay_runs', ['reconsiderAt']);
   await addIndex('autopay_runs', ['lateFrom']);
   await addIndex('autopay_runs', ['waitingFor']);
   if (await hasColumn(db, 'autopay_runs', 'statementIds')) {
