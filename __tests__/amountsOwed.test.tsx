@@ -31,13 +31,14 @@ test('$120 past due and $80 due later each have their date, and Pay offers eithe
   await phone.sees(/^\$80.00 due/);
 
   await phone.tap('Pay');
+  await phone.sees('$120.00 of $200.00 is past due');
   await amountReads('$200.00');
-  await phone.tap('Another amount', 'radio');
+  await phone.tap('Other', 'radio');
   await amountReads('');
-  await phone.tap('Balance $200.00', 'radio');
+  await phone.tap('Balance', 'radio');
   await phone.type('Amount', '150');
-  expect(await phone.control('Another amount', 'radio')).toBeChecked();
-  await phone.tap('Past due $120.00', 'radio');
+  expect(await phone.control('Other', 'radio')).toBeChecked();
+  await phone.tap('Past due', 'radio');
   await phone.tap('Review payment');
   await phone.tap('Pay $120.00');
   await phone.tap('Done');
@@ -57,12 +58,14 @@ test('$4,550 typed for $45.50 is warned of, by how far it is over', async () => 
 });
 
 test.each([
-  [5, /^Due \w+ \d+, in 9 days$/],
-  [16, /^\$120.00 overdue since/],
-])('opened offline %i days later, the due date counts from today', async (days, words) => {
+  [5, /^Due \w+ \d+, in 9 days$/, 'Open'],
+  [16, /^\$120.00 overdue since/, 'Overdue'],
+])('opened offline %i days later, the due date counts from today', async (days, words, status) => {
   await phone.signIn(await world.debtor());
   await reopenOffline(days);
   await phone.sees(words);
+  await phone.tap(/^Billing/);
+  await phone.sees(status);
 });
 
 test('opened offline after AutoPay was to charge, it neither promises the charge nor asks for the money', async () => {

@@ -18,7 +18,7 @@ export const money: Visits = {
     await arrive(app, '/', 'overdue since', 'overdue');
     await look('home-overdue');
     await app.tap('Pay');
-    await app.sees('Another amount');
+    await app.sees('is past due');
     await look('pay-overdue');
   },
 

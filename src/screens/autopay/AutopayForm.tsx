@@ -45,8 +45,9 @@ export function AutopayForm({autopay, cards, onDone}: AutopayFormProps) {
       setAutopay({methodId: card.id, maxCents: limit, seenAmountCents, consent: true}).then(onDone),
   );
   const limit = limitField.safeParse(useWatch({control: form.control, name: 'limit'})).data;
-  // Agreement is to these very words, so another card or limit asks for it again.
   const wording = authorizationWording(card, limit);
+  // Agreement is to this very offer, so another card, limit or first charge asks for it again.
+  const offer = `${wording} ${seenAmountCents}`;
   const [agreedTo, setAgreedTo] = useState('');
 
   return (
@@ -70,12 +71,12 @@ export function AutopayForm({autopay, cards, onDone}: AutopayFormProps) {
           role="checkbox"
           label="I agree"
           detail={
-            agreedTo && agreedTo !== wording
-              ? 'These words have changed, so please agree again.'
+            agreedTo && agreedTo !== offer
+              ? 'The terms have changed, so please agree again.'
               : undefined
           }
-          checked={agreedTo === wording}
-          onChange={checked => setAgreedTo(checked ? wording : '')}
+          checked={agreedTo === offer}
+          onChange={checked => setAgreedTo(checked ? offer : '')}
         />
       </Card>
       <Failure error={form.failure} />
@@ -83,7 +84,7 @@ export function AutopayForm({autopay, cards, onDone}: AutopayFormProps) {
         look="confirm"
         label={isOn ? 'Save changes' : 'Turn on AutoPay'}
         busy={form.sending}
-        disabled={!online || agreedTo !== wording}
+        disabled={!online || agreedTo !== offer}
         onPress={form.submit}
       />
       {isOn && <Button look="outline" label="Cancel" onPress={onDone} />}

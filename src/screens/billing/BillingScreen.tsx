@@ -14,7 +14,8 @@ import {useStatementFrame} from './useStatementFrame';
 
 export function BillingScreen({navigation}: RouteProps<'Billing'>) {
   const statements = useStatements();
-  const {header, pdfAction} = useStatementFrame(statements.data?.[0]);
+  const current = statements.data?.[0];
+  const {header, pdfAction} = useStatementFrame(current);
   return (
     <DataScreen
       query={both(useHome(), statements)}
@@ -30,7 +31,7 @@ export function BillingScreen({navigation}: RouteProps<'Billing'>) {
         },
         pdfAction,
       ]}>
-      {([home, [current, ...past]]) => (
+      {([home, all]) => (
         <>
           <BalanceCard home={home} />
           {current ? (
@@ -54,7 +55,7 @@ export function BillingScreen({navigation}: RouteProps<'Billing'>) {
             fill="brand"
             onPress={() => navigation.navigate('Activity')}
           />
-          <PastStatements statements={past} />
+          <PastStatements all={all} />
         </>
       )}
     </DataScreen>

@@ -6,9 +6,10 @@ import {Column} from '../../components/basics/Layout';
 import {Card} from '../../components/cards/Card';
 import {Row, Rows, TotalRow} from '../../components/cards/Rows';
 import {styles} from './styles';
-import {STATUS_BADGES} from './wording';
+import {useStatusBadge} from './useStatusBadge';
 
 export function ChargesCard({statement}: {statement: Statement}) {
+  const statusBadge = useStatusBadge();
   const {totalCents, remainingCents, remainingDueDate, earlierUnpaidCents, dueDate} = statement;
   const movedDueDate =
     remainingDueDate && remainingDueDate !== dueDate ? remainingDueDate : undefined;
@@ -38,8 +39,12 @@ export function ChargesCard({statement}: {statement: Statement}) {
       </Rows>
       <TotalRow label="Total" value={formatMoney(totalCents)} />
       <Rows>
-        <Row label="Due date" value={formatDate(dueDate)} />
-        <Row label="Status" value={STATUS_BADGES[statement.status].label} />
+        {statement.invoiceNumber ? (
+          <Row label="Invoice number" value={statement.invoiceNumber} />
+        ) : null}
+        {statement.issuedOn ? <Row label="Issued" value={formatDate(statement.issuedOn)} /> : null}
+        {!statement.withdrawn && <Row label="Due date" value={formatDate(dueDate)} />}
+        <Row label="Status" value={statusBadge(statement).label} />
         {remainingCents > 0 && (remainingCents !== totalCents || movedDueDate) && (
           <Row
             label="Left to pay"

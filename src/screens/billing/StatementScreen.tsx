@@ -1,10 +1,16 @@
 import {statementMonth} from '../../../common/statements';
+import {Callout} from '../../components/cards/Callout';
 import {DataScreen} from '../../components/frame/DataScreen';
 import type {RouteProps} from '../../navigation/routes';
 import {useStatement} from './api';
 import {ChangesCard} from './ChangesCard';
 import {ChargesCard} from './ChargesCard';
 import {useStatementFrame} from './useStatementFrame';
+
+const WITHDRAWALS = {
+  void: 'This statement was cancelled',
+  replaced: 'A newer statement replaces this one',
+};
 
 export function StatementScreen({route, navigation}: RouteProps<'Statement'>) {
   const query = useStatement(route.params.statementId);
@@ -25,6 +31,13 @@ export function StatementScreen({route, navigation}: RouteProps<'Statement'>) {
       ]}>
       {statement => (
         <>
+          {statement.withdrawn && (
+            <Callout
+              tone="info"
+              title={WITHDRAWALS[statement.withdrawn]}
+              message="Nothing is owed on it. Anything that you paid toward it counts toward your balance."
+            />
+          )}
           <ChargesCard statement={statement} />
           <ChangesCard statement={statement} />
         </>

@@ -24,6 +24,8 @@ export function useStatement(id: string) {
     queryFn: () => api.get<Statement>(`/v1/statements/${encodeURIComponent(id)}`),
     initialData: listed?.data?.find(statement => statement.id === id),
     initialDataUpdatedAt: listed?.dataUpdatedAt,
+    // The list may be older than the notice that led here, which can be of a void.
+    staleTime: 0,
     meta: UNSAVED,
     gcTime: 0,
   });

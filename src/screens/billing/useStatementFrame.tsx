@@ -4,16 +4,17 @@ import {useOnline} from '../../api/useOnline';
 import {Badge} from '../../components/basics/Badge';
 import type {Action} from '../../components/basics/Button';
 import {useNav} from '../../navigation/routes';
-import {STATUS_BADGES} from './wording';
+import {useStatusBadge} from './useStatusBadge';
 
 /** The period, status badge and PDF link that frame a statement, once it has loaded. */
 export function useStatementFrame(statement: Statement | undefined) {
   const navigation = useNav();
+  const statusBadge = useStatusBadge();
   const online = useOnline();
   if (!statement) {
     return {};
   }
-  const {id: statementId, periodStart, periodEnd, status} = statement;
+  const {id: statementId, periodStart, periodEnd} = statement;
   const pdfAction: Action = {
     label: 'PDF',
     icon: 'file-pdf-box',
@@ -22,7 +23,7 @@ export function useStatementFrame(statement: Statement | undefined) {
   };
   const header = {
     subtitle: formatPeriod(periodStart, periodEnd),
-    accessory: <Badge {...STATUS_BADGES[status]} />,
+    accessory: <Badge {...statusBadge(statement)} />,
   };
   return {header, pdfAction};
 }

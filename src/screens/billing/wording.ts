@@ -1,13 +1,6 @@
 import {type CalendarDate, daysBetween, formatDay} from '../../../common/dates';
 import {formatMoney} from '../../../common/money';
-import type {BillingSummary, Statement} from '../../../common/statements';
-import type {BadgeProps} from '../../components/basics/Badge';
-
-export const STATUS_BADGES: Record<Statement['status'], BadgeProps> = {
-  open: {label: 'Open', tone: 'info'},
-  paid: {label: 'Paid', tone: 'good'},
-  overdue: {label: 'Overdue', tone: 'bad'},
-};
+import type {BillingSummary} from '../../../common/statements';
 
 /** `Jan 20, in 14 days`, for a date that has not passed. */
 export function countDownTo(date: CalendarDate, today: CalendarDate): string {

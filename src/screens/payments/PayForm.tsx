@@ -30,19 +30,6 @@ interface PayFormProps {
   entered?: PaymentMethod | null;
 }
 
-function FailureReason({payment}: {payment: Payment}) {
-  const isDoubtful = isUnconfirmed(payment);
-  const advice = payment.failureCode === 'declined' ? ' Try another card.' : '';
-  return (
-    <Callout
-      tone={isDoubtful ? 'warning' : 'bad'}
-      title={payment.failureReason ?? 'The payment failed.'}
-      message={isDoubtful ? undefined : `Your balance has not changed.${advice}`}
-      announce
-    />
-  );
-}
-
 export function PayForm({home, saved, entered}: PayFormProps) {
   const navigation = useNav();
   const canPay = useCanPay(home);
@@ -70,7 +57,7 @@ export function PayForm({home, saved, entered}: PayFormProps) {
 
   function closeReview(payment?: Payment) {
     setReview(undefined);
-    if (payment && payment.status !== 'failed') {
+    if (payment && (payment.status !== 'failed' || isUnconfirmed(payment))) {
       navigation.replace('Receipt', {paymentId: payment.id});
     }
   }
@@ -78,7 +65,14 @@ export function PayForm({home, saved, entered}: PayFormProps) {
   return (
     <>
       <PaymentRefusal error={send.error} home={home} />
-      {failed && <FailureReason payment={failed} />}
+      {failed && (
+        <Callout
+          tone="bad"
+          title={failed.failureReason ?? 'The payment failed.'}
+          message={`Your balance has not changed.${failed.failureCode === 'declined' ? ' Try another card.' : ''}`}
+          announce
+        />
+      )}
       {gone && !setback && (
         <Callout
           tone="warning"

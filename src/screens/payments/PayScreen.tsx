@@ -3,14 +3,21 @@ import {formatMoney} from '../../../common/money';
 import {useHome} from '../../api/home';
 import {both, DataScreen} from '../../components/frame/DataScreen';
 import type {RouteProps} from '../../navigation/routes';
+import {overdueCents} from '../billing/owed';
 import {describeDue} from '../billing/wording';
 import {useCardForm, useCards} from './cardsApi';
 import {PayForm} from './PayForm';
 
-function describeOwed({account, billing: {due}, today}: Home): string | undefined {
-  return due.length > 1
-    ? `Your balance is ${formatMoney(account.balanceCents)}`
-    : due[0] && describeDue(due[0], today);
+function describeOwed(home: Home): string | undefined {
+  const [first, ...later] = home.billing.due;
+  if (later.length === 0) {
+    return first && describeDue(first, home.today);
+  }
+  const balance = formatMoney(home.account.balanceCents);
+  const lateCents = overdueCents(home);
+  return lateCents > 0 && lateCents < home.account.balanceCents
+    ? `${formatMoney(lateCents)} of ${balance} is past due`
+    : `Your balance is ${balance}`;
 }
 
 export function PayScreen({route, navigation}: RouteProps<'Pay'>) {

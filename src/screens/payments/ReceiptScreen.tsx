@@ -1,5 +1,6 @@
 import {formatBalance, formatMoney} from '../../../common/money';
 import {type Payment, receiptFacts} from '../../../common/payments';
+import {useHome} from '../../api/home';
 import {useSharePdf} from '../../api/pdfs';
 import {useOnline} from '../../api/useOnline';
 import {Button} from '../../components/basics/Button';
@@ -12,6 +13,7 @@ import {Card} from '../../components/cards/Card';
 import {Row, Rows, TotalRow} from '../../components/cards/Rows';
 import {DataScreen} from '../../components/frame/DataScreen';
 import {type RouteProps, useNav} from '../../navigation/routes';
+import {owedCents} from '../billing/owed';
 import {usePayment} from './api';
 import {usePaymentStyles} from './styles';
 import {isUnconfirmed, retryLabel} from './wording';
@@ -79,7 +81,8 @@ function ReceiptCard({payment}: {payment: Payment}) {
 
 function RetryButton({payment}: {payment: Payment}) {
   const navigation = useNav();
-  const label = retryLabel(payment);
+  const home = useHome().data;
+  const label = home && owedCents(home) > 0 && retryLabel(payment);
   return label ? (
     <Button look="confirm" label={label} onPress={() => navigation.replace('Pay')} />
   ) : null;

@@ -64,11 +64,10 @@ export function useAmountForm(home: Home) {
     }
   }
 
-  const whole = offered.balance < home.account.balanceCents ? 'Confirmed balance' : 'Balance';
   const options: [Offer, string][] = [
-    ['pastDue', `Past due ${formatMoney(offered.pastDue)}`],
-    ['balance', `${whole} ${formatMoney(offered.balance)}`],
-    ['other', 'Another amount'],
+    ['pastDue', 'Past due'],
+    ['balance', offered.balance < home.account.balanceCents ? 'Confirmed' : 'Balance'],
+    ['other', 'Other'],
   ];
   const cents = typedPaymentField.safeParse(useWatch({control: form.control, name: 'amount'})).data;
   const afterwards =
