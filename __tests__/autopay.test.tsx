@@ -4,6 +4,8 @@ import {phone, withServer} from './support/phone';
 const {stack, world} = withServer({live: false});
 const PROMISE = /^AutoPay will charge \$120.00 to Visa •••• 4242 on /;
 
+afterEach(() => world.sandbox.put('/control/outage', {kind: 'none'}));
+
 async function enrolled() {
   const person = await world.debtor();
   await person.put('/v1/autopay', {methodId: person.methodId, consent: true});
@@ -91,9 +93,9 @@ async function openForm(person) {
 test('the form promises no charge to a card that expires first', async () => {
   const person = await world.subscriber();
   const today = await world.today();
-  const [expYear, expMonth] = today.split('-').map(Number);
+  const [expYear, expMonth] = addDays(today, 1).split('-').map(Number);
   await person.addCard(undefined, {expYear, expMonth});
-  await person.bill(12000, {dueDate: addDays(today, 32)});
+  await person.bill(12000, {dueDate: addDays(today, 33)});
   await openForm(person);
   await phone.sees(/^AutoPay would not pay the \$120.00 .* is only good through/);
   await phone.lacks(/first charge will be/);
@@ -125,4 +127,38 @@ test('Home and Billing say that its charge is under way, and then that it failed
   await phone.sees(/^Your \$120.00 AutoPay charge on .* did not go through$/);
   await phone.tap(/^Activity/);
   await phone.control(/^AutoPay with Visa.*\$120.00. Failed$/);
+});
+
+test('a bill that rose while the form was open is shown before AutoPay turns on', async () => {
+  const person = await world.debtor();
+  await openForm(person);
+  await phone.sees(/^The first charge will be \$120.00/);
+  await phone.tap('I agree', 'checkbox');
+  await person.bill(15000);
+  await phone.tap('Turn on AutoPay');
+  await phone.sees(/^The first charge will be \$150.00/);
+  await phone.sees(/please agree again/);
+  expect((await person.get('/v1/autopay')).state).toBe('off');
+});
+
+test('a bill that came late is not asked for while its notice runs', async () => {
+  const person = await world.subscriber();
+  const today = await world.today();
+  await person.put('/v1/autopay', {methodId: await person.addCard(), consent: true});
+  await person.bill(12000, {dueDate: addDays(today, 2)});
+  await stack.advance(4 * DAY);
+  await phone.signIn(person);
+  await phone.sees(PROMISE);
+  await phone.sees(/^That is after the due date/);
+  await phone.lacks(/please pay/i);
+});
+
+test('while the processor is down its charge is delayed, and nothing is called a failure', async () => {
+  await enrolled();
+  await world.sandbox.put('/control/outage', {kind: 'down'});
+  await stack.advance(15 * DAY);
+  await stack.sweep();
+  await phone.launch();
+  await phone.sees(/^The AutoPay charge for .* is delayed/);
+  await phone.lacks(/did not go through|please pay/i);
 });

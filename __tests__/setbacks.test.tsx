@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {act, screen} from '@testing-library/react-native';
-import {DAY} from '../common/dates';
+import {addDays, DAY} from '../common/dates';
 import {loadOwner, storageOf} from '../src/api/storage';
 import {CARDS} from '../testing/world';
 import {dropped, network} from './support/network';
@@ -74,12 +74,17 @@ test('an unsent payment cannot pay a paid bill from a Home that did not reload',
 
 test('Pay starts on the good card when the default has expired', async () => {
   const person = await world.subscriber();
-  const [expYear, expMonth] = (await world.today()).split('-').map(Number);
+  const [expYear, expMonth] = addDays(await world.today(), 1)
+    .split('-')
+    .map(Number);
   await person.addCard(CARDS.visa, {expYear, expMonth});
   await person.addCard(CARDS.mastercard);
-  await stack.advance(32 * DAY);
+  await stack.advance(33 * DAY);
   await person.bill(12000);
-  await review(person);
+  await phone.signIn(person);
+  await phone.tap('Pay');
+  expect(await phone.control(/^Visa.*Expired/, 'radio')).toBeDisabled();
+  await phone.tap('Review payment');
   await phone.tap('Pay $120.00');
   await phone.sees('Payment received');
   await phone.sees('Mastercard •••• 4444');

@@ -1,5 +1,6 @@
 // States that take the operator or the processor to bring about, so the tour cannot reach them.
-import {addDays} from '../common/dates';
+import {addDays, MINUTE} from '../common/dates';
+import {CARDS} from '../testing/world';
 import {inspect} from './support/inspect';
 import {expect, test} from './support/test';
 
@@ -60,4 +61,55 @@ test('two invoices share a period, and one that is voided or replaced is never c
     await expect(app.text(/^(Paid|Due date)$/)).toBeHidden();
     await inspect(app);
   }
+});
+
+test('while the processor is down, paying says that nothing was charged and blames no card', async ({
+  app,
+  world,
+  stack,
+}) => {
+  await app.signIn(await world.debtor());
+  await world.sandbox.put('/control/outage', {kind: 'down'});
+  // Until the server has noticed, a 503 leaves the payment in doubt, and so pending.
+  await stack.advance(6 * MINUTE);
+  await app.pay('$120.00');
+  await app.sees(/not charged|nothing was charged/i);
+  await expect(app.text(/declined|another card/)).toBeHidden();
+  await inspect(app);
+});
+
+test('a card that the processor has lost fails at once, and is asked for again', async ({
+  app,
+  world,
+}) => {
+  const person = await world.debtor();
+  await app.signIn(person);
+  await world.sandbox.delete(`/control/cards/${(await person.cards())[0].providerCardId}`);
+  await app.pay('$120.00');
+  await app.sees(/card again|it again/);
+  await app.sees('no saved cards');
+  await inspect(app);
+  await app.tap('Use a new card');
+  await app.enterCard('Enter card', CARDS.visa);
+  await app.tap('Review payment');
+  await app.tap('Pay $120.00');
+  await app.sees('Payment received');
+});
+
+test('a payment that may have been charged invites no second one', async ({app, world, stack}) => {
+  await app.signIn(await world.debtor());
+  await world.chargesWill('connector_timeout');
+  await app.pay('$120.00');
+  await app.sees('Payment processing');
+  await stack.advance(21 * MINUTE);
+  await app.sees('Your card may have been charged');
+  await expect(app.button(/^Try/)).toBeHidden();
+  await inspect(app);
+  await app.tap('Done');
+  await app.sees('is not confirmed');
+  await inspect(app);
+  await app.tap('Pay');
+  await app.tap('Review payment');
+  await app.sees(/payment on .* may have gone through/);
+  await inspect(app);
 });

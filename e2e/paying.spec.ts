@@ -67,9 +67,7 @@ test('acceptance check 5: a decline shows its reason and leaves the balance', as
   world,
 }) => {
   await app.signIn(await world.debtor(CARDS.declined));
-  await app.tap('Pay');
-  await app.tap('Review payment');
-  await app.tap('Pay $120.00');
+  await app.pay('$120.00');
   await app.sees('Your card was declined.');
   await app.isAccessible();
   await app.tap('Back');
@@ -124,9 +122,7 @@ test.describe('at 375 by 667', () => {
     await person.addCard(CARDS.amex);
     const goodCard = await person.addCard(CARDS.mastercard);
     await app.signIn(person);
-    await app.tap('Pay');
-    await app.tap('Review payment');
-    await app.tap('Pay $120.00');
+    await app.pay('$120.00');
     await expect(app.text('Your card was declined.')).toBeInViewport({ratio: 1});
     await app.tap('Review payment');
     await person.pay(12000, goodCard);

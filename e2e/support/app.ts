@@ -47,6 +47,12 @@ export function driver(page: Page, url: string) {
       await fillLogin(facts.email, facts.password);
       await tap('Register');
     },
+    /** The three taps from Home. */
+    async pay(amount: string) {
+      for (const label of ['Pay', 'Review payment', `Pay ${amount}`]) {
+        await tap(label);
+      }
+    },
     async menu(destination: string) {
       await tap('Menu');
       await page.getByRole('dialog').getByRole('button', {name: destination, exact: true}).click();

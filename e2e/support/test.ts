@@ -20,6 +20,7 @@ export const test = base.extend<{app: App; otherApp: App; world: World}, {stack:
     await provide(world);
     await stack.setTime();
     await world.chargesWill('by_card');
+    await world.sandbox.put('/control/outage', {kind: 'none'});
   },
   app: ({page, stack}, provide) => drive(page, stack.url, provide),
   /** A second browser, which shares nothing with the first but the server. */

@@ -3,10 +3,9 @@ import {v4 as uuid} from 'uuid';
 import {cardName, type PaymentMethod} from '../../../common/cards';
 import type {Home} from '../../../common/home';
 import type {Payment} from '../../../common/payments';
-import {isRefusal} from '../../api/errors';
 import {Button} from '../../components/basics/Button';
 import {Copy, Heading} from '../../components/basics/Copy';
-import {Callout, Failure} from '../../components/cards/Callout';
+import {Callout} from '../../components/cards/Callout';
 import {Card} from '../../components/cards/Card';
 import {Field} from '../../components/forms/Field';
 import {Pills} from '../../components/forms/Pills';
@@ -98,18 +97,9 @@ export function PayForm({home, saved, entered}: PayFormProps) {
       {cards.length > 0 ? (
         <CardChoices cards={cards} chosenId={chosen?.id} onChoose={choose} />
       ) : (
-        <Copy>You have no saved cards yet.</Copy>
+        <Copy>You have no saved cards.</Copy>
       )}
       <NewCardButton savedCount={saved.length} disabled={!canPay} />
-      <Failure error={isRefusal(send.error) && send.error} />
-      {send.data?.status === 'failed' && (
-        <Callout
-          tone="bad"
-          title={send.data.failureReason ?? 'The payment failed.'}
-          message="Your balance has not changed. Try another card."
-          announce
-        />
-      )}
       <Button
         look="confirm"
         label="Review payment"
