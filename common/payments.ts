@@ -28,6 +28,12 @@ export const paymentRequestSchema = z.object({
   amountCents: paymentCentsField,
   methodId: idField,
   idempotencyKey: idempotencyKeyField,
+  isRepeat: z
+    .boolean()
+    .optional()
+    .describe(
+      'This key was sent before. It then gets a 503, and never a failure, while the processor cannot be read.',
+    ),
   seenBalanceCents: z
     .int()
     .optional()

@@ -81,6 +81,11 @@ test('a key repeated while the processor is down still ends as the one payment t
   const {idempotencyKey, confirmationId} = await person.pay(12000, person.methodId);
   await restore();
   await setOutage('down');
+  const request = {amountCents: 12000, methodId: person.methodId, idempotencyKey};
+  expect((await person.send('POST', '/v1/payments', {...request, isRepeat: true})).status).toBe(
+    503,
+  );
+  // The released app does not mark its repeats.
   await person.pay(12000, person.methodId, idempotencyKey);
   await setOutage('none');
   await later(MINUTE);

@@ -3,6 +3,7 @@ import {SECOND} from '../../../common/dates';
 import type {PaymentRequest} from '../../../common/payments';
 import {withAccount} from '../accounts/lock';
 import type {Subscriber} from '../auth/subscriber';
+import {busy} from '../http/problem';
 import type {Services} from '../services';
 import {beginPayment, requireSameAttempt} from './begin';
 import {sendPayment} from './follow';
@@ -18,7 +19,7 @@ const READ_BACK_WAIT = 4 * SECOND;
 export async function pay(
   services: Services,
   caller: Subscriber,
-  request: PaymentRequest,
+  {isRepeat, ...request}: PaymentRequest,
 ): Promise<PaymentRow> {
   const accountId = caller.account.id;
   const known = await findPaymentByKey(services.db.read, accountId, request.idempotencyKey);
@@ -29,6 +30,10 @@ export async function pay(
     mayCollect(services),
     sleep(READ_BACK_WAIT, false, {ref: false}),
   ]);
+  // Its first sending may have been charged, and then lost with a restored backup.
+  if (!maySend && isRepeat) {
+    throw busy('We cannot check on that payment yet.');
+  }
   const {payment, isToSend} = await withAccount(services, accountId, async locked => {
     const raced = await findPaymentByKey(locked.tx, accountId, request.idempotencyKey);
     if (raced) {
