@@ -6,7 +6,9 @@ import {restoreSession} from './src/api/session';
 import {CrashBoundary} from './src/components/states/CrashBoundary';
 import {watchConnection} from './src/device/connection';
 import {startCrashReports} from './src/device/crashReports';
-import {Root} from './src/navigation/Root';
+import {Domains} from './src/navigation/domain';
+import {Root} from './src/shell/Root';
+import {domains} from './src/shell/domains';
 import {AppearanceProvider} from './src/theme/appearance';
 import {TextSizeProvider} from './src/theme/textSize';
 
@@ -25,7 +27,9 @@ export default function App() {
         <AppearanceProvider>
           <TextSizeProvider>
             <CrashBoundary>
-              <Root />
+              <Domains value={domains}>
+                <Root />
+              </Domains>
             </CrashBoundary>
           </TextSizeProvider>
         </AppearanceProvider>

@@ -1,5 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {addDays, DAY, formatDay} from '../common/dates';
+import {addDays, DAY, formatDay} from '#common/dates';
 import {phone, withServer} from './support/phone';
 
 const {world} = withServer();

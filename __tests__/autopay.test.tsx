@@ -1,4 +1,4 @@
-import {addDays, DAY, MINUTE} from '../common/dates';
+import {addDays, DAY, MINUTE} from '#common/dates';
 import {phone, withServer} from './support/phone';
 
 const {stack, world} = withServer({live: false});

@@ -1,5 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {MINUTE} from '../common/dates';
+import {MINUTE} from '#common/dates';
 import {modemOwner} from '../testing/equipment';
 import {phone, withServer} from './support/phone';
 

@@ -1,6 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {LINKABLE_SCREENS} from '../common/help';
-import {screenNames} from '../src/navigation/domains';
+import {LINKABLE_SCREENS} from '#common/help';
+import {screenNames} from '../src/shell/domains';
 import {network} from './support/network';
 import {phone, withServer} from './support/phone';
 

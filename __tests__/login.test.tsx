@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {SCREEN_PATHS} from '../common/screenPaths';
+import {SCREEN_PATHS} from '#common/screenPaths';
 import {PASSWORD} from '../testing/world';
-import {screens} from '../src/navigation/domains';
+import {screens} from '../src/shell/domains';
 import {entries as keychain} from './support/native/keychain';
 import {dropped, network} from './support/network';
 import {phone, withServer} from './support/phone';

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {act, screen} from '@testing-library/react-native';
-import {addDays, DAY} from '../common/dates';
+import {addDays, DAY} from '#common/dates';
 import {loadOwner, storageOf} from '../src/api/storage';
 import {CARDS} from '../testing/world';
 import {dropped, network} from './support/network';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
-import {MINUTE} from '../common/dates';
+import {MINUTE} from '#common/dates';
 import {api} from '../src/api/client';
 import {files} from './support/native/blobUtil';
 import {entries as keychain} from './support/native/keychain';
@@ -65,7 +65,7 @@ test('five requests that get a 401 together share one refresh, and stay signed i
   await phone.signIn(await world.debtor());
   await phone.sees('$120.00');
   await stack.advance(16 * MINUTE);
-  const replies = await Promise.all([1, 2, 3, 4, 5].map(() => api.get<any>('/v1/home')));
+  const replies = await Promise.all([1, 2, 3, 4, 5].map(() => api('GET /v1/home')));
   expect(replies.map(home => home.account.balanceCents)).toEqual(Array(5).fill(12000));
   expect(network.count(/sessions\/refresh/)).toBe(1);
 });
@@ -80,11 +80,11 @@ test.each([
   await phone.sees('$120.00');
   network.on(/sessions\/refresh/, fault);
   await stack.advance(16 * MINUTE);
-  await expect(api.get('/v1/home')).rejects.toThrow();
+  await expect(api('GET /v1/home')).rejects.toThrow();
   network.mend();
   // A faulted refresh from a background request may still be in flight.
   await waitFor(async () =>
-    expect(await api.get('/v1/home')).toMatchObject({account: {balanceCents: 12000}}),
+    expect(await api('GET /v1/home')).toMatchObject({account: {balanceCents: 12000}}),
   );
 });
 
@@ -95,7 +95,7 @@ describe('when the session expires on Billing', () => {
     await phone.menu('Billing');
     await phone.sees('This statement');
     await endSession();
-    await api.get('/v1/home').catch(() => {});
+    await api('GET /v1/home').catch(() => {});
     await phone.sees('Your session has ended');
     return person;
   }

@@ -1,5 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {addDays} from '../common/dates';
+import {addDays} from '#common/dates';
 import {meteredSubscriber} from '../testing/usage';
 import {files} from './support/native/blobUtil';
 import {phone, withServer} from './support/phone';

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {accountNumberField, emailField, phoneLast4Field, zipField} from './fields';
+import {accountNumberField, emailField, idField, phoneLast4Field, zipField} from './fields';
 import {characterCount} from './words';
 
 export const newPasswordField = z
@@ -55,3 +55,25 @@ export const tokensSchema = z.object({
   userId: z.string(),
 });
 export type Tokens = z.infer<typeof tokensSchema>;
+
+const NO_TOKEN = 'Give the refresh token.';
+const refreshToken = z.string(NO_TOKEN).max(256);
+
+export const refreshBody = z.object({
+  refreshToken,
+  userId: idField
+    .optional()
+    .describe('With it, a refusal says `loginRemoved` if that login is gone.'),
+});
+
+export const revokeBody = z
+  .object({
+    refreshToken: refreshToken.optional(),
+    sessionId: idField
+      .optional()
+      .describe('In place of the token: its part between `rt_` and the dot.'),
+  })
+  .refine(body => (body.refreshToken ?? body.sessionId) !== undefined, {
+    path: ['refreshToken'],
+    error: NO_TOKEN,
+  });

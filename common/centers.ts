@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {line} from './fields';
+import {line, zipField} from './fields';
 
 export const placeSchema = z.object({
   lat: z.number().min(-90).max(90),
@@ -16,3 +16,10 @@ export const centerFactsSchema = placeSchema.extend({
 
 export const centerSchema = centerFactsSchema.extend({id: z.string(), distanceMiles: z.number()});
 export type PaymentCenter = z.infer<typeof centerSchema>;
+
+const degrees = (limit: number) => z.coerce.number().min(-limit).max(limit).optional();
+export const centerSearchSchema = z.object({
+  zip: zipField.optional(),
+  lat: degrees(90),
+  lng: degrees(180),
+});

@@ -29,10 +29,10 @@ export const clientEventSchema = z.discriminatedUnion('type', [
 ]);
 export type ClientEvent = z.infer<typeof clientEventSchema>;
 
-export type ChatStanding =
+export type ChatProgress =
   | {type: 'queue'; position: number; agentsOnline: boolean}
   | {type: 'agent_joined'; name: string}
   | {type: 'ended'};
 
 export type ServerEvent =
-  ChatStanding | ({type: 'message'} & ChatMessage) | {type: 'error'; code: string; detail: string};
+  ChatProgress | ({type: 'message'} & ChatMessage) | {type: 'error'; code: string; detail: string};

@@ -73,3 +73,5 @@ export interface Page<Item> {
   items: Item[];
   next: string | null;
 }
+
+export const byId = z.object({id: idField});

@@ -23,8 +23,11 @@ export const SCREEN_PATHS = {
   ForgotPassword: 'forgot-password',
 };
 
+export const fillPath = (pattern: string, params?: Record<string, string>) =>
+  pattern.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params?.[name] ?? ''));
+
 /** A notice with no screen of its own is read in the inbox. */
 export function pathOf(link?: NoticeLink): string {
   const pattern = SCREEN_PATHS[link?.screen as keyof typeof SCREEN_PATHS] ?? SCREEN_PATHS.Inbox;
-  return pattern.replace(/:(\w+)/g, (_, name) => encodeURIComponent(link?.params?.[name] ?? ''));
+  return fillPath(pattern, link?.params);
 }

@@ -1,5 +1,5 @@
 // What axe cannot judge: where focus goes, what is announced, and signals other than colour.
-import {addDays} from '../common/dates';
+import {addDays} from '#common/dates';
 import {meteredSubscriber} from '../testing/usage';
 import {CARDS} from '../testing/world';
 import {expect, test} from './support/test';

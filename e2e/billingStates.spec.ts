@@ -1,5 +1,5 @@
 // States that take the operator or the processor to bring about, so the tour cannot reach them.
-import {addDays, MINUTE} from '../common/dates';
+import {addDays, MINUTE} from '#common/dates';
 import {CARDS} from '../testing/world';
 import {inspect} from './support/inspect';
 import {expect, test} from './support/test';

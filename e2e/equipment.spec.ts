@@ -1,4 +1,4 @@
-import {MINUTE} from '../common/dates';
+import {MINUTE} from '#common/dates';
 import {createClient} from '../server/src/sandbox/client';
 import {startNetwork} from '../server/src/sandbox/network';
 import {modemOwner} from '../testing/equipment';

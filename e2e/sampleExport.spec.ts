@@ -1,4 +1,4 @@
-import {loadFolder} from '../server/src/imports/load/loadFolder';
+import {loadFolder} from '../server/src/provider/loading/night/loadFolder';
 import {CARDS, PASSWORD} from '../testing/world';
 import {expect, test} from './support/test';
 

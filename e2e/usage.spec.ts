@@ -1,4 +1,4 @@
-import {addDays} from '../common/dates';
+import {addDays} from '#common/dates';
 import {meteredSubscriber} from '../testing/usage';
 import {expect, test} from './support/test';
 

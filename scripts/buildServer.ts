@@ -1,7 +1,11 @@
 import {buildSync} from 'esbuild';
+import {features} from '../server/src/features';
+import {gather} from '../server/src/platform/feature';
+
+const entries = {cli: 'cli/main.ts', ...gather(features, 'documents')};
 
 buildSync({
-  entryPoints: {cli: 'server/src/cli/main.ts', pdfWorker: 'server/src/pdfWorker.ts'},
+  entryPoints: Object.entries(entries).map(([out, file]) => ({in: `server/src/${file}`, out})),
   outdir: 'dist/server',
   bundle: true,
   packages: 'external',

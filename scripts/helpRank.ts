@@ -1,7 +1,7 @@
 // Prints the app's own ranking of the starter guides for each line of a file.
 import {existsSync, readFileSync} from 'node:fs';
 import path from 'node:path';
-import {readStarterLibrary} from '../server/src/help/starterLibrary';
+import {readStarterLibrary} from '../server/src/support/help/starterLibrary';
 import {buildSearch} from '../src/screens/help/search';
 
 async function rank(file: string) {

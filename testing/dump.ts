@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
-import {insertRows} from '../server/src/db/bulkWrites';
-import type {Database} from '../server/src/db/database';
+import {insertRows} from '../server/src/platform/db/bulkWrites';
+import type {Database} from '../server/src/platform/db/database';
 
 /** Copies every row, as an operator's own dump would. Returns the way to put the copy back. */
 export async function takeDump(db: Database) {

@@ -1,5 +1,5 @@
 import {readFileSync} from 'node:fs';
-import {importKindNames} from '../server/src/imports/kinds';
+import {importKinds} from '../server/src/features';
 import {SECRETS} from './secrets';
 
 export const sample = (kind: string) => readFileSync(`samples/${kind}.csv`, 'utf8');
@@ -24,7 +24,7 @@ export function importer(stack: {url: string}) {
   }
 
   async function loadSamples() {
-    for (const kind of importKindNames) {
+    for (const kind of Object.keys(importKinds)) {
       await load(kind, sample(kind));
     }
   }

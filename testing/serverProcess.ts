@@ -1,8 +1,8 @@
 import {type ChildProcess, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {listen} from '../server/src/http/listen';
-import type {Environment} from '../server/src/settings';
+import {listen} from '../server/src/platform/http/listen';
+import type {Environment} from '../server/src/platform/settings';
 
 const CLI = ['-r', 'tsx/cjs', 'server/src/cli/main.ts'];
 

@@ -1,4 +1,4 @@
-import {HOUR} from '../common/dates';
+import {HOUR} from '#common/dates';
 import {createClient} from '../server/src/sandbox/client';
 import {SECRETS} from './secrets';
 import type {World} from './world';

@@ -1,4 +1,4 @@
-import {addDays} from '../common/dates';
+import {addDays} from '#common/dates';
 import type {World} from './world';
 
 export const PLAN = {name: 'Internet 500', downMbps: 500, upMbps: 20, allowanceGb: 1000};

@@ -1,6 +1,6 @@
 // Sets up accounts, bills and cards through the real API, for every kind of test.
 import {randomUUID} from 'node:crypto';
-import {addDays} from '../common/dates';
+import {addDays} from '#common/dates';
 import type {ForkedStack} from './forkedStack';
 import {client, sender} from './http';
 import {SECRETS} from './secrets';

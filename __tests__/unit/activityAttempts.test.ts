@@ -1,4 +1,4 @@
-import {withAttempts} from '../../src/screens/billing/withAttempts';
+import {withAttempts} from '../../src/screens/billing/activity/withAttempts';
 
 const entries = [
   {id: 'paid', date: '2027-01-09', paymentId: 'noon'},

@@ -1,4 +1,4 @@
-import {cleanHtml} from '../../server/src/help/clean';
+import {cleanHtml} from '../../server/src/support/help/clean';
 import {splitGuide} from '../../src/screens/help/steps';
 
 test.each([

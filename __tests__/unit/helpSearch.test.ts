@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {missed, readQueries} from '../../bench/helpSearch/querySets';
-import {readStarterLibrary} from '../../server/src/help/starterLibrary';
+import {readStarterLibrary} from '../../server/src/support/help/starterLibrary';
 import {buildSearch} from '../../src/screens/help/search';
 
 const library = readStarterLibrary();

@@ -22,7 +22,7 @@ test('of the screens and heavy libraries, only Home runs at start', async () => 
     .map(({path}) => path)
     .filter(path => HEAVY.test(path) || SCREEN.test(path));
 
-  expect(atStart).toContain('src/navigation/domains.ts');
+  expect(atStart).toContain('src/shell/domains.ts');
   expect(mustWait).toEqual(
     expect.arrayContaining(['react-native-pdf', 'src/screens/billing/BillingScreen.tsx']),
   );

@@ -1,4 +1,4 @@
-import {parseGuide, readStarterLibrary} from '../../server/src/help/starterLibrary';
+import {parseGuide, readStarterLibrary} from '../../server/src/support/help/starterLibrary';
 
 const library = readStarterLibrary();
 

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {expect, type Page} from '@playwright/test';
-import type {Registration} from '../../common/auth';
+import type {Registration} from '#common/auth';
 import {PASSWORD} from '../../testing/world';
 
 /** The things that a person does in the app, by the labels that a screen reader has. */

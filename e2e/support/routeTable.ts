@@ -17,7 +17,7 @@ const indexesOnly: Plugin = {
 /** The table that the app's navigator is built from. */
 export async function readRouteTable(): Promise<Record<string, ScreenEntry>> {
   const {outputFiles} = await build({
-    entryPoints: [path.join(__dirname, '../../src/navigation/domains.ts')],
+    entryPoints: [path.join(__dirname, '../../src/shell/domains.ts')],
     bundle: true,
     write: false,
     globalName: 'navigation',

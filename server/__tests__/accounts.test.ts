@@ -1,7 +1,7 @@
-import {MINUTE} from '../../common/dates';
+import {MINUTE} from '#common/dates';
 import {sender} from '../../testing/http';
 import {PASSWORD} from '../../testing/world';
-import {MAX_WAITING_GUESSES} from '../src/auth/throttles';
+import {MAX_WAITING_GUESSES} from '../src/platform/throttles';
 import {times, withStack} from './support/stack';
 
 const {stack, world} = withStack();

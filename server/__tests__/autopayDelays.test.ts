@@ -1,5 +1,5 @@
+import {HOUR, MINUTE} from '#common/dates';
 import {collectAcrossOutage} from '../../bench/faults/autopayOutage';
-import {HOUR, MINUTE} from '../../common/dates';
 import {importer} from '../../testing/imports';
 import {autopayTools, MARCH, MARCH_FIRST, MORNING} from './support/autopay';
 import {paymentTools} from './support/payments';

@@ -2,7 +2,7 @@
 import {once} from 'node:events';
 import {createServer, request} from 'node:http';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {addDays, DAY} from '../../common/dates';
+import {addDays, DAY} from '#common/dates';
 import {serverProcess} from '../../testing/serverProcess';
 import {times, withStack} from './support/stack';
 

@@ -1,4 +1,4 @@
-import {HOUR, MINUTE} from '../../common/dates';
+import {HOUR, MINUTE} from '#common/dates';
 import {CARDS} from '../../testing/world';
 import {times, withStack} from './support/stack';
 

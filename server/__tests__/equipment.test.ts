@@ -1,4 +1,4 @@
-import {MINUTE} from '../../common/dates';
+import {MINUTE} from '#common/dates';
 import {modemOwner} from '../../testing/equipment';
 import {times, withStack} from './support/stack';
 

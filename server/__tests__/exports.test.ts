@@ -2,7 +2,7 @@ import path from 'node:path';
 import Papa from 'papaparse';
 import {importer} from '../../testing/imports';
 import {CARDS} from '../../testing/world';
-import {newId} from '../src/ids';
+import {newId} from '../src/platform/ids';
 import {cli} from './support/cli';
 import {times, withStack} from './support/stack';
 

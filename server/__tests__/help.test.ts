@@ -1,7 +1,7 @@
 import {client, sender} from '../../testing/http';
 import {SECRETS} from '../../testing/secrets';
-import {cleanHtml} from '../src/help/clean';
-import {readStarterLibrary} from '../src/help/starterLibrary';
+import {cleanHtml} from '../src/support/help/clean';
+import {readStarterLibrary} from '../src/support/help/starterLibrary';
 import {withStack} from './support/stack';
 
 const {stack, world} = withStack();

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import {client, sender} from '../../testing/http';
 import {importer, sample} from '../../testing/imports';
 import {PASSWORD} from '../../testing/world';
-import {importKindNames} from '../src/imports/kinds';
+import {importKinds} from '../src/features';
 import {everyRow} from './support/everyRow';
 import {withStack} from './support/stack';
 
@@ -71,7 +71,7 @@ const asSaved: Record<string, (rows: string[][]) => string> = {
 
 test.each(Object.keys(asSaved))('every sample gives the same result %s', async way => {
   const before = await everyRow(stack);
-  for (const kind of importKindNames) {
+  for (const kind of Object.keys(importKinds)) {
     const rows = parse(sample(kind));
     expect((await load(kind, asSaved[way](rows))).rows).toBe(rows.length - 1);
   }

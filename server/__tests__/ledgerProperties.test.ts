@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import {addDays} from '../../common/dates';
-import {sumCents} from '../../common/money';
+import {addDays} from '#common/dates';
+import {sumCents} from '#common/money';
 import {withStack} from './support/stack';
 
 const {world} = withStack();

@@ -1,4 +1,4 @@
-import {MINUTE} from '../../common/dates';
+import {MINUTE} from '#common/dates';
 import {sender} from '../../testing/http';
 import {PASSWORD} from '../../testing/world';
 import {times, withStack} from './support/stack';

@@ -1,8 +1,8 @@
 import {setTimeout as sleep} from 'node:timers/promises';
-import {MINUTE} from '../../common/dates';
+import {MINUTE} from '#common/dates';
 import {startSmtpServer} from '../../testing/smtpServer';
 import {sweeps} from '../src/features';
-import {queueEmails} from '../src/mail/queue';
+import {queueEmails} from '../src/platform/mail/queue';
 import {startServer} from '../src/server';
 import {withStack} from './support/stack';
 

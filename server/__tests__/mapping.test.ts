@@ -1,6 +1,6 @@
 import {createReadStream, readdirSync, readFileSync, writeFileSync} from 'node:fs';
-import {findAccountByNumber} from '../src/accounts/lock';
-import {compareBalances} from '../src/imports/compareBalances';
+import {findAccountByNumber} from '../src/account/records/lock';
+import {compareBalances} from '../src/provider/loading/compareBalances';
 import {everyRow} from './support/everyRow';
 import {nightFolders} from './support/nightFolder';
 import {withStack} from './support/stack';

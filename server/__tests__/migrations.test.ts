@@ -1,9 +1,9 @@
 import {scratchDatabase} from '../../testing/database';
-import {openDatabase} from '../src/db/database';
-import {openMysql, openSqlite} from '../src/db/dialects';
-import {migrations} from '../src/db/migrations';
-import {schemaBuilder} from '../src/db/schemaBuilder';
-import {voteTotals} from '../src/help/votes';
+import {migrations} from '../src/migrations';
+import {openDatabase} from '../src/platform/db/database';
+import {openMysql, openSqlite} from '../src/platform/db/dialects';
+import {schemaBuilder} from '../src/platform/db/schemaBuilder';
+import {voteTotals} from '../src/support/help/votes';
 import {times} from './support/stack';
 
 let scratch;
@@ -29,7 +29,7 @@ async function storeBefore(migration: string, rowsByTable: Record<string, object
 }
 
 test('several processes can migrate an empty database together', async () => {
-  const opened = await times(3, () => openDatabase(scratch.settings));
+  const opened = await times(3, () => openDatabase(scratch.settings, migrations));
   expect(await opened[2].read.selectFrom('accounts').selectAll().execute()).toEqual([]);
   await Promise.all(opened.map(db => db.close()));
 });
@@ -43,7 +43,7 @@ test('votes stored before articles kept totals are counted into them', async () 
       helpful,
     })),
   });
-  const db = await openDatabase(scratch.settings);
+  const db = await openDatabase(scratch.settings, migrations);
   expect(Object.fromEntries(await voteTotals(db.read).finally(db.close))).toEqual({
     moving: {helpful: 2, notHelpful: 1},
     unread: {helpful: 0, notHelpful: 0},
@@ -52,5 +52,5 @@ test('votes stored before articles kept totals are counted into them', async () 
 
 test('a database from a newer release is refused', async () => {
   await storeBefore('999', {migrations: [{name: '999-later'}]});
-  await expect(openDatabase(scratch.settings)).rejects.toThrow('from a newer release');
+  await expect(openDatabase(scratch.settings, migrations)).rejects.toThrow('from a newer release');
 });

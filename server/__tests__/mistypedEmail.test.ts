@@ -1,5 +1,5 @@
 // Plays whoever owns the address that a subscriber typed by mistake.
-import {DAY, MINUTE} from '../../common/dates';
+import {DAY, MINUTE} from '#common/dates';
 import {sender} from '../../testing/http';
 import {CARDS, PASSWORD} from '../../testing/world';
 import {routes} from '../src/features';

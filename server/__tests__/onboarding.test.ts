@@ -2,7 +2,7 @@ import {Readable} from 'node:stream';
 import {importer} from '../../testing/imports';
 import {pdfPages} from '../../testing/pdfText';
 import {CARDS, PASSWORD} from '../../testing/world';
-import {compareBalances} from '../src/imports/compareBalances';
+import {compareBalances} from '../src/provider/loading/compareBalances';
 import {withStack} from './support/stack';
 
 const {stack, world} = withStack();

@@ -3,7 +3,7 @@ import {writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
-import {DAY, MINUTE} from '../../common/dates';
+import {DAY, MINUTE} from '#common/dates';
 import {sender} from '../../testing/http';
 import {importer} from '../../testing/imports';
 import {SECRETS} from '../../testing/secrets';

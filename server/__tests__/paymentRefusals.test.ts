@@ -1,8 +1,8 @@
-import {HOUR, MINUTE} from '../../common/dates';
+import {HOUR, MINUTE} from '#common/dates';
 import {sender} from '../../testing/http';
 import {SECRETS} from '../../testing/secrets';
 import {CARDS} from '../../testing/world';
-import {listen} from '../src/http/listen';
+import {listen} from '../src/platform/http/listen';
 import {paymentTools} from './support/payments';
 import {withStack} from './support/stack';
 

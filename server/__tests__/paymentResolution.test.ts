@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {DAY, HOUR, MINUTE} from '../../common/dates';
+import {DAY, HOUR, MINUTE} from '#common/dates';
 import {CARDS} from '../../testing/world';
 import {paymentTools} from './support/payments';
 import {times, withStack} from './support/stack';

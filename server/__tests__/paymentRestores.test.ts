@@ -1,8 +1,8 @@
-import {MINUTE} from '../../common/dates';
+import {MINUTE} from '#common/dates';
 import {takeDump} from '../../testing/dump';
 import {CARDS} from '../../testing/world';
-import {customerIdOf} from '../src/processor/customers';
-import {newProcessorId} from '../src/processor/hyperswitch';
+import {customerIdOf} from '../src/billing/processor/customers';
+import {newProcessorId} from '../src/billing/processor/hyperswitch';
 import {autopayTools, MARCH, MARCH_FIRST, MORNING} from './support/autopay';
 import {paymentTools} from './support/payments';
 import {times, withStack} from './support/stack';

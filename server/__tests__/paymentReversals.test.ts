@@ -1,5 +1,5 @@
 import {setTimeout as sleep} from 'node:timers/promises';
-import {DAY, MINUTE} from '../../common/dates';
+import {DAY, MINUTE} from '#common/dates';
 import {paymentTools} from './support/payments';
 import {times, withStack} from './support/stack';
 

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {DAY, MINUTE} from '../../common/dates';
+import {DAY, MINUTE} from '#common/dates';
 import {CARDS} from '../../testing/world';
 import {paymentTools} from './support/payments';
 import {times, withStack} from './support/stack';
@@ -164,7 +164,8 @@ describe('a charge that never reached the processor', () => {
     const {person, payment, reread} = await unsentPayment();
     await world.admin.put(`${person.path}/outside-payments/A`, {
       amountCents: 12000,
-      paidOn: await world.today(), channel: 'mail',
+      paidOn: await world.today(),
+      channel: 'mail',
     });
     await later(MINUTE);
     await later(15 * MINUTE);

@@ -1,5 +1,5 @@
 import {importer} from '../../testing/imports';
-import {withAccountNumber} from '../src/accounts/lock';
+import {withAccountNumber} from '../src/account/records/lock';
 import {withStack} from './support/stack';
 
 const {stack, world} = withStack();

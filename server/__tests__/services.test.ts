@@ -1,5 +1,5 @@
-import {TEXT_CONSENT} from '../../common/contact';
-import {HOUR} from '../../common/dates';
+import {TEXT_CONSENT} from '#common/contact';
+import {HOUR} from '#common/dates';
 import {addCenter, bookVisit, offerWifi, reportOutage} from '../../testing/services';
 import {meteredSubscriber} from '../../testing/usage';
 import {PASSWORD} from '../../testing/world';

@@ -1,4 +1,4 @@
-import {addDays, HOUR} from '../../common/dates';
+import {addDays, HOUR} from '#common/dates';
 import {withStack} from './support/stack';
 
 const {stack, world} = withStack();

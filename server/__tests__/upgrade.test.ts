@@ -4,8 +4,8 @@ import {importer} from '../../testing/imports';
 import {readReleased, releasedDatabase, releasedFile, UPGRADED_AT} from '../../testing/released';
 import {type Stack, startStack} from '../../testing/stack';
 import {createWorld, PASSWORD, type World} from '../../testing/world';
-import {openDatabase} from '../src/db/database';
-import {openMysql, openSqlite} from '../src/db/dialects';
+import {openDatabase} from '../src/platform/db/database';
+import {openMysql, openSqlite} from '../src/platform/db/dialects';
 import {cli} from './support/cli';
 
 const KIND = globalThis.TEST_DATABASE;
@@ -60,7 +60,9 @@ test('migrating keeps every value of every row of every table', async () => {
   const after = await storedRows();
   // What has moved, read back in its released form.
   after.operator_alerts = after.alerts;
-  after.autopay_runs.forEach(row => (row.statementIds = row.bills.replaceAll(` ${row.dueDate}`, '')));
+  after.autopay_runs.forEach(
+    row => (row.statementIds = row.bills.replaceAll(` ${row.dueDate}`, '')),
+  );
   after.payments.forEach(row => (row.isAutopay = Number(row.origin === 'autopay')));
   for (const [table, rows] of Object.entries(before)) {
     expect({table, isEmpty: rows.length === 0}).toEqual({table, isEmpty: false});

@@ -1,4 +1,4 @@
-import {addDays, DAY, HOUR} from '../../common/dates';
+import {addDays, DAY, HOUR} from '#common/dates';
 import {meteredSubscriber} from '../../testing/usage';
 import {withStack} from './support/stack';
 

@@ -1,36 +1,39 @@
-import {accounts} from './accounts';
-import {addOns} from './addOns';
-import {appointments} from './appointments';
-import {auth} from './auth';
-import {autopay} from './autopay';
-import {cards} from './cards';
-import {centers} from './centers';
-import {chat} from './chat';
-import {contact} from './contact';
-import {equipment} from './equipment';
-import {exportFeeds} from './exports';
-import type {Feature} from './feature';
-import {help} from './help';
-import {home} from './home';
-import {imports} from './imports';
-import {ledger} from './ledger';
-import {lookup} from './lookup';
-import {notifications} from './notifications';
-import {operation} from './operation';
-import {outages} from './outages';
-import {payments} from './payments';
-import {outsideMoney} from './payments/outside';
-import {profile} from './profile';
-import {statements} from './statements';
-import {usage} from './usage';
+import {accounts} from './account/administration';
+import {auth} from './account/login';
+import {notifications} from './account/notifications';
+import {accountRecords} from './account/records';
+import {autopay} from './billing/automatic/autopay';
+import {ledger} from './billing/books/ledger';
+import {statements} from './billing/books/statements';
+import {cards} from './billing/methods';
+import {payments} from './billing/payments';
+import {outsideMoney} from './billing/payments/outside';
+import {cardProcessor} from './billing/processor';
+import {home} from './overview/home';
+import {profile} from './overview/profile';
+import {type Feature, gather} from './platform/feature';
+import {exportFeeds} from './provider/exports';
+import {loading} from './provider/loading';
+import {lookup} from './provider/lookup';
+import {operation} from './provider/operation';
+import {addOns} from './service/addOns';
+import {appointments} from './service/appointments';
+import {equipment} from './service/equipment';
+import {outages} from './service/outages';
+import {usage} from './service/usage';
+import {centers} from './support/centers';
+import {chat} from './support/chat';
+import {contact} from './support/contact';
+import {help} from './support/help';
 
-// Express tries routes in order, so the busiest comes first.
-export const features: Feature[] = [
-  home,
+/** Handlers, sweeps and a night's files all go in this order. */
+const domains: Feature[] = [
+  accountRecords,
   auth,
   accounts,
-  statements,
   ledger,
+  statements,
+  cardProcessor,
   outsideMoney,
   cards,
   payments,
@@ -46,12 +49,20 @@ export const features: Feature[] = [
   contact,
   chat,
   profile,
-  imports,
+];
+
+export const importKinds = gather(domains, 'imports');
+export const exportKinds = gather(domains, 'exports');
+
+// Express tries routes in order, so the busiest comes first.
+export const features: Feature[] = [
+  home(domains),
+  ...domains,
+  loading(importKinds),
+  exportFeeds(exportKinds),
   lookup,
-  exportFeeds,
   operation,
 ];
 
 export const routes = features.flatMap(feature => feature.routes ?? []);
-export const sweeps = features.flatMap(feature => Object.entries(feature.sweeps ?? {}));
-export const gauges = features.flatMap(feature => Object.entries(feature.gauges ?? {}));
+export const sweeps = Object.entries(gather(features, 'sweeps'));

@@ -1,20 +1,21 @@
 import type {RequestListener} from 'node:http';
 import type {DestinationStream} from 'pino';
-import {createAccessTokens} from './auth/accessTokens';
-import {createThrottles} from './auth/throttles';
-import {openDatabase} from './db/database';
-import {features, gauges, routes, sweeps} from './features';
-import {createApp} from './http/app';
-import {listen} from './http/listen';
-import {createLog} from './log';
-import {createMailer} from './mail/transport';
-import {createMetrics} from './operation/metrics';
-import {createPrinter} from './pdf/printer';
-import {createHyperswitch} from './processor/hyperswitch';
-import type {Services} from './services';
-import {type Environment, readSettings, settingsSchema} from './settings';
-import {scheduleSweeps} from './sweeps/scheduler';
-import type {Clock} from './time';
+import {subscriberGuards} from './account/records/guards';
+import {features, routes, sweeps} from './features';
+import {gather} from './platform/feature';
+import {type Guards, tokenGuards} from './platform/http/access';
+import {createApp} from './platform/http/app';
+import {listen} from './platform/http/listen';
+import {createLog} from './platform/log';
+import {createMailer} from './platform/mail/transport';
+import {createMetrics} from './platform/metrics';
+import {createPrinter} from './platform/pdf/printer';
+import type {Services} from './platform/services';
+import {type Environment, readSettings, type Settings, settingsSchema} from './platform/settings';
+import {scheduleSweeps} from './platform/sweeps/scheduler';
+import {createThrottles} from './platform/throttles';
+import type {Clock} from './platform/time';
+import {openStorage} from './storage';
 
 export interface ServerOptions {
   clock?: Clock;
@@ -31,30 +32,37 @@ interface RunningServer {
   stop(): Promise<void>;
 }
 
+export const guards: Guards = {...tokenGuards, ...subscriberGuards};
+
 export async function startServer(
   environment: Environment,
   {clock = Date.now, logDestination, timers = true}: ServerOptions = {},
 ): Promise<RunningServer> {
-  const given = readSettings(settingsSchema, environment);
-  const db = await openDatabase(given);
+  const given = readSettings(
+    settingsSchema.extend(gather(features, 'settings')),
+    environment,
+  ) as unknown as Settings;
+  const storage = await openStorage(given, clock);
+  const {db} = storage;
   const throttles = await createThrottles(db);
   const listener = await listen(given.PORT, given.HOST);
   const settings = {...given, PUBLIC_URL: given.PUBLIC_URL ?? listener.url};
   const log = createLog(settings.LOG_LEVEL, logDestination);
-  const services: Services = {
+  const platform: Partial<Services> = {
+    ...storage,
     settings,
-    db,
-    clock,
     throttles,
     log,
-    metrics: createMetrics({db, clock}, gauges),
-    processor: createHyperswitch(settings),
-    printer: createPrinter(log),
-    accessTokens: createAccessTokens(settings.TOKEN_SECRET, clock),
+    metrics: createMetrics(storage, Object.entries(gather(features, 'gauges'))),
+    printer: createPrinter(log, gather(features, 'documents')),
     mailer: createMailer(settings),
   };
+  const services: Services = Object.assign(
+    platform,
+    ...features.map(feature => feature.services?.(settings, clock)),
+  );
 
-  const app = createApp(services, routes);
+  const app = createApp(services, routes, guards);
   const starting = Promise.all(features.map(feature => feature.start?.(services, listener.http)));
   // The port is already open, so an early request waits here until the features are ready.
   const hold: RequestListener = (req, res) => starting.then(() => app(req, res));

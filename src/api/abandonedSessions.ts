@@ -19,7 +19,7 @@ export const abandonSession = (sessionId: string) => editIds(ids => [...ids, ses
 export async function endAbandonedSessions(): Promise<void> {
   try {
     for (const sessionId of await readIds()) {
-      await send({method: 'post', url: '/v1/sessions/revoke', data: {sessionId}});
+      await send('POST /v1/sessions/revoke', {body: {sessionId}});
       await editIds(ids => ids.filter(id => id !== sessionId));
     }
   } catch {

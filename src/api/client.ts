@@ -1,18 +1,13 @@
-import type {AxiosRequestConfig} from 'axios';
+import type {AppRoute, RequestOf} from '#common/appRoutes';
 import {authorized} from './session';
 import {send} from './transport';
 
-function verbs(request: <Reply>(config: AxiosRequestConfig) => Promise<Reply>) {
-  return {
-    get: <Reply>(url: string, params?: object) => request<Reply>({method: 'get', url, params}),
-    post: <Reply = void>(url: string, data?: object) => request<Reply>({method: 'post', url, data}),
-    put: <Reply = void>(url: string, data?: object) => request<Reply>({method: 'put', url, data}),
-    delete: <Reply = void>(url: string) => request<Reply>({method: 'delete', url}),
-  };
-}
+type PartsOf<Name extends AppRoute> = keyof RequestOf<Name> extends never ? [] : [RequestOf<Name>];
 
 /** Calls as the signed-in subscriber. */
-export const api = verbs(config => authorized(token => send(config, token)));
+export const api = <Name extends AppRoute>(name: Name, ...[parts]: PartsOf<Name>) =>
+  authorized(token => send(name, parts ?? ({} as RequestOf<Name>), token));
 
 /** Calls the routes that need no sign-in. */
-export const publicApi = verbs(send);
+export const publicApi = <Name extends AppRoute>(name: Name, parts: RequestOf<Name>) =>
+  send(name, parts);

@@ -6,16 +6,16 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import {useCallback, useSyncExternalStore} from 'react';
-import type {AccountBlock} from '../../common/accounts';
-import {MINUTE} from '../../common/dates';
-import type {Home} from '../../common/home';
+import type {AccountBlock} from '#common/accounts';
+import {MINUTE} from '#common/dates';
+import type {Home} from '#common/home';
 import {api} from './client';
 import {BLOCK_KEY, HOME_KEY} from './queryCache';
 import {daysLater, midnightsBetween} from './savedHome';
 
 export const homeQuery = queryOptions({
   queryKey: HOME_KEY,
-  queryFn: () => api.get<Home>('/v1/home'),
+  queryFn: () => api('GET /v1/home'),
 });
 
 function watchClock(onChange: () => void) {

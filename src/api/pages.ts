@@ -1,12 +1,19 @@
 import {infiniteQueryOptions} from '@tanstack/react-query';
-import type {Page} from '../../common/fields';
-import {api} from './client';
+import type {ReplyOf, RouteReplying} from '#common/appRoutes';
+import type {Page} from '#common/fields';
+import {authorized} from './session';
+import {send} from './transport';
+
+type ItemOf<Reply> = Reply extends Page<infer Item> ? Item : never;
 
 /** A list that loads older pages on request, seen as one array. */
-export const pagedQuery = <Item>(name: string, url: string) =>
+export const pagedQuery = <Name extends RouteReplying<Page<unknown>>>(name: string, route: Name) =>
   infiniteQueryOptions({
     queryKey: [name],
-    queryFn: ({pageParam}) => api.get<Page<Item>>(url, pageParam ? {before: pageParam} : undefined),
+    queryFn: ({pageParam}) =>
+      authorized(token =>
+        send(route, {query: {before: pageParam || undefined}} as never, token),
+      ) as Promise<Page<ItemOf<ReplyOf<Name>>>>,
     initialPageParam: '',
     getNextPageParam: page => page.next,
     select: data => data.pages.flatMap(page => page.items),

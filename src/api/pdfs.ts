@@ -1,20 +1,23 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
+import type {RouteReplying} from '#common/appRoutes';
 import {downloadPdf, shareFile} from '../device/files';
 import {UNSAVED} from './queryCache';
 import {authorized} from './session';
+import {urlOf} from './transport';
 
 export interface PdfSource {
-  path: string;
+  route: RouteReplying<'application/pdf'>;
+  params: Record<string, string>;
   filename: string;
 }
 
-const fetchPdf = ({path, filename}: PdfSource) =>
-  authorized(token => downloadPdf(path, filename, token));
+const fetchPdf = ({route, params, filename}: PdfSource) =>
+  authorized(token => downloadPdf(urlOf(route, params), filename, token));
 
 /** Downloads again on each visit, since a statement can be corrected. */
 export const usePdf = (source: PdfSource) =>
   useQuery({
-    queryKey: ['pdf', source.path],
+    queryKey: ['pdf', source.route, source.params],
     queryFn: () => fetchPdf(source),
     meta: UNSAVED,
     staleTime: Infinity,

@@ -3,11 +3,11 @@ import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
-import type {AccountBlock} from '../../common/accounts';
-import {SECOND} from '../../common/dates';
+import type {AccountBlock} from '#common/accounts';
+import {SECOND} from '#common/dates';
 import {reportError} from '../device/crashReports';
+import {ApiError, isRefusal, problemOf} from '../device/errors';
 import {CACHE_VERSION} from './cacheVersion';
-import {ApiError, isRefusal, problemOf} from './errors';
 import type {Storage} from './storage';
 
 export const HOME_KEY = ['home'];

@@ -1,7 +1,7 @@
 // What the app can work out for itself about a Home that was loaded earlier.
-import {addDays, DAY, formatDay, MINUTE} from '../../common/dates';
-import type {Home} from '../../common/home';
-import {formatMoney, sumCents} from '../../common/money';
+import {addDays, DAY, formatDay, MINUTE} from '#common/dates';
+import type {Home} from '#common/home';
+import {formatMoney, sumCents} from '#common/money';
 
 function withDues(home: Home, due: Home['billing']['due']): Home {
   const pastDueCents = sumCents(due, part => (part.date < home.today ? part.amountCents : 0));

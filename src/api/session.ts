@@ -1,11 +1,11 @@
 import {onlineManager} from '@tanstack/react-query';
 import {useSyncExternalStore} from 'react';
-import type {Tokens} from '../../common/auth';
-import {sessionIdIn} from '../../common/refreshToken';
+import type {Tokens} from '#common/auth';
+import {sessionIdIn} from '#common/refreshToken';
 import {reportError} from '../device/crashReports';
+import {ApiError, problemOf} from '../device/errors';
 import {tokenVault} from '../device/tokenVault';
 import {abandonSession, endAbandonedSessions} from './abandonedSessions';
-import {ApiError, problemOf} from './errors';
 import {loadOwner, setOwner} from './storage';
 import {send} from './transport';
 
@@ -40,7 +40,7 @@ export const isSignedIn = () => current !== null;
 onlineManager.subscribe(online => online && endAbandonedSessions());
 
 const tradeToken = (refreshToken: string, userId: string) =>
-  send<Tokens>({method: 'post', url: '/v1/sessions/refresh', data: {refreshToken, userId}});
+  send('POST /v1/sessions/refresh', {body: {refreshToken, userId}});
 
 /** Saved data outlives an ended session, for its owner's return, but not a deleted login. */
 async function wipeIfRemoved(refusal: unknown): Promise<void> {

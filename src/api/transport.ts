@@ -1,21 +1,33 @@
-import axios, {type AxiosRequestConfig} from 'axios';
+import axios from 'axios';
+import type {AppRoute, ReplyOf, RequestOf} from '#common/appRoutes';
+import {fillPath} from '#common/screenPaths';
+import {ApiError} from '../device/errors';
 import {serverUrl} from '../device/serverUrl';
-import {ApiError} from './errors';
 
 const TIMEOUT_MS = 20_000;
 
+export const urlOf = (name: AppRoute, params?: Record<string, string>) =>
+  fillPath(name.slice(name.indexOf('/')), params);
+
 /** One request with no session handling. Every failure is an `ApiError`. */
-export async function send<Reply>(
-  request: AxiosRequestConfig,
+export async function send<Name extends AppRoute>(
+  name: Name,
+  parts: RequestOf<Name>,
   accessToken?: string,
-): Promise<Reply> {
+): Promise<ReplyOf<Name>> {
+  const {params, query, body} = parts as {
+    params?: Record<string, string>;
+    query?: object;
+    body?: object;
+  };
+  const request = {method: name.split(' ')[0], url: urlOf(name, params), params: query, data: body};
   const response = await axios
     .request({
       baseURL: serverUrl(),
       timeout: TIMEOUT_MS,
       validateStatus: null,
       ...request,
-      headers: {...request.headers, ...(accessToken && {Authorization: `Bearer ${accessToken}`})},
+      headers: accessToken ? {Authorization: `Bearer ${accessToken}`} : {},
     })
     .catch(() => {
       // The original error holds the request, with its token and body, so it goes no further.

@@ -1,19 +1,19 @@
-import {useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {WebView} from 'react-native-webview';
-import {ApiError} from '../api/errors';
-import {ErrorView, LoadingView} from '../components/states/StateViews';
 
 export interface CardFormViewProps {
   url: string;
+  renderLoading(): ReactElement;
+  renderFailure(retry: () => void): ReactElement;
+  /** What a browser shows while the form is in a window of its own. */
+  renderElsewhere(open: () => void): ReactElement;
 }
 
-const renderLoading = () => <LoadingView what="the card form" />;
-
 /** Card numbers are typed into the processor's page; no script of ours runs in it. */
-export function CardFormView({url}: CardFormViewProps) {
+export function CardFormView({url, renderLoading, renderFailure}: CardFormViewProps) {
   const [failed, setFailed] = useState(false);
   return failed ? (
-    <ErrorView error={new ApiError(0)} onRetry={() => setFailed(false)} />
+    renderFailure(() => setFailed(false))
   ) : (
     <WebView
       source={{uri: url}}

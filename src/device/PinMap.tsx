@@ -1,20 +1,26 @@
-import {useRef} from 'react';
-import {Platform} from 'react-native';
+import {type ReactElement, useRef} from 'react';
+import {Platform, type ViewStyle} from 'react-native';
 import MapView, {Marker} from 'react-native-maps';
+import type {Place} from '#common/centers';
 import provider from '../../provider.json';
-import {PinPlot, type PinsProps} from '../components/basics/PinPlot';
-import {useBasicStyles} from '../components/basics/styles';
+
+export interface PinMapProps {
+  pins: (Place & {id: string; name: string})[];
+  style: ViewStyle;
+  /** Shown where there are no map tiles. */
+  fallback: ReactElement;
+}
 
 const edgePadding = {top: 48, right: 32, bottom: 16, left: 32};
 
-function TiledMap({pins}: PinsProps) {
+function TiledMap({pins, style}: PinMapProps) {
   const map = useRef<MapView>(null);
   const points = pins.map(({id, name, lat, lng}) => ({id, name, latitude: lat, longitude: lng}));
   return (
     <MapView
       ref={map}
       aria-label="Map of the centers"
-      style={useBasicStyles().map}
+      style={style}
       onMapReady={() => map.current?.fitToCoordinates(points, {edgePadding, animated: false})}>
       {points.map(({id, name, ...coordinate}) => (
         <Marker key={id} title={name} coordinate={coordinate} />
@@ -24,4 +30,5 @@ function TiledMap({pins}: PinsProps) {
 }
 
 // Without a Google key the map crashes on Android.
-export const PinMap = Platform.OS === 'android' && !provider.googleMapsKey ? PinPlot : TiledMap;
+export const PinMap = (props: PinMapProps) =>
+  Platform.OS === 'android' && !provider.googleMapsKey ? props.fallback : <TiledMap {...props} />;

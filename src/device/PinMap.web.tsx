@@ -1,1 +1,3 @@
-export {PinPlot as PinMap} from '../components/basics/PinPlot';
+import type {PinMapProps} from './PinMap';
+
+export const PinMap = ({fallback}: PinMapProps) => fallback;

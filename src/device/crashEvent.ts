@@ -1,5 +1,5 @@
 import type {ErrorEvent} from '@sentry/react-native';
-import {scrub} from '../../common/scrub';
+import {scrub} from '#common/scrub';
 
 /** Rebuilds an event from what is known to be safe: no user, request, breadcrumbs or extras. */
 function keepSafeParts(event: ErrorEvent): ErrorEvent {

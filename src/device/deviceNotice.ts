@@ -1,3 +1,3 @@
-import type {Reminder} from '../../common/notifications';
+import type {Reminder} from '#common/notifications';
 
 export type DeviceNotice = Pick<Reminder, 'key' | 'title' | 'body' | 'link'>;

@@ -1,6 +1,6 @@
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
-import {ApiError} from '../api/errors';
+import {ApiError} from './errors';
 import type {LocalFile} from './localFile';
 import {serverUrl} from './serverUrl';
 

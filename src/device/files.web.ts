@@ -1,4 +1,4 @@
-import {ApiError} from '../api/errors';
+import {ApiError} from './errors';
 import type {LocalFile} from './localFile';
 
 const TIMEOUT_MS = 30_000;

@@ -5,11 +5,12 @@ import notifee, {
   type Notification,
   TriggerType,
 } from 'react-native-notify-kit';
-import type {NoticeLink, Reminder} from '../../common/notifications';
-import {fills} from '../theme/tokens';
+import type {NoticeLink, Reminder} from '#common/notifications';
 import type {DeviceNotice} from './deviceNotice';
 
 const CHANNEL = {id: 'account', name: 'Your account'};
+
+let iconColor: string | undefined;
 
 const toNative = ({key, title, body, link}: DeviceNotice): Notification => ({
   id: key,
@@ -21,7 +22,7 @@ const toNative = ({key, title, body, link}: DeviceNotice): Notification => ({
     pressAction: {id: 'default'},
     // The status bar keeps only an icon's outline, which would make the launcher's a blank disc.
     smallIcon: 'ic_notice',
-    color: fills.brand,
+    color: iconColor,
   },
 });
 
@@ -44,7 +45,8 @@ notifee.onForegroundEvent(onEvent);
 notifee.onBackgroundEvent(onEvent);
 
 export const deviceNotices = {
-  async start(whenOpened: (link: NoticeLink) => void): Promise<void> {
+  async start(whenOpened: (link: NoticeLink) => void, color: string): Promise<void> {
+    iconColor = color;
     onOpened = whenOpened;
     await notifee.createChannel(CHANNEL);
     open((await notifee.getInitialNotification())?.notification);

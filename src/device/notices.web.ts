@@ -1,4 +1,4 @@
-import type {NoticeLink, Reminder} from '../../common/notifications';
+import type {NoticeLink, Reminder} from '#common/notifications';
 import type {DeviceNotice} from './deviceNotice';
 
 /** A closed page cannot raise a notice, so a browser relies on the inbox and on email. */

@@ -1,7 +1,7 @@
 import {Platform} from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
 import {check, PERMISSIONS, request, RESULTS} from 'react-native-permissions';
-import type {Place} from '../../common/centers';
+import type {Place} from '#common/centers';
 
 const PERMISSION =
   Platform.OS === 'ios'

@@ -1,4 +1,4 @@
-import type {Place} from '../../common/centers';
+import type {Place} from '#common/centers';
 
 export async function currentPlace(mayAsk: boolean): Promise<Place | null> {
   if (!mayAsk && (await navigator.permissions.query({name: 'geolocation'})).state !== 'granted') {

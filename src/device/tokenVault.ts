@@ -1,5 +1,5 @@
 import * as Keychain from 'react-native-keychain';
-import type {Tokens} from '../../common/auth';
+import type {Tokens} from '#common/auth';
 
 const service = 'cable-account.session';
 

@@ -1,4 +1,4 @@
-import type {Tokens} from '../../common/auth';
+import type {Tokens} from '#common/auth';
 
 const KEY = 'cable-account.session';
 

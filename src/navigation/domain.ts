@@ -1,6 +1,6 @@
 import type {QueryClient} from '@tanstack/react-query';
-import type {ComponentType} from 'react';
-import type {Home} from '../../common/home';
+import {type ComponentType, createContext, useContext} from 'react';
+import type {Home} from '#common/home';
 import type {IconName} from '../components/basics/Icon';
 import type {RouteName, RouteProps} from './routes';
 
@@ -32,3 +32,8 @@ export interface Domain {
   /** Loads data after Home has, so that the domain's screens open at once and offline. */
   prefetch?(client: QueryClient): unknown;
 }
+
+/** The shell provides the list, so that a screen can show what others add without importing them. */
+export const Domains = createContext<Domain[]>([]);
+
+export const useDomains = () => useContext(Domains);

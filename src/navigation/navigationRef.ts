@@ -1,5 +1,5 @@
 import {CommonActions, createNavigationContainerRef} from '@react-navigation/native';
-import type {NoticeLink} from '../../common/notifications';
+import type {NoticeLink} from '#common/notifications';
 import type {RouteTable} from './routes';
 
 export const navigationRef = createNavigationContainerRef<RouteTable>();

@@ -1,6 +1,6 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import snmp from 'net-snmp';
-import {MINUTE} from '../../../common/dates';
+import {MINUTE} from '#common/dates';
 import {modemOwner} from '../../../testing/equipment';
 import {RESET_OID, silentAgent, startSnmpd} from '../../../testing/snmpd';
 import {withStack} from '../support/stack';

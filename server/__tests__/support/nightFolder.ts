@@ -2,7 +2,7 @@ import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import type {Stack} from '../../../testing/stack';
-import {loadFolder, type LoadOptions} from '../../src/imports/load/loadFolder';
+import {loadFolder, type LoadOptions} from '../../src/provider/loading/night/loadFolder';
 
 /** Makes folders of files for `load`, and removes them after the test file. */
 export function nightFolders(stack: Stack) {

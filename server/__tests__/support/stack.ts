@@ -1,6 +1,6 @@
 import {type Stack, type StackOptions, startStack} from '../../../testing/stack';
 import {createWorld, type World} from '../../../testing/world';
-import {verifyAccounts} from '../../src/cli/verify';
+import {verifyAccounts} from '../../src/provider/operation/verify';
 
 /** One stack for the file, on the project's database. The books are verified at the end. */
 export function withStack(options: StackOptions = {}) {

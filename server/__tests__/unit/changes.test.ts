@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import {sumCents} from '../../../common/money';
-import {changesBetween} from '../../src/statements/changes';
+import {sumCents} from '#common/money';
+import {changesBetween} from '../../src/billing/books/statements/changes';
 
 const bill = (...lines: [string, number][]) => ({
   lineItems: lines.map(([label, amountCents]) => ({label, amountCents})),

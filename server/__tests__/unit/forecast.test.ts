@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {forecastRest, summarizeDays} from '../../src/usage/forecast';
+import {forecastRest, summarizeDays} from '../../src/service/usage/forecast';
 
 const flat = (gb: number, days = 30) => summarizeDays(Array(days).fill(gb));
 const width = ({low, likely, high}) => (high - low) / likely;

@@ -1,9 +1,11 @@
 import {pdfPages} from '../../../testing/pdfText';
-import {createLog} from '../../src/log';
-import {createPrinter} from '../../src/pdf/printer';
+import {features} from '../../src/features';
+import {gather} from '../../src/platform/feature';
+import {createLog} from '../../src/platform/log';
+import {createPrinter} from '../../src/platform/pdf/printer';
 
 test('a letter first met as part of another still reads as text in the next document', async () => {
-  const printer = createPrinter(createLog('silent'));
+  const printer = createPrinter(createLog('silent'), gather(features, 'documents'));
   const serviceAddress = {line1: '1 Elm St', city: 'Madison', state: 'WI', zip: '53703'};
   const payment = {
     amountCents: 100,

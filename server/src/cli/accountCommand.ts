@@ -1,8 +1,8 @@
-import {formatBalance, formatMoney} from '../../../common/money';
-import type {AccountRow} from '../accounts/tables';
-import {findAccounts, MAX_FOUND} from '../lookup/findAccounts';
-import {readStaffView} from '../lookup/staffView';
-import {UsageError} from '../settings';
+import {formatBalance, formatMoney} from '#common/money';
+import type {AccountRow} from '../account/records/tables';
+import {OperatorError} from '../platform/settings';
+import {findAccounts, MAX_FOUND} from '../provider/lookup/findAccounts';
+import {readStaffView} from '../provider/lookup/staffView';
 import {withStorage} from './withStorage';
 
 const inDollars = (row: Record<string, unknown>) =>
@@ -34,7 +34,7 @@ export const accountCommand = (query: string[]) =>
   withStorage(async storage => {
     const [account, ...others] = await findAccounts(storage.db.read, query.join(' '));
     if (!account) {
-      throw new UsageError('No account has that number, name, email or confirmation ID.');
+      throw new OperatorError('No account has that number, name, email or confirmation ID.');
     }
     console.log([account, ...others].map(headline).join('\n'));
     if (others.length > 0) {

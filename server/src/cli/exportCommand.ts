@@ -1,9 +1,9 @@
 import {existsSync, readFileSync, renameSync, writeFileSync} from 'node:fs';
 import {promisify} from 'node:util';
-import {csvHeader, csvRows} from '../exports/csv';
-import {type ExportKindName, exportKinds} from '../exports/kinds';
-import {cursorField, readExportPage} from '../exports/readPage';
-import {UsageError} from '../settings';
+import {exportKinds} from '../features';
+import {csvHeader, csvRows} from '../platform/exports/csv';
+import {OperatorError} from '../platform/settings';
+import {cursorField, readExportPage} from '../provider/exports/readPage';
 import {withStorage} from './withStorage';
 
 const print = promisify((text: string, done: (error?: Error | null) => void) =>
@@ -11,15 +11,15 @@ const print = promisify((text: string, done: (error?: Error | null) => void) =>
 );
 
 export async function exportCommand(
-  name: ExportKindName,
+  name: string,
   {after = '0', cursorFile}: {after?: string; cursorFile?: string},
 ) {
-  const kind = exportKinds[name];
+  const kind = exportKinds[name]!;
   // The file names its kind, since another kind's cursor would skip records.
   const saved = cursorFile && existsSync(cursorFile) && readFileSync(cursorFile, 'utf8').trim();
   let cursor = saved ? saved.replace(`${name} `, '') : after;
   if (!cursorField.safeParse(cursor).success) {
-    throw new UsageError(`That is not the cursor of an earlier export of ${name}.`);
+    throw new OperatorError(`That is not the cursor of an earlier export of ${name}.`);
   }
   await withStorage(async storage => {
     await print(csvHeader(kind));

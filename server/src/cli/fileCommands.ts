@@ -1,7 +1,6 @@
 import {Argument, type Command, InvalidArgumentError, Option} from 'commander';
-import {exportKindNames} from '../exports/kinds';
-import {importKindNames} from '../imports/kinds';
-import {SETTLE_MS} from '../imports/load/folder';
+import {exportKinds, importKinds} from '../features';
+import {SETTLE_MS} from '../provider/loading/night/folder';
 import {exportCommand} from './exportCommand';
 import {importCommand} from './importCommand';
 import {loadCommand} from './loadCommand';
@@ -32,7 +31,7 @@ export function addFileCommands(program: Command): void {
   program
     .command('import')
     .description('load a CSV file; one with faults changes nothing')
-    .addArgument(new Argument('<kind>', 'what the file holds').choices(importKindNames))
+    .addArgument(new Argument('<kind>', 'what the file holds').choices(Object.keys(importKinds)))
     .argument('<file>', 'the file, or - for standard input')
     .option('--dry-run', 'check the file and write nothing')
     .action(importCommand);
@@ -40,7 +39,7 @@ export function addFileCommands(program: Command): void {
   program
     .command('export')
     .description("write CSV of what the provider's systems need back, oldest first")
-    .addArgument(new Argument('<kind>', 'what the file holds').choices(exportKindNames))
+    .addArgument(new Argument('<kind>', 'what the file holds').choices(Object.keys(exportKinds)))
     .addOption(
       new Option('--after <cursor>', 'only what is new or changed since').conflicts('cursorFile'),
     )

@@ -1,24 +1,22 @@
-import {z} from 'zod';
-import {countOf} from '../../../common/words';
-import {snmpSettings} from '../equipment/settings';
-import {type ImportKindName, importKinds} from '../imports/kinds';
-import {runImport} from '../imports/runImport';
-import {readSettings} from '../settings';
+import {countOf} from '#common/words';
+import {importKinds} from '../features';
+import {readImportSettings} from '../platform/csv/kind';
+import {runImport} from '../provider/loading/runImport';
 import {describeIgnored, describeTally, printProgress} from './importOutput';
 import {openInput} from './openInput';
 import {withStorage} from './withStorage';
 
 export const importOptions = (dryRun: boolean) => ({
-  settings: readSettings(z.object(snmpSettings), process.env),
+  settings: readImportSettings(importKinds, process.env),
   dryRun,
   onProgress: printProgress,
 });
 
-export async function importCommand(kind: ImportKindName, file: string, {dryRun = false}) {
+export async function importCommand(kind: string, file: string, {dryRun = false}) {
   const source = await openInput(file);
   const options = importOptions(dryRun);
   const report = await withStorage(
-    storage => runImport(storage, importKinds[kind], source, options),
+    storage => runImport(storage, importKinds[kind]!, source, options),
     {mayCreate: true},
   );
   const rows = `${countOf(report.rows, 'row')} of ${kind}`;

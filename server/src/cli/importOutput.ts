@@ -1,7 +1,7 @@
 // What `import` and `load` both print.
-import {groupThousands} from '../../../common/money';
-import type {Progress} from '../imports/progress';
-import type {Tally} from '../imports/report';
+import {groupThousands} from '#common/money';
+import type {Progress} from '../provider/loading/progress';
+import type {Tally} from '../provider/loading/report';
 
 const figure = (count: number) => groupThousands(String(count));
 

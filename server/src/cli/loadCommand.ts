@@ -1,7 +1,7 @@
-import {countOf} from '../../../common/words';
-import {describeFault, effectOfFaults} from '../imports/faults';
-import {loadFolder} from '../imports/load/loadFolder';
-import type {FileReport, LoadReport} from '../imports/load/report';
+import {countOf} from '#common/words';
+import {describeFault, effectOfFaults} from '../platform/csv/faults';
+import {loadFolder} from '../provider/loading/night/loadFolder';
+import type {FileReport, LoadReport} from '../provider/loading/night/report';
 import {importOptions} from './importCommand';
 import {describeIgnored, describeTally, someOf} from './importOutput';
 import {withStorage} from './withStorage';

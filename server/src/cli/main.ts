@@ -1,9 +1,9 @@
 import {Command} from 'commander';
 import {config as loadEnvFile} from 'dotenv';
 import {version} from '../../../package.json';
-import {Problem} from '../http/problem';
-import {describeFault, FaultyFile} from '../imports/faults';
-import {UsageError} from '../settings';
+import {describeFault, FaultyFile} from '../platform/csv/faults';
+import {Problem} from '../platform/http/problem';
+import {OperatorError} from '../platform/settings';
 import {accountCommand} from './accountCommand';
 import {addFileCommands} from './fileCommands';
 import {addUpkeepCommands} from './upkeepCommands';
@@ -65,7 +65,7 @@ program.parseAsync().catch(error => {
   }
   // An error with a `syscall` is the system's word on a file, such as that it is missing.
   const isMendable =
-    error.syscall || [UsageError, FaultyFile, Problem].some(kind => error instanceof kind);
+    error.syscall || [OperatorError, FaultyFile, Problem].some(kind => error instanceof kind);
   console.error(isMendable ? error.message : error);
   process.exit(1);
 });

@@ -1,6 +1,6 @@
+import type {Environment} from '../platform/settings';
 import {startSandbox} from '../sandbox/sandbox';
 import {type ServerOptions, startServer} from '../server';
-import type {Environment} from '../settings';
 
 /** Starts the sandbox, and a server that uses it as its processor and mail server. */
 export async function startPair(

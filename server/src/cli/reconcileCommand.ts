@@ -1,24 +1,27 @@
 import pMap from 'p-map';
 import {z} from 'zod';
-import {DAY} from '../../../common/dates';
-import {countOf} from '../../../common/words';
-import {confirmAuthorizations} from '../autopay/endings';
-import {createLog} from '../log';
-import {readBack} from '../payments/readBack';
-import {reconcileCharge} from '../payments/reconcileCharge';
-import {findUnlistedCharges} from '../payments/unlisted';
-import {selectUnreconciled} from '../payments/watchList';
-import {createHyperswitch} from '../processor/hyperswitch';
-import {describeTrouble} from '../processor/hyperswitchCalls';
-import {readSettings, settingsSchema, UsageError} from '../settings';
+import {DAY} from '#common/dates';
+import {countOf} from '#common/words';
+import {readBack} from '../billing/payments/readBack';
+import {reconcileCharge} from '../billing/payments/reconcileCharge';
+import {findUnlistedCharges} from '../billing/payments/unlisted';
+import {selectUnreconciled} from '../billing/payments/watchList';
+import {createHyperswitch} from '../billing/processor/hyperswitch';
+import {describeTrouble} from '../billing/processor/hyperswitchCalls';
+import {processorSettings} from '../billing/processor/settings';
+import {raise} from '../platform/feature';
+import {createLog} from '../platform/log';
+import {OperatorError, readSettings} from '../platform/settings';
 import {withStorage} from './withStorage';
 
-const processorSettingsSchema = settingsSchema.pick({PAYMENTS_URL: true, PAYMENTS_API_KEY: true});
+const processorSettingsSchema = z
+  .object(processorSettings)
+  .pick({PAYMENTS_URL: true, PAYMENTS_API_KEY: true});
 
 export async function reconcileCommand(options: {days: string}) {
   const days = z.coerce.number().int().min(0).safeParse(options.days).data;
   if (days === undefined) {
-    throw new UsageError('--days must be a whole number.');
+    throw new OperatorError('--days must be a whole number.');
   }
   // No webhook is read here, so its key is not asked for.
   const processor = createHyperswitch({
@@ -28,7 +31,7 @@ export async function reconcileCommand(options: {days: string}) {
   await withStorage(async storage => {
     const services = {...storage, processor, log: createLog('warn', process.stderr)};
     await readBack(services, days * DAY).catch(error => {
-      throw new UsageError(`Cannot read from the processor. ${describeTrouble(error)}`);
+      throw new OperatorError(`Cannot read from the processor. ${describeTrouble(error)}`);
     });
     const {read} = storage.db;
     const open = await read
@@ -47,7 +50,7 @@ export async function reconcileCommand(options: {days: string}) {
       id => reconcileCharge(services, id),
       {concurrency: 8},
     );
-    await confirmAuthorizations(services);
+    await raise('reconciled', services);
     const left = await selectUnreconciled(read).execute();
     left.forEach(({problem}) => console.log(problem));
     console.log(

@@ -1,7 +1,7 @@
-import {countOf} from '../../../common/words';
-import {compareBalances} from '../imports/compareBalances';
+import {countOf} from '#common/words';
+import {compareBalances} from '../provider/loading/compareBalances';
+import {verifyAccounts} from '../provider/operation/verify';
 import {openInput} from './openInput';
-import {verifyAccounts} from './verify';
 import {withStorage} from './withStorage';
 
 export async function verifyCommand(file?: string) {

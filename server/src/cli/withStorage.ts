@@ -1,13 +1,18 @@
 import {existsSync} from 'node:fs';
-import {openDatabase} from '../db/database';
-import {sqliteFile} from '../db/dialects';
-import type {Storage} from '../services';
-import {readSettings, type StorageSettings, storageSettingsSchema, UsageError} from '../settings';
+import {sqliteFile} from '../platform/db/dialects';
+import type {Storage} from '../platform/services';
+import {
+  OperatorError,
+  readSettings,
+  type StorageSettings,
+  storageSettingsSchema,
+} from '../platform/settings';
+import {openStorage} from '../storage';
 
 /** A command that reads the database must not pass on an empty new one. */
 export function requireDatabase({DATABASE_URL, DATA_DIR}: StorageSettings): void {
   if (!DATABASE_URL && !existsSync(sqliteFile(DATA_DIR))) {
-    throw new UsageError(`There is no database in ${DATA_DIR}. Set DATA_DIR or DATABASE_URL.`);
+    throw new OperatorError(`There is no database in ${DATA_DIR}. Set DATA_DIR or DATABASE_URL.`);
   }
 }
 
@@ -19,6 +24,6 @@ export async function withStorage<Result>(
   if (!mayCreate) {
     requireDatabase(settings);
   }
-  const db = await openDatabase(settings);
-  return work({db, clock: Date.now}).finally(db.close);
+  const storage = await openStorage(settings);
+  return work(storage).finally(storage.db.close);
 }

@@ -1,17 +1,14 @@
 import {View} from 'react-native';
-import type {Place} from '../../../common/centers';
+import type {Place} from '#common/centers';
+import {PinMap, type PinMapProps} from '../../device/PinMap';
 import {Copy} from './Copy';
 import {useBasicStyles} from './styles';
-
-export interface PinsProps {
-  pins: (Place & {id: string; name: string})[];
-}
 
 const SPREAD_PERCENT = 76;
 const SMALLEST_SPAN = 0.01;
 
 /** Numbered pins in their relative places, north up, for where there are no map tiles. */
-export function PinPlot({pins}: PinsProps) {
+function PinPlot({pins}: Pick<PinMapProps, 'pins'>) {
   const styles = useBasicStyles();
   function placeAlong(axis: keyof Place, value: number): number {
     const values = pins.map(pin => pin[axis]);
@@ -40,3 +37,7 @@ export function PinPlot({pins}: PinsProps) {
     </View>
   );
 }
+
+export const MapOrPlot = ({pins}: Pick<PinMapProps, 'pins'>) => (
+  <PinMap pins={pins} style={useBasicStyles().map} fallback={<PinPlot pins={pins} />} />
+);

@@ -1,4 +1,4 @@
-import {SECOND} from '../../../common/dates';
+import {SECOND} from '#common/dates';
 
 const KEPT_FOR = 20 * SECOND;
 

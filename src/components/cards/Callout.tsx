@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {messageOf} from '../../api/errors';
+import {messageOf} from '../../device/errors';
 import {usePalette} from '../../theme/appearance';
 import type {Tone} from '../../theme/tokens';
 import {Copy} from '../basics/Copy';

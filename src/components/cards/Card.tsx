@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
-import type {StyleProp, ViewStyle} from 'react-native';
-import {View} from 'react-native';
+import {type StyleProp, View, type ViewStyle} from 'react-native';
 import {Gradient} from '../../device/Gradient';
 import {usePalette} from '../../theme/appearance';
 import type {GradientName} from '../../theme/tokens';

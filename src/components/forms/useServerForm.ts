@@ -2,7 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useMutation} from '@tanstack/react-query';
 import {type DefaultValues, type FieldPath, type FieldValues, useForm} from 'react-hook-form';
 import type {z} from 'zod';
-import {problemOf} from '../../api/errors';
+import {problemOf} from '../../device/errors';
 
 /**
  * A form checked by the schema that the server uses. The server's complaints about a field

@@ -1,6 +1,6 @@
 import {format} from 'date-fns/format';
-import {messageOf} from '../../api/errors';
 import {useOnline} from '../../api/useOnline';
+import {messageOf} from '../../device/errors';
 import {usePalette} from '../../theme/appearance';
 import {Button} from '../basics/Button';
 import {Copy} from '../basics/Copy';

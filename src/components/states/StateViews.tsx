@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {ActivityIndicator} from 'react-native-paper';
-import {messageOf} from '../../api/errors';
+import {messageOf} from '../../device/errors';
 import type {Fill} from '../../theme/tokens';
 import {type Action, Button} from '../basics/Button';
 import {Copy, Heading} from '../basics/Copy';

@@ -1,7 +1,6 @@
 import {useState} from 'react';
-import type {AccountBlock} from '../../../common/accounts';
-import {formatMoney} from '../../../common/money';
-import {problemOf} from '../../api/errors';
+import type {AccountBlock} from '#common/accounts';
+import {formatMoney} from '#common/money';
 import {useHome} from '../../api/home';
 import {signOut} from '../../api/session';
 import {useOnline} from '../../api/useOnline';
@@ -12,6 +11,7 @@ import {TotalRow} from '../../components/cards/Rows';
 import {Screen} from '../../components/frame/Screen';
 import {EmptyView} from '../../components/states/StateViews';
 import {callSupport} from '../../device/dialer';
+import {problemOf} from '../../device/errors';
 import {useNav} from '../../navigation/routes';
 
 const ADVICE = {

@@ -1,4 +1,4 @@
-import {codeSchema, type Registration} from '../../../common/auth';
+import {codeSchema, type Registration} from '#common/auth';
 import {Button} from '../../components/basics/Button';
 import {Copy} from '../../components/basics/Copy';
 import {Failure} from '../../components/cards/Callout';

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {resetRequestSchema} from '../../../common/auth';
+import {resetRequestSchema} from '#common/auth';
 import {Button} from '../../components/basics/Button';
 import {Failure} from '../../components/cards/Callout';
 import {Field} from '../../components/forms/Field';

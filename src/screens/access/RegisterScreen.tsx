@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {type Registration, registrationSchema} from '../../../common/auth';
-import {problemOf} from '../../api/errors';
+import {type Registration, registrationSchema} from '#common/auth';
 import {Button} from '../../components/basics/Button';
 import {Failure} from '../../components/cards/Callout';
 import {Field} from '../../components/forms/Field';
 import {useServerForm} from '../../components/forms/useServerForm';
 import {callSupport} from '../../device/dialer';
+import {problemOf} from '../../device/errors';
 import {AccountFactFields, BLANK_FACTS} from './AccountFactFields';
 import {register} from './api';
 import {CodeStep} from './CodeStep';

@@ -1,4 +1,4 @@
-import {signInSchema} from '../../../common/auth';
+import {signInSchema} from '#common/auth';
 import provider from '../../../provider.json';
 import {useSession} from '../../api/session';
 import {Button} from '../../components/basics/Button';

@@ -1,16 +1,15 @@
-import type {PasswordReset, Registration, SignIn, Tokens} from '../../../common/auth';
+import type {PasswordReset, Registration, SignIn} from '#common/auth';
 import {publicApi} from '../../api/client';
 import {beginSession} from '../../api/session';
 
-const enterThrough = (url: string, body: object) =>
-  publicApi.post<Tokens>(url, body).then(beginSession);
-
-export const signIn = (login: SignIn) => enterThrough('/v1/sessions', login);
+export const signIn = (login: SignIn) =>
+  publicApi('POST /v1/sessions', {body: login}).then(beginSession);
 
 export const register = (registration: Registration) =>
-  enterThrough('/v1/registrations', registration);
+  publicApi('POST /v1/registrations', {body: registration}).then(beginSession);
 
-export const requestResetCode = (email: string) => publicApi.post('/v1/password-resets', {email});
+export const requestResetCode = (email: string) =>
+  publicApi('POST /v1/password-resets', {body: {email}});
 
 export const resetPassword = (reset: PasswordReset) =>
-  enterThrough('/v1/password-resets/confirm', reset);
+  publicApi('POST /v1/password-resets/confirm', {body: reset}).then(beginSession);

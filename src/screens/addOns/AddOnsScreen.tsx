@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import type {AddOn} from '../../../common/addOns';
-import {formatMoney} from '../../../common/money';
+import type {AddOn} from '#common/addOns';
+import {formatMoney} from '#common/money';
 import {useOnline} from '../../api/useOnline';
 import {Button} from '../../components/basics/Button';
 import {Copy} from '../../components/basics/Copy';

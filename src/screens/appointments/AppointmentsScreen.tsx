@@ -1,4 +1,4 @@
-import {type Appointment, formatWindow} from '../../../common/appointments';
+import {type Appointment, formatWindow} from '#common/appointments';
 import {Copy} from '../../components/basics/Copy';
 import {Column, Line} from '../../components/basics/Layout';
 import {PillBar} from '../../components/basics/PillBar';

@@ -1,5 +1,5 @@
-import {formatWindow} from '../../../common/appointments';
-import type {Home} from '../../../common/home';
+import {formatWindow} from '#common/appointments';
+import type {Home} from '#common/home';
 import {Tile} from '../../components/cards/Tile';
 import {useNav} from '../../navigation/routes';
 

@@ -1,18 +1,18 @@
-import type {Home} from '../../../common/home';
-import {formatBalance, formatMoney} from '../../../common/money';
+import type {Home} from '#common/home';
+import {formatBalance, formatMoney} from '#common/money';
 import {Button} from '../../components/basics/Button';
 import {Copy} from '../../components/basics/Copy';
 import {Column, Line} from '../../components/basics/Layout';
 import {Callout} from '../../components/cards/Callout';
 import {Card} from '../../components/cards/Card';
 import {useNav} from '../../navigation/routes';
-import {AutopayCallout} from '../autopay/AutopayCallout';
-import {adviceOn} from '../autopay/wording';
-import {FailedPayment} from '../payments/FailedPayment';
-import {PaymentUnderWay} from '../payments/PaymentUnderWay';
-import {useCanPay} from '../payments/useCanPay';
-import {isUnconfirmed} from '../payments/wording';
+import {AutopayCallout} from './autopay/AutopayCallout';
+import {adviceOn} from './autopay/wording';
 import {owedCents} from './owed';
+import {FailedPayment} from './payments/FailedPayment';
+import {PaymentUnderWay} from './payments/PaymentUnderWay';
+import {useCanPay} from './payments/useCanPay';
+import {isUnconfirmed} from './payments/wording';
 import {styles} from './styles';
 import {countDownTo, describeDue} from './wording';
 

@@ -3,14 +3,14 @@ import {OptionRow} from '../../components/cards/OptionRow';
 import {both, DataScreen} from '../../components/frame/DataScreen';
 import {EmptyView} from '../../components/states/StateViews';
 import type {RouteProps} from '../../navigation/routes';
-import {AutopayRow} from '../autopay/AutopayRow';
 import {useStatements} from './api';
+import {AutopayRow} from './autopay/AutopayRow';
 import {BalanceCard} from './BalanceCard';
-import {ChangesCard} from './ChangesCard';
-import {ChargesCard} from './ChargesCard';
-import {PastStatements} from './PastStatements';
-import {PromotionWarnings} from './PromotionWarnings';
-import {useStatementFrame} from './useStatementFrame';
+import {ChangesCard} from './statements/ChangesCard';
+import {ChargesCard} from './statements/ChargesCard';
+import {PastStatements} from './statements/PastStatements';
+import {PromotionWarnings} from './statements/PromotionWarnings';
+import {useStatementFrame} from './statements/useStatementFrame';
 
 export function BillingScreen({navigation}: RouteProps<'Billing'>) {
   const statements = useStatements();

@@ -1,6 +1,6 @@
-import type {Home} from '../../../common/home';
-import {formatMoney} from '../../../common/money';
-import {type BillingSummary, compareTotals, statementMonth} from '../../../common/statements';
+import type {Home} from '#common/home';
+import {formatMoney} from '#common/money';
+import {type BillingSummary, compareTotals, statementMonth} from '#common/statements';
 import {Tile} from '../../components/cards/Tile';
 import {useNav} from '../../navigation/routes';
 

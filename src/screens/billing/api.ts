@@ -1,16 +1,14 @@
 import {queryOptions, useInfiniteQuery, useQuery, useQueryClient} from '@tanstack/react-query';
-import type {ActivityEntry} from '../../../common/activity';
-import type {Statement} from '../../../common/statements';
 import {api} from '../../api/client';
 import {pagedQuery} from '../../api/pages';
 import {UNSAVED} from '../../api/queryCache';
 
 export const statementsQuery = queryOptions({
   queryKey: ['statements'],
-  queryFn: async () => (await api.get<{items: Statement[]}>('/v1/statements')).items,
+  queryFn: async () => (await api('GET /v1/statements')).items,
 });
 
-export const activityQuery = pagedQuery<ActivityEntry>('activity', '/v1/activity');
+export const activityQuery = pagedQuery('activity', 'GET /v1/activity');
 
 export const useStatements = () => useQuery(statementsQuery);
 
@@ -21,7 +19,7 @@ export function useStatement(id: string) {
   const listed = useQueryClient().getQueryState(statementsQuery.queryKey);
   return useQuery({
     queryKey: ['statements', id],
-    queryFn: () => api.get<Statement>(`/v1/statements/${encodeURIComponent(id)}`),
+    queryFn: () => api('GET /v1/statements/:id', {params: {id}}),
     initialData: listed?.data?.find(statement => statement.id === id),
     initialDataUpdatedAt: listed?.dataUpdatedAt,
     // The list may be older than the notice that led here, which can be of a void.

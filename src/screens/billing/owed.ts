@@ -1,5 +1,5 @@
 // What the subscriber is asked to pay, which leaves out any part that is still being checked.
-import type {Home} from '../../../common/home';
+import type {Home} from '#common/home';
 
 const confirmedPart = (cents: number, {billing}: Home) =>
   Math.max(0, cents - (billing.balanceCheck?.unconfirmedCents ?? 0));

@@ -1,6 +1,6 @@
-import {type CalendarDate, daysBetween, formatDay} from '../../../common/dates';
-import {formatMoney} from '../../../common/money';
-import type {BillingSummary} from '../../../common/statements';
+import {type CalendarDate, daysBetween, formatDay} from '#common/dates';
+import {formatMoney} from '#common/money';
+import type {BillingSummary} from '#common/statements';
 
 /** `Jan 20, in 14 days`, for a date that has not passed. */
 export function countDownTo(date: CalendarDate, today: CalendarDate): string {

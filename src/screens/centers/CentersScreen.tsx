@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {Linking} from 'react-native';
-import type {Place} from '../../../common/centers';
-import {countOf} from '../../../common/words';
-import {isRefusal, problemOf} from '../../api/errors';
+import type {Place} from '#common/centers';
+import {countOf} from '#common/words';
 import {useOnline} from '../../api/useOnline';
 import {Copy} from '../../components/basics/Copy';
+import {MapOrPlot} from '../../components/basics/PinPlot';
 import {useAnnouncement} from '../../components/basics/useAnnouncement';
 import {Callout} from '../../components/cards/Callout';
 import {OptionRow} from '../../components/cards/OptionRow';
@@ -13,7 +13,7 @@ import {Screen} from '../../components/frame/Screen';
 import {EmptyView, ErrorView, LoadingView, OfflineView} from '../../components/states/StateViews';
 import {reportError} from '../../device/crashReports';
 import {callSupport} from '../../device/dialer';
-import {PinMap} from '../../device/PinMap';
+import {isRefusal, problemOf} from '../../device/errors';
 import {directionsUrl} from '../../device/position';
 import {useCenters, usePlace} from './api';
 
@@ -50,7 +50,7 @@ function CenterList({near}: {near: Place | {zip: string}}) {
   }
   return (
     <>
-      <PinMap key={centers.map(center => center.id).join()} pins={centers} />
+      <MapOrPlot key={centers.map(center => center.id).join()} pins={centers} />
       {centers.map((center, index) => (
         <OptionRow
           key={center.id}

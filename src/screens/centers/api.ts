@@ -1,5 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
-import type {PaymentCenter, Place} from '../../../common/centers';
+import type {Place} from '#common/centers';
 import {publicApi} from '../../api/client';
 import {UNSAVED} from '../../api/queryCache';
 import {deviceStorage} from '../../api/storage';
@@ -29,7 +29,6 @@ export const usePlace = () =>
 export const useCenters = (near: Place | {zip: string}) =>
   useQuery({
     queryKey: ['centers', near],
-    queryFn: async () =>
-      (await publicApi.get<{items: PaymentCenter[]}>('/v1/payment-centers', near)).items,
+    queryFn: async () => (await publicApi('GET /v1/payment-centers', {query: near})).items,
     meta: UNSAVED,
   });

@@ -2,7 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {type ComponentRef, useEffect, useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
-import {outgoingSchema} from '../../../common/chat';
+import {outgoingSchema} from '#common/chat';
 import {useOnline} from '../../api/useOnline';
 import {Button} from '../../components/basics/Button';
 import {Copy} from '../../components/basics/Copy';
@@ -21,21 +21,21 @@ const resolver = zodResolver(outgoingSchema.pick({text: true}));
 /** The header's height, which the keyboard's arithmetic cannot see from inside the page. */
 const HEADER_ALLOWANCE = 140;
 
-function Standing({standing, connected}: Thread) {
-  if (standing?.type === 'ended') {
+function QueueStatus({progress, connected}: Thread) {
+  if (progress?.type === 'ended') {
     return <Callout tone="info" title="This chat has ended" announce />;
   }
-  if (!standing || !connected) {
+  if (!progress || !connected) {
     return <Callout tone="info" icon="clock-outline" title="Connecting…" />;
   }
-  if (standing.type === 'agent_joined') {
-    return <Callout tone="good" title={`${standing.name} has joined`} announce />;
+  if (progress.type === 'agent_joined') {
+    return <Callout tone="good" title={`${progress.name} has joined`} announce />;
   }
-  return standing.agentsOnline ? (
+  return progress.agentsOnline ? (
     <Callout
       tone="info"
       icon="clock-outline"
-      title={`You are number ${standing.position} in the queue`}
+      title={`You are number ${progress.position} in the queue`}
       announce
     />
   ) : (
@@ -77,7 +77,7 @@ export function ChatScreen({route}: RouteProps<'Chat'>) {
 
   // What was already tried waits in the box, so that nothing is sent unseen.
   const form = useForm({resolver, defaultValues: {text: context ?? ''}});
-  const canSend = online && thread.standing?.type !== 'ended';
+  const canSend = online && thread.progress?.type !== 'ended';
   const send = form.handleSubmit(({text}) => {
     conversation.current?.send(text);
     form.reset({text: ''});
@@ -99,7 +99,7 @@ export function ChatScreen({route}: RouteProps<'Chat'>) {
         behavior="padding"
         keyboardVerticalOffset={HEADER_ALLOWANCE}
         style={styles.page}>
-        <Standing {...thread} />
+        <QueueStatus {...thread} />
         <ScrollView
           ref={scroller}
           {...KEYBOARD_SCROLLABLE}

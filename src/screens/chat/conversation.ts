@@ -2,12 +2,12 @@ import {v4 as uuid} from 'uuid';
 import {
   CHAT_SOCKET_PATH,
   type ChatMessage,
-  type ChatStanding,
+  type ChatProgress,
   type ClientEvent,
   type Outgoing,
   type ServerEvent,
-} from '../../../common/chat';
-import {SECOND} from '../../../common/dates';
+} from '#common/chat';
+import {SECOND} from '#common/dates';
 import {api} from '../../api/client';
 import {authorized} from '../../api/session';
 import {serverUrl} from '../../device/serverUrl';
@@ -16,7 +16,7 @@ export interface Thread {
   messages: ChatMessage[];
   /** Typed, but not yet stored by the server. */
   unsent: Outgoing[];
-  standing?: ChatStanding;
+  progress?: ChatProgress;
   connected: boolean;
 }
 
@@ -40,11 +40,11 @@ export function openConversation(onChange: (thread: Thread) => void) {
   function receive(event: ServerEvent): void {
     if (event.type === 'error') {
       if (event.code === 'not_found') {
-        update({standing: {type: 'ended'}});
+        update({progress: {type: 'ended'}});
       }
     } else if (event.type !== 'message') {
       failures = 0;
-      update({standing: event, connected: true});
+      update({progress: event, connected: true});
     } else if (event.sequence > thread.messages.length) {
       update({
         messages: [...thread.messages, event],
@@ -54,7 +54,7 @@ export function openConversation(onChange: (thread: Thread) => void) {
   }
 
   function reconnectLater(): void {
-    if (!closed && thread.standing?.type !== 'ended') {
+    if (!closed && thread.progress?.type !== 'ended') {
       update({connected: false});
       retry = setTimeout(
         connect,
@@ -67,10 +67,9 @@ export function openConversation(onChange: (thread: Thread) => void) {
     try {
       // Either call also renews an expired token, which the socket cannot do.
       if (conversationId) {
-        await api.get('/v1/profile');
+        await api('GET /v1/profile');
       }
-      const id = (conversationId ??= (await api.post<{conversationId: string}>('/v1/chats'))
-        .conversationId);
+      const id = (conversationId ??= (await api('POST /v1/chats')).conversationId);
       const token = await authorized(async current => current);
       if (!closed) {
         socket = new WebSocket(serverUrl().replace(/^http/, 'ws') + CHAT_SOCKET_PATH);

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
-import {type Feedback, feedbackSchema, MAX_COMMENT} from '../../../common/contact';
-import {characterCount} from '../../../common/words';
+import {type Feedback, feedbackSchema, MAX_COMMENT} from '#common/contact';
+import {characterCount} from '#common/words';
 import {useOnline} from '../../api/useOnline';
 import {Button} from '../../components/basics/Button';
 import {Copy} from '../../components/basics/Copy';

@@ -1,6 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import {useController} from 'react-hook-form';
-import {TEXT_CONSENT, textEnrollmentSchema} from '../../../common/contact';
+import {TEXT_CONSENT, textEnrollmentSchema} from '#common/contact';
 import {useOnline} from '../../api/useOnline';
 import {Button} from '../../components/basics/Button';
 import {announce} from '../../components/basics/screenReader';

@@ -1,9 +1,10 @@
 import {queryOptions, useQuery, useQueryClient} from '@tanstack/react-query';
-import type {Feedback, TextEnrollment, TextStatus} from '../../../common/contact';
+import type {Feedback, TextEnrollment} from '#common/contact';
 import {api} from '../../api/client';
-
-const TEXTS = '/v1/text-enrollment';
-const textsQuery = queryOptions({queryKey: ['texts'], queryFn: () => api.get<TextStatus>(TEXTS)});
+const textsQuery = queryOptions({
+  queryKey: ['texts'],
+  queryFn: () => api('GET /v1/text-enrollment'),
+});
 
 export const useTextStatus = () => useQuery(textsQuery);
 
@@ -11,9 +12,11 @@ export const useTextStatus = () => useQuery(textsQuery);
 export function useSetTexts() {
   const client = useQueryClient();
   return async (enrollment: TextEnrollment | null) => {
-    await (enrollment ? api.put(TEXTS, enrollment) : api.delete(TEXTS));
+    await (enrollment
+      ? api('PUT /v1/text-enrollment', {body: enrollment})
+      : api('DELETE /v1/text-enrollment'));
     await client.invalidateQueries(textsQuery);
   };
 }
 
-export const sendFeedback = (feedback: Feedback) => api.post('/v1/feedback', feedback);
+export const sendFeedback = (feedback: Feedback) => api('POST /v1/feedback', {body: feedback});

@@ -1,11 +1,5 @@
 import {useState} from 'react';
-import {
-  type Device,
-  DEVICE_NAMES,
-  deviceName,
-  isUnderWay,
-  REFRESH_PAUSE,
-} from '../../../common/equipment';
+import {type Device, DEVICE_NAMES, deviceName, isUnderWay, REFRESH_PAUSE} from '#common/equipment';
 import {useOnline} from '../../api/useOnline';
 import {Badge, type BadgeProps} from '../../components/basics/Badge';
 import {Button} from '../../components/basics/Button';
@@ -15,9 +9,9 @@ import {Column} from '../../components/basics/Layout';
 import {Callout, Failure} from '../../components/cards/Callout';
 import {Card} from '../../components/cards/Card';
 import {ItemLine} from '../../components/cards/ItemLine';
-import {Aftermath} from './Aftermath';
 import {useRequestRefresh} from './api';
 import {UnplugSteps} from './NextSteps';
+import {RefreshResult} from './RefreshResult';
 import {RefreshSheet} from './RefreshSheet';
 import {RefreshSteps} from './RefreshSteps';
 import {describeRefresh, describeWait, STATUS_NAMES} from './wording';
@@ -65,7 +59,7 @@ export function DeviceCard({device, now, stale}: {device: Device; now: number; s
             <UnplugSteps device={device} />
           </>
         )}
-        {refresh && !underWay && <Aftermath device={device} refresh={refresh} now={now} />}
+        {refresh && !underWay && <RefreshResult device={device} refresh={refresh} now={now} />}
         {!underWay && (
           <>
             <Failure error={waitMs <= 0 && request.error} />

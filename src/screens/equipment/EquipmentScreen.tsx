@@ -1,5 +1,5 @@
-import type {DeviceList} from '../../../common/equipment';
-import {countOf} from '../../../common/words';
+import type {DeviceList} from '#common/equipment';
+import {countOf} from '#common/words';
 import {useHome} from '../../api/home';
 import {DataScreen} from '../../components/frame/DataScreen';
 import {EmptyView} from '../../components/states/StateViews';

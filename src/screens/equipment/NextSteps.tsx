@@ -1,4 +1,4 @@
-import type {Device} from '../../../common/equipment';
+import type {Device} from '#common/equipment';
 import {useOnline} from '../../api/useOnline';
 import {Button} from '../../components/basics/Button';
 import {Copy} from '../../components/basics/Copy';

@@ -1,5 +1,5 @@
-import type {Service} from '../../../common/accounts';
-import {type Device, DEVICE_NAMES} from '../../../common/equipment';
+import type {Service} from '#common/accounts';
+import {type Device, DEVICE_NAMES} from '#common/equipment';
 import {useHome} from '../../api/home';
 import {useOnline} from '../../api/useOnline';
 import {Copy} from '../../components/basics/Copy';

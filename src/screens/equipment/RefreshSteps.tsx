@@ -1,6 +1,6 @@
-import {formatTime, MINUTE} from '../../../common/dates';
-import {type Device, deviceName, type Refresh, USUAL_DOWNTIME} from '../../../common/equipment';
-import {countOf} from '../../../common/words';
+import {formatTime, MINUTE} from '#common/dates';
+import {type Device, deviceName, type Refresh, USUAL_DOWNTIME} from '#common/equipment';
+import {countOf} from '#common/words';
 import {Copy} from '../../components/basics/Copy';
 import {Icon} from '../../components/basics/Icon';
 import {Column, Line} from '../../components/basics/Layout';

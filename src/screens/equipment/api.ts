@@ -1,12 +1,12 @@
 import {queryOptions, useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
-import {SECOND} from '../../../common/dates';
-import {type DeviceList, isUnderWay, type Refresh} from '../../../common/equipment';
+import {SECOND} from '#common/dates';
+import {type DeviceList, isUnderWay} from '#common/equipment';
 import {api} from '../../api/client';
 
 export const devicesQuery = queryOptions({
   queryKey: ['devices'],
-  queryFn: () => api.get<DeviceList>('/v1/devices'),
+  queryFn: () => api('GET /v1/devices'),
 });
 
 export const useDevices = () =>
@@ -29,7 +29,7 @@ export function useServerNow(list: DeviceList, receivedAt: number): number {
 export function useRequestRefresh(deviceId: string) {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: () => api.post<Refresh>(`/v1/devices/${deviceId}/refreshes`),
+    mutationFn: () => api('POST /v1/devices/:id/refreshes', {params: {id: deviceId}}),
     // Kept at once, since the Wi-Fi may drop before the list can be read again.
     onSuccess: lastRefresh =>
       client.setQueryData(
@@ -51,7 +51,8 @@ export function useRequestRefresh(deviceId: string) {
 export function useAnswer(refreshId: string) {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: (fixed: boolean) => api.put(`/v1/refreshes/${refreshId}/outcome`, {fixed}),
+    mutationFn: (fixed: boolean) =>
+      api('PUT /v1/refreshes/:id/outcome', {params: {id: refreshId}, body: {fixed}}),
     onSuccess: () => client.invalidateQueries(devicesQuery),
   });
 }

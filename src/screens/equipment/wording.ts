@@ -1,6 +1,6 @@
-import {formatDay, formatTime, MINUTE, SECOND} from '../../../common/dates';
-import {type Device, deviceName, type Refresh} from '../../../common/equipment';
-import {countOf} from '../../../common/words';
+import {formatDay, formatTime, MINUTE, SECOND} from '#common/dates';
+import {type Device, deviceName, type Refresh} from '#common/equipment';
+import {countOf} from '#common/words';
 
 export const STATUS_NAMES = {
   pending: 'Pending',

@@ -7,7 +7,7 @@ import RenderHtml, {
   type HTMLContentModel,
   type HTMLElementModel,
 } from 'react-native-render-html';
-import {readLink} from '../../../common/help';
+import {readLink} from '#common/help';
 import {useNav} from '../../navigation/routes';
 import {usePalette} from '../../theme/appearance';
 import {useTextGrowth, useTextScale} from '../../theme/textSize';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import type {Service} from '../../../common/accounts';
-import type {Article} from '../../../common/help';
-import {countOf} from '../../../common/words';
+import type {Service} from '#common/accounts';
+import type {Article} from '#common/help';
+import {countOf} from '#common/words';
 import {Button} from '../../components/basics/Button';
 import {OptionRow} from '../../components/cards/OptionRow';
 import {useNav} from '../../navigation/routes';

@@ -1,4 +1,4 @@
-import type {Article} from '../../../common/help';
+import type {Article} from '#common/help';
 import {useHome} from '../../api/home';
 import {Button} from '../../components/basics/Button';
 import {Heading} from '../../components/basics/Copy';

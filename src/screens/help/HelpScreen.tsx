@@ -1,8 +1,8 @@
 import {Fragment, useDeferredValue, useMemo, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
-import {type Service, SERVICE_NAMES} from '../../../common/accounts';
-import type {Article} from '../../../common/help';
-import {countOf} from '../../../common/words';
+import {type Service, SERVICE_NAMES} from '#common/accounts';
+import type {Article} from '#common/help';
+import {countOf} from '#common/words';
 import {Copy, Heading} from '../../components/basics/Copy';
 import {useAnnouncement} from '../../components/basics/useAnnouncement';
 import {Field} from '../../components/forms/Field';

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {siteOf} from '../../../common/help';
+import {siteOf} from '#common/help';
 import {useOnline} from '../../api/useOnline';
 import {Screen, SHOWS_PAGES_INSIDE} from '../../components/frame/Screen';
 import {EmptyView, OfflineView} from '../../components/states/StateViews';
@@ -12,7 +12,18 @@ export function OutsideLinkScreen({route}: RouteProps<'OutsideLink'>) {
   const online = useOnline();
   const isWebPage = Boolean(siteOf(url));
   const page = online ? (
-    <OutsidePage url={url} onNavigate={setShownUrl} />
+    <OutsidePage
+      url={url}
+      onNavigate={setShownUrl}
+      renderElsewhere={open => (
+        <EmptyView
+          icon="open-in-new"
+          title="This link leaves the app"
+          message={url}
+          action={{label: 'Open in a new tab', onPress: open}}
+        />
+      )}
+    />
   ) : (
     <OfflineView what="this page" />
   );

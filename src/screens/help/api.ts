@@ -1,6 +1,6 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
-import {MINUTE} from '../../../common/dates';
-import type {Article, Library} from '../../../common/help';
+import {MINUTE} from '#common/dates';
+import type {Article, Library} from '#common/help';
 import {api} from '../../api/client';
 import {useHome} from '../../api/home';
 import {UNSAVED} from '../../api/queryCache';
@@ -41,9 +41,9 @@ export function useLibrary(enabled = true): Loadable<Article[]> {
   const check = useQuery({
     queryKey: ['helpVersion'],
     async queryFn() {
-      const {version} = await api.get<Pick<Library, 'version'>>('/v1/help/version');
+      const {version} = await api('GET /v1/help/version');
       if (version !== kept?.version) {
-        keep({...(await api.get<Library>('/v1/help/articles')), fetchedAt: Date.now()});
+        keep({...(await api('GET /v1/help/articles')), fetchedAt: Date.now()});
       }
       return version;
     },
@@ -80,5 +80,6 @@ export function useGuidePlace(articleId: string) {
 
 export const useVote = (articleId: string) =>
   useMutation({
-    mutationFn: (helpful: boolean) => api.put(`/v1/help/articles/${articleId}/vote`, {helpful}),
+    mutationFn: (helpful: boolean) =>
+      api('PUT /v1/help/articles/:id/vote', {params: {id: articleId}, body: {helpful}}),
   });

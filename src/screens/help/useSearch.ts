@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import type {Article} from '../../../common/help';
+import type {Article} from '#common/help';
 import {buildSearch, type HelpSearch} from './search';
 
 const built = new WeakMap<Article[], Promise<HelpSearch>>();

@@ -1,17 +1,18 @@
 import {useDeferredValue} from 'react';
 import {Platform} from 'react-native';
-import type {Home} from '../../../common/home';
-import {maskAccountNumber} from '../../../common/words';
+import type {Home} from '#common/home';
+import {maskAccountNumber} from '#common/words';
 import {useHome} from '../../api/home';
 import {Tiles} from '../../components/cards/Tile';
 import {DataScreen} from '../../components/frame/DataScreen';
-import {domains} from '../../navigation/domains';
+import {useDomains} from '../../navigation/domain';
 import type {RouteProps} from '../../navigation/routes';
 import {BalanceCard} from '../billing/BalanceCard';
 import {Bell} from '../inbox/Bell';
 
 /** Drawn just after the balance, which is what most people came for. */
 function HomeTiles({home}: {home: Home}) {
+  const domains = useDomains();
   const isDue = useDeferredValue(true, false);
   return isDue ? (
     <Tiles>
@@ -21,6 +22,7 @@ function HomeTiles({home}: {home: Home}) {
 }
 
 export function HomeScreen({navigation}: RouteProps<'Home'>) {
+  const domains = useDomains();
   const query = useHome();
   const account = query.data?.account;
 

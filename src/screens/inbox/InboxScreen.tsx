@@ -1,6 +1,6 @@
 import {View} from 'react-native';
-import {formatDateTime} from '../../../common/dates';
-import type {Notification} from '../../../common/notifications';
+import {formatDateTime} from '#common/dates';
+import type {Notification} from '#common/notifications';
 import {useHome} from '../../api/home';
 import {useOnline} from '../../api/useOnline';
 import {Copy} from '../../components/basics/Copy';

@@ -1,4 +1,4 @@
-import type {NotificationPrefs} from '../../../common/notifications';
+import type {NotificationPrefs} from '#common/notifications';
 import {useOnline} from '../../api/useOnline';
 import {Copy} from '../../components/basics/Copy';
 import {Failure} from '../../components/cards/Callout';

@@ -5,12 +5,12 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import type {Notification, NotificationPrefs, Reminder} from '../../../common/notifications';
+import type {NotificationPrefs} from '#common/notifications';
 import {api} from '../../api/client';
 import {pagedQuery} from '../../api/pages';
 import {HOME_KEY} from '../../api/queryCache';
 
-export const inboxQuery = pagedQuery<Notification>('inbox', '/v1/notifications');
+export const inboxQuery = pagedQuery('inbox', 'GET /v1/notifications');
 
 export const useInbox = () => useInfiniteQuery({...inboxQuery, refetchOnMount: 'always'});
 
@@ -25,21 +25,20 @@ function useMarking(mark: (id: string) => Promise<void>) {
   });
 }
 
-export const useMarkRead = () => useMarking(id => api.put(`/v1/notifications/${id}/read`));
+export const useMarkRead = () =>
+  useMarking(id => api('PUT /v1/notifications/:id/read', {params: {id}}));
 
 export const useMarkReadThrough = () =>
-  useMarking(through => api.put('/v1/notifications/read', {through}));
-
-const PREFS = '/v1/notification-prefs';
+  useMarking(through => api('PUT /v1/notifications/read', {body: {through}}));
 
 export const prefsQuery = queryOptions({
   queryKey: ['notificationPrefs'],
-  queryFn: () => api.get<NotificationPrefs>(PREFS),
+  queryFn: () => api('GET /v1/notification-prefs'),
 });
 
 export const remindersQuery = queryOptions({
   queryKey: ['reminders'],
-  queryFn: async () => (await api.get<{items: Reminder[]}>('/v1/reminders')).items,
+  queryFn: async () => (await api('GET /v1/reminders')).items,
 });
 
 export const usePrefs = () => useQuery(prefsQuery);
@@ -47,7 +46,8 @@ export const usePrefs = () => useQuery(prefsQuery);
 export function useSavePrefs() {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: (changed: Partial<NotificationPrefs>) => api.put<NotificationPrefs>(PREFS, changed),
+    mutationFn: (changed: Partial<NotificationPrefs>) =>
+      api('PUT /v1/notification-prefs', {body: changed}),
     onSuccess: prefs => client.setQueryData(prefsQuery.queryKey, prefs),
   });
 }

@@ -1,4 +1,4 @@
-import type {Home} from '../../../common/home';
+import type {Home} from '#common/home';
 import {useNav} from '../../navigation/routes';
 import {OutageCallout} from './OutageCallout';
 

@@ -1,5 +1,5 @@
-import {SERVICE_NAMES} from '../../../common/accounts';
-import type {Outage} from '../../../common/outages';
+import {SERVICE_NAMES} from '#common/accounts';
+import type {Outage} from '#common/outages';
 import {Callout} from '../../components/cards/Callout';
 import {restoreEstimate} from './wording';
 

@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {type Service, SERVICE_NAMES, serviceSchema} from '../../../common/accounts';
-import type {Outage} from '../../../common/outages';
+import {type Service, SERVICE_NAMES, serviceSchema} from '#common/accounts';
+import type {Outage} from '#common/outages';
 import {useOnline} from '../../api/useOnline';
 import {Badge, type BadgeProps} from '../../components/basics/Badge';
 import {Copy, Heading} from '../../components/basics/Copy';

@@ -1,4 +1,4 @@
-import type {Home} from '../../../common/home';
+import type {Home} from '#common/home';
 import {Tile} from '../../components/cards/Tile';
 import {useNav} from '../../navigation/routes';
 import {summarizeOutages} from './wording';

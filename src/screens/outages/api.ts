@@ -1,6 +1,5 @@
 import {queryOptions, useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
-import {MINUTE} from '../../../common/dates';
-import type {Outage} from '../../../common/outages';
+import {MINUTE} from '#common/dates';
 import {api, publicApi} from '../../api/client';
 import {homeQuery} from '../../api/home';
 import {useSession} from '../../api/session';
@@ -8,7 +7,7 @@ import {useSession} from '../../api/session';
 export const useOutages = (zip: string | undefined) =>
   useQuery({
     queryKey: ['outages', zip],
-    queryFn: () => publicApi.get<{items: Outage[]; knownZip: boolean}>('/v1/outages', {zip}),
+    queryFn: () => publicApi('GET /v1/outages', {query: {zip: zip ?? ''}}),
     enabled: zip !== undefined,
     refetchInterval: MINUTE,
   });
@@ -21,7 +20,7 @@ export function useOwnAddress() {
 
 const watchesQuery = queryOptions({
   queryKey: ['outageWatches'],
-  queryFn: () => api.get<{items: {outageId: string}[]}>('/v1/outage-watches'),
+  queryFn: () => api('GET /v1/outage-watches'),
 });
 
 export function useWatch(outageId: string) {
@@ -30,7 +29,7 @@ export function useWatch(outageId: string) {
     useQuery(watchesQuery).data?.items.some(watch => watch.outageId === outageId) ?? false;
   const change = useMutation({
     mutationFn: (wanted: boolean) =>
-      (wanted ? api.put : api.delete)(`/v1/outages/${outageId}/watch`),
+      api(`${wanted ? 'PUT' : 'DELETE'} /v1/outages/:id/watch`, {params: {id: outageId}}),
     onSuccess: () => client.invalidateQueries(watchesQuery),
   });
   return {watching, change};

@@ -1,6 +1,6 @@
-import {SERVICE_NAMES} from '../../../common/accounts';
-import {formatDay, formatTime} from '../../../common/dates';
-import type {Outage} from '../../../common/outages';
+import {SERVICE_NAMES} from '#common/accounts';
+import {formatDay, formatTime} from '#common/dates';
+import type {Outage} from '#common/outages';
 
 export const restoreEstimate = ({etaAt}: Outage) =>
   etaAt

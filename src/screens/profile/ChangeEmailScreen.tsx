@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {type EmailChange, emailChangeSchema} from '../../../common/profile';
+import {type EmailChange, emailChangeSchema} from '#common/profile';
 import {useOnline} from '../../api/useOnline';
 import {Button} from '../../components/basics/Button';
 import {Failure} from '../../components/cards/Callout';

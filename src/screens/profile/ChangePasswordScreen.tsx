@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {passwordChangeSchema} from '../../../common/profile';
+import {passwordChangeSchema} from '#common/profile';
 import {useOnline} from '../../api/useOnline';
 import {Button} from '../../components/basics/Button';
 import {Callout, Failure} from '../../components/cards/Callout';

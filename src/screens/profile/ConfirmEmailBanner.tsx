@@ -1,5 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
-import {MINUTE} from '../../../common/dates';
+import {MINUTE} from '#common/dates';
 import {Callout} from '../../components/cards/Callout';
 import {useNav} from '../../navigation/routes';
 import {profileQuery} from './api';

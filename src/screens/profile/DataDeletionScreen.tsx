@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {formatDate} from '../../../common/dates';
+import {formatDate} from '#common/dates';
 import {useOnline} from '../../api/useOnline';
 import {Button} from '../../components/basics/Button';
 import {Copy} from '../../components/basics/Copy';

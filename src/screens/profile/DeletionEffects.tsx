@@ -1,5 +1,5 @@
-import {formatBalance, formatMoney} from '../../../common/money';
-import type {Profile} from '../../../common/profile';
+import {formatBalance, formatMoney} from '#common/money';
+import type {Profile} from '#common/profile';
 import {Copy} from '../../components/basics/Copy';
 import {Callout} from '../../components/cards/Callout';
 

@@ -1,4 +1,4 @@
-import {codeSchema} from '../../../common/auth';
+import {codeSchema} from '#common/auth';
 import {useOnline} from '../../api/useOnline';
 import {Button} from '../../components/basics/Button';
 import {Copy} from '../../components/basics/Copy';

@@ -1,4 +1,4 @@
-import {maskAccountNumber} from '../../../common/words';
+import {maskAccountNumber} from '#common/words';
 import {useHome} from '../../api/home';
 import {signOut} from '../../api/session';
 import {Card} from '../../components/cards/Card';

@@ -1,7 +1,7 @@
 import {BarChart} from 'react-native-chart-kit/v2';
 import {Rect} from 'react-native-svg';
-import {periodMonth} from '../../../common/dates';
-import {type CycleSummary, formatGb} from '../../../common/usage';
+import {periodMonth} from '#common/dates';
+import {type CycleSummary, formatGb} from '#common/usage';
 import {useNav} from '../../navigation/routes';
 import {usePalette} from '../../theme/appearance';
 import {ChartFrame} from './ChartFrame';

@@ -1,5 +1,5 @@
-import {formatDate, formatDay} from '../../../common/dates';
-import {type CycleDetail, type CycleSummary, formatGb} from '../../../common/usage';
+import {formatDate, formatDay} from '#common/dates';
+import {type CycleDetail, type CycleSummary, formatGb} from '#common/usage';
 import {Failure} from '../../components/cards/Callout';
 import {Card} from '../../components/cards/Card';
 import {Row, Rows} from '../../components/cards/Rows';

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {LineChart, type LineChartDotRenderProps} from 'react-native-chart-kit/v2';
 import {Circle, Rect} from 'react-native-svg';
-import {formatDay} from '../../../common/dates';
-import {formatGb, type UsageDay} from '../../../common/usage';
-import {countOf} from '../../../common/words';
+import {formatDay} from '#common/dates';
+import {formatGb, type UsageDay} from '#common/usage';
+import {countOf} from '#common/words';
 import {Copy} from '../../components/basics/Copy';
 import {useAnnouncement} from '../../components/basics/useAnnouncement';
 import {Card} from '../../components/cards/Card';

@@ -1,6 +1,6 @@
-import {formatDay} from '../../../common/dates';
-import {formatMoney} from '../../../common/money';
-import {formatGb, type Usage} from '../../../common/usage';
+import {formatDay} from '#common/dates';
+import {formatMoney} from '#common/money';
+import {formatGb, type Usage} from '#common/usage';
 import {Copy} from '../../components/basics/Copy';
 import {Callout} from '../../components/cards/Callout';
 import {Card} from '../../components/cards/Card';

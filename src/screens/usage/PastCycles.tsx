@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {formatPeriod, periodMonth} from '../../../common/dates';
-import {type CycleSummary, formatGb} from '../../../common/usage';
-import {countOf} from '../../../common/words';
+import {formatPeriod, periodMonth} from '#common/dates';
+import {type CycleSummary, formatGb} from '#common/usage';
+import {countOf} from '#common/words';
 import {Button} from '../../components/basics/Button';
 import {Copy} from '../../components/basics/Copy';
 import {Column, Line} from '../../components/basics/Layout';

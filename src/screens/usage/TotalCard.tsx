@@ -1,5 +1,5 @@
-import {formatPeriod} from '../../../common/dates';
-import {type CycleSummary, formatGb} from '../../../common/usage';
+import {formatPeriod} from '#common/dates';
+import {type CycleSummary, formatGb} from '#common/usage';
 import {Copy} from '../../components/basics/Copy';
 import {Line} from '../../components/basics/Layout';
 import {Card} from '../../components/cards/Card';

@@ -1,4 +1,4 @@
-import type {CycleSummary} from '../../../common/usage';
+import type {CycleSummary} from '#common/usage';
 import {PillBar} from '../../components/basics/PillBar';
 
 export const LEVELS = {

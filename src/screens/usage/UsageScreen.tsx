@@ -1,4 +1,4 @@
-import {formatDay, formatTime} from '../../../common/dates';
+import {formatDay, formatTime} from '#common/dates';
 import {Failure} from '../../components/cards/Callout';
 import {Card} from '../../components/cards/Card';
 import {DataScreen} from '../../components/frame/DataScreen';

@@ -1,7 +1,7 @@
-import {daysBetween} from '../../../common/dates';
-import type {Home} from '../../../common/home';
-import {formatGb} from '../../../common/usage';
-import {countOf} from '../../../common/words';
+import {daysBetween} from '#common/dates';
+import type {Home} from '#common/home';
+import {formatGb} from '#common/usage';
+import {countOf} from '#common/words';
 import {Copy} from '../../components/basics/Copy';
 import {Column, Line} from '../../components/basics/Layout';
 import {Tile} from '../../components/cards/Tile';

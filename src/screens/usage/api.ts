@@ -1,11 +1,11 @@
 import {queryOptions, useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
-import type {CycleDetail, Usage, UsageDay} from '../../../common/usage';
+import type {CycleDetail, Usage, UsageDay} from '#common/usage';
 import {api} from '../../api/client';
 import {saveText, shareFile} from '../../device/files';
 
 export const usageQuery = queryOptions({
   queryKey: ['usage'],
-  queryFn: () => api.get<Usage>('/v1/usage'),
+  queryFn: () => api('GET /v1/usage'),
 });
 
 export const useUsage = () => useQuery(usageQuery);
@@ -29,7 +29,7 @@ export function useCycle(cycleStart: string) {
   const saved = useQueryClient().getQueryState(usageQuery.queryKey);
   return useQuery({
     queryKey: ['usage', cycleStart],
-    queryFn: () => api.get<CycleDetail>(`/v1/usage/cycles/${encodeURIComponent(cycleStart)}`),
+    queryFn: () => api('GET /v1/usage/cycles/:id', {params: {id: cycleStart}}),
     initialData:
       saved?.data?.plan?.cycleStart === cycleStart ? currentCycleOf(saved.data) : undefined,
     initialDataUpdatedAt: saved?.dataUpdatedAt,

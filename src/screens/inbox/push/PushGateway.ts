@@ -1,4 +1,4 @@
-import type {NoticeLink} from '../../../../common/notifications';
+import type {NoticeLink} from '#common/notifications';
 
 /** How notices reach the device. The inbox never depends on it. */
 export interface PushGateway {

@@ -1,10 +1,11 @@
 import {InfiniteQueryObserver, type QueryClient, QueryObserver} from '@tanstack/react-query';
-import {MINUTE} from '../../../../common/dates';
-import {isWanted, type NoticeLink, type Notification} from '../../../../common/notifications';
+import {MINUTE} from '#common/dates';
+import {isWanted, type NoticeLink, type Notification} from '#common/notifications';
 import {HOME_KEY} from '../../../api/queryCache';
 import type {Storage} from '../../../api/storage';
 import {reportError} from '../../../device/crashReports';
 import {deviceNotices} from '../../../device/notices';
+import {fills} from '../../../theme/tokens';
 import {inboxQuery, prefsQuery, remindersQuery} from '../api';
 import type {PushGateway} from './PushGateway';
 
@@ -78,7 +79,9 @@ export function createLocalGateway(client: QueryClient, storage: Storage): PushG
     register() {
       const onChange = () => inTurn(deliver);
       stops = [inbox.subscribe(onChange), prefs.subscribe(onChange), reminders.subscribe(onChange)];
-      return inTurn(() => deviceNotices.start(link => listener?.(link))).then(onChange);
+      return inTurn(() => deviceNotices.start(link => listener?.(link), fills.brand)).then(
+        onChange,
+      );
     },
     onMessage(next) {
       listener = next;

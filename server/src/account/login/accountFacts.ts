@@ -1,0 +1,11 @@
+import type {AccountFacts} from '#common/auth';
+import type {Reader} from '../../platform/db/database';
+import {findAccountByNumber} from '../records/lock';
+
+/** The account that has all three of the facts printed on its bill. */
+export async function findAccountByFacts(db: Reader, facts: AccountFacts) {
+  const account = await findAccountByNumber(db, facts.accountNumber);
+  return account?.zip === facts.zip && account.phoneLast4 === facts.phoneLast4
+    ? account
+    : undefined;
+}

@@ -1,0 +1,15 @@
+import type {Feature} from '../../platform/feature';
+import {countUnsent} from '../../platform/mail/queue';
+import {sendLane} from '../../platform/mail/sendLane';
+import {deviceRoutes} from './deviceRoutes';
+import {inboxRoutes} from './inboxRoutes';
+import {onMailboxRefusal} from './refusedMail';
+
+export const notifications: Feature = {
+  routes: [...inboxRoutes, ...deviceRoutes],
+  sweeps: {
+    sendEmails: sendLane('bulk', onMailboxRefusal),
+    sendUrgentEmails: sendLane('urgent', onMailboxRefusal),
+  },
+  gauges: {unsent_emails: {help: 'Emails waiting for the mail server.', read: countUnsent}},
+};

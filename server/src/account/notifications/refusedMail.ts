@@ -1,0 +1,18 @@
+import type {RefusalHandler} from '../../platform/mail/leases';
+import {lockAccount} from '../records/lock';
+import {findUserOfAccount} from '../records/users';
+import {notify} from './notify';
+
+/** All that follows from a mailbox's final refusal, in the transaction that drops the mail. */
+export const onMailboxRefusal: RefusalHandler = async (work, {accountId, recipient}) => {
+  const locked = await lockAccount(work, accountId);
+  if ((await findUserOfAccount(work.tx, accountId))?.email === recipient) {
+    await notify(locked, {
+      key: `mail-refused:${locked.today}`,
+      type: 'account',
+      title: 'We could not email you',
+      body: `Mail to ${recipient} was refused. Check the address in Profile.`,
+      link: {screen: 'Profile'},
+    });
+  }
+};

@@ -1,0 +1,17 @@
+import type {Feature} from '../../platform/feature';
+import {type AccessTokens, createAccessTokens} from './accessTokens';
+import {presentAccount} from './present';
+
+export const accountRecords: Feature = {
+  services: (settings, clock) => ({accessTokens: createAccessTokens(settings.TOKEN_SECRET, clock)}),
+  homeSections: {
+    account: {present: (_, {account}) => presentAccount(account)},
+    today: {present: (_, {today}) => today},
+  },
+};
+
+declare module '../../platform/services' {
+  interface Services {
+    accessTokens: AccessTokens;
+  }
+}

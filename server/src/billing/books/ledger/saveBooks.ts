@@ -1,0 +1,109 @@
+import {notifyAll} from '../../../account/notifications/notify';
+import type {AccountRow} from '../../../account/records/tables';
+import {alertOperator} from '../../../platform/alerts';
+import {differs, groupBy} from '../../../platform/collections';
+import {insertRows, replaceRows, updateRows} from '../../../platform/db/bulkWrites';
+import type {Tx} from '../../../platform/db/database';
+import {raise} from '../../../platform/feature';
+import type {Work, WorkWithEvents} from '../../../platform/services';
+import type {Books} from './books';
+import {deriveFigures} from './figures';
+import {outOfStepAlert} from './outOfStep';
+
+/** The rows that are not as they were read. */
+function changedRows<Row>(stored: Row[], current: Map<string, Row>): Row[] {
+  const unchanged = new Set(stored);
+  return [...current.values()].filter(row => !unchanged.has(row));
+}
+
+async function saveStatements(tx: Tx, all: Books[]): Promise<void> {
+  const stored = new Map(all.flatMap(books => books.stored.statements).map(row => [row.id, row]));
+  const changed = all.flatMap(books => changedRows(books.stored.statements, books.statements));
+  await insertRows(
+    tx,
+    'statements',
+    changed.filter(row => !stored.has(row.id)),
+  );
+  const edits = changed.flatMap(row => {
+    const before = stored.get(row.id);
+    const fields = Object.entries(row).filter(
+      ([field, value]) => before?.[field as 'id'] !== value,
+    );
+    return before && fields.length > 0 ? {...Object.fromEntries(fields), id: row.id} : [];
+  });
+  for (const alike of groupBy(edits, edit => Object.keys(edit).join()).values()) {
+    await updateRows(tx, 'statements', alike);
+  }
+}
+
+const COUNTED_COLUMNS = [
+  'accountId',
+  'reference',
+  'countedAs',
+  'description',
+  'amountCents',
+  'date',
+] as const;
+
+async function saveHeld(work: Work, {account, stored, held}: Books): Promise<void> {
+  for (const {id} of stored.held.filter(row => held.get(row.recordKey) !== row)) {
+    await work.tx.deleteFrom('held_records').where('id', '=', id).execute();
+  }
+  const added = changedRows(stored.held, held);
+  await insertRows(work.tx, 'held_records', added);
+  const [first, ...others] = added.filter(row => row.status === 'held');
+  if (first) {
+    await alertOperator(work, {
+      kind: 'held_record',
+      key: first.id,
+      accountNumber: account.accountNumber,
+      message: `${others.length > 0 ? `${others.length + 1} records are held. The first` : 'A record is held'}: ${first.message}`,
+    });
+  }
+}
+
+/** The one way that a balance changes. The accounts must be locked, and their books read since. */
+export async function saveBooks(work: WorkWithEvents, all: Books[]): Promise<void> {
+  const {tx, now, isNightlyLoad} = work;
+  const accounts: (Partial<AccountRow> & {id: string})[] = [];
+  for (const books of all) {
+    const {account} = books;
+    const {figures, latestBill} = deriveFigures(books);
+    const awaitsLoad = isNightlyLoad && (figures.outOfStepCents || account.reviewAt !== null);
+    const changes = {...figures, reviewAt: awaitsLoad ? (account.reviewAt ?? now) : null};
+    if (differs(account, changes)) {
+      accounts.push({id: account.id, ...changes});
+      Object.assign(account, changes);
+    }
+    if (latestBill && figures.outOfStepCents && !isNightlyLoad) {
+      await alertOperator(work, outOfStepAlert(account, latestBill, figures.outOfStepCents));
+    }
+    await saveHeld(work, books);
+  }
+  await insertRows(
+    tx,
+    'ledger',
+    all.flatMap(books => books.ledger.slice(books.stored.ledger.length)),
+  );
+  await saveStatements(tx, all);
+  await replaceRows(
+    tx,
+    'counted_records',
+    [...COUNTED_COLUMNS],
+    all
+      .flatMap(books => changedRows(books.stored.counted, books.counted))
+      .flatMap(row => COUNTED_COLUMNS.map(column => row[column])),
+  );
+  await updateRows(tx, 'accounts', accounts);
+  await notifyAll(
+    work,
+    all.flatMap(({account, notices}) => notices.map(notice => ({account, notice}))),
+  );
+  await raise('booksChanged', work, all);
+}
+
+declare module '../../../platform/feature' {
+  interface Events {
+    booksChanged(work: WorkWithEvents, all: Books[]): Promise<void>;
+  }
+}

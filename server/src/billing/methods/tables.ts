@@ -1,0 +1,56 @@
+import type {CardForm, PaymentMethod} from '#common/cards';
+import type {LockedAccount} from '../../account/records/lock';
+
+export interface CardRow {
+  id: string;
+  accountId: string;
+  type: PaymentMethod['type'];
+  /** 1 to 3 while saved, and unique within the account, so there is never a fourth. */
+  slot: number | null;
+  /** `once` is entered for one payment. `retired` waits to be removed at the processor. */
+  standing: 'saved' | 'once' | 'retired';
+  customerId: string;
+  providerCardId: string;
+  brand: string;
+  last4: string;
+  expMonth: number;
+  expYear: number;
+  isDefault: number;
+  createdAt: number;
+  removeAt: number | null;
+  /** When to warn that the default card is about to expire. */
+  remindAt: number | null;
+}
+
+export interface CardFormRow {
+  /** The processor's ID for the form. */
+  id: string;
+  accountId: string;
+  customerId: string;
+  save: number;
+  link: string;
+  status: CardForm['status'];
+  methodId: string | null;
+  failureReason: string | null;
+  createdAt: number;
+  checkAt: number | null;
+}
+
+declare module '../../platform/db/tables' {
+  interface Tables {
+    payment_methods: CardRow;
+    card_forms: CardFormRow;
+  }
+}
+
+declare module '../../platform/feature' {
+  interface Feature {
+    /** Whether a retired method must stay at the processor a while longer. */
+    stillNeedsMethod?(locked: LockedAccount, methodId: string): Promise<boolean>;
+  }
+
+  interface Events {
+    /** `fate` completes a sentence about it, such as "was deleted". */
+    methodRemoved(locked: LockedAccount, method: CardRow, fate: string): Promise<void>;
+  }
+}

@@ -1,0 +1,159 @@
+import {cardExpiry, cardName, firstOfExpiryMonth, isExpired, MAX_SAVED_CARDS} from '#common/cards';
+import {HOUR} from '#common/dates';
+import {morningOf} from '../../account/notifications/daytime';
+import type {LockedAccount} from '../../account/records/lock';
+import type {Reader} from '../../platform/db/database';
+import {raise} from '../../platform/feature';
+import {Problem} from '../../platform/http/problem';
+import {newId} from '../../platform/ids';
+import type {ProcessorCard} from '../processor/cardProcessor';
+import type {CardFormRow, CardRow} from './tables';
+
+const SLOTS = Array.from({length: MAX_SAVED_CARDS}, (_, index) => index + 1);
+const UNUSED_CARD_LIFETIME = HOUR;
+
+/** Newest first. */
+export const savedCards = (db: Reader, accountId: string) =>
+  db
+    .selectFrom('payment_methods')
+    .selectAll()
+    .where('accountId', '=', accountId)
+    .where('standing', '=', 'saved')
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .execute();
+
+/** A card of this account that has not been deleted or used up. */
+export const findCard = (db: Reader, accountId: string, id: string) =>
+  db
+    .selectFrom('payment_methods')
+    .selectAll()
+    .where('id', '=', id)
+    .where('accountId', '=', accountId)
+    .where('standing', '!=', 'retired')
+    .executeTakeFirst();
+
+export function requireCard(card: CardRow | undefined): CardRow {
+  if (!card) {
+    throw new Problem(404, 'not_found', 'That card is no longer on your account.', {
+      failureCode: 'card_gone',
+    });
+  }
+  return card;
+}
+
+export async function requireSavedCard({tx, account}: LockedAccount, id: string) {
+  const card = await findCard(tx, account.id, id);
+  return requireCard(card?.standing === 'saved' ? card : undefined);
+}
+
+export function requireUnexpired(card: CardRow, {today}: LockedAccount): CardRow {
+  if (isExpired(card, today)) {
+    throw new Problem(
+      422,
+      'card_expired',
+      `${cardName(card)} expired in ${cardExpiry(card)}. Choose another card.`,
+    );
+  }
+  return card;
+}
+
+export async function makeDefault({tx, account}: LockedAccount, card: CardRow): Promise<void> {
+  const update = tx.updateTable('payment_methods');
+  await update.set({isDefault: 0, remindAt: null}).where('accountId', '=', account.id).execute();
+  await update
+    .set({isDefault: 1, remindAt: morningOf(firstOfExpiryMonth(card), account.timeZone)})
+    .where('id', '=', card.id)
+    .execute();
+}
+
+/** Takes a card out of use. A sweep removes it at the processor once no payment needs it. */
+export async function retireCard(
+  locked: LockedAccount,
+  card: CardRow,
+  fate = 'was deleted',
+): Promise<void> {
+  const {tx, account, now} = locked;
+  await raise('methodRemoved', locked, card, fate);
+  await tx
+    .updateTable('payment_methods')
+    .set({standing: 'retired', slot: null, isDefault: 0, removeAt: now, remindAt: null})
+    .where('id', '=', card.id)
+    .execute();
+  const others = card.isDefault ? await savedCards(tx, account.id) : [];
+  const newest = others.find(other => !isExpired(other, locked.today)) ?? others[0];
+  if (newest) {
+    await makeDefault(locked, newest);
+  }
+}
+
+async function placeFor(
+  {tx, account, now, today}: LockedAccount,
+  form: CardFormRow,
+  taken: ProcessorCard,
+  known?: CardRow,
+) {
+  const nowhere = {standing: 'retired' as const, slot: null, removeAt: now};
+  if (isExpired(taken, today)) {
+    return nowhere;
+  }
+  if (!form.save) {
+    return {standing: 'once' as const, slot: null, removeAt: now + UNUSED_CARD_LIFETIME};
+  }
+  const filled = (await savedCards(tx, account.id)).map(card => card.slot);
+  const slot = known?.slot ?? SLOTS.find(each => !filled.includes(each));
+  return slot ? {standing: 'saved' as const, slot, removeAt: null} : nowhere;
+}
+
+/**
+ * Stores the card that a form took. A new one comes back `retired` when it has expired or there
+ * was no room for it. A past expiry never changes a card that we have.
+ */
+export async function acceptCard(locked: LockedAccount, form: CardFormRow, taken: ProcessorCard) {
+  const {tx, account, now} = locked;
+  const known = await tx
+    .selectFrom('payment_methods')
+    .selectAll()
+    .where('accountId', '=', account.id)
+    .where('providerCardId', '=', taken.providerCardId)
+    .executeTakeFirst();
+  if (known && isExpired(taken, locked.today)) {
+    return known;
+  }
+  const card: CardRow = {
+    id: known?.id ?? newId(),
+    accountId: account.id,
+    type: 'card',
+    customerId: form.customerId,
+    isDefault: known?.isDefault ?? 0,
+    createdAt: known?.standing === 'saved' ? known.createdAt : now,
+    remindAt: null,
+    ...taken,
+    ...(await placeFor(locked, form, taken, known)),
+  };
+  await (known
+    ? tx.updateTable('payment_methods').set(card).where('id', '=', card.id).execute()
+    : tx.insertInto('payment_methods').values(card).execute());
+
+  const usual = (await savedCards(tx, account.id)).find(each => each.isDefault);
+  const replacesDefault = !usual || usual.id === card.id || isExpired(usual, locked.today);
+  if (card.standing === 'saved' && replacesDefault) {
+    await makeDefault(locked, card);
+  }
+  return card;
+}
+
+export async function retireAllCards(locked: LockedAccount): Promise<void> {
+  const {tx, account} = locked;
+  const cards = await tx
+    .selectFrom('payment_methods')
+    .selectAll()
+    .where('accountId', '=', account.id)
+    .where('standing', '!=', 'retired')
+    .execute();
+  for (const card of cards) {
+    await retireCard(locked, {...card, isDefault: 0});
+  }
+  // A form that is still open may yet take a card, which must not be saved for the next login.
+  await tx.updateTable('card_forms').set({save: 0}).where('accountId', '=', account.id).execute();
+}

@@ -1,0 +1,99 @@
+import {SECOND} from '#common/dates';
+import {formatBalance, formatMoney} from '#common/money';
+import type {PaymentRequest} from '#common/payments';
+import type {LockedAccount} from '../../account/records/lock';
+import {requireActive} from '../../account/records/subscriber';
+import {Problem} from '../../platform/http/problem';
+import {newId, randomCode} from '../../platform/ids';
+import {findCard, requireCard, requireUnexpired, retireCard} from '../methods/wallet';
+import {processorIdFor} from '../processor/hyperswitch';
+import {findPaymentBy, presentPayment} from './read';
+import type {PaymentRow} from './tables';
+
+/** Long enough for the request that began a payment to hear from the processor first. */
+const FIRST_CHECK_DELAY = 5 * SECOND;
+
+const newConfirmationId = () => [4, 4, 2].map(length => randomCode(length)).join('-');
+
+const UNSETTLED = {
+  status: 'pending',
+  failureCode: null,
+  failureReason: null,
+  failedAt: null,
+  billDueDate: null,
+  appliedTo: null,
+  balanceAfterCents: null,
+  reversedCents: 0,
+  stuckSince: null,
+  settledAt: null,
+  recheckUntil: null,
+} as const;
+
+export const newPaymentRow = (
+  facts: Omit<PaymentRow, keyof typeof UNSETTLED | 'pendingAccountId' | 'lastSentAt' | 'checkAt'>,
+): PaymentRow => ({
+  ...facts,
+  ...UNSETTLED,
+  pendingAccountId: facts.accountId,
+  lastSentAt: facts.createdAt,
+  checkAt: facts.createdAt + FIRST_CHECK_DELAY,
+});
+
+/** A key names one attempt: the same request gets its payment, and any other is refused. */
+export function requireSameAttempt(earlier: PaymentRow, request: PaymentRequest): PaymentRow {
+  if (earlier.amountCents !== request.amountCents || earlier.methodId !== request.methodId) {
+    throw new Problem(
+      409,
+      'idempotency_key_reused',
+      'That payment attempt was made with another amount or card. Nothing more was charged.',
+    );
+  }
+  return earlier;
+}
+
+/** Records a pending payment with the processor's ID for it. The caller then sends it. */
+export async function beginPayment(
+  locked: LockedAccount,
+  {seenBalanceCents, ...request}: PaymentRequest,
+  origin: PaymentRow['origin'] = 'manual',
+): Promise<PaymentRow> {
+  const {tx, account, now} = requireActive(locked);
+  const card = requireCard(await findCard(tx, account.id, request.methodId));
+  const pending = await findPaymentBy(tx, 'pendingAccountId', account.id);
+  if (pending) {
+    throw new Problem(
+      409,
+      'payment_pending',
+      `A payment of ${formatMoney(pending.amountCents)} is still being processed. Nothing more was charged.`,
+      {payment: presentPayment(pending, account.timeZone)},
+    );
+  }
+  if (account.balanceCents < (seenBalanceCents ?? -Infinity)) {
+    throw new Problem(
+      409,
+      'balance_changed',
+      `Your balance has just changed to ${formatBalance(account.balanceCents)}, so this payment was not made.`,
+      {balanceCents: account.balanceCents},
+    );
+  }
+  requireUnexpired(card, locked);
+  const payment = newPaymentRow({
+    ...request,
+    id: newId(),
+    accountId: account.id,
+    customerId: card.customerId,
+    providerCardId: card.providerCardId,
+    brand: card.brand,
+    last4: card.last4,
+    providerPaymentId: processorIdFor(`${account.id} ${request.idempotencyKey}`),
+    confirmationId: newConfirmationId(),
+    origin,
+    balanceBeforeCents: account.balanceCents,
+    createdAt: now,
+  });
+  await tx.insertInto('payments').values(payment).execute();
+  if (card.standing === 'once') {
+    await retireCard(locked, card);
+  }
+  return payment;
+}

@@ -1,0 +1,147 @@
+// Brings a payment in line with the processor, whether a reply, a webhook or the sweep asks.
+import {HOUR, MINUTE, SECOND} from '#common/dates';
+import type {Reader} from '../../platform/db/database';
+import type {Services} from '../../platform/services';
+import {backOff, sweepDueRows} from '../../platform/sweeps/sweep';
+import {
+  type ChargeLabel,
+  chargeLabelSchema,
+  type ProcessorRecord,
+  type ProcessorServices,
+} from '../processor/cardProcessor';
+import {describeTrouble} from '../processor/hyperswitchCalls';
+import {markProcessorDown} from '../processor/state';
+import {applyRecord} from './applyRecord';
+import {mayCollect} from './readBack';
+import {RESEND_PERIOD} from './result';
+import type {PaymentRow} from './tables';
+
+const STUCK_LIMIT = 5 * MINUTE;
+
+export async function retrievePayment(services: ProcessorServices, payment: PaymentRow) {
+  const {processor, clock} = services;
+  const askedAt = clock();
+  let record = await processor.retrieve(payment.providerPaymentId);
+  if (record.state === 'untried') {
+    await processor.cancel(payment.providerPaymentId, 'untried');
+    record = await processor.retrieve(payment.providerPaymentId);
+  }
+  return {record, payment: await applyRecord(services, payment, record, askedAt)};
+}
+
+async function labelOf(db: Reader, payment: PaymentRow): Promise<ChargeLabel> {
+  const owner = await db
+    .selectFrom(['accounts', 'processor_state'])
+    .select(['accountNumber', 'installationId'])
+    .where('accounts.id', '=', payment.accountId)
+    .executeTakeFirstOrThrow();
+  return chargeLabelSchema.parse({...payment, ...owner, paymentId: payment.id});
+}
+
+/** Sends the charge. An error or a timeout settles nothing, and leaves the payment pending. */
+export async function sendPayment(
+  services: ProcessorServices,
+  payment: PaymentRow,
+): Promise<PaymentRow> {
+  const {processor, db, log, clock} = services;
+  const label = await labelOf(db.read, payment);
+  try {
+    const record = await processor.charge({...payment, label}).catch(err => {
+      log.warn({err, paymentId: payment.id}, 'a charge had no clear reply');
+      return null;
+    });
+    if (record?.state === 'unsent') {
+      await markProcessorDown(services, record.cause);
+    }
+    return record
+      ? await applyRecord(services, payment, record, clock())
+      : (await retrievePayment(services, payment)).payment;
+  } catch (err) {
+    log.warn({err, paymentId: payment.id}, 'a payment stays pending');
+    await markProcessorDown(services, describeTrouble(err));
+    return payment;
+  }
+}
+
+/** Changes a payment only if no one has settled it, and says whether it did. */
+async function updateUnlessSettled(
+  {db}: ProcessorServices,
+  payment: PaymentRow,
+  changes: Partial<PaymentRow>,
+) {
+  const result = await db.write(tx =>
+    tx
+      .updateTable('payments')
+      .set(changes)
+      .where('id', '=', payment.id)
+      .where('status', '=', payment.status)
+      .where('checkAt', 'is not', null)
+      .executeTakeFirst(),
+  );
+  return result.numUpdatedRows > 0;
+}
+
+/** A charge goes out again only on the terms that it was begun on. */
+async function isStillWanted(services: Services, payment: PaymentRow): Promise<boolean> {
+  const {db, clock} = services;
+  if (!(await mayCollect(services))) {
+    return false;
+  }
+  const account = await db.read
+    .selectFrom('accounts')
+    .select(['balanceCents', 'autopayId'])
+    .where('id', '=', payment.accountId)
+    .executeTakeFirstOrThrow();
+  return (
+    payment.status === 'pending' &&
+    clock() < payment.createdAt + RESEND_PERIOD &&
+    account.balanceCents >= (payment.balanceBeforeCents ?? -Infinity) &&
+    (payment.origin !== 'autopay' || account.autopayId !== null)
+  );
+}
+
+async function resendOrCancel(services: Services, payment: PaymentRow, record: ProcessorRecord) {
+  const now = services.clock();
+  if (record.state === 'unknown' && (await isStillWanted(services, payment))) {
+    // Written first, so that no process gives up on a charge that is on its way.
+    if (await updateUnlessSettled(services, payment, {lastSentAt: now})) {
+      await sendPayment(services, payment);
+    }
+  } else if (record.state === 'waiting' && payment.stuckSince === null) {
+    await updateUnlessSettled(services, payment, {stuckSince: now});
+  } else if (record.state === 'waiting' && now >= Number(payment.stuckSince) + STUCK_LIMIT) {
+    await services.processor.cancel(payment.providerPaymentId, 'abandoned');
+    await retrievePayment(services, payment);
+  }
+}
+
+/** Rechecks end only on an answer, so an outage cannot run the week out. */
+function nextCheck(payment: PaymentRow, now: number, wasAnswered: boolean): number | null {
+  if (payment.status === 'pending') {
+    return backOff(now, payment.createdAt, 2 * SECOND, MINUTE);
+  }
+  return payment.recheckUntil && (now < payment.recheckUntil || !wasAnswered)
+    ? backOff(now, payment.settledAt ?? now, MINUTE, 6 * HOUR)
+    : null;
+}
+
+export const unsettledPayments = sweepDueRows({
+  table: 'payments',
+  dueAt: 'checkAt',
+  concurrency: 16,
+  async work(services, due) {
+    let payment: PaymentRow = due;
+    let wasAnswered = false;
+    try {
+      const retrieved = await retrievePayment(services, due);
+      payment = retrieved.payment;
+      wasAnswered = true;
+      await resendOrCancel(services, payment, retrieved.record);
+    } catch (err) {
+      // Someone may be watching this payment, so it is not left to wait out its lease.
+      services.log.warn({err, paymentId: due.id}, 'a payment could not be checked');
+    }
+    const checkAt = nextCheck(payment, services.clock(), wasAnswered);
+    await updateUnlessSettled(services, payment, {checkAt});
+  },
+});

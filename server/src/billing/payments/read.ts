@@ -1,0 +1,42 @@
+import type {Payment} from '#common/payments';
+import type {Reader} from '../../platform/db/database';
+import {serviceTime} from '../../platform/time';
+import type {PaymentRow} from './tables';
+
+export const findPaymentBy = (
+  db: Reader,
+  column: 'id' | 'providerPaymentId' | 'pendingAccountId',
+  value: string,
+) => db.selectFrom('payments').selectAll().where(column, '=', value).executeTakeFirst();
+
+export const readPayment = (db: Reader, id: string) =>
+  db.selectFrom('payments').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+
+export const findPaymentByKey = (db: Reader, accountId: string, idempotencyKey: string) =>
+  db
+    .selectFrom('payments')
+    .selectAll()
+    .where('accountId', '=', accountId)
+    .where('idempotencyKey', '=', idempotencyKey)
+    .executeTakeFirst();
+
+export function presentPayment(row: PaymentRow, timeZone: string): Payment {
+  return {
+    id: row.id,
+    accountId: row.accountId,
+    amountCents: row.amountCents,
+    methodId: row.methodId,
+    card: {brand: row.brand, last4: row.last4},
+    status: row.status,
+    origin: row.origin,
+    providerPaymentId: row.providerPaymentId,
+    idempotencyKey: row.idempotencyKey,
+    confirmationId: row.confirmationId,
+    createdAt: serviceTime(row.createdAt, timeZone),
+    failureCode: row.failureCode,
+    failureReason: row.failureReason,
+    appliedTo: row.appliedTo,
+    balanceAfterCents: row.balanceAfterCents,
+    reversedCents: row.reversedCents,
+  };
+}

@@ -1,0 +1,13 @@
+import {z} from 'zod';
+import {requiredSetting, type SettingsOf, webAddressSetting} from '../../platform/settings';
+
+export const processorSettings = {
+  PAYMENTS_URL: webAddressSetting,
+  PAYMENTS_API_KEY: requiredSetting,
+  PAYMENTS_WEBHOOK_KEY: requiredSetting,
+  PAYMENTS_PROFILE_ID: z.string().optional(),
+};
+
+declare module '../../platform/settings' {
+  interface Settings extends SettingsOf<typeof processorSettings> {}
+}

@@ -1,9 +1,0 @@
-import {sumCents} from '../../../common/money';
-import type {LedgerRow} from './tables';
-
-export const totalOf = (entries: {amountCents: number}[]) =>
-  sumCents(entries, entry => entry.amountCents);
-
-/** The entry that takes an adjustment off because a bill now has it as a line, or puts it back. */
-export const isMoveToBill = (entry: LedgerRow) =>
-  entry.kind === 'adjustment' && entry.reverses !== null;

@@ -1,7 +1,0 @@
-import {sql} from 'kysely';
-import type {HomeSection} from '../home/section';
-
-export const unreadSection: HomeSection<number> = {
-  column: sql`(select count(*) from notifications n where n.userId = users.id and n.isRead = 0)`,
-  present: count => Number(count),
-};

@@ -1,0 +1,36 @@
+import Papa from 'papaparse';
+import {formatMoney} from '#common/money';
+import {columnName} from '../csv/columns';
+import type {ExportKind} from './kind';
+
+function stringify(rows: unknown[][]): string {
+  const options = {
+    // The library's own pattern lets through a formula that has a line break.
+    escapeFormulae: /^[=+\-@\t\r]/,
+    // A spreadsheet set to semicolons or tabs would start a new cell at one.
+    quotes: (value: unknown) => /[;\t]/.test(String(value)),
+  };
+  return rows.map(row => `${Papa.unparse([row], options)}\n`).join('');
+}
+
+const fieldsOf = (kind: ExportKind) => [
+  'id',
+  'accountNumber',
+  'createdAt',
+  ...Object.keys(kind.fields),
+];
+
+export const csvHeader = (kind: ExportKind) =>
+  stringify([fieldsOf(kind).map(field => columnName(field.replace(/Cents$/, '')))]);
+
+/** Money is in dollars, as in imports. Text that a spreadsheet would run gains an apostrophe. */
+export const csvRows = (kind: ExportKind, items: Record<string, unknown>[]) =>
+  stringify(
+    items.map(item =>
+      fieldsOf(kind).map(field =>
+        field.endsWith('Cents')
+          ? formatMoney(Number(item[field])).replace(/[$,]/g, '')
+          : item[field],
+      ),
+    ),
+  );

@@ -1,0 +1,98 @@
+import {setImmediate} from 'node:timers/promises';
+import {SECOND} from '#common/dates';
+import {perServer} from '../services';
+import type {Sweep} from '../sweeps/sweep';
+import {attempt} from './attempt';
+import {
+  type Attempted,
+  findDue,
+  lease,
+  recordOutcomes,
+  type RefusalHandler,
+  renewLeases,
+} from './leases';
+import type {EmailRow, Lane} from './queue';
+import {CONNECTIONS} from './transport';
+
+/** A blocked lane waits this long, or a wrong password would be tried once for every mail. */
+const REST: Record<Lane, number> = {urgent: 5 * SECOND, bulk: 15 * SECOND};
+const SHUTDOWN_GRACE = 10 * SECOND;
+
+/**
+ * Sends a lane's due mail. Only what is on a connection is leased, and its lease is renewed for
+ * as long as the server takes. Meanwhile the other connections go on taking new mail.
+ */
+export function sendLane(lane: Lane, onRefusal: RefusalHandler): Sweep {
+  const stateOf = perServer(() => ({blockedAt: 0}));
+
+  return async (services, stopping) => {
+    const {db, clock, log} = services;
+    const state = stateOf(services);
+    const held = new Map<string, AbortController>();
+    const attempted: Attempted[] = [];
+    let wake = () => {};
+    let giveUpAt = Infinity;
+
+    async function send(email: EmailRow) {
+      const giveUp = new AbortController();
+      held.set(email.id, giveUp);
+      const outcome = await attempt(services, email, giveUp);
+      if (outcome === 'mail_blocked') {
+        state.blockedAt = clock();
+      }
+      attempted.push({email, outcome});
+      wake();
+    }
+
+    /** Records, renews and leases in one transaction. Says whether any work may be left. */
+    async function recordAndLease(): Promise<boolean> {
+      const finished = [...attempted];
+      const mayStart = !stopping.aborted && Math.abs(clock() - state.blockedAt) >= REST[lane];
+      const room = CONNECTIONS[lane] - held.size + finished.length;
+      const due = mayStart ? await findDue(services, lane, room) : [];
+      if (due.length + held.size === 0) {
+        return false;
+      }
+      const leased = await db.write(async tx => {
+        const work = {tx, now: clock(), features: services.features};
+        await renewLeases(work, [...held.keys()]);
+        await recordOutcomes(work, finished, onRefusal);
+        return lease(work, due);
+      });
+      attempted.splice(0, finished.length).forEach(({email}) => held.delete(email.id));
+      leased.forEach(send);
+      return true;
+    }
+
+    /** Forgetting what was sent because the database is away would send it again. */
+    function keepHolding(err: unknown): boolean {
+      if (held.size === 0 || performance.now() > giveUpAt) {
+        throw err;
+      }
+      log.warn({err}, 'sent mail is not yet recorded');
+      return true;
+    }
+
+    async function nextOutcomeOrSecond() {
+      const timer = setTimeout(() => wake(), SECOND);
+      await new Promise<void>(resolve => (wake = resolve));
+      clearTimeout(timer);
+    }
+
+    while (
+      await recordAndLease().catch(err => nextOutcomeOrSecond().then(() => keepHolding(err)))
+    ) {
+      if (held.size > 0 && attempted.length === 0) {
+        await nextOutcomeOrSecond();
+      }
+      // Lets requests in, and lets replies that came together share a turn.
+      await setImmediate();
+      if (stopping.aborted) {
+        giveUpAt = Math.min(giveUpAt, performance.now() + SHUTDOWN_GRACE);
+      }
+      if (performance.now() > giveUpAt) {
+        held.forEach(giveUp => giveUp.abort());
+      }
+    }
+  };
+}

@@ -1,0 +1,95 @@
+import {type Selectable, sql} from 'kysely';
+import pMap from 'p-map';
+import {SECOND} from '#common/dates';
+import type {Tables} from '../db/tables';
+import type {Services} from '../services';
+
+/** Timed work. It may run twice, in several processes at once, and long after it was due. */
+export type Sweep = (services: Services, stopping: AbortSignal) => Promise<void>;
+
+type TableWithId = {
+  [Name in keyof Tables]: Tables[Name] extends {id: string} ? Name : never;
+}[keyof Tables];
+
+interface DueRows<Table extends TableWithId> {
+  table: Table;
+  /** An indexed instant. `work` sets it to the row's next turn, or to null. */
+  dueAt: keyof Tables[Table] & string;
+  /** How many rows are worked on at once. Raise it for work that waits on the network. */
+  concurrency?: number;
+  /** A row that `work` leaves alone, by a fault or a kill, is taken again after this long. */
+  leaseMs?: number;
+  work(services: Services, row: Selectable<Tables[Table]>): Promise<void>;
+}
+
+/** A sweep that leases each due row to one process and hands it to `work`. */
+export function sweepDueRows<Table extends TableWithId>(rule: DueRows<Table>): Sweep {
+  type Row = Selectable<Tables[Table]> & {id: string};
+  const {concurrency = 4, leaseMs = 30 * SECOND} = rule;
+  const batchSize = concurrency * 8;
+  // The query builder cannot check names that come from a type parameter.
+  const table = rule.table as 'payments';
+  const dueAt = rule.dueAt as 'checkAt';
+
+  async function lease({db, clock}: Services, rows: Row[]): Promise<Row[]> {
+    return db.write(async tx => {
+      const leased: Row[] = [];
+      for (const row of rows) {
+        const result = await tx
+          .updateTable(table)
+          .set(dueAt, clock() + leaseMs)
+          .where('id', '=', row.id)
+          .where(dueAt, '=', sql.val(row[rule.dueAt as keyof Row] as number))
+          .executeTakeFirst();
+        if (result.numUpdatedRows > 0) {
+          leased.push(row);
+        }
+      }
+      return leased;
+    });
+  }
+
+  return async (services, stopping) => {
+    const startedAt = services.clock();
+    while (!stopping.aborted) {
+      const due = (await services.db.read
+        .selectFrom(table)
+        .selectAll()
+        .where(dueAt, '<=', startedAt)
+        .orderBy(dueAt)
+        .limit(batchSize)
+        .execute()) as unknown as Row[];
+      if (due.length === 0) {
+        return;
+      }
+      const workOn = async (row: Row) => {
+        // SQLite answers without yielding, so a long sweep must let requests in.
+        await new Promise(setImmediate);
+        await rule
+          .work(services, row)
+          .catch(err => services.log.warn({err, table, id: row.id}, 'timed work will be retried'));
+      };
+      await pMap(await lease(services, due), workOn, {concurrency});
+      if (due.length < batchSize) {
+        return;
+      }
+    }
+  };
+}
+
+/** When to look again at something that began at `since`: often at first, then less. */
+export function backOff(now: number, since: number, minMs: number, maxMs: number): number {
+  return now + Math.round(Math.min(Math.max((now - since) / 4, minMs), maxMs));
+}
+
+/** Limits a housekeeping sweep to one run in each `intervalMs` for this process. */
+export function atMostEvery(intervalMs: number, sweep: Sweep): Sweep {
+  const lastRuns = new WeakMap<Services, number>();
+  return async (services, stopping) => {
+    const now = services.clock();
+    if (Math.abs(now - (lastRuns.get(services) ?? 0)) >= intervalMs) {
+      lastRuns.set(services, now);
+      await sweep(services, stopping);
+    }
+  };
+}

@@ -1,0 +1,26 @@
+import type {Spool} from '../../../platform/csv/spool';
+import type {Progress} from '../progress';
+import {isMoneyKind, type LeftOut} from './leftOut';
+import type {MappedKind} from './mapping';
+import type {NightFile} from './report';
+
+/** One file's rows of one kind. */
+export type Feed = MappedKind & {file: NightFile};
+
+/** What the stages of one load share. */
+export interface Night {
+  files: NightFile[];
+  spool: Spool<Feed>;
+  leftOut: LeftOut;
+  /** The accounts that had rows of money left out. */
+  missingMoney: Set<string>;
+  progress: Progress;
+}
+
+/** Sends rows to their file's rejects. A row whose account cannot be read has no `key`. */
+export function rejectRows(night: Night, feed: Feed, rows: {line: number}[], key?: string): void {
+  rows.forEach(({line}) => feed.file.rejectedLines.add(line));
+  if (key && isMoneyKind(feed.kindName)) {
+    night.missingMoney.add(key);
+  }
+}

@@ -1,0 +1,54 @@
+import {createReadStream} from 'node:fs';
+import {FaultyFile, refuseFile} from '../../../platform/csv/faults';
+import {readRows} from '../../../platform/csv/readRows';
+import {fileTooLarge, MAX_FILE_BYTES} from '../../../platform/csv/records';
+import {requireFewRows} from '../../../platform/csv/spool';
+import {hasChanged} from './folder';
+import {type Feed, type Night, rejectRows} from './night';
+import {addFaults, newFileReport, type NightFile} from './report';
+
+/** Spools a file's sound rows, and returns the others. */
+async function spoolRows({spool, progress}: Night, file: NightFile) {
+  if (file.stats.size > MAX_FILE_BYTES) {
+    refuseFile(1, fileTooLarge().message);
+  }
+  const layout = {...file.rule, parts: file.rule.parts.map((part): Feed => ({...part, file}))};
+  const faulty: {feed: Feed; line: number; key?: string}[] = [];
+  // Counted now, since the spool would find out only once other accounts had been written.
+  const counts = new Map<string, number>();
+  const read = await readRows(createReadStream(file.path), layout, ({part, row, faults}) => {
+    const key = row[part.groupBy] as string;
+    if (faults) {
+      addFaults(file.report, faults);
+      faulty.push({feed: part, line: row.line, key});
+      return;
+    }
+    const count = (counts.get(key) ?? 0) + 1;
+    requireFewRows(key, count, row.line);
+    counts.set(key, count);
+    spool.add(part, row);
+    progress.rows += 1;
+  });
+  Object.assign(file.report, read);
+  return faulty;
+}
+
+/** Reads one file into the night. It may turn out faulty as a whole, or not yet finished. */
+export async function readNightFile(night: Night, file: NightFile): Promise<void> {
+  const result = await spoolRows(night, file).catch((error: Error) => error);
+  if (await hasChanged(file)) {
+    file.report = newFileReport(file.name, 'unfinished');
+  } else if (Array.isArray(result)) {
+    for (const {feed, line, key} of result) {
+      rejectRows(night, feed, [{line}], key);
+      if (key) {
+        night.leftOut.add(key, feed.kindName);
+      }
+    }
+  } else if (result instanceof FaultyFile) {
+    file.report = newFileReport(file.name, 'faulty');
+    addFaults(file.report, result.faults);
+  } else {
+    throw result;
+  }
+}

@@ -1,0 +1,44 @@
+import {appointmentSchema} from '#common/appointments';
+import {appRoute} from '#common/appRoutes';
+import {referenceField} from '#common/fields';
+import {withAccountNumber} from '../../account/records/lock';
+import {byAccountNumber} from '../../account/records/params';
+import type {Feature} from '../../platform/feature';
+import {route} from '../../platform/http/route';
+import {appointmentsImport} from './appointmentsImport';
+import {nextAppointmentSection} from './homeSection';
+import {appointmentInputSchema, putAppointment} from './putAppointment';
+import {presentAppointment, upcomingAppointments} from './read';
+import {appointmentReminders, comingAppointmentNotices} from './reminders';
+
+export const appointments: Feature = {
+  routes: [
+    route({
+      ...appRoute('GET /v1/appointments'),
+      summary: 'Upcoming appointments, soonest first',
+      access: 'subscriber',
+      handle: async ({caller}, {db}) => ({
+        items: (await upcomingAppointments(db.read, caller)).map(row =>
+          presentAppointment(row, caller.account.timeZone),
+        ),
+      }),
+    }),
+    route({
+      method: 'put',
+      path: '/admin/v1/accounts/:number/appointments/:reference',
+      summary: 'Book, move or update an appointment',
+      access: 'admin',
+      params: byAccountNumber.extend({reference: referenceField}),
+      body: appointmentInputSchema,
+      reply: appointmentSchema,
+      handle: ({params, body}, services) =>
+        withAccountNumber(services, params.number, locked =>
+          putAppointment(locked, params.reference, body),
+        ),
+    }),
+  ],
+  sweeps: {appointmentReminders},
+  imports: {appointments: appointmentsImport},
+  homeSections: {nextAppointment: nextAppointmentSection},
+  comingReminders: comingAppointmentNotices,
+};

@@ -1,0 +1,19 @@
+import {type CycleSummary, levelOf, percentUsed} from '#common/usage';
+import type {CycleRow} from './tables';
+
+export function summarizeCycle(row: CycleRow): CycleSummary {
+  const {name, downMbps, upMbps, allowanceGb, cycleStart, cycleEnd, reportedDays} = row;
+  const percent = percentUsed(row.usedHundredths, allowanceGb);
+  return {
+    name,
+    downMbps,
+    upMbps,
+    allowanceGb,
+    cycleStart,
+    cycleEnd,
+    reportedDays,
+    usedGb: row.usedHundredths / 100,
+    percent,
+    level: levelOf(percent),
+  };
+}

@@ -1,0 +1,62 @@
+import {type ComponentType, useEffect, useReducer, useState} from 'react';
+import {useAccountBlock} from '../api/home';
+import {Screen} from '../components/frame/Screen';
+import {LoadingView} from '../components/states/StateViews';
+import type {RouteName, RouteProps} from '../navigation/routes';
+import {BlockedNotice} from '../screens/access/BlockedNotice';
+import {HomeScreen} from '../screens/home/HomeScreen';
+import {screens} from './domains';
+
+type AnyScreen = ComponentType<RouteProps<RouteName>>;
+
+const loaded = new Map<RouteName, AnyScreen>([['Home', HomeScreen as AnyScreen]]);
+
+export async function loadScreen(name: RouteName): Promise<void> {
+  const code = await screens[name].load?.();
+  if (code) {
+    loaded.set(name, code);
+  }
+}
+
+/** Loads a screen's code on first use. Unlike `lazy`, it never suspends for code already here. */
+function useScreenCode(name: RouteName): AnyScreen | undefined {
+  const [, rerender] = useReducer(count => count + 1, 0);
+  const [failure, setFailure] = useState<unknown>();
+  const code = loaded.get(name);
+  useEffect(() => {
+    if (!code) {
+      loadScreen(name).then(rerender, setFailure);
+    }
+  }, [code, name]);
+  if (failure) {
+    throw failure;
+  }
+  return code;
+}
+
+/** Code that is on the device arrives sooner than this, and must not flash a spinner. */
+const SLOW_CODE_MS = 300;
+
+function AwaitingCode({title}: {title: string}) {
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SLOW_CODE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isSlow ? (
+    <Screen title={title}>
+      <LoadingView what="this screen" />
+    </Screen>
+  ) : null;
+}
+
+/** Every route's component: its screen, or the blocking notice in its place. */
+export function LazyScreen(props: RouteProps<RouteName>) {
+  const {name} = props.route;
+  const Code = useScreenCode(name);
+  const block = useAccountBlock();
+  if (block && !screens[name].openWhenBlocked) {
+    return <BlockedNotice block={block} />;
+  }
+  return Code ? <Code {...props} /> : <AwaitingCode title={screens[name].title} />;
+}

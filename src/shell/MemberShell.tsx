@@ -1,0 +1,39 @@
+import {type ReactNode, useCallback, useState} from 'react';
+import {useAccountBlock} from '../api/home';
+import {signOut} from '../api/session';
+import {OpenMenu} from '../components/frame/ActionBar';
+import {SideMenu} from '../components/frame/SideMenu';
+import {openLink} from '../navigation/navigationRef';
+import {domains, screenNames, screens} from './domains';
+import {usePrefetching} from './usePrefetching';
+
+/** What surrounds every screen of a signed-in subscriber: the menu and background work. */
+export function MemberShell({children}: {children: ReactNode}) {
+  const [menuOpen, setMenuOpen] = useState(false);
+  const openMenu = useCallback(() => setMenuOpen(true), []);
+  const blocked = useAccountBlock() !== null;
+  usePrefetching();
+
+  const destinations = screenNames.flatMap(screen => {
+    const {title, menuIcon, openWhenBlocked} = screens[screen];
+    const onPress = () => {
+      setMenuOpen(false);
+      openLink({screen});
+    };
+    return menuIcon && (openWhenBlocked || !blocked) ? {label: title, icon: menuIcon, onPress} : [];
+  });
+
+  return (
+    <OpenMenu value={openMenu}>
+      {children}
+      {domains.map(({Background}, index) => Background && <Background key={index} />)}
+      {menuOpen && (
+        <SideMenu
+          destinations={destinations}
+          onSignOut={signOut}
+          onClose={() => setMenuOpen(false)}
+        />
+      )}
+    </OpenMenu>
+  );
+}
