@@ -1,3 +1,4 @@
+import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {MutationCache, QueryCache, QueryClient} from '@tanstack/react-query';
 import type {
   PersistedClient,
@@ -72,26 +73,21 @@ function forStorage(cache: PersistedClient): PersistedClient {
 
 /** Keeps the last loaded data on the phone, so that screens open at once and offline. */
 export function persistenceIn(storage: Storage): Omit<PersistQueryClientOptions, 'queryClient'> {
-  let waiting: PersistedClient | undefined;
-  function save(): void {
-    storage.write(CACHE_KEY, waiting && forStorage(waiting)).catch(reportError);
-    waiting = undefined;
-  }
   return {
     maxAge: Infinity,
     buster: String(CACHE_VERSION),
     dehydrateOptions: {
       shouldDehydrateQuery: query => query.state.data !== undefined && !query.meta?.unsaved,
     },
-    persister: {
-      persistClient(cache) {
-        if (!waiting) {
-          setTimeout(save, SAVE_DELAY_MS);
-        }
-        waiting = cache;
+    persister: createAsyncStoragePersister({
+      storage: storage.text,
+      key: CACHE_KEY,
+      throttleTime: SAVE_DELAY_MS,
+      serialize: cache => JSON.stringify(forStorage(cache)),
+      retry({error}) {
+        reportError(error);
+        return undefined;
       },
-      restoreClient: async () => (await storage.read<PersistedClient>(CACHE_KEY)) ?? undefined,
-      removeClient: () => storage.remove(CACHE_KEY),
-    },
+    }),
   };
 }

@@ -7,16 +7,21 @@ const USER_PREFIX = 'v1/user/';
 const OWNER_KEY = `${USER_PREFIX}owner`;
 
 function jsonStorage(prefix: string, mayWrite: () => boolean) {
-  return {
-    async read<Value>(key: string): Promise<Value | null> {
-      return JSON.parse((await AsyncStorage.getItem(prefix + key)) ?? 'null');
-    },
-    async write(key: string, value: unknown): Promise<void> {
+  const text = {
+    getItem: (key: string) => AsyncStorage.getItem(prefix + key),
+    async setItem(key: string, value: string): Promise<void> {
       if (mayWrite()) {
-        await AsyncStorage.setItem(prefix + key, JSON.stringify(value));
+        await AsyncStorage.setItem(prefix + key, value);
       }
     },
-    remove: (key: string) => AsyncStorage.removeItem(prefix + key),
+    removeItem: (key: string) => AsyncStorage.removeItem(prefix + key),
+  };
+  return {
+    text,
+    read: async <Value>(key: string): Promise<Value | null> =>
+      JSON.parse((await text.getItem(key)) ?? 'null'),
+    write: (key: string, value: unknown) => text.setItem(key, JSON.stringify(value)),
+    remove: text.removeItem,
   };
 }
 
