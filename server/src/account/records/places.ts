@@ -18,12 +18,24 @@ function readPlaces(): Map<string, Place> {
   );
 }
 
+const TERRITORY = /^(00[6-9]|969|96799)/;
+const AMERICAN_SAMOA = '96799';
+
+/** GeoNames' table has only the states. This list is older, and large, so it loads on first need. */
+function locateInTerritory(zip: string): Place | null {
+  const place =
+    TERRITORY.test(zip) && (require('zipcodes') as typeof import('zipcodes')).lookup(zip);
+  return place ? {lat: place.latitude, lng: place.longitude} : null;
+}
+
 /** The centre of a ZIP code, or null when it is not listed. */
-export const locateZip = (zip: string): Place | null => (places ??= readPlaces()).get(zip) ?? null;
+export const locateZip = (zip: string): Place | null =>
+  (places ??= readPlaces()).get(zip) ?? locateInTerritory(zip);
 
 export function timeZoneOfZip(zip: string): string | null {
   const place = locateZip(zip);
-  return place && timeZoneAt(place.lat, place.lng);
+  // The look-up is coarse at sea, and takes it for Samoa, which is across the date line.
+  return zip === AMERICAN_SAMOA ? 'Pacific/Pago_Pago' : place && timeZoneAt(place.lat, place.lng);
 }
 
 export function isTimeZone(name: string): boolean {
