@@ -52,4 +52,14 @@ function zonesOf([parent, order]) {
   );
 }
 
-exports.zones = Object.entries(ORDER).flatMap(zonesOf);
+const GENERAL = ['dates', 'fields', 'money', 'problem', 'scrub', 'words'];
+
+exports.zones = [
+  ...Object.entries(ORDER).flatMap(zonesOf),
+  {
+    target: 'server/src/platform',
+    from: 'common',
+    except: GENERAL.map(name => `./${name}.ts`),
+    message: 'The platform knows no feature.',
+  },
+];

@@ -2,6 +2,7 @@
 import {randomUUID} from 'node:crypto';
 import {readdirSync} from 'node:fs';
 import path from 'node:path';
+import {appRouteShapes} from '#common/appRoutes';
 import {sender} from '../../testing/http';
 import {SECRETS} from '../../testing/secrets';
 import {routes} from '../src/features';
@@ -29,6 +30,13 @@ const fill = (pattern: string, values = {}) =>
 let person;
 beforeAll(async () => {
   person = await world.debtor();
+});
+
+test('the routes under /v1 are exactly those declared for the app', () => {
+  const served = table(route => route.path.startsWith('/v1/')).map(
+    ([method, pattern]) => `${method} ${pattern}`,
+  );
+  expect(served.sort()).toEqual(Object.keys(appRouteShapes).sort());
 });
 
 test('only these routes are public', () => {
