@@ -125,7 +125,14 @@ export class Books {
 
   /** How much of the balance is money that was paid and then returned. */
   returnedCents(): number {
-    return allocate(this.entries, this.statements).returnedCents;
+    // A payment was not meant for a bill that arrived after it, whatever that bill's date.
+    const atMostCents = this.ledger.reduce((cents, {kind, amountCents, balanceCents}) => {
+      const reversedCents = cents + (kind === 'reversal' ? Math.max(0, amountCents) : 0);
+      return kind === 'payment' ? Math.max(0, Math.min(cents, balanceCents)) : reversedCents;
+    }, 0);
+    return (
+      atMostCents && Math.min(atMostCents, allocate(this.entries, this.statements).returnedCents)
+    );
   }
 
   private append(entry: LedgerRow): LedgerRow {
