@@ -8,6 +8,7 @@ const {zones} = require('./scripts/layers');
 const NEEDS_WEB_SIBLING = [
   '@react-native-community/netinfo',
   '@sentry/*',
+  'react-native-background-fetch',
   'react-native-blob-util',
   'react-native-geolocation-service',
   'react-native-keychain',

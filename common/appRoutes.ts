@@ -1,6 +1,7 @@
 // Each route that the app calls. The app imports only the types, so no schema runs at its start.
 import type {z} from 'zod';
 import {automaticPaymentShapes} from './routes/automaticPayments';
+import {bankShapes} from './routes/bank';
 import {equipmentShapes} from './routes/equipment';
 import {helpShapes} from './routes/help';
 import {homeShapes} from './routes/home';
@@ -21,6 +22,7 @@ export const appRouteShapes = {
   ...paymentMethodShapes,
   ...paymentShapes,
   ...homeShapes,
+  ...bankShapes,
   ...serviceShapes,
   ...equipmentShapes,
   ...usageShapes,

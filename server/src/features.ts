@@ -3,8 +3,13 @@ import {auth} from './account/login';
 import {notifications} from './account/notifications';
 import {accountRecords} from './account/records';
 import {autopay} from './billing/automatic/autopay';
+import {scheduled} from './billing/automatic/scheduled';
+import {bank} from './billing/bank';
 import {ledger} from './billing/books/ledger';
+import {paperless} from './billing/books/paperless';
+import {billQuestions} from './billing/books/questions';
 import {statements} from './billing/books/statements';
+import {billingYears} from './billing/books/years';
 import {cards} from './billing/methods';
 import {payments} from './billing/payments';
 import {outsideMoney} from './billing/payments/outside';
@@ -33,10 +38,15 @@ const domains: Feature[] = [
   accounts,
   ledger,
   statements,
+  billQuestions,
+  billingYears,
+  paperless,
   cardProcessor,
   outsideMoney,
   cards,
   payments,
+  bank,
+  scheduled,
   autopay,
   notifications,
   usage,

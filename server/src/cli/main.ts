@@ -5,6 +5,7 @@ import {describeFault, FaultyFile} from '../platform/csv/faults';
 import {Problem} from '../platform/http/problem';
 import {OperatorError} from '../platform/settings';
 import {accountCommand} from './accountCommand';
+import {addBankCommands} from './bankCommands';
 import {addFileCommands} from './fileCommands';
 import {addUpkeepCommands} from './upkeepCommands';
 
@@ -57,6 +58,7 @@ program
   .action(accountCommand);
 
 addFileCommands(program);
+addBankCommands(program);
 addUpkeepCommands(program);
 
 program.parseAsync().catch(error => {

@@ -2,8 +2,12 @@ import type {Migration} from '../platform/db/schemaBuilder';
 import {accounts} from './accounts';
 import {alerts, paymentAlertsMoved} from './alerts';
 import {autopay} from './autopay';
+import {bankDebits} from './bankDebits';
 import {billing} from './billing';
+import {bills} from './bills';
 import {equipment} from './equipment';
+import {followUps} from './followUps';
+import {guides} from './guides';
 import {help} from './help';
 import {invoices} from './invoices';
 import {logins} from './logins';
@@ -12,7 +16,10 @@ import {nightlyLoads} from './nightlyLoads';
 import {operator} from './operator';
 import {outages} from './outages';
 import {reconciliation} from './reconciliation';
+import {scheduledPayments} from './scheduledPayments';
 import {services} from './services';
+import {signals} from './signals';
+import {uploads} from './uploads';
 import {usage} from './usage';
 import {voteTotals} from './voteTotals';
 
@@ -35,4 +42,11 @@ export const migrations: Record<string, Migration> = {
   '015-reconciliation': reconciliation,
   '016-logins': logins,
   '017-name-words': nameWords,
+  '018-bills': bills,
+  '019-bank-debits': bankDebits,
+  '020-scheduled-payments': scheduledPayments,
+  '021-uploads': uploads,
+  '022-signals': signals,
+  '023-guides': guides,
+  '024-follow-ups': followUps,
 };

@@ -1,0 +1,3 @@
+import type {RouteShapes} from './shape';
+
+export const bankShapes = {} as const satisfies RouteShapes;

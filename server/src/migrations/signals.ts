@@ -1,0 +1,3 @@
+import type {Migration} from '../platform/db/schemaBuilder';
+
+export const signals: Migration = async () => {};
