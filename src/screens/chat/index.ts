@@ -2,7 +2,7 @@ import type {Domain} from '../../navigation/domain';
 
 declare module '../../navigation/routes' {
   interface Routes {
-    /** `context` is sent to the agent as the first message. */
+    /** `context` is what was already tried and found. The subscriber sends it, or leaves it out. */
     Chat: {context?: string} | undefined;
   }
 }
