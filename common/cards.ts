@@ -7,17 +7,24 @@ export const CARD_LIMIT_MESSAGE = `You can keep up to ${MAX_SAVED_CARDS} cards. 
 export const paymentMethodSchema = z.object({
   id: z.string(),
   accountId: z.string(),
-  type: z.enum(['card']),
+  type: z.enum(['card', 'bank']),
   providerCardId: z.string(),
-  brand: z.string(),
+  brand: z.string().describe('For a bank account, Checking or Savings.'),
   last4: z.string(),
   expMonth: z.int(),
-  expYear: z.int(),
+  expYear: z.int().describe('9999 for a bank account, which does not expire.'),
   isDefault: z.boolean(),
-  expired: z.boolean(),
+  expired: z.boolean().describe('It cannot be paid with: it is past its date, or disabled.'),
+  disabled: z
+    .object({reason: z.string(), mayAuthorizeAgain: z.boolean()})
+    .nullable()
+    .describe('Set once the bank has refused debits from this account.'),
   saved: z.boolean().describe('False for a card entered for one payment.'),
 });
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
+export type MethodType = PaymentMethod['type'];
+
+export const METHOD_LABELS: Record<MethodType, string> = {card: 'Card', bank: 'Bank account'};
 
 export const cardFormSchema = z.object({
   id: z.string(),
@@ -29,13 +36,22 @@ export const cardFormSchema = z.object({
 });
 export type CardForm = z.infer<typeof cardFormSchema>;
 
-export const cardName = (card: {brand: string; last4: string}) =>
-  `${card.brand} •••• ${card.last4}`;
+/** `Visa •••• 4242`, or `Checking •••• 6789`. */
+export const methodName = (method: {brand: string; last4: string}) =>
+  `${method.brand} •••• ${method.last4}`;
+
+export const cardName = methodName;
 
 type Expiry = Pick<PaymentMethod, 'expMonth' | 'expYear'>;
 
+export const NO_EXPIRY: Expiry = {expMonth: 12, expYear: 9999};
+
 export const cardExpiry = (card: Expiry) =>
   `${String(card.expMonth).padStart(2, '0')}/${String(card.expYear).slice(-2)}`;
+
+/** `08/29`, or null for a bank account. */
+export const methodExpiry = (method: Expiry) =>
+  method.expYear === NO_EXPIRY.expYear ? null : cardExpiry(method);
 
 export const firstOfExpiryMonth = (card: Expiry): CalendarDate =>
   `${card.expYear}-${String(card.expMonth).padStart(2, '0')}-01`;

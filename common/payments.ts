@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import {cardName} from './cards';
-import {formatDateTime} from './dates';
+import {METHOD_LABELS, methodName, paymentMethodSchema} from './cards';
+import {formatDate, formatDateTime} from './dates';
 import {idField} from './fields';
 import {formatMoney, MAX_PAYMENT_CENTS, MIN_PAYMENT_CENTS, parseDollars} from './money';
 
@@ -51,9 +51,11 @@ export const paymentSchema = z.object({
   accountId: z.string(),
   amountCents: z.int(),
   methodId: z.string(),
-  card: z.object({brand: z.string(), last4: z.string()}),
+  methodType: paymentMethodSchema.shape.type,
+  card: paymentMethodSchema.pick({brand: true, last4: true}),
+  debitOn: z.string().nullable().describe('The day that the money should leave a bank account.'),
   status: z.enum(['pending', 'completed', 'failed']),
-  origin: z.enum(['manual', 'autopay']),
+  origin: z.enum(['manual', 'autopay', 'scheduled']),
   providerPaymentId: z.string(),
   idempotencyKey: z.string(),
   confirmationId: z.string(),
@@ -62,9 +64,25 @@ export const paymentSchema = z.object({
   failureReason: z.string().nullable(),
   appliedTo: z.string().nullable(),
   balanceAfterCents: z.int().nullable(),
-  reversedCents: z.int().describe('How much was later refunded or charged back.'),
+  reversedCents: z.int().describe('How much was later refunded, charged back or returned.'),
 });
 export type Payment = z.infer<typeof paymentSchema>;
+
+const ORIGIN_NAMES: Record<Payment['origin'], string> = {
+  manual: 'Payment',
+  autopay: 'AutoPay',
+  scheduled: 'Scheduled payment',
+};
+
+/** `AutoPay with Visa •••• 4242`, as the ledger has it. */
+export const describePayment = (origin: Payment['origin'], method: Payment['card']) =>
+  `${ORIGIN_NAMES[origin]} with ${methodName(method)}`;
+
+/** What every receipt of a bank payment says, until the payment is reversed. */
+export const debitNote = ({debitOn, reversedCents}: Pick<Payment, 'debitOn' | 'reversedCents'>) =>
+  debitOn && reversedCents === 0
+    ? `The money should leave your bank account on ${formatDate(debitOn)}. Your bank may still return this payment, and you would then owe it again.`
+    : null;
 
 export const pendingPaymentSchema = paymentSchema.pick({id: true, amountCents: true, origin: true});
 
@@ -83,7 +101,7 @@ export function receiptFacts(payment: Payment): [label: string, value: string][]
   const facts: [string, string | null][] = [
     ['Confirmation ID', payment.status === 'completed' ? payment.confirmationId : null],
     ['Date', formatDateTime(payment.createdAt)],
-    ['Card', cardName(payment.card)],
+    [METHOD_LABELS[payment.methodType], methodName(payment.card)],
     ['Applied to', payment.appliedTo],
     ['Later returned', payment.reversedCents > 0 ? formatMoney(payment.reversedCents) : null],
   ];

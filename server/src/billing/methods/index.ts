@@ -15,7 +15,7 @@ import {
   findCard,
   makeDefault,
   requireSavedCard,
-  requireUnexpired,
+  requireUsable,
   retireAllCards,
   retireCard,
   savedCards,
@@ -72,7 +72,7 @@ export const cards: Feature = {
       access: 'subscriber',
       handle: ({caller, params}, services) =>
         withAccount(services, caller.account.id, async locked => {
-          const card = requireUnexpired(await requireSavedCard(locked, params.id), locked);
+          const card = requireUsable(await requireSavedCard(locked, params.id), locked);
           await makeDefault(locked, card);
           return presentCard({...card, isDefault: 1}, locked.today);
         }),

@@ -1,6 +1,7 @@
-import {isExpired, type PaymentMethod} from '#common/cards';
+import type {PaymentMethod} from '#common/cards';
 import type {CalendarDate} from '#common/dates';
 import type {CardRow} from './tables';
+import {isUsable} from './wallet';
 
 export function presentCard(row: CardRow, today: CalendarDate): PaymentMethod {
   const {id, accountId, type, providerCardId, brand, last4, expMonth, expYear} = row;
@@ -14,7 +15,10 @@ export function presentCard(row: CardRow, today: CalendarDate): PaymentMethod {
     expMonth,
     expYear,
     isDefault: row.isDefault === 1,
-    expired: isExpired(row, today),
+    expired: !isUsable(row, today),
+    disabled: row.disabledReason
+      ? {reason: row.disabledReason, mayAuthorizeAgain: row.mayAuthorizeAgain === 1}
+      : null,
     saved: row.standing === 'saved',
   };
 }

@@ -20,6 +20,9 @@ export interface CardRow {
   removeAt: number | null;
   /** When to warn that the default card is about to expire. */
   remindAt: number | null;
+  /** A sentence on why it can no longer be paid with, though it is still listed. */
+  disabledReason: string | null;
+  mayAuthorizeAgain: number | null;
 }
 
 export interface CardFormRow {

@@ -1,4 +1,4 @@
-import {cardExpiry, cardName, firstOfExpiryMonth, isExpired} from '#common/cards';
+import {cardExpiry, methodName, firstOfExpiryMonth, isExpired} from '#common/cards';
 import {morningAfterNight} from '../../account/notifications/daytime';
 import {notify} from '../../account/notifications/notify';
 import {type LockedAccount, withAccount} from '../../account/records/lock';
@@ -79,7 +79,7 @@ export const cardExpiryReminders = sweepDueRows({
           key: `card-expiry:${card.id}:${cardExpiry(card)}`,
           type: 'billing',
           title: 'Your default card expires this month',
-          body: `${cardName(card)} expires at the end of ${cardExpiry(card)}. Add its replacement before your next payment.`,
+          body: `${methodName(card)} expires at the end of ${cardExpiry(card)}. Add its replacement before your next payment.`,
           link: {screen: 'PaymentMethods'},
         });
       }

@@ -1,5 +1,11 @@
-import {cardExpiry, cardName, firstOfExpiryMonth, isExpired, MAX_SAVED_CARDS} from '#common/cards';
-import {HOUR} from '#common/dates';
+import {
+  cardExpiry,
+  firstOfExpiryMonth,
+  isExpired,
+  MAX_SAVED_CARDS,
+  methodName,
+} from '#common/cards';
+import {type CalendarDate, HOUR} from '#common/dates';
 import {morningOf} from '../../account/notifications/daytime';
 import type {LockedAccount} from '../../account/records/lock';
 import type {Reader} from '../../platform/db/database';
@@ -47,12 +53,24 @@ export async function requireSavedCard({tx, account}: LockedAccount, id: string)
   return requireCard(card?.standing === 'saved' ? card : undefined);
 }
 
-export function requireUnexpired(card: CardRow, {today}: LockedAccount): CardRow {
+export const isUsable = (method: CardRow, today: CalendarDate) =>
+  !method.disabledReason && !isExpired(method, today);
+
+export const requireUnexpired = requireUsable;
+
+export function requireUsable(card: CardRow, {today}: LockedAccount): CardRow {
+  if (card.disabledReason) {
+    throw new Problem(
+      422,
+      'method_disabled',
+      `${methodName(card)} cannot be used. ${card.disabledReason}`,
+    );
+  }
   if (isExpired(card, today)) {
     throw new Problem(
       422,
       'card_expired',
-      `${cardName(card)} expired in ${cardExpiry(card)}. Choose another card.`,
+      `${methodName(card)} expired in ${cardExpiry(card)}. Choose another card.`,
     );
   }
   return card;
@@ -128,6 +146,8 @@ export async function acceptCard(locked: LockedAccount, form: CardFormRow, taken
     isDefault: known?.isDefault ?? 0,
     createdAt: known?.standing === 'saved' ? known.createdAt : now,
     remindAt: null,
+    disabledReason: null,
+    mayAuthorizeAgain: null,
     ...taken,
     ...(await placeFor(locked, form, taken, known)),
   };

@@ -1,5 +1,6 @@
-import {cardName} from '#common/cards';
+import {methodName} from '#common/cards';
 import {formatMoney} from '#common/money';
+import {debitNote} from '#common/payments';
 import {notify} from '../../account/notifications/notify';
 import type {LockedAccount} from '../../account/records/lock';
 import {type Alert, alertOperator} from '../../platform/alerts';
@@ -19,13 +20,28 @@ export const alertAboutPayment = (
     confirmationId: payment.confirmationId,
   });
 
+const WORDING: Record<PaymentRow['origin'], {name: string; afterFailure: string}> = {
+  manual: {name: 'payment', afterFailure: ''},
+  autopay: {
+    name: 'AutoPay payment',
+    afterFailure: ' AutoPay will not try again for this date, so please pay it yourself.',
+  },
+  scheduled: {
+    name: 'scheduled payment',
+    afterFailure: ' It will not be tried again, so please pay it yourself.',
+  },
+};
+
 function wordResult(payment: PaymentRow, result: Result) {
-  const isAutopay = payment.origin === 'autopay';
-  const what = `Your ${formatMoney(payment.amountCents)} ${isAutopay ? 'AutoPay ' : ''}payment with ${cardName(payment)}`;
+  const {name, afterFailure} = WORDING[payment.origin];
+  const what = `Your ${formatMoney(payment.amountCents)} ${name} with ${methodName(payment)}`;
   if (result.status === 'completed') {
+    const outcome = payment.debitOn
+      ? `is credited to your account. ${debitNote(payment)}`
+      : `went through${payment.status === 'failed' ? ' after all' : ''}.`;
     return {
       title: 'Payment received',
-      body: `${what} went through${payment.status === 'failed' ? ' after all' : ''}. Confirmation ID ${payment.confirmationId}.`,
+      body: `${what} ${outcome} Confirmation ID ${payment.confirmationId}.`,
     };
   }
   const reason = result.reason.replace(/\.?$/, '.');
@@ -34,7 +50,7 @@ function wordResult(payment: PaymentRow, result: Result) {
   }
   return {
     title: 'Payment failed',
-    body: `${what} did not go through: ${reason}${isAutopay ? ' AutoPay will not try again for this date, so please pay it yourself.' : ''}`,
+    body: `${what} did not go through: ${reason}${afterFailure}`,
   };
 }
 

@@ -5,7 +5,7 @@ import type {LockedAccount} from '../../account/records/lock';
 import {requireActive} from '../../account/records/subscriber';
 import {Problem} from '../../platform/http/problem';
 import {newId, randomCode} from '../../platform/ids';
-import {findCard, requireCard, requireUnexpired, retireCard} from '../methods/wallet';
+import {findCard, requireCard, requireUsable, retireCard} from '../methods/wallet';
 import {processorIdFor} from '../processor/hyperswitch';
 import {findPaymentBy, presentPayment} from './read';
 import type {PaymentRow} from './tables';
@@ -17,6 +17,7 @@ const newConfirmationId = () => [4, 4, 2].map(length => randomCode(length)).join
 
 const UNSETTLED = {
   status: 'pending',
+  debitOn: null,
   failureCode: null,
   failureReason: null,
   failedAt: null,
@@ -76,11 +77,12 @@ export async function beginPayment(
       {balanceCents: account.balanceCents},
     );
   }
-  requireUnexpired(card, locked);
+  requireUsable(card, locked);
   const payment = newPaymentRow({
     ...request,
     id: newId(),
     accountId: account.id,
+    methodType: card.type,
     customerId: card.customerId,
     providerCardId: card.providerCardId,
     brand: card.brand,

@@ -26,6 +26,8 @@ export function presentPayment(row: PaymentRow, timeZone: string): Payment {
     accountId: row.accountId,
     amountCents: row.amountCents,
     methodId: row.methodId,
+    methodType: row.methodType,
+    debitOn: row.debitOn,
     card: {brand: row.brand, last4: row.last4},
     status: row.status,
     origin: row.origin,

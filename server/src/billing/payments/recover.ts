@@ -55,6 +55,7 @@ export async function recoverPayment(
     confirmationId: label.confirmationId,
     origin: label.origin,
     methodId: label.methodId,
+    methodType: 'card',
     brand: label.brand,
     last4: label.last4,
     providerPaymentId: charge.providerPaymentId,

@@ -1,6 +1,6 @@
-import {cardName} from '#common/cards';
+import {methodName} from '#common/cards';
 import {type CalendarDate, DAY, MINUTE} from '#common/dates';
-import type {FailureCode} from '#common/payments';
+import {describePayment, type FailureCode} from '#common/payments';
 import {statementMonth} from '#common/statements';
 import {duesOf} from '../../account/records/dues';
 import type {LockedAccount} from '../../account/records/lock';
@@ -55,7 +55,7 @@ async function credit(locked: LockedAccount, payment: PaymentRow, date: Calendar
     // An earlier credit, set by the operator, may have been withdrawn.
     reference: (await findEntry(locked, reference)) ? `${reference}:again` : reference,
     kind: 'payment',
-    description: `${payment.origin === 'autopay' ? 'AutoPay' : 'Payment'} with ${cardName(payment)}`,
+    description: describePayment(payment.origin, payment),
     amountCents: -keptCents(payment),
     date,
     paymentId: payment.id,
@@ -84,7 +84,7 @@ async function withdrawCredit(locked: LockedAccount, payment: PaymentRow): Promi
     await post(locked, {
       reference: `void:${payment.confirmationId}`,
       kind: 'reversal',
-      description: `Payment with ${cardName(payment)} did not go through`,
+      description: `Payment with ${methodName(payment)} did not go through`,
       amountCents: keptCents(payment),
       paymentId: payment.id,
     });

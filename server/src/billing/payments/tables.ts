@@ -9,6 +9,8 @@ export interface PaymentRow extends Exported {
   pendingAccountId: string | null;
   amountCents: number;
   methodId: string;
+  methodType: Payment['methodType'];
+  debitOn: Payment['debitOn'];
   /** The card's facts are copied, so that a receipt outlives the card. */
   customerId: string;
   providerCardId: string;

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {cardExpiry, cardName, type PaymentMethod} from '#common/cards';
+import {cardExpiry, methodName, type PaymentMethod} from '#common/cards';
 import {Badge} from '../../../components/basics/Badge';
 import {Copy} from '../../../components/basics/Copy';
 import {IconSquare} from '../../../components/basics/IconSquare';
@@ -22,7 +22,7 @@ export function CardSummary({card, trailing}: {card: PaymentMethod; trailing?: R
     <ItemLine
       icon={<IconSquare icon="credit-card" fill={card.expired ? 'slate' : 'brand'} round />}
       aside={card.expired ? <Badge label="Expired" tone="bad" /> : trailing}>
-      <Copy kind="strong">{cardName(card)}</Copy>
+      <Copy kind="strong">{methodName(card)}</Copy>
       <Copy kind="small">{describeCard(card)}</Copy>
     </ItemLine>
   );

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {cardName, type PaymentMethod} from '#common/cards';
+import {methodName, type PaymentMethod} from '#common/cards';
 import {useHome} from '../../../api/home';
 import {useOnline} from '../../../api/useOnline';
 import {Badge} from '../../../components/basics/Badge';
@@ -54,7 +54,7 @@ export function SavedCard({card, hasOthers}: {card: PaymentMethod; hasOthers: bo
           }}
           onCancel={() => setConfirming(false)}>
           <Copy>
-            {cardName(card)} will be removed from your account.
+            {methodName(card)} will be removed from your account.
             {card.isDefault && hasOthers ? ' Your newest remaining card becomes the default.' : ''}
           </Copy>
           {paysAutopay && (
