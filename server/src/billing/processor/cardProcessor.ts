@@ -98,6 +98,8 @@ export interface CardProcessor {
   listReversedCharges(since: number): Promise<string[]>;
   /** Gives the processor's reason if it never will, and otherwise null. */
   removeCard(providerCardId: string): Promise<string | null>;
+  /** For an account that never opened a card form. Safe to repeat. */
+  addCustomer(customerId: string): Promise<void>;
   /** Notes that we keep on a customer's record, where they outlive a restored backup. */
   readNotes(customerId: string): Promise<Record<string, unknown>>;
   writeNotes(customerId: string, notes: Record<string, unknown>): Promise<void>;

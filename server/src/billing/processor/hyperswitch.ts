@@ -135,6 +135,9 @@ export function createHyperswitch(settings: ProcessorSettings): CardProcessor {
             : Promise.reject(error);
         },
       ),
+    async addCustomer(customerId) {
+      await call('POST', '/customers', {customer_id: customerId});
+    },
     readNotes,
     async writeNotes(customerId, metadata) {
       await call('POST', `/customers/${customerId}`, {metadata});
