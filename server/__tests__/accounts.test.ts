@@ -233,7 +233,7 @@ test.each(['suspended', 'closed'])('a %s account gets a 403 with the amount owed
 });
 
 test('an account outside the ZIP list must state its time zone', async () => {
-  const serviceAddress = {line1: '1 Calle Sol', city: 'San Juan', state: 'PR', zip: '00901'};
+  const serviceAddress = {line1: '1 Calle Sol', city: 'San Juan', state: 'PR', zip: '00999'};
   await expect(world.account({serviceAddress})).rejects.toThrow('timeZone');
   const person = await world.subscriber({serviceAddress, timeZone: 'America/Puerto_Rico'});
   await stack.setTime('2027-03-16T04:30:00Z');

@@ -128,7 +128,7 @@ test.each([
   ],
   [
     'accounts',
-    `${ACCOUNT_HEADER}100000001,A,active,1 A St,Town,WI,53703,tv,1234\n100000002,B,active,1 A St,Town,GU,96910,tv,1234`,
+    `${ACCOUNT_HEADER}100000001,A,active,1 A St,Town,WI,53703,tv,1234\n100000002,B,active,1 A St,Town,GU,96999,tv,1234`,
     3,
     'time_zone',
     /time zone/,

@@ -211,7 +211,7 @@ test('a faulty account row keeps out its other rows, and a faulty usage row keep
   const files = firstNight(numbers);
   const report = await newFolder({
     ...files,
-    'accounts.csv': files['accounts.csv'].replace('WI,53703', 'GU,96910'),
+    'accounts.csv': files['accounts.csv'].replace('WI,53703', 'GU,96999'),
     'usage.csv': files['usage.csv'].replace(/2027-01-05,3\n$/, '2028-01-05,3\n'),
   }).load({skipFaulty: true});
   expect(report.files.map(each => each.faultCount)).toEqual([1, 0, 0, 0, 1]);

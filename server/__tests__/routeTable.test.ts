@@ -23,7 +23,12 @@ const table = (keep: (route: any) => unknown) =>
   routes.filter(keep).map(route => [route.method.toUpperCase(), route.path, route] as const);
 const isForSubscribers = route => route.access !== 'public' && route.path.startsWith('/v1/');
 
-const SAMPLES = {periodStart: '2026-11-01', cycleStart: '2026-11-01', mac: '00:11:22:33:44:55'};
+const SAMPLES = {
+  year: '2026',
+  periodStart: '2026-11-01',
+  cycleStart: '2026-11-01',
+  mac: '00:11:22:33:44:55',
+};
 const fill = (pattern: string, values = {}) =>
   pattern.replace(/:(\w+)/g, (_, name) => values[name] ?? SAMPLES[name] ?? 'sample');
 

@@ -4,6 +4,7 @@ import {importer} from '../../testing/imports';
 import {readReleased, releasedDatabase, releasedFile, UPGRADED_AT} from '../../testing/released';
 import {type Stack, startStack} from '../../testing/stack';
 import {createWorld, PASSWORD, type World} from '../../testing/world';
+import {migrations} from '../src/migrations';
 import {openDatabase} from '../src/platform/db/database';
 import {openMysql, openSqlite} from '../src/platform/db/dialects';
 import {cli} from './support/cli';
@@ -56,7 +57,7 @@ async function storedRows() {
 
 test('migrating keeps every value of every row of every table', async () => {
   const before = await storedRows();
-  await (await openDatabase(released.settings)).close();
+  await (await openDatabase(released.settings, migrations)).close();
   const after = await storedRows();
   // What has moved, read back in its released form.
   after.operator_alerts = after.alerts;

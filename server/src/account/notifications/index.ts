@@ -2,6 +2,7 @@ import type {Feature} from '../../platform/feature';
 import {countUnsent} from '../../platform/mail/queue';
 import {sendLane} from '../../platform/mail/sendLane';
 import {deviceRoutes} from './deviceRoutes';
+import {unreadSection} from './homeSection';
 import {inboxRoutes} from './inboxRoutes';
 import {onMailboxRefusal} from './refusedMail';
 
@@ -11,5 +12,6 @@ export const notifications: Feature = {
     sendEmails: sendLane('bulk', onMailboxRefusal),
     sendUrgentEmails: sendLane('urgent', onMailboxRefusal),
   },
+  homeSections: {unreadCount: unreadSection},
   gauges: {unsent_emails: {help: 'Emails waiting for the mail server.', read: countUnsent}},
 };

@@ -1,4 +1,5 @@
 import type {Feature} from '../../platform/feature';
+import {offsetMinutes} from '../../platform/time';
 import {type AccessTokens, createAccessTokens} from './accessTokens';
 import {presentAccount} from './present';
 
@@ -7,6 +8,7 @@ export const accountRecords: Feature = {
   homeSections: {
     account: {present: (_, {account}) => presentAccount(account)},
     today: {present: (_, {today}) => today},
+    utcOffsetMinutes: {present: (_, {account, now}) => offsetMinutes(now, account.timeZone)},
   },
 };
 

@@ -8,6 +8,7 @@ const TYPES = {
   date: 'varchar(10)',
   key: 'varchar(255)',
   text: 'mediumtext',
+  bytes: 'mediumblob',
   int: 'integer',
   bigint: 'bigint',
   cents: 'bigint',
