@@ -22,11 +22,13 @@ interface DueRows<Table extends TableWithId> {
   work(services: Services, row: Selectable<Tables[Table]>): Promise<void>;
 }
 
+const MIN_BATCH_SIZE = 32;
+
 /** A sweep that leases each due row to one process and hands it to `work`. */
 export function sweepDueRows<Table extends TableWithId>(rule: DueRows<Table>): Sweep {
   type Row = Selectable<Tables[Table]> & {id: string};
   const {concurrency = 4, leaseMs = 30 * SECOND} = rule;
-  const batchSize = concurrency * 8;
+  const batchSize = Math.max(concurrency, MIN_BATCH_SIZE);
   // The query builder cannot check names that come from a type parameter.
   const table = rule.table as 'payments';
   const dueAt = rule.dueAt as 'checkAt';
@@ -49,9 +51,10 @@ export function sweepDueRows<Table extends TableWithId>(rule: DueRows<Table>): S
     });
   }
 
-  return async (services, stopping) => {
+  /** A batch is leased only when work is ready for its first row, so no slow row holds up the rest. */
+  async function* leasedRows(services: Services, stopping: AbortSignal) {
     const startedAt = services.clock();
-    while (!stopping.aborted) {
+    for (let isMore = true; isMore && !stopping.aborted;) {
       const due = (await services.db.read
         .selectFrom(table)
         .selectAll()
@@ -59,21 +62,20 @@ export function sweepDueRows<Table extends TableWithId>(rule: DueRows<Table>): S
         .orderBy(dueAt)
         .limit(batchSize)
         .execute()) as unknown as Row[];
-      if (due.length === 0) {
-        return;
-      }
-      const workOn = async (row: Row) => {
-        // SQLite answers without yielding, so a long sweep must let requests in.
-        await new Promise(setImmediate);
-        await rule
-          .work(services, row)
-          .catch(err => services.log.warn({err, table, id: row.id}, 'timed work will be retried'));
-      };
-      await pMap(await lease(services, due), workOn, {concurrency});
-      if (due.length < batchSize) {
-        return;
-      }
+      isMore = due.length === batchSize;
+      yield* due.length > 0 ? await lease(services, due) : [];
     }
+  }
+
+  return async (services, stopping) => {
+    const workOn = async (row: Row) => {
+      // SQLite answers without yielding, so a long sweep must let requests in.
+      await new Promise(setImmediate);
+      await rule
+        .work(services, row)
+        .catch(err => services.log.warn({err, table, id: row.id}, 'timed work will be retried'));
+    };
+    await pMap(leasedRows(services, stopping), workOn, {concurrency});
   };
 }
 
