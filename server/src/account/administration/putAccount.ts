@@ -1,12 +1,14 @@
 import {z} from 'zod';
 import {accountStatusSchema, addressSchema, serviceSchema} from '#common/accounts';
 import {emailField, line, phoneLast4Field} from '#common/fields';
+import {differs} from '../../platform/collections';
+import {insertRows, updateRows} from '../../platform/db/bulkWrites';
 import {raise} from '../../platform/feature';
 import {invalidField} from '../../platform/http/problem';
 import {newId} from '../../platform/ids';
-import type {WorkWithEvents} from '../../platform/services';
-import {notify} from '../notifications/notify';
-import {findAccountByNumber, lockAccount} from '../records/lock';
+import type {Work, WorkWithEvents} from '../../platform/services';
+import {notifyAll} from '../notifications/notify';
+import {findAccountByNumber, lockAccounts, type LockedAccount} from '../records/lock';
 import {indexNames} from '../records/nameIndex';
 import {isTimeZone, timeZoneOfZip} from '../records/places';
 import type {AccountRow} from '../records/tables';
@@ -31,7 +33,7 @@ export const accountInputSchema = z.object({
 });
 export type AccountInput = z.infer<typeof accountInputSchema>;
 
-function accountFacts(input: AccountInput, before?: AccountRow) {
+export function accountFacts(input: AccountInput, before?: AccountRow) {
   const timeZone = input.timeZone ?? timeZoneOfZip(input.serviceAddress.zip);
   if (!timeZone) {
     throw invalidField('timeZone', 'We do not know this ZIP code, so give its time zone.');
@@ -49,43 +51,60 @@ function accountFacts(input: AccountInput, before?: AccountRow) {
   };
 }
 
+const NEW_ACCOUNT = {
+  balanceCents: 0,
+  dues: '[]',
+  recentTotals: '[]',
+  lockCount: 0,
+  textNumber: null,
+  openedOn: null,
+  autopayId: null,
+  outOfStepCents: null,
+  heldCredits: null,
+  reviewAt: null,
+};
+
+export interface AccountChange {
+  accountNumber: string;
+  facts: ReturnType<typeof accountFacts>;
+  /** None for a new account. */
+  locked?: LockedAccount;
+}
+
+export async function saveAccounts(work: Work, changes: AccountChange[]): Promise<void> {
+  const added = changes.flatMap(({accountNumber, facts, locked}) =>
+    locked ? [] : {id: newId(), accountNumber, ...facts, ...NEW_ACCOUNT},
+  );
+  const edited = changes.flatMap(({facts, locked}) =>
+    locked && differs(locked.account, facts) ? {facts, locked, before: {...locked.account}} : [],
+  );
+  await insertRows(work.tx, 'accounts', added);
+  await updateRows(
+    work.tx,
+    'accounts',
+    edited.map(({facts, before}) => ({id: before.id, ...facts})),
+  );
+  for (const {facts, locked} of edited) {
+    Object.assign(locked.account, facts);
+    await raise('accountChanged', locked);
+  }
+  const withNew = (fact: 'name' | 'status') =>
+    edited.flatMap(({locked: {account}, before}) =>
+      account[fact] === before[fact] ? [] : account,
+    );
+  await indexNames(work.tx, [...added, ...withNew('name')]);
+  await notifyAll(
+    work,
+    withNew('status').map(account => ({account, notice: statusNotice(account)})),
+  );
+}
+
 export async function putAccount(
   work: WorkWithEvents,
   accountNumber: string,
   input: AccountInput,
 ): Promise<AccountRow> {
-  const {tx} = work;
-  const existing = await findAccountByNumber(tx, accountNumber);
-  if (!existing) {
-    const blank = {balanceCents: 0, dues: '[]', recentTotals: '[]', lockCount: 0, textNumber: null};
-    const account = {
-      id: newId(),
-      accountNumber,
-      ...accountFacts(input),
-      ...blank,
-      openedOn: null,
-      autopayId: null,
-      outOfStepCents: null,
-      heldCredits: null,
-      reviewAt: null,
-    };
-    await tx.insertInto('accounts').values(account).execute();
-    await indexNames(tx, [account]);
-    return account;
-  }
-  const locked = await lockAccount(work, existing.id);
-  const {account} = locked;
-  const facts = accountFacts(input, account);
-  await tx.updateTable('accounts').set(facts).where('id', '=', account.id).execute();
-  if (facts.name !== account.name) {
-    await indexNames(tx, [{id: account.id, name: facts.name}]);
-  }
-  const formerStatus = account.status;
-  // Notices below go by the new contact email.
-  Object.assign(account, facts);
-  await raise('accountChanged', locked);
-  if (account.status !== formerStatus) {
-    await notify(locked, statusNotice(account));
-  }
-  return account;
+  const [locked] = await lockAccounts(work, [accountNumber]);
+  await saveAccounts(work, [{accountNumber, facts: accountFacts(input, locked?.account), locked}]);
+  return (await findAccountByNumber(work.tx, accountNumber))!;
 }
