@@ -16,6 +16,7 @@ export const SCREEN_PATHS = {
   Equipment: 'equipment',
   AddOns: 'add-ons',
   Contact: 'contact',
+  Chat: 'chat',
   Inbox: 'notifications',
   Profile: 'profile',
   ConfirmEmail: 'confirm-email',
