@@ -20,6 +20,7 @@ const ORDER = {
   'server/src/account': ['records', 'notifications', 'login', 'administration'],
   'server/src/billing': ['books', 'processor', 'methods', 'payments', 'bank', 'automatic'],
   'server/src/billing/books': ['ledger', 'statements', ['questions', 'years', 'paperless']],
+  'server/src/billing/automatic': ['collecting', ['scheduled', 'autopay']],
   'server/src/service': ['usage', 'outages', 'equipment', 'appointments', 'addOns'],
   'server/src/support': ['help', 'chat', 'contact', 'centers'],
   'server/src/provider': ['loading', 'exports', 'lookup', 'operation'],

@@ -177,6 +177,25 @@ describe('invoices', () => {
     ]);
   });
 
+  test('one with no number is not taken for a correction of either of two invoices', async () => {
+    const person = await household();
+    await person.statement(monthly(4, 12000, {invoiceNumber: '1'}));
+    await person.statement({...reissue, periodEnd: '2027-04-04', taxCents: 5, invoiceNumber: '2'});
+    expect(await person.statement(reissue)).toMatchObject({code: 'overlapping_statement'});
+  });
+
+  test('a held correction outlasts an older copy that comes after it', async () => {
+    const person = await household();
+    const load = (total: string, at: string) =>
+      person.file('statements', `${HEADER},revised_at`, [
+        `1,${APRIL},${total},Internet 500,${total},${at}`,
+      ]);
+    await load('120.00', '4/1/2027 11:00');
+    await load('90.00', '');
+    await load('125.00', '4/1/2027 9:00');
+    expect(await person.held()).toMatchObject([{code: 'doubtful_revision'}]);
+  });
+
   test('a stored statement takes its number when it is sent again, and nothing is posted', async () => {
     const person = await household();
     const {id} = await person.statement(monthly(4, 12000));

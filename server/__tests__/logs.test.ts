@@ -33,7 +33,7 @@ test('no account number, card data, token or email reaches the log', async () =>
 
   const written = stack.logs.join('');
   for (const message of [
-    'no clear reply',
+    'could not be read back',
     'no card form',
     'email will be retried',
     'duplicate',

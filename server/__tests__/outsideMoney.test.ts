@@ -90,6 +90,12 @@ test('a negative row that fits several is held until it names one', async () => 
   expect([await person.balance(), await person.held()]).toEqual([-5000, []]);
 });
 
+test('a negative row waits while a payment of its amount is held', async () => {
+  const {person} = await paidInApp();
+  await person.file('payments', PAYMENTS, ['P1,4/10/2027,120.00,', 'R1,4/10/2027,-120.00,']);
+  expect([await person.balance(), (await person.held()).length]).toEqual([0, 2]);
+});
+
 test('a part refund that comes back as a negative row under another reference is held', async () => {
   const person = await household();
   await person.payment('P1', TODAY);

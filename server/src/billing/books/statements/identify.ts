@@ -57,7 +57,11 @@ export function identifyStatement(books: Books, record: StatementRecord, totalCe
   const inForce = rivals.filter(
     each => !each.withdrawn && !(replaces && each.invoiceNumber === replaces),
   );
-  const corrected = inForce.filter(each => !invoiceNumber && sameStart.includes(each));
+  // Beside a second invoice, a shared start does not say which of them this changes.
+  const corrected = inForce.filter(
+    each =>
+      !invoiceNumber && sameStart.includes(each) && (!each.invoiceNumber || inForce.length === 1),
+  );
   const same = copied ?? (corrected.length === 1 ? corrected[0] : undefined);
   if (!same && inForce[0]) {
     throw overlapping(inForce[0], totalCents);

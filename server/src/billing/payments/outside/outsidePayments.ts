@@ -3,6 +3,7 @@ import {daysBetween, formatDate} from '#common/dates';
 import {centsField, dateField, line} from '#common/fields';
 import {formatMoney} from '#common/money';
 import type {LockedAccount} from '../../../account/records/lock';
+import {alertOperator} from '../../../platform/alerts';
 import {invalidField} from '../../../platform/http/problem';
 import {dateAt} from '../../../platform/time';
 import type {Books, Posting} from '../../books/ledger/books';
@@ -112,7 +113,16 @@ export const paymentRecords = (
       posting,
       bothHaveChannel ? ['amountCents', 'date', 'description'] : ['amountCents', 'date'],
     );
+    function keepConfirmation() {
+      if (confirmationId) {
+        books.countAs(posting.reference, {
+          ...posting,
+          reference: `confirmation:${plainName(confirmationId)}`,
+        });
+      }
+    }
     if (repeat) {
+      keepConfirmation();
       return repeat;
     }
     const knownAs = books.counted.get(posting.reference)?.countedAs.replace('payment:', '');
@@ -128,12 +138,7 @@ export const paymentRecords = (
     if (!channel) {
       requireNoLookalike(books, appPayments, record);
     }
-    if (confirmationId) {
-      books.countAs(posting.reference, {
-        ...posting,
-        reference: `confirmation:${plainName(confirmationId)}`,
-      });
-    }
+    keepConfirmation();
     return postAndTell(books, posting, 'Payment received');
   },
 });
@@ -141,7 +146,8 @@ export const paymentRecords = (
 /** A payment that a restored database had lost may have been loaded since as one made elsewhere. */
 export async function absorbEchoes(locked: LockedAccount, payment: PaymentRow): Promise<void> {
   const names = namesOf(payment);
-  await changeBooks(locked, books => {
+  const paidOn = dateAt(payment.createdAt, locked.account.timeZone);
+  const lookalike = await changeBooks(locked, books => {
     const confirmed = names.map(name => books.counted.get(`confirmation:${name}`)?.countedAs);
     const echoes = books.entries.filter(
       entry =>
@@ -153,5 +159,22 @@ export async function absorbEchoes(locked: LockedAccount, payment: PaymentRow): 
       books.strike(echo);
       books.countAs(`payment:${payment.confirmationId}`, echo);
     }
+    const mayBeEcho = (entry: LedgerRow) =>
+      entry.description === CHANNEL_NAMES.other &&
+      entry.amountCents === -payment.amountCents &&
+      entry.postedAt > payment.createdAt &&
+      Math.abs(daysBetween(entry.date, paidOn)) <= SAME_MONEY_DAYS;
+    return echoes.length === 0 && books.entries.find(mayBeEcho);
   });
+  if (lookalike) {
+    const {id: paymentId, confirmationId} = payment;
+    await alertOperator(locked, {
+      kind: 'possible_duplicate',
+      key: paymentId,
+      accountNumber: locked.account.accountNumber,
+      paymentId,
+      confirmationId,
+      message: `Payment ${providerReference(lookalike)} was loaded while this one was lost, and may be the same money. If it is, reverse it as misapplied.`,
+    });
+  }
 }
