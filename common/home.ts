@@ -4,6 +4,7 @@ import {appointmentSchema} from './appointments';
 import {autopaySummarySchema} from './autopay';
 import {outageSchema} from './outages';
 import {failedPaymentSchema, pendingPaymentSchema} from './payments';
+import {waitingPaymentSchema} from './scheduledPayments';
 import {billingSummarySchema} from './statements';
 import {usageSummarySchema} from './usage';
 
@@ -17,6 +18,7 @@ export const homeSchema = z.object({
   pendingPayment: pendingPaymentSchema.nullable(),
   failedPayment: failedPaymentSchema.nullable().describe('The latest, until its bill is paid.'),
   autopay: autopaySummarySchema.nullable().describe('Null while the provider does not offer it.'),
+  scheduledPayments: z.array(waitingPaymentSchema).describe('Those still waiting, soonest first.'),
   unreadCount: z.int(),
   usage: usageSummarySchema.nullable(),
   outages: z.array(outageSchema),

@@ -1,20 +1,15 @@
 import {appRoute} from '#common/appRoutes';
 import {cardName} from '#common/cards';
 import {withAccount} from '../../../account/records/lock';
-import type {Feature} from '../../../platform/feature';
 import {Problem} from '../../../platform/http/problem';
 import {route} from '../../../platform/http/route';
 import type {Services} from '../../../platform/services';
 import type {Sweep} from '../../../platform/sweeps/sweep';
-import {autopayCharges} from './charge';
-import {
-  confirmAuthorizations,
-  endedAuthorizations,
-  reportEnding,
-  restoredAuthorizations,
-} from './endings';
+import {collecting} from '../collecting';
+import {reportEndingsNow} from '../collecting/endings';
+import {autopayCollector} from './collector';
 import {autopaySection} from './homeSection';
-import {lateChargesRoute, waitingCharges} from './operatorViews';
+import {lateChargesRoute} from './operatorViews';
 import {planForChangedBooks, ruledOutCharges} from './plan';
 import {readAutopay} from './read';
 import {autopaySettings} from './settings';
@@ -46,7 +41,7 @@ const withdrawnAutopay: Sweep = async services => {
   }
 };
 
-export const autopay: Feature = {
+export const autopay = collecting(autopayCollector, {
   routes: [
     route({
       ...appRoute('GET /v1/autopay'),
@@ -71,23 +66,12 @@ export const autopay: Feature = {
         await withAccount(services, account.id, locked =>
           turnOffAutopay(locked, 'You turned it off.'),
         );
-        if (account.autopayId) {
-          await reportEnding(services, {id: account.autopayId, accountId: account.id}).catch(err =>
-            services.log.warn({err}, 'the end of an authorization is left for the sweep to report'),
-          );
-        }
+        await reportEndingsNow(services, account.id);
       },
     }),
     lateChargesRoute,
   ],
-  sweeps: {
-    withdrawnAutopay,
-    endedAuthorizations,
-    restoredAuthorizations,
-    ruledOutCharges,
-    autopayCharges,
-  },
-  gauges: {autopay_waiting: waitingCharges},
+  sweeps: {withdrawnAutopay, ruledOutCharges},
   settings: autopaySettings,
   homeSections: {autopay: autopaySection},
   dueReminderSentence: autopayNote,
@@ -107,8 +91,8 @@ export const autopay: Feature = {
     },
     async methodRemoved(locked, card, fate) {
       if ((await findTerms(locked.tx, locked.account))?.methodId === card.id) {
-        await turnOffAutopay(locked, `Its card, ${cardName(card)}, ${fate}.`);
+        await turnOffAutopay(locked, `Its ${card.type === 'card' ? 'card' : 'bank account'}, ${cardName(card)}, ${fate}.`);
       }
     },
   },
-};
+});

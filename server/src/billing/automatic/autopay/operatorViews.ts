@@ -3,7 +3,6 @@ import {z} from 'zod';
 import {idField, pageOf} from '#common/fields';
 import {PAGE_SIZE, toPage} from '../../../platform/http/params';
 import {route} from '../../../platform/http/route';
-import type {GaugeRule} from '../../../platform/metrics';
 
 export const lateChargesRoute = route({
   method: 'get',
@@ -46,17 +45,3 @@ export const lateChargesRoute = route({
         .execute(),
     ),
 });
-
-export const waitingCharges: GaugeRule = {
-  help: 'AutoPay charges that are due and held up, by what they wait for.',
-  label: 'reason',
-  async read({db}) {
-    const rows = await db.read
-      .selectFrom('autopay_runs')
-      .select(eb => ['waitingFor', eb.fn.countAll<number>().as('count')])
-      .where('waitingFor', 'is not', null)
-      .groupBy('waitingFor')
-      .execute();
-    return Object.fromEntries(rows.map(row => [row.waitingFor, row.count]));
-  },
-};

@@ -14,6 +14,7 @@ export const findTerms = async (db: Reader, {autopayId}: AccountRow) =>
     ? db
         .selectFrom('autopay_authorizations as given')
         .innerJoin('payment_methods', 'payment_methods.id', 'given.methodId')
+        .select(['given.id', 'given.accountId'])
         .select(['methodId', 'maxCents', 'brand', 'last4', 'expMonth', 'expYear', 'plannedThrough'])
         .where('given.id', '=', autopayId)
         .executeTakeFirst()

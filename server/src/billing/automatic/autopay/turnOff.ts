@@ -1,16 +1,21 @@
 import {notify} from '../../../account/notifications/notify';
 import type {LockedAccount} from '../../../account/records/lock';
+import {recordEnding} from '../collecting/endings';
 
 /** Ends the authorization in force, and puts this one, or none, in its place. */
 export async function replaceAuthorization(
-  {tx, account, now}: LockedAccount,
+  locked: LockedAccount,
   autopayId: string | null,
 ) {
-  await tx
-    .updateTable('autopay_authorizations')
-    .set({endedAt: now, reportAt: now})
-    .where('id', '=', account.autopayId ?? '')
-    .execute();
+  const {tx, account, now} = locked;
+  if (account.autopayId) {
+    await tx
+      .updateTable('autopay_authorizations')
+      .set({endedAt: now})
+      .where('id', '=', account.autopayId)
+      .execute();
+    await recordEnding(locked, 'autopay', account.autopayId);
+  }
   await tx.updateTable('accounts').set({autopayId}).where('id', '=', account.id).execute();
   account.autopayId = autopayId;
 }

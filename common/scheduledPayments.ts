@@ -1,0 +1,44 @@
+import {z} from 'zod';
+import provider from '../provider.json';
+import {cardName} from './cards';
+import {type CalendarDate, formatDate} from './dates';
+import {dateField} from './fields';
+import {formatMoney} from './money';
+import {paymentRequestSchema, paymentSchema} from './payments';
+
+export const MAX_DAYS_AHEAD = 45;
+export const MAX_WAITING = 3;
+export const WAITING_LIMIT_MESSAGE = `You can have up to ${MAX_WAITING} payments scheduled. Cancel one to schedule another.`;
+
+export const scheduleRequestSchema = paymentRequestSchema
+  .pick({amountCents: true, methodId: true, idempotencyKey: true})
+  .extend({
+    date: dateField.describe(`From today to ${MAX_DAYS_AHEAD} days ahead, at the service address.`),
+  });
+export type ScheduleRequest = z.infer<typeof scheduleRequestSchema>;
+
+export const waitingPaymentSchema = z.object({
+  id: z.string(),
+  amountCents: z.int().describe('The most that it takes. It takes less if less is owed.'),
+  date: z.string(),
+  methodId: z.string(),
+  card: z.object({brand: z.string(), last4: z.string()}),
+  isDelayed: z.boolean().describe('Its time has come, and it is held up.'),
+});
+export type WaitingPayment = z.infer<typeof waitingPaymentSchema>;
+
+export const scheduledPaymentSchema = waitingPaymentSchema.extend({
+  status: z.enum(['waiting', 'started', 'skipped', 'cancelled']),
+  paymentId: z.string().nullable().describe('Once started: the payment, which has the result.'),
+  idempotencyKey: paymentSchema.shape.idempotencyKey,
+  authorization: z.object({wording: z.string(), givenAt: z.string()}),
+});
+export type ScheduledPayment = z.infer<typeof scheduledPaymentSchema>;
+
+/** The app shows these words, and the server stores them. */
+export const schedulingWording = (
+  card: WaitingPayment['card'],
+  amountCents: number,
+  date: CalendarDate,
+) =>
+  `I authorize ${provider.name} to charge ${formatMoney(amountCents)} to ${cardName(card)} once, on ${formatDate(date)}, or less if I owe less that day. I can cancel it in the app until it is made.`;

@@ -1,0 +1,86 @@
+import {formatDay} from '#common/dates';
+import {formatMoney} from '#common/money';
+import type {NotNull} from 'kysely';
+import {notify} from '../../../account/notifications/notify';
+import {instantOf} from '../../../platform/time';
+import type {Collector} from '../collecting/collector';
+import {statementDues} from './collectible';
+import {replanAutopay} from './plan';
+import type {RunRow} from './tables';
+import {findTerms, reasonToSkip} from './terms';
+import {turnOffAutopay} from './turnOff';
+
+export const autopayCollector: Collector<RunRow> = {
+  origin: 'autopay',
+  table: 'autopay_runs',
+  whenClosed: {lateFrom: null, reconsiderAt: null},
+  replan: replanAutopay,
+
+  /** The AutoPay payments since a run's day began that belong to no other run. */
+  attemptsAt({tx, account}, run) {
+    const claimed = tx
+      .selectFrom('autopay_runs')
+      .select('paymentId')
+      .where('accountId', '=', account.id)
+      .where('id', '!=', run.id)
+      .where('paymentId', 'is not', null);
+    return tx
+      .selectFrom('payments')
+      .selectAll()
+      .where('accountId', '=', account.id)
+      .where('createdAt', '>=', instantOf(run.dueDate, 0, account.timeZone))
+      .where('origin', '=', 'autopay')
+      .where('id', 'not in', claimed)
+      .execute();
+  },
+
+  async decide({tx, account, today}, run, settings) {
+    const terms = await findTerms(tx, account);
+    if (!terms || settings.AUTOPAY !== 'on') {
+      return 'it is unavailable';
+    }
+    const newest = statementDues(account).findLast(due => due.dueDate <= run.dueDate);
+    return (
+      reasonToSkip({...run, dueDate: today}, terms, account) ||
+      (run.reconsiderAt && 'we had told you that it would not') || {
+        collects: `statements through ${newest?.periodStart}`,
+        amountCents: run.amountCents,
+        methodId: terms.methodId,
+      }
+    );
+  },
+
+  async tellSkipped(locked, run, reason) {
+    const what = `the ${formatMoney(run.amountCents)} due ${formatDay(run.lateFrom ?? run.dueDate)}`;
+    if (run.amountCents > 0) {
+      await notify(locked, {
+        key: `autopay:${run.id}:skipped`,
+        type: 'billing',
+        title: 'AutoPay did not pay your bill',
+        body: `AutoPay did not pay ${what}, because ${reason}. It will not try again for this date, so please pay it yourself.`,
+        bodyForUnconfirmed: `AutoPay did not pay ${what}.`,
+        link: {screen: 'Billing'},
+      });
+    }
+  },
+
+  mandateOf: findTerms,
+  mandatesInForce: db =>
+    db
+      .selectFrom('accounts')
+      .select(['autopayId as id', 'accounts.id as accountId'])
+      .where('autopayId', '>', '')
+      .$narrowType<{id: NotNull}>()
+      .execute(),
+  // One is in force at a time and IDs sort by time, so the last that ended stands for them all.
+  withEnding: (note, id) => (id > note ? id : note),
+
+  async endRestored(locked, id) {
+    if (locked.account.autopayId === id) {
+      await turnOffAutopay(
+        locked,
+        'It was turned off or changed earlier, and we have since had to restore our records. Turn it on again if you want it.',
+      );
+    }
+  },
+};

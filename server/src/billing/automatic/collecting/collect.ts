@@ -1,0 +1,158 @@
+// Takes a run from its hour to its result: waiting, charging, trying again and giving up.
+import {type CalendarDate, daysBetween, HOUR, SECOND} from '#common/dates';
+import {type LockedAccount, withAccount} from '../../../account/records/lock';
+import type {AccountRow} from '../../../account/records/tables';
+import type {Services} from '../../../platform/services';
+import {sweepDueRows} from '../../../platform/sweeps/sweep';
+import {dateAt} from '../../../platform/time';
+import {sendPayment} from '../../payments/follow';
+import {readPayment} from '../../payments/read';
+import {mayCollect} from '../../payments/readBack';
+import {isPostponed} from '../../payments/settle';
+import type {PaymentRow} from '../../payments/tables';
+import {reportTrouble} from '../../processor/state';
+import {beginAttempt} from './attempts';
+import {asRuns, type Collector} from './collector';
+import {isBehindAnother, reasonToWait} from './delays';
+import {checkMandateOnce} from './restores';
+import type {Delay, Run} from './tables';
+import {CALLS_AT_ONCE, processorTurns} from './turns';
+
+/** Counted from the announced day. Any later, and the charge would come as a surprise. */
+export const GRACE_DAYS = 7;
+const RETRY_DELAY = 30 * SECOND;
+const LONGEST_RETRY_DELAY = 2 * HOUR;
+const PROCESSOR_REST = 10 * SECOND;
+/** A few more than can call at once, so that the database's share leaves no call's place empty. */
+const RUNS_AT_ONCE = CALLS_AT_ONCE + 8;
+
+const closed = ({whenClosed}: Collector) => ({...whenClosed, runAt: null, waitingFor: null});
+
+const isPastGrace = (run: Run, today: CalendarDate) => daysBetween(run.dueDate, today) > GRACE_DAYS;
+
+/** Charges, skips or puts off a run that is due. Its payment commits with the run's link to it. */
+async function collect(
+  {settings}: Services,
+  collector: Collector,
+  locked: LockedAccount,
+  {id, waitingFor: knownDelay}: Run,
+): Promise<PaymentRow | undefined> {
+  const {tx, account, now, today} = locked;
+  const waitingFor = knownDelay ?? (await reasonToWait(tx, account, now));
+  if (!waitingFor) {
+    await collector.replan?.(locked);
+  }
+  const run = await asRuns(tx)
+    .selectFrom(collector.table)
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!run?.runAt || run.paymentId) {
+    return;
+  }
+  async function update(changes: Partial<Run>): Promise<undefined> {
+    await asRuns(tx).updateTable(collector.table).set(changes).where('id', '=', id).execute();
+  }
+  const skip = (reason: string) =>
+    collector.tellSkipped(locked, run, reason).then(() => update(closed(collector)));
+
+  // After a restore, an attempt comes back from the processor with no link from its run.
+  const forgotten = (await collector.attemptsAt(locked, run)).find(each => !isPostponed(each));
+  if (forgotten) {
+    return update({paymentId: forgotten.id, waitingFor: null});
+  }
+  if (isPastGrace(run, today)) {
+    return skip('it could not be made in time');
+  }
+  // What it waits for may lower the amount, and so may also remove a reason to skip.
+  if (waitingFor && run.amountCents > 0) {
+    return update({waitingFor, runAt: now + RETRY_DELAY});
+  }
+  const decision = await collector.decide(locked, run, settings);
+  if (typeof decision === 'string') {
+    return skip(decision);
+  }
+  const payment = await beginAttempt(locked, collector.origin, decision);
+  await update({paymentId: payment.id, waitingFor: null});
+  return payment;
+}
+
+/** Closes the run once its payment has a result, or reopens it if the processor was at fault. */
+async function followAttempt(
+  services: Services,
+  collector: Collector,
+  run: Run,
+  payment: PaymentRow,
+): Promise<void> {
+  if (payment.status === 'pending') {
+    return;
+  }
+  await withAccount(services, run.accountId, async locked => {
+    const update = asRuns(locked.tx)
+      .updateTable(collector.table)
+      .where('id', '=', run.id)
+      .where('paymentId', '=', payment.id);
+    if (!isPostponed(payment)) {
+      await update.set(closed(collector)).execute();
+      return;
+    }
+    const attempts = (await collector.attemptsAt(locked, run)).length;
+    const runAt = locked.now + Math.min(RETRY_DELAY * 2 ** (attempts - 1), LONGEST_RETRY_DELAY);
+    await update.set({paymentId: null, waitingFor: 'processor', runAt}).execute();
+    await collector.replan?.(locked);
+  });
+}
+
+/** Asked outside the account's lock, since it may call the processor. */
+async function findDelay(
+  services: Services,
+  collector: Collector,
+  account: AccountRow,
+  run: Run,
+): Promise<Delay | null> {
+  const {db, clock} = services;
+  const mandate = await collector.mandateOf(db.read, account, run);
+  if (!(await mayCollect(services, PROCESSOR_REST))) {
+    return 'processor';
+  }
+  try {
+    await (mandate && checkMandateOnce(services, collector, mandate));
+  } catch (error) {
+    await reportTrouble(services, error);
+    return 'processor';
+  }
+  return (await isBehindAnother(services, account, run))
+    ? 'payment'
+    : reasonToWait(db.read, account, clock());
+}
+
+export const dueCharges = (collector: Collector) =>
+  sweepDueRows({
+    table: collector.table,
+    dueAt: 'runAt',
+    concurrency: RUNS_AT_ONCE,
+    leaseMs: RETRY_DELAY,
+    async work(services, run) {
+      const {db, clock} = services;
+      if (run.paymentId) {
+        return followAttempt(services, collector, run, await readPayment(db.read, run.paymentId));
+      }
+      const account = await db.read
+        .selectFrom('accounts')
+        .selectAll()
+        .where('id', '=', run.accountId)
+        .executeTakeFirstOrThrow();
+      const waitingFor = await findDelay(services, collector, account, run);
+      const today = dateAt(clock(), account.timeZone);
+      if (waitingFor && waitingFor === run.waitingFor && !isPastGrace(run, today)) {
+        return;
+      }
+      const begun = await withAccount(services, account.id, locked =>
+        collect(services, collector, locked, {...run, waitingFor}),
+      );
+      if (begun) {
+        const sent = await processorTurns(services)(() => sendPayment(services, begun));
+        await followAttempt(services, collector, run, sent);
+      }
+    },
+  });

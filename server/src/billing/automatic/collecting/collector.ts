@@ -1,0 +1,61 @@
+import type {Kysely} from 'kysely';
+import type {CalendarDate} from '#common/dates';
+import type {LockedAccount} from '../../../account/records/lock';
+import type {AccountRow} from '../../../account/records/tables';
+import type {Reader} from '../../../platform/db/database';
+import type {Tables} from '../../../platform/db/tables';
+import type {Feature} from '../../../platform/feature';
+import type {Settings} from '../../../platform/settings';
+import type {PaymentRow} from '../../payments/tables';
+import type {Origin, Run} from './tables';
+
+/** A subscriber's leave to charge: an AutoPay authorization, or a scheduled payment. */
+export interface Mandate {
+  id: string;
+  accountId: string;
+}
+
+export interface Charge extends Pick<PaymentRow, 'amountCents' | 'methodId'> {
+  /** Names what is collected, in words that would be the same after a restore and a fresh load. */
+  collects: string;
+}
+
+/** What is particular to one kind of automatic payment. */
+export interface Collector<Row extends Run = Run> {
+  origin: Origin;
+  table: {[Name in keyof Tables]: Tables[Name] extends Run ? Name : never}[keyof Tables];
+  /** Its own columns to clear when a run closes. */
+  whenClosed?: Partial<Row>;
+
+  /** The run that must be settled before any other of the account's, of whatever kind. */
+  firstInLine?(db: Reader, accountId: string, today: CalendarDate): Promise<Run | undefined>;
+  /** Brings the amounts of the account's runs up to date. */
+  replan?(locked: LockedAccount): Promise<void>;
+  attemptsAt(locked: LockedAccount, run: Row): Promise<PaymentRow[]>;
+  /** What to charge now, or why not, in words that read on from "because". */
+  decide(locked: LockedAccount, run: Row, settings: Settings): Promise<Charge | string>;
+  tellSkipped(locked: LockedAccount, run: Row, reason: string): Promise<void>;
+
+  mandateOf(
+    db: Reader,
+    account: AccountRow,
+    run: Row,
+  ): Promise<(Mandate & {methodId: string}) | undefined>;
+  mandatesInForce(db: Reader): Promise<Mandate[]>;
+  /** The processor's note with this mandate's ending in it: the same note if it is there already. */
+  withEnding(note: string, mandateId: string): string;
+  /** Ends a mandate that a restored backup brought back to life. */
+  endRestored(locked: LockedAccount, mandateId: string): Promise<void>;
+}
+
+declare module '../../../platform/feature' {
+  interface Feature {
+    collector?: Collector;
+  }
+}
+
+export const collectorsOf = (features: Feature[]) =>
+  features.flatMap(feature => feature.collector ?? []);
+
+/** For queries on whichever table a collector names, by the columns that they all have. */
+export const asRuns = (db: Reader) => db as unknown as Kysely<Record<string, Run>>;

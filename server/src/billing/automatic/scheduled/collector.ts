@@ -1,0 +1,86 @@
+import {reasonNotToCharge} from '#common/autopay';
+import {formatDay} from '#common/dates';
+import {MAX_WAITING} from '#common/scheduledPayments';
+import {notify} from '../../../account/notifications/notify';
+import {unconfirmedCents} from '../../../account/records/dues';
+import {findCard} from '../../methods/wallet';
+import {findAttempts} from '../collecting/attempts';
+import type {Collector} from '../collecting/collector';
+import {recordEnding} from '../collecting/endings';
+import {cancelWaiting} from './cancel';
+import {scheduledName, waitingPayments} from './read';
+import type {ScheduledRow} from './tables';
+
+/** The processor keeps 500 characters in a note, so each ID is cut to its random tail. */
+export const ENDINGS_NOTED = 50;
+const TAIL_LENGTH = 8;
+
+export const scheduledCollector: Collector<ScheduledRow> = {
+  origin: 'scheduled',
+  table: 'scheduled_payments',
+
+  // The subscriber chose these days and methods, so AutoPay takes only what they leave.
+  firstInLine: async (db, accountId, today) =>
+    (await waitingPayments(db, accountId)).find(row => row.dueDate <= today),
+
+  attemptsAt: async (locked, row) =>
+    (await findAttempts(locked, 'scheduled', row.idempotencyKey)).made,
+
+  async decide({tx, account, today}, row) {
+    const method = await findCard(tx, account.id, row.methodId);
+    const amountCents = Math.min(row.amountCents, account.balanceCents - unconfirmedCents(account));
+    if (amountCents <= 0) {
+      return account.balanceCents > 0 ? 'your balance is being checked' : 'nothing was owed';
+    }
+    if (account.status !== 'active') {
+      return `your account is ${account.status}`;
+    }
+    if (!method) {
+      return 'that payment method is no longer on your account';
+    }
+    return (
+      reasonNotToCharge({amountCents, date: today}, method) || {
+        collects: row.idempotencyKey,
+        amountCents,
+        methodId: method.id,
+      }
+    );
+  },
+
+  async tellSkipped(locked, row, reason) {
+    await locked.tx
+      .updateTable('scheduled_payments')
+      .set({endedAs: 'skipped'})
+      .where('id', '=', row.id)
+      .execute();
+    // They may now pay another way, so no restore may make it after all.
+    await recordEnding(locked, 'scheduled', row.id);
+    await notify(locked, {
+      key: `scheduled:${row.id}:skipped`,
+      type: 'billing',
+      title: 'Your scheduled payment was not made',
+      body: `Your ${scheduledName(row)} was not made, because ${reason}. It will not be tried again.`,
+      bodyForUnconfirmed: `The payment that you scheduled for ${formatDay(row.dueDate)} was not made.`,
+      statesBalance: true,
+      isMandatory: true,
+      link: {screen: 'Billing'},
+    });
+  },
+
+  mandateOf: async (_db, _account, row) => row,
+  mandatesInForce: db =>
+    db.selectFrom('scheduled_payments').select(['id', 'accountId']).where('runAt', '>', 0).execute(),
+
+  withEnding(note, id) {
+    const tails = new Set([...note.split(' ').filter(Boolean), id.slice(-TAIL_LENGTH)]);
+    // Those that were already waiting when one was scheduled may be cancelled after it, too.
+    return [...tails].slice(-(ENDINGS_NOTED + MAX_WAITING)).join(' ');
+  },
+
+  endRestored: (locked, id) =>
+    cancelWaiting(
+      locked,
+      row => row.id === id,
+      'It had been called off earlier, and we have since had to restore our records.',
+    ),
+};

@@ -1,0 +1,106 @@
+import {cardExpiry, cardName, isExpired} from '#common/cards';
+import {addDays, DAY, formatDateTime, formatDay} from '#common/dates';
+import {
+  MAX_DAYS_AHEAD,
+  MAX_WAITING,
+  type ScheduleRequest,
+  schedulingWording,
+  WAITING_LIMIT_MESSAGE,
+} from '#common/scheduledPayments';
+import {morningOf} from '../../../account/notifications/daytime';
+import {notify} from '../../../account/notifications/notify';
+import type {LockedAccount} from '../../../account/records/lock';
+import {requireActive} from '../../../account/records/subscriber';
+import {Problem} from '../../../platform/http/problem';
+import {newId} from '../../../platform/ids';
+import {serviceTime} from '../../../platform/time';
+import {requireSavedCard} from '../../methods/wallet';
+import {GRACE_DAYS} from '../collecting/collect';
+import {ENDINGS_NOTED} from './collector';
+import {scheduledName, scheduledOf} from './read';
+import type {ScheduledRow} from './tables';
+
+/** From the day that a payment is scheduled through the last day that it could run. */
+const LONGEST_LIFE = (MAX_DAYS_AHEAD + GRACE_DAYS + 1) * DAY;
+
+function requireSameRequest(earlier: ScheduledRow, request: ScheduleRequest): ScheduledRow {
+  if (
+    earlier.amountCents !== request.amountCents ||
+    earlier.methodId !== request.methodId ||
+    earlier.dueDate !== request.date
+  ) {
+    throw new Problem(
+      409,
+      'idempotency_key_reused',
+      'That payment was scheduled with another amount, method or date. Nothing more was scheduled.',
+    );
+  }
+  return earlier;
+}
+
+async function requireRoom({tx, account, now}: LockedAccount): Promise<void> {
+  const recent = await scheduledOf(tx, account.id)
+    .where(eb => eb('createdAt', '>', now - LONGEST_LIFE).or('runAt', '>', 0))
+    .execute();
+  if (recent.filter(row => row.runAt).length >= MAX_WAITING) {
+    throw new Problem(409, 'scheduled_limit', WAITING_LIMIT_MESSAGE);
+  }
+  // So that the processor's note has room for every cancellation that still matters.
+  if (recent.length >= ENDINGS_NOTED) {
+    throw new Problem(
+      409,
+      'scheduled_too_often',
+      `You have scheduled ${ENDINGS_NOTED} payments lately, which is the most that we allow. You can still pay today.`,
+    );
+  }
+}
+
+/** A known key is answered before any other check, so a retry always learns its result. */
+export async function schedulePayment(
+  locked: LockedAccount,
+  request: ScheduleRequest,
+): Promise<ScheduledRow> {
+  const {tx, account, now, today} = locked;
+  const {date, ...facts} = request;
+  const earlier = await scheduledOf(tx, account.id)
+    .where('idempotencyKey', '=', request.idempotencyKey)
+    .executeTakeFirst();
+  if (earlier) {
+    return requireSameRequest(earlier, request);
+  }
+  requireActive(locked);
+  const lastDay = addDays(today, MAX_DAYS_AHEAD);
+  if (date < today || date > lastDay) {
+    const message = `Choose a day from ${formatDay(today)} to ${formatDay(lastDay)}.`;
+    throw new Problem(422, 'date_out_of_range', message);
+  }
+  const method = await requireSavedCard(locked, request.methodId);
+  if (isExpired(method, date)) {
+    const message = `${cardName(method)} is only good through ${cardExpiry(method)}. Choose another card.`;
+    throw new Problem(422, 'card_expired', message);
+  }
+  await requireRoom(locked);
+  const row: ScheduledRow = {
+    ...facts,
+    id: newId(),
+    accountId: account.id,
+    dueDate: date,
+    brand: method.brand,
+    last4: method.last4,
+    wording: schedulingWording(method, request.amountCents, date),
+    createdAt: now,
+    endedAs: null,
+    waitingFor: null,
+    paymentId: null,
+    runAt: morningOf(date, account.timeZone),
+  };
+  await tx.insertInto('scheduled_payments').values(row).execute();
+  await notify(locked, {
+    key: `scheduled:${row.id}`,
+    type: 'billing',
+    title: 'Payment scheduled',
+    body: `You scheduled a ${scheduledName(row)}. On ${formatDateTime(serviceTime(now, account.timeZone))} you agreed: "${row.wording}"`,
+    link: {screen: 'Billing'},
+  });
+  return row;
+}
