@@ -1,6 +1,6 @@
+import type {NotNull} from 'kysely';
 import {formatDay} from '#common/dates';
 import {formatMoney} from '#common/money';
-import type {NotNull} from 'kysely';
 import {notify} from '../../../account/notifications/notify';
 import {instantOf} from '../../../platform/time';
 import type {Collector} from '../collecting/collector';

@@ -1,5 +1,5 @@
 import {appRoute} from '#common/appRoutes';
-import {cardName} from '#common/cards';
+import {methodName} from '#common/cards';
 import {withAccount} from '../../../account/records/lock';
 import {Problem} from '../../../platform/http/problem';
 import {route} from '../../../platform/http/route';
@@ -83,7 +83,6 @@ export const autopay = collecting(autopayCollector, {
   },
   on: {
     booksChanged: planForChangedBooks,
-    reconciled: confirmAuthorizations,
     async accountChanged(locked) {
       if (locked.account.autopayElsewhere) {
         await turnOffAutopay(locked, 'Your account now pays automatically another way.');
@@ -91,7 +90,10 @@ export const autopay = collecting(autopayCollector, {
     },
     async methodRemoved(locked, card, fate) {
       if ((await findTerms(locked.tx, locked.account))?.methodId === card.id) {
-        await turnOffAutopay(locked, `Its ${card.type === 'card' ? 'card' : 'bank account'}, ${cardName(card)}, ${fate}.`);
+        await turnOffAutopay(
+          locked,
+          `Its ${card.type === 'card' ? 'card' : 'bank account'}, ${methodName(card)}, ${fate}.`,
+        );
       }
     },
   },

@@ -1,5 +1,5 @@
 import {type AutopayTerms, reasonNotToCharge} from '#common/autopay';
-import {cardName} from '#common/cards';
+import {methodName} from '#common/cards';
 import {formatDay} from '#common/dates';
 import {formatMoney} from '#common/money';
 import type {AccountRow} from '../../../account/records/tables';
@@ -53,7 +53,7 @@ export function describeCharge(
   if (!charge?.amountCents) {
     return account.balanceCents > 0
       ? `AutoPay has no charge planned for the ${formatMoney(account.balanceCents)} that you owe.`
-      : `AutoPay will pay your next bill with ${cardName(terms)}. We will tell you the amount first.`;
+      : `AutoPay will pay your next bill with ${methodName(terms)}. We will tell you the amount first.`;
   }
   const [amount, day] = [formatMoney(charge.amountCents), formatDay(charge.dueDate)];
   const reason = reasonToSkip(charge, terms, account);
@@ -61,8 +61,8 @@ export function describeCharge(
     return `AutoPay will not pay the ${amount} due ${day}, because ${reason}.`;
   }
   return charge.waitingFor
-    ? `The AutoPay charge for ${day} is delayed. We will charge ${amount} to ${cardName(terms)} as soon as we can.`
-    : `AutoPay will charge ${amount} to ${cardName(terms)} on ${day}.`;
+    ? `The AutoPay charge for ${day} is delayed. We will charge ${amount} to ${methodName(terms)} as soon as we can.`
+    : `AutoPay will charge ${amount} to ${methodName(terms)} on ${day}.`;
 }
 
 export const describeUnderWay = (amountCents: number) =>

@@ -3,10 +3,7 @@ import type {LockedAccount} from '../../../account/records/lock';
 import {recordEnding} from '../collecting/endings';
 
 /** Ends the authorization in force, and puts this one, or none, in its place. */
-export async function replaceAuthorization(
-  locked: LockedAccount,
-  autopayId: string | null,
-) {
+export async function replaceAuthorization(locked: LockedAccount, autopayId: string | null) {
   const {tx, account, now} = locked;
   if (account.autopayId) {
     await tx

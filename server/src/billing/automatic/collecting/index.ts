@@ -25,9 +25,9 @@ export const collecting = (collector: Collector, own: Omit<Feature, 'start'>): F
   collector,
   sweeps: {
     ...own.sweeps,
-    endedMandates,
     [`${collector.origin}Restores`]: restoredMandates(collector),
     [`${collector.origin}Charges`]: dueCharges(collector),
+    endedMandates,
   },
   gauges: {...own.gauges, [`${collector.origin}_waiting`]: waitingCharges(collector)},
   on: {...own.on, reconciled: services => checkAllMandates(services, collector)},

@@ -35,8 +35,8 @@ export const scheduledCollector: Collector<ScheduledRow> = {
     if (account.status !== 'active') {
       return `your account is ${account.status}`;
     }
-    if (!method) {
-      return 'that payment method is no longer on your account';
+    if (!method || method.disabledReason) {
+      return 'that payment method can no longer be used';
     }
     return (
       reasonNotToCharge({amountCents, date: today}, method) || {
@@ -69,7 +69,11 @@ export const scheduledCollector: Collector<ScheduledRow> = {
 
   mandateOf: async (_db, _account, row) => row,
   mandatesInForce: db =>
-    db.selectFrom('scheduled_payments').select(['id', 'accountId']).where('runAt', '>', 0).execute(),
+    db
+      .selectFrom('scheduled_payments')
+      .select(['id', 'accountId'])
+      .where('runAt', '>', 0)
+      .execute(),
 
   withEnding(note, id) {
     const tails = new Set([...note.split(' ').filter(Boolean), id.slice(-TAIL_LENGTH)]);

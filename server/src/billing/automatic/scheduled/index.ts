@@ -1,12 +1,18 @@
 import {appRoute} from '#common/appRoutes';
-import {cardName} from '#common/cards';
+import {methodName} from '#common/cards';
 import {withAccount} from '../../../account/records/lock';
 import {route} from '../../../platform/http/route';
 import {collecting} from '../collecting';
 import {reportEndingsNow} from '../collecting/endings';
 import {cancelOnRequest, cancelWaiting} from './cancel';
 import {scheduledCollector} from './collector';
-import {presentScheduled, scheduledNote, scheduledOf, scheduledSection, waitingPayments} from './read';
+import {
+  presentScheduled,
+  scheduledNote,
+  scheduledOf,
+  scheduledSection,
+  waitingPayments,
+} from './read';
 import {schedulePayment} from './schedule';
 
 export const scheduled = collecting(scheduledCollector, {
@@ -54,6 +60,6 @@ export const scheduled = collecting(scheduledCollector, {
   },
   on: {
     methodRemoved: (locked, method, fate) =>
-      cancelWaiting(locked, row => row.methodId === method.id, `${cardName(method)} ${fate}.`),
+      cancelWaiting(locked, row => row.methodId === method.id, `${methodName(method)} ${fate}.`),
   },
 });

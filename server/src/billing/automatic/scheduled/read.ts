@@ -1,8 +1,12 @@
 import {sql} from 'kysely';
-import {cardName} from '#common/cards';
+import {methodName} from '#common/cards';
 import {type CalendarDate, formatDay} from '#common/dates';
 import {formatMoney} from '#common/money';
-import type {ScheduledPayment, WaitingPayment} from '#common/scheduledPayments';
+import {
+  inRunningOrder,
+  type ScheduledPayment,
+  type WaitingPayment,
+} from '#common/scheduledPayments';
 import type {HomeSection} from '../../../account/records/declarations';
 import type {AccountRow} from '../../../account/records/tables';
 import type {Reader} from '../../../platform/db/database';
@@ -23,7 +27,7 @@ export const waitingPayments = (db: Reader, accountId: string) =>
 
 /** `$50.00 payment for Mar 12 with Visa •••• 4242`. */
 export const scheduledName = (row: ScheduledRow) =>
-  `${formatMoney(row.amountCents)} payment for ${formatDay(row.dueDate)} with ${cardName(row)}`;
+  `${formatMoney(row.amountCents)} payment for ${formatDay(row.dueDate)} with ${methodName(row)}`;
 
 const presentWaiting = (row: ScheduledRow): WaitingPayment => ({
   id: row.id,
@@ -49,9 +53,7 @@ export const scheduledSection: HomeSection<WaitingPayment[]> = {
     from scheduled_payments s
     where s.accountId = accounts.id and s.runAt > 0 and s.paymentId is null)`,
   present: json =>
-    (JSON.parse(json ?? '[]') as ScheduledRow[])
-      .map(presentWaiting)
-      .sort((a, b) => (a.date + a.id < b.date + b.id ? -1 : 1)),
+    (JSON.parse(json ?? '[]') as ScheduledRow[]).map(presentWaiting).sort(inRunningOrder),
 };
 
 /** What a due-date reminder adds. */

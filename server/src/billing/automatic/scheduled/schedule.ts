@@ -1,4 +1,4 @@
-import {cardExpiry, cardName, isExpired} from '#common/cards';
+import {cardExpiry, isExpired, methodName} from '#common/cards';
 import {addDays, DAY, formatDateTime, formatDay} from '#common/dates';
 import {
   MAX_DAYS_AHEAD,
@@ -14,7 +14,7 @@ import {requireActive} from '../../../account/records/subscriber';
 import {Problem} from '../../../platform/http/problem';
 import {newId} from '../../../platform/ids';
 import {serviceTime} from '../../../platform/time';
-import {requireSavedCard} from '../../methods/wallet';
+import {requireSavedCard, requireUsable} from '../../methods/wallet';
 import {GRACE_DAYS} from '../collecting/collect';
 import {ENDINGS_NOTED} from './collector';
 import {scheduledName, scheduledOf} from './read';
@@ -74,9 +74,9 @@ export async function schedulePayment(
     const message = `Choose a day from ${formatDay(today)} to ${formatDay(lastDay)}.`;
     throw new Problem(422, 'date_out_of_range', message);
   }
-  const method = await requireSavedCard(locked, request.methodId);
+  const method = requireUsable(await requireSavedCard(locked, request.methodId), locked);
   if (isExpired(method, date)) {
-    const message = `${cardName(method)} is only good through ${cardExpiry(method)}. Choose another card.`;
+    const message = `${methodName(method)} is only good through ${cardExpiry(method)}. Choose another card.`;
     throw new Problem(422, 'card_expired', message);
   }
   await requireRoom(locked);
