@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import provider from '../provider.json';
-import {cardExpiry, cardName, isExpired, type PaymentMethod} from './cards';
+import {cardExpiry, methodName, isExpired, type PaymentMethod} from './cards';
 import {idField} from './fields';
 import {formatMoney, MAX_PAYMENT_CENTS, MIN_PAYMENT_CENTS} from './money';
 import {paymentCentsField} from './payments';
@@ -45,7 +45,7 @@ export const authorizationWording = (
   maxCents?: number | null,
 ) =>
   [
-    `I authorize ${provider.name} to charge ${cardName(card)} on each due date after today, for what is still owed on my statements that are due, including any that are past due.`,
+    `I authorize ${provider.name} to charge ${methodName(card)} on each due date after today, for what is still owed on my statements that are due, including any that are past due.`,
     'I will be told the amount and date first, and never charged more than that.',
     maxCents && `If it is over ${formatMoney(maxCents)}, nothing is charged and I pay it myself.`,
     'I can turn AutoPay off in the app at any time before a charge.',
@@ -60,7 +60,7 @@ export type AutopayTerms = Pick<PaymentMethod, 'brand' | 'last4' | 'expMonth' | 
 /** Why this card and limit rule a charge out, if they do. It reads on from "because". */
 export function reasonNotToCharge({amountCents, date}: AutopayCharge, terms: AutopayTerms) {
   return (
-    (isExpired(terms, date) && `${cardName(terms)} is only good through ${cardExpiry(terms)}`) ||
+    (isExpired(terms, date) && `${methodName(terms)} is only good through ${cardExpiry(terms)}`) ||
     (amountCents > (terms.maxCents ?? Infinity) &&
       `it is over your ${formatMoney(terms.maxCents ?? 0)} limit`) ||
     (amountCents > MAX_PAYMENT_CENTS &&

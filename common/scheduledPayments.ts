@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import provider from '../provider.json';
-import {cardName} from './cards';
+import {methodName} from './cards';
 import {type CalendarDate, formatDate} from './dates';
 import {dateField} from './fields';
 import {formatMoney} from './money';
@@ -22,15 +22,18 @@ export const waitingPaymentSchema = z.object({
   amountCents: z.int().describe('The most that it takes. It takes less if less is owed.'),
   date: z.string(),
   methodId: z.string(),
-  card: z.object({brand: z.string(), last4: z.string()}),
+  card: paymentSchema.shape.card,
   isDelayed: z.boolean().describe('Its time has come, and it is held up.'),
 });
 export type WaitingPayment = z.infer<typeof waitingPaymentSchema>;
 
+export const inRunningOrder = (a: WaitingPayment, b: WaitingPayment) =>
+  a.date + a.id < b.date + b.id ? -1 : 1;
+
 export const scheduledPaymentSchema = waitingPaymentSchema.extend({
   status: z.enum(['waiting', 'started', 'skipped', 'cancelled']),
   paymentId: z.string().nullable().describe('Once started: the payment, which has the result.'),
-  idempotencyKey: paymentSchema.shape.idempotencyKey,
+  idempotencyKey: z.string(),
   authorization: z.object({wording: z.string(), givenAt: z.string()}),
 });
 export type ScheduledPayment = z.infer<typeof scheduledPaymentSchema>;
@@ -41,4 +44,4 @@ export const schedulingWording = (
   amountCents: number,
   date: CalendarDate,
 ) =>
-  `I authorize ${provider.name} to charge ${formatMoney(amountCents)} to ${cardName(card)} once, on ${formatDate(date)}, or less if I owe less that day. I can cancel it in the app until it is made.`;
+  `I authorize ${provider.name} to charge ${formatMoney(amountCents)} to ${methodName(card)} once, on ${formatDate(date)}, or less if I owe less that day. I can cancel it in the app until it is made.`;

@@ -27,7 +27,7 @@ export default defineConfig({
           groups: [
             {name: 'start', tags: ['$initial'], priority: 1},
             // Split by screen, paying takes some twenty small files, and a browser fetches six at a time.
-            {name: 'paying', test: /src[\\/]screens[\\/]billing[\\/]/},
+            {name: 'paying', test: /src[\\/]screens[\\/]billing[\\/](?!.*PaymentCalendar)/},
           ],
         },
       },

@@ -22,6 +22,26 @@ export const money: Visits = {
     await look('pay-overdue');
   },
 
+  async ScheduledPayments(app, look) {
+    await arrive(app, '/scheduled-payments', 'Nothing is scheduled');
+    await look('scheduled-none');
+    await app.tap('Go to Pay');
+    await app.page.getByRole('radio', {name: 'Later'}).click();
+    await app.tap('Next month');
+    await app.page.getByRole('radio', {name: /day, /, disabled: false}).last().click();
+    await look('pay-calendar');
+    await app.button(/^Choose \w+ \d/).click();
+    await look('pay-later');
+    await app.tap('Review payment');
+    await look('pay-schedule');
+    await app.tap('Schedule $120.00');
+    await app.sees('Payment scheduled');
+    await look('scheduled');
+    await app.menu('Home');
+    await app.sees(/^Scheduled: /);
+    await look('home-scheduled');
+  },
+
   async Billing(app, look) {
     await arrive(app, '/billing', 'This statement');
     await look('billing');

@@ -8,11 +8,12 @@ import {Card} from '../../components/cards/Card';
 import {useNav} from '../../navigation/routes';
 import {AutopayCallout} from './autopay/AutopayCallout';
 import {adviceOn} from './autopay/wording';
-import {owedCents} from './owed';
 import {FailedPayment} from './payments/FailedPayment';
 import {PaymentUnderWay} from './payments/PaymentUnderWay';
 import {useCanPay} from './payments/useCanPay';
 import {isUnconfirmed} from './payments/wording';
+import {firstShortfall} from './scheduled/coverage';
+import {ScheduledCallout} from './scheduled/ScheduledCallout';
 import {styles} from './styles';
 import {countDownTo, describeDue} from './wording';
 
@@ -66,7 +67,7 @@ export function BalanceCard({home}: {home: Home}) {
   const mustPay =
     home.autopay?.state === 'on'
       ? adviceOn(home).mustPay
-      : owedCents(home) > 0 && !isUnconfirmed(home.failedPayment);
+      : firstShortfall(home) && !isUnconfirmed(home.failedPayment);
   const isInParts = home.billing.due.length > 1;
   return (
     <>
@@ -93,11 +94,10 @@ export function BalanceCard({home}: {home: Home}) {
       </Card>
       {home.billing.balanceCheck && <BalanceCheck {...home.billing.balanceCheck} />}
       <PaymentUnderWay home={home} />
+      {!home.pendingPayment && <FailedPayment home={home} />}
+      <ScheduledCallout home={home} onPress={() => navigation.navigate('ScheduledPayments')} />
       {!home.pendingPayment && (
-        <>
-          <FailedPayment home={home} />
-          <AutopayCallout home={home} onPress={() => navigation.navigate('Autopay')} />
-        </>
+        <AutopayCallout home={home} onPress={() => navigation.navigate('Autopay')} />
       )}
     </>
   );

@@ -13,6 +13,8 @@ declare module '../../navigation/routes' {
     Pay: {cardFormId?: string} | undefined;
     Receipt: {paymentId: string};
     Autopay: undefined;
+    /** `addedId` is the payment that has just been scheduled. */
+    ScheduledPayments: {addedId?: string} | undefined;
   }
 }
 
@@ -29,6 +31,12 @@ export const billing: Domain = {
       title: 'Receipt',
       path: 'receipts/:paymentId',
       load: async () => (await import('./payments/ReceiptScreen')).ReceiptScreen,
+    },
+    ScheduledPayments: {
+      title: 'Scheduled Payments',
+      path: 'scheduled-payments',
+      load: async () =>
+        (await import('./scheduled/ScheduledPaymentsScreen')).ScheduledPaymentsScreen,
     },
     ...methodScreens,
     // Not in the menu, since a provider may not offer it. Billing leads here when it does.

@@ -1,7 +1,7 @@
 // What the subscriber is asked to pay, which leaves out any part that is still being checked.
 import type {Home} from '#common/home';
 
-const confirmedPart = (cents: number, {billing}: Home) =>
+export const confirmedPart = (cents: number, {billing}: Home) =>
   Math.max(0, cents - (billing.balanceCheck?.unconfirmedCents ?? 0));
 
 export const owedCents = (home: Home) => confirmedPart(home.account.balanceCents, home);

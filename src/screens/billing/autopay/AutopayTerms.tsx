@@ -1,5 +1,5 @@
 import type {Autopay} from '#common/autopay';
-import {cardName, type PaymentMethod} from '#common/cards';
+import {METHOD_LABELS, methodName, type PaymentMethod} from '#common/cards';
 import {formatDateTime} from '#common/dates';
 import {formatMoney} from '#common/money';
 import {useHome} from '../../../api/home';
@@ -36,10 +36,14 @@ export function AutopayTerms({autopay, cards, turnOff, onChange}: AutopayTermsPr
         ))}
       <Card>
         <Rows>
-          <Row label="Card" value={card ? cardName(card) : 'Saved card'} />
+          {card && <Row label={METHOD_LABELS[card.type]} value={methodName(card)} />}
           <Row label="Limit" value={maxCents ? formatMoney(maxCents) : 'None'} />
         </Rows>
-        <Button look="outline" label="Change card or limit" onPress={onChange} />
+        <Button
+          look="outline"
+          label={`Change ${card?.type === 'bank' ? 'account' : 'card'} or limit`}
+          onPress={onChange}
+        />
         <Failure error={turnOff.error} />
         <Button
           look="destroyLink"

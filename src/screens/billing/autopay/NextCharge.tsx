@@ -1,5 +1,5 @@
 import {type Autopay, type AutopayTerms, reasonNotToCharge} from '#common/autopay';
-import {cardExpiry, cardName, isExpired} from '#common/cards';
+import {cardExpiry, methodName, isExpired} from '#common/cards';
 import {addDays, formatDay} from '#common/dates';
 import type {Home} from '#common/home';
 import {formatMoney} from '#common/money';
@@ -20,7 +20,7 @@ function doubtAboutNextBill({billing: {latest}, today}: Home, terms: AutopayTerm
   }
   return (
     isExpired(terms, addDays(today, NEXT_BILL_WITHIN_DAYS)) && {
-      title: `${cardName(terms)} is only good through ${cardExpiry(terms)}`,
+      title: `${methodName(terms)} is only good through ${cardExpiry(terms)}`,
       advice: 'AutoPay will not pay a bill due after that, unless you change the card.',
     }
   );

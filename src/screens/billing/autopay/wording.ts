@@ -3,6 +3,7 @@ import type {Home} from '#common/home';
 import {formatMoney} from '#common/money';
 import {overdueCents, owedCents} from '../owed';
 import {isUnconfirmed} from '../payments/wording';
+import {firstShortfall, scheduledCentsBy} from '../scheduled/coverage';
 
 /** AutoPay waits for the next due date, which is no help to a bill that is late already. */
 export function overdueAdvice(home: Home) {
@@ -17,7 +18,10 @@ export function adviceOn(home: Home): {mustPay: boolean; advice?: string} {
     return {mustPay: false};
   }
   if (!next?.willCharge) {
-    return {mustPay: true, advice: 'Please pay this bill yourself.'};
+    const what = home.scheduledPayments.length > 0 ? 'what is not scheduled in time' : 'this bill';
+    return firstShortfall(home)
+      ? {mustPay: true, advice: `Please pay ${what} yourself.`}
+      : {mustPay: false};
   }
   if (next.date < home.today) {
     return {mustPay: false, advice: 'We will show the result here as soon as we have it.'};
@@ -28,6 +32,9 @@ export function adviceOn(home: Home): {mustPay: boolean; advice?: string} {
   const overdue = covered.length > 1 && overdueAdvice(home);
   if (overdue) {
     return {mustPay: true, advice: overdue};
+  }
+  if (scheduledCentsBy(home, next.date) > 0) {
+    return {mustPay: false, advice: 'It will take only what is left after what you scheduled.'};
   }
   if (dueDate < next.date) {
     const advice = `That is after the due date, ${formatDay(dueDate)}. You can pay it sooner yourself.`;

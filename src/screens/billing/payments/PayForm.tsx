@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {v4 as uuid} from 'uuid';
-import {cardName, type PaymentMethod} from '#common/cards';
+import {methodName, type PaymentMethod} from '#common/cards';
+import type {CalendarDate} from '#common/dates';
 import type {Home} from '#common/home';
 import type {Payment} from '#common/payments';
 import {Button} from '../../../components/basics/Button';
@@ -13,6 +14,9 @@ import {useScrollToTopOn} from '../../../components/frame/FormScroll';
 import {useNav} from '../../../navigation/routes';
 import {CardChoices} from '../methods/CardChoices';
 import {NewCardButton} from '../methods/NewCardButton';
+import {reasonNotToSchedule} from '../scheduled/obstacles';
+import {type ScheduleReview, ScheduleSheet} from '../scheduled/ScheduleSheet';
+import {WhenToPay} from '../scheduled/WhenToPay';
 import {type Attempt, useSendPayment} from './attempt';
 import {PaymentRefusal} from './PaymentRefusal';
 import {PaymentSheet} from './PaymentSheet';
@@ -37,21 +41,23 @@ export function PayForm({home, saved, entered}: PayFormProps) {
   const {cards, chosen, gone, choose} = useCardChoice(saved, entered);
   // The key is made with the sheet, so that even a double tap on Pay sends one attempt.
   const [review, setReview] = useState<Attempt>();
+  const [scheduling, setScheduling] = useState<ScheduleReview>();
+  const [date, setDate] = useState<CalendarDate>();
+  const obstacle = date && reasonNotToSchedule(date, home, chosen);
   const failed = send.data?.status === 'failed' ? send.data : undefined;
   const setback = send.error ?? failed;
   useScrollToTopOn(setback ?? gone);
 
   const openReview = form.handleSubmit(({amount}) => {
     send.reset();
-    setReview(
-      chosen && {
-        amountCents: amount,
-        methodId: chosen.id,
-        idempotencyKey: uuid(),
-        seenBalanceCents: home.account.balanceCents,
-        card: {brand: chosen.brand, last4: chosen.last4},
-      },
-    );
+    const method = chosen!;
+    const request = {amountCents: amount, methodId: method.id, idempotencyKey: uuid()};
+    if (date) {
+      setScheduling({request: {...request, date}, method});
+    } else {
+      const card = {brand: method.brand, last4: method.last4};
+      setReview({...request, card, seenBalanceCents: home.account.balanceCents});
+    }
   });
 
   function closeReview(payment?: Payment) {
@@ -75,8 +81,8 @@ export function PayForm({home, saved, entered}: PayFormProps) {
       {gone && !setback && (
         <Callout
           tone="warning"
-          title={`${cardName(gone)} is no longer on your account`}
-          message="Check which card you are paying with."
+          title={`${methodName(gone)} is no longer on your account`}
+          message="Check what you are paying with."
           announce
         />
       )}
@@ -92,6 +98,7 @@ export function PayForm({home, saved, entered}: PayFormProps) {
           inputMode="decimal"
           selectTextOnFocus
         />
+        <WhenToPay home={home} date={date} onChange={setDate} />
       </Card>
       <Heading>Pay with</Heading>
       {cards.length > 0 ? (
@@ -100,13 +107,17 @@ export function PayForm({home, saved, entered}: PayFormProps) {
         <Copy>You have no saved cards.</Copy>
       )}
       <NewCardButton savedCount={saved.length} disabled={!canPay} />
+      {obstacle && !scheduling && <Callout tone="warning" title={obstacle} announce />}
       <Button
         look="confirm"
         label="Review payment"
-        disabled={!canPay || !chosen}
+        disabled={!canPay || !chosen || Boolean(obstacle)}
         onPress={openReview}
       />
       {review && <PaymentSheet home={home} attempt={review} send={send} onClose={closeReview} />}
+      {scheduling && (
+        <ScheduleSheet {...scheduling} home={home} onClose={() => setScheduling(undefined)} />
+      )}
     </>
   );
 }

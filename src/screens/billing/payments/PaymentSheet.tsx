@@ -1,14 +1,16 @@
 import {useState} from 'react';
-import {cardName} from '#common/cards';
+import {METHOD_LABELS, methodName} from '#common/cards';
 import type {Home} from '#common/home';
 import {formatBalance, formatMoney} from '#common/money';
 import type {Payment} from '#common/payments';
 import {useOnline} from '../../../api/useOnline';
+import {Copy} from '../../../components/basics/Copy';
 import {Row, Rows} from '../../../components/cards/Rows';
 import {ConfirmSheet} from '../../../components/frame/ConfirmSheet';
 import {AutopayCallout} from '../autopay/AutopayCallout';
 import {useCards} from '../methods/api';
 import {owedCents} from '../owed';
+import {ScheduledCallout} from '../scheduled/ScheduledCallout';
 import type {Attempt, PaymentSender} from './attempt';
 import {PaymentWarnings} from './PaymentWarnings';
 
@@ -23,8 +25,8 @@ interface PaymentSheetProps {
 /** The one way that a payment leaves the phone, whether it is new or was found unsent. */
 export function PaymentSheet({home: latest, attempt, send, onClose}: PaymentSheetProps) {
   const online = useOnline();
-  const cards = useCards().data;
-  const card = attempt.card ?? cards?.find(each => each.id === attempt.methodId);
+  const saved = useCards().data?.find(each => each.id === attempt.methodId);
+  const card = attempt.card ?? saved;
   const [openedAtCents] = useState(latest.account.balanceCents);
   // The payment itself changes Home, which must not show in the sheet as it closes.
   const [confirmed, setConfirmed] = useState<Home>();
@@ -58,12 +60,25 @@ export function PaymentSheet({home: latest, attempt, send, onClose}: PaymentShee
           note={`If you pay now, AutoPay will charge ${amountCents >= owedCents(home) ? 'nothing' : 'only what is left'} for this bill.`}
         />
       )}
+      <ScheduledCallout
+        home={home}
+        note="Paying now does not cancel that, but it takes no more than you owe on its day."
+      />
       <Rows>
         <Row label="Balance today" value={formatBalance(balanceCents)} />
         <Row label="Amount" value={amount} />
-        <Row label="Card" value={card ? cardName(card) : 'The one that you chose'} />
+        <Row
+          label={METHOD_LABELS[saved?.type ?? 'card']}
+          value={card ? methodName(card) : 'The one that you chose'}
+        />
         <Row label="Balance afterwards" value={formatBalance(balanceCents - amountCents)} />
       </Rows>
+      {saved?.type === 'bank' && (
+        <Copy kind="small">
+          You authorize one debit of {amount} from this account. It is credited today, and your
+          receipt says when the money should leave.
+        </Copy>
+      )}
     </ConfirmSheet>
   );
 }

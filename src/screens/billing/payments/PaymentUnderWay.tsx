@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {lazy, Suspense, useState} from 'react';
 import type {Home} from '#common/home';
 import {formatMoney} from '#common/money';
 import type {Payment} from '#common/payments';
@@ -9,8 +9,10 @@ import {useNav} from '../../../navigation/routes';
 import {owedCents} from '../owed';
 import {useAttempt, useAttemptLookUp, useSendPayment} from './attempt';
 import {PaymentRefusal} from './PaymentRefusal';
-import {PaymentSheet} from './PaymentSheet';
 import {paymentName} from './wording';
+
+// Home's first paint does not wait for it.
+const PaymentSheet = lazy(async () => ({default: (await import('./PaymentSheet')).PaymentSheet}));
 
 /** Says why Pay is disabled: a payment is pending, or an attempt has had no answer. */
 export function PaymentUnderWay({home}: {home: Home}) {
@@ -28,7 +30,7 @@ export function PaymentUnderWay({home}: {home: Home}) {
         tone="info"
         icon="clock-outline"
         title={`${paymentName(pendingPayment)} is processing`}
-        message={`There is no need to pay ${pendingPayment.origin === 'autopay' ? 'it yourself' : 'again'}.`}
+        message={`There is no need to pay ${pendingPayment.origin === 'manual' ? 'again' : 'it yourself'}.`}
         onPress={() => navigation.navigate('Receipt', {paymentId: pendingPayment.id})}
       />
     );
@@ -74,7 +76,14 @@ export function PaymentUnderWay({home}: {home: Home}) {
         />
       )}
       {reviewedKey === attempt.idempotencyKey && (
-        <PaymentSheet home={home} attempt={attempt} send={send} onClose={closeReview} />
+        <Suspense>
+          <PaymentSheet
+            home={home}
+            attempt={{...attempt, isRepeat: true}}
+            send={send}
+            onClose={closeReview}
+          />
+        </Suspense>
       )}
     </>
   );

@@ -1,9 +1,9 @@
 import {formatDateTime, formatDay} from '#common/dates';
 import type {Home} from '#common/home';
 import {formatBalance, formatMoney} from '#common/money';
-import {Callout} from '../../../components/cards/Callout';
 import {useRecentTwin} from './api';
 import type {Attempt} from './attempt';
+import {Warnings} from './Warnings';
 import {isUnconfirmed, paymentName} from './wording';
 
 function describeExcess(amountCents: number, balanceCents: number): string {
@@ -24,8 +24,7 @@ export function PaymentWarnings({attempt, home}: {attempt: Attempt; home: Home})
   const hasFallen = balanceCents < seenBalanceCents;
   const wasPaid = seenBalanceCents > 0 && balanceCents <= 0;
   const isOver = amountCents > balanceCents;
-  // One callout, so that the figures under it stay in view and a screen reader says all of it.
-  const [title, ...more] = [
+  const sentences = [
     pendingPayment && `${paymentName(pendingPayment)} is still processing`,
     failedPayment &&
       isUnconfirmed(failedPayment) &&
@@ -38,13 +37,6 @@ export function PaymentWarnings({attempt, home}: {attempt: Attempt; home: Home})
     twin && `That was on ${formatDateTime(twin.createdAt)}. This would be a second payment`,
     isOver &&
       `${balanceCents > 0 ? 'The extra' : 'The whole amount'} would stay on your account as a credit`,
-  ].filter(sentence => typeof sentence === 'string');
-  return title ? (
-    <Callout
-      tone="warning"
-      title={title}
-      message={more.map(each => `${each}.`).join(' ')}
-      announce
-    />
-  ) : null;
+  ];
+  return <Warnings sentences={sentences} />;
 }

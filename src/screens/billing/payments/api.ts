@@ -55,7 +55,7 @@ export function reloadMoney(client: QueryClient): Promise<unknown> {
 }
 
 /** The rest of Home is no newer for it, so it keeps the time at which it was loaded. */
-function amendHome(client: QueryClient, amend: (home: Home) => Home): void {
+export function amendHome(client: QueryClient, amend: (home: Home) => Home): void {
   const updatedAt = client.getQueryState(homeQuery.queryKey)?.dataUpdatedAt;
   client.setQueryData(homeQuery.queryKey, home => home && amend(home), {updatedAt});
 }

@@ -61,7 +61,9 @@ async function postUntilAnswered(request: PaymentRequest): Promise<Payment> {
   const giveUpAt = Date.now() + RETRY_PERIOD;
   for (let retries = 0; ; retries += 1) {
     try {
-      return await api('POST /v1/payments', {body: request});
+      return await api('POST /v1/payments', {
+        body: retries ? {...request, isRepeat: true} : request,
+      });
     } catch (error) {
       if (isRefusal(error) || retries === RETRIES) {
         throw error;
