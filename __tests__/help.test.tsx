@@ -35,13 +35,13 @@ test('offline, a guide is found and followed by steps, shows an outage first, an
   await phone.launch();
   await openGuide('internet is dwon', /^No Internet connection/);
   await phone.sees(/These steps may not help/);
-  await phone.tap('Go one step at a time');
-  await phone.tap('Next step');
-  await phone.sees(/^Step 2 of/);
+  await phone.tap('All of them');
+  await phone.sees('Check for an outage');
   await phone.setOnline(true);
   await phone.launch();
   await openGuide('no internet', /^No Internet connection/);
-  await phone.sees(/^Step 2 of/);
+  await phone.sees('Check for an outage');
+  await phone.tap('Show the whole guide');
   await phone.tap('Yes');
   await phone.sees('Thank you for telling us');
   expect(network.count(/GET \/v1\/help\/articles/)).toBe(1);

@@ -28,9 +28,41 @@ export const LINKABLE_SCREENS = [
   'Contact',
   'Centers',
   'AddOns',
+  'Profile',
+  'ChangeEmail',
+  'ChangePassword',
+  'DataDeletion',
+  'Inbox',
+  'NoticeSettings',
+  'Texts',
+  'Feedback',
 ] as const;
 
-type ArticleLink =
+/** The drawings that the app carries, which an image names as `picture:NAME`. */
+export const PICTURE_NAMES = [
+  'modem-lights',
+  'modem-ports',
+  'modem-power',
+  'reset-button',
+  'modem-and-router',
+  'router-label',
+  'router-placement',
+  'coax-connector',
+  'splitter',
+  'cable-ends',
+  'phone-port',
+  'remote',
+  'remote-batteries',
+  'tv-input',
+  'box-to-tv',
+] as const;
+export type PictureName = (typeof PICTURE_NAMES)[number];
+
+export const readPictureName = (text?: string) => PICTURE_NAMES.find(name => name === text);
+
+export type ArticleLink =
+  | {kind: 'step'; number: number}
+  | {kind: 'fixed'}
   | {kind: 'guide'; articleId: string}
   | {kind: 'app'; screen: (typeof LINKABLE_SCREENS)[number]}
   | {kind: 'web'; url: string; site: string};
@@ -43,6 +75,13 @@ export function readLink(href: string): ArticleLink | null {
   const articleId = /^guide:([\w.:-]+)$/.exec(href)?.[1];
   const screen = LINKABLE_SCREENS.find(name => href === `app:${name}`);
   const site = siteOf(href);
+  const step = /^#step-(\d{1,3})$/i.exec(href)?.[1];
+  if (step) {
+    return {kind: 'step', number: Number(step)};
+  }
+  if (href.toLowerCase() === '#fixed') {
+    return {kind: 'fixed'};
+  }
   if (articleId) {
     return {kind: 'guide', articleId};
   }

@@ -21,6 +21,11 @@ test('without ever opening Help, a guide can be found and read offline after a r
   await app.sees(/^Call /);
   await app.field('Search').fill('internet is out');
   await app.tap(/^No Internet connection/);
-  await expect(page.getByRole('heading', {name: 'Check power and cables', level: 3})).toBeVisible();
+  await app.tap('All of them');
+  await app.tap(/^No, or/);
+  await expect(page.getByRole('img', {name: /^A modem's lights/})).toContainText('Downstream');
   await app.isAccessible();
+  await page.reload();
+  await app.tap('Previous step');
+  await expect(page.getByRole('heading', {name: 'Check for an outage', level: 3})).toBeVisible();
 });

@@ -98,3 +98,34 @@ test('every link in the starter guides survives cleaning and leads to a guide or
     expect([id, cleanHtml(bodyHtml).removed, missing]).toEqual([id, [], []]);
   }
 });
+
+test('a jump to a step that is not there is removed, and the reply says so', async () => {
+  const answers = '<a href="#step-1">a</a> <a href="#fixed">b</a>';
+  expect(await publish(`<h2>Step 1: A</h2>${answers} <a href="#step-9">c</a>`)).toMatchObject({
+    bodyHtml: `<h2>Step 1: A</h2>${answers} c`,
+    removed: ['link to #step-9'],
+  });
+});
+
+test('a drawing needs a known name and alt text, which stays text', async () => {
+  expect(
+    await publish(
+      '<p><img src="picture:remote" alt="<b>A</b> remote"></p><img src="picture:toaster" alt="A"><img src="picture:splitter">',
+    ),
+  ).toMatchObject({
+    bodyHtml: '<figure data-picture="remote">&lt;b&gt;A&lt;/b&gt; remote</figure>',
+    removed: ['image from picture:toaster', 'image from picture:splitter'],
+  });
+});
+
+test('an editor can send any starter guide back as it was read, and nothing changes', async () => {
+  const starters = new Set(readStarterLibrary().map(({id}) => id));
+  const {items} = await editor().get('/articles');
+  for (const article of items.filter(({id}) => starters.has(id))) {
+    expect(await editor().put(`/articles/${article.id}`, article)).toMatchObject({
+      updatedAt: article.updatedAt,
+      bodyHtml: article.bodyHtml,
+      removed: [],
+    });
+  }
+});

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {useWindowDimensions} from 'react-native';
 import RenderHtml, {
   defaultFallbackFonts,
@@ -7,11 +7,11 @@ import RenderHtml, {
   type HTMLContentModel,
   type HTMLElementModel,
 } from 'react-native-render-html';
-import {readLink} from '#common/help';
-import {useNav} from '../../navigation/routes';
+import {type ArticleLink, readLink} from '#common/help';
 import {usePalette} from '../../theme/appearance';
 import {useTextGrowth, useTextScale} from '../../theme/textSize';
 import {CONTENT_WIDTH, space} from '../../theme/tokens';
+import {Figure} from './pictures/Figure';
 import {articleStyles} from './styles';
 import {stackWideTables} from './tables';
 
@@ -28,27 +28,32 @@ const HEADINGS = Object.fromEntries(
   }),
 );
 
-export function ArticleBody({html}: {html: string}) {
-  const navigation = useNav();
+const RENDERERS = {figure: Figure};
+
+export function ArticleBody({html, onLink}: {html: string; onLink(link: ArticleLink): void}) {
   const palette = usePalette();
   const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH) - MARGINS;
   const {growth} = useTextGrowth();
   const columns = Math.floor(width / (NARROWEST_COLUMN * useTextScale()));
   const styles = useMemo(() => articleStyles(palette, growth), [palette, growth]);
   const source = useMemo(() => ({html: stackWideTables(html, columns)}), [html, columns]);
+  // The library redraws every element when its props change, so they must not follow `onLink`.
+  const follow = useRef(onLink);
+  useEffect(() => {
+    follow.current = onLink;
+  });
   const renderersProps = useMemo(() => {
     function onPress(_event: unknown, _resolved: string, {href = ''}: Record<string, string>) {
       const link = readLink(href);
-      if (link?.kind === 'guide') {
-        navigation.push('Guide', {articleId: link.articleId});
-      } else if (link?.kind === 'app') {
-        navigation.navigate(link.screen);
-      } else if (link) {
-        navigation.navigate('OutsideLink', {url: link.url});
+      if (link) {
+        follow.current(link);
       }
     }
     return {a: {onPress}};
-  }, [navigation]);
+  }, []);
+  if (html.trim() === '') {
+    return null;
+  }
 
   // React 19 ignores this library's default props; without them bold and lists vanish on phones.
   return (
@@ -65,6 +70,7 @@ export function ArticleBody({html}: {html: string}) {
       ignoredStyles={NONE}
       customHTMLElementModels={HEADINGS}
       tagsStyles={styles.tags}
+      renderers={RENDERERS}
       renderersProps={renderersProps}
     />
   );

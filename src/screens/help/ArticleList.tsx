@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import type {Service} from '#common/accounts';
+import {asksQuestions, splitGuide} from '#common/guideSteps';
 import type {Article} from '#common/help';
 import {countOf} from '#common/words';
 import {Button} from '../../components/basics/Button';
 import {OptionRow} from '../../components/cards/OptionRow';
 import {useNav} from '../../navigation/routes';
-import {splitGuide} from './steps';
 
 const LOOKS = {
   internet: {icon: 'wifi', fill: 'brand'},
@@ -16,9 +16,12 @@ const CHARACTERS_A_MINUTE = 1200;
 const MORE_AT_ONCE = 30;
 
 export function describeLength({bodyHtml}: Article): string {
-  const {steps} = splitGuide(bodyHtml);
-  return steps.length > 0
-    ? countOf(steps.length, 'step')
+  const guide = splitGuide(bodyHtml);
+  if (asksQuestions(guide)) {
+    return 'A few questions';
+  }
+  return guide.steps.length > 0
+    ? countOf(guide.steps.length, 'step')
     : `${Math.ceil(bodyHtml.length / CHARACTERS_A_MINUTE)} minute read`;
 }
 

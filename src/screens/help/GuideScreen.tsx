@@ -1,25 +1,18 @@
+import {splitGuide} from '#common/guideSteps';
 import type {Article} from '#common/help';
 import {useHome} from '../../api/home';
-import {Button} from '../../components/basics/Button';
 import {Heading} from '../../components/basics/Copy';
-import {Card} from '../../components/cards/Card';
 import {DataScreen} from '../../components/frame/DataScreen';
-import {useScrollToTopOn} from '../../components/frame/FormScroll';
 import {EmptyView} from '../../components/states/StateViews';
 import type {RouteProps} from '../../navigation/routes';
 import {OutageCallout} from '../outages/OutageCallout';
-import {useGuidePlace, useLibrary} from './api';
-import {ArticleBody} from './ArticleBody';
+import {useLibrary} from './api';
 import {describeLength} from './ArticleList';
-import {HelpfulCard} from './HelpfulCard';
-import {Stepper} from './Stepper';
-import {splitGuide} from './steps';
+import {GuideReader} from './GuideReader';
+import {StillStuck} from './StillStuck';
 
-function Guide({article}: {article: Article}) {
-  const guide = splitGuide(article.bodyHtml);
-  const [step, setStep] = useGuidePlace(article.id);
-  useScrollToTopOn(step);
-  const hasSteps = guide.steps.length > 0;
+function Guide({article, context}: {article: Article; context?: string}) {
+  const hasSteps = splitGuide(article.bodyHtml).steps.length > 0;
   const outages = useHome().data?.outages.filter(
     outage => hasSteps && outage.service === article.service,
   );
@@ -33,30 +26,15 @@ function Guide({article}: {article: Article}) {
         />
       ))}
       <Heading kind="figure">{article.title}</Heading>
-      {hasSteps && step !== null ? (
-        <Stepper {...guide} step={step} onStep={setStep} />
-      ) : (
-        <>
-          {hasSteps && (
-            <Button
-              icon="format-list-numbered"
-              label="Go one step at a time"
-              onPress={() => setStep(0)}
-            />
-          )}
-          <Card>
-            <ArticleBody html={article.bodyHtml} />
-          </Card>
-        </>
-      )}
-      <HelpfulCard articleId={article.id} />
+      <GuideReader key={article.id + article.updatedAt} article={article} context={context} />
     </>
   );
 }
 
 export function GuideScreen({route, navigation}: RouteProps<'Guide'>) {
   const library = useLibrary();
-  const article = library.data?.find(each => each.id === route.params.articleId);
+  const {articleId, context} = route.params;
+  const article = library.data?.find(each => each.id === articleId);
   const toHelp = {
     label: 'All guides',
     icon: 'book-open-variant',
@@ -71,14 +49,17 @@ export function GuideScreen({route, navigation}: RouteProps<'Guide'>) {
       actions={[toHelp]}>
       {() =>
         article ? (
-          <Guide article={article} />
+          <Guide article={article} context={context} />
         ) : (
-          <EmptyView
-            icon="book-remove-outline"
-            title="This guide has been withdrawn"
-            message="Search for another."
-            action={toHelp}
-          />
+          <>
+            <EmptyView
+              icon="book-remove-outline"
+              title="This guide has been withdrawn"
+              message="Search for another, or ask us."
+              action={toHelp}
+            />
+            <StillStuck context={context} />
+          </>
         )
       }
     </DataScreen>

@@ -1,6 +1,7 @@
 import {Fragment, useDeferredValue, useMemo, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {type Service, SERVICE_NAMES} from '#common/accounts';
+import {splitGuide} from '#common/guideSteps';
 import type {Article} from '#common/help';
 import {countOf} from '#common/words';
 import {Copy, Heading} from '../../components/basics/Copy';
@@ -12,7 +13,6 @@ import {EmptyView, LoadingView} from '../../components/states/StateViews';
 import type {RouteProps} from '../../navigation/routes';
 import {useLibrary} from './api';
 import {ArticleList, ArticleRow} from './ArticleList';
-import {splitGuide} from './steps';
 import {StillStuck} from './StillStuck';
 import {useSearch} from './useSearch';
 

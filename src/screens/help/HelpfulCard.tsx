@@ -5,7 +5,14 @@ import {Card} from '../../components/cards/Card';
 import {useVote} from './api';
 import {StillStuck} from './StillStuck';
 
-export function HelpfulCard({articleId}: {articleId: string}) {
+interface HelpfulCardProps {
+  articleId: string;
+  context: string;
+  /** After a No, unless the screen offers one already. */
+  offersAgent: boolean;
+}
+
+export function HelpfulCard({articleId, context, offersAgent}: HelpfulCardProps) {
   const vote = useVote(articleId);
   const answer = {look: 'outline', disabled: !useOnline() || vote.isPending} as const;
   return (
@@ -21,7 +28,7 @@ export function HelpfulCard({articleId}: {articleId: string}) {
         />
       )}
       <Failure error={vote.error} />
-      {vote.variables === false && <StillStuck />}
+      {vote.variables === false && offersAgent && <StillStuck context={context} />}
     </Card>
   );
 }

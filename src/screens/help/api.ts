@@ -10,14 +10,13 @@ import {reportError} from '../../device/crashReports';
 
 // Kept apart from the query cache, which is read before Home can show.
 const LIBRARY = 'helpLibrary';
-const PLACES = 'guidePlaces';
 
 interface KeptLibrary extends Library {
   fetchedAt: number;
 }
 
 /** A value in the user's storage, and the way to replace it. */
-function useKept<Value>(key: string, enabled = true) {
+export function useKept<Value>(key: string, enabled = true) {
   const storage = useUserStorage();
   const client = useQueryClient();
   const {data} = useQuery({
@@ -66,16 +65,6 @@ export function LibraryKeeper() {
   const {isSuccess, isFetchedAfterMount} = useHome();
   useLibrary(isSuccess && isFetchedAfterMount);
   return null;
-}
-
-/** The step that the reader is on, or null while reading the whole guide. */
-export function useGuidePlace(articleId: string) {
-  const [places, keep] = useKept<Record<string, number | null>>(PLACES);
-  const step = places?.[articleId];
-  return [
-    typeof step === 'number' ? step : null,
-    (next: number | null) => keep({...places, [articleId]: next}),
-  ] as const;
 }
 
 export const useVote = (articleId: string) =>

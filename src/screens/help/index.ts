@@ -4,7 +4,8 @@ import {LibraryKeeper} from './api';
 declare module '../../navigation/routes' {
   interface Routes {
     Help: undefined;
-    Guide: {articleId: string};
+    /** `context` is what was found so far, which the guide passes on to chat. */
+    Guide: {articleId: string; context?: string};
     OutsideLink: {url: string};
   }
 }

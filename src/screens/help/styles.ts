@@ -1,5 +1,5 @@
 import {enlarge} from '../../theme/textSize';
-import {type Palette, space, typeScale} from '../../theme/tokens';
+import {type Palette, radius, space, typeScale} from '../../theme/tokens';
 
 export function articleStyles(palette: Palette, growth: number) {
   const heading = {color: palette.heading, marginTop: space.lg, marginBottom: space.xs};
@@ -21,6 +21,19 @@ export function articleStyles(palette: Palette, growth: number) {
       ul: {marginVertical: 6, paddingLeft: space.xl},
       ol: {marginVertical: 6, paddingLeft: space.xxl},
       a: {color: palette.link, textDecorationColor: palette.link},
+      figure: {marginHorizontal: 0, marginVertical: space.sm},
+      blockquote: {
+        marginHorizontal: 0,
+        marginVertical: space.xs,
+        paddingHorizontal: space.md,
+        paddingVertical: space.xs,
+        borderRadius: radius.control,
+        borderWidth: 1,
+        borderColor: palette.callouts.warning.border,
+        backgroundColor: palette.callouts.warning.fill,
+        color: palette.callouts.warning.text,
+        ...enlarge(typeScale.small, growth),
+      },
       strong: {color: palette.heading},
       th: {
         ...cell,

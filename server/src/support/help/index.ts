@@ -3,11 +3,11 @@ import {withAccount} from '../../account/records/lock';
 import type {Feature} from '../../platform/feature';
 import {route} from '../../platform/http/route';
 import {editorRoutes} from './editorRoutes';
-import {addStarterGuides, libraryVersion, readLibrary} from './library';
+import {libraryVersion, readLibrary, updateStarterGuides} from './library';
 import {castVote, withdrawVotes} from './votes';
 
 export const help: Feature = {
-  start: addStarterGuides,
+  start: updateStarterGuides,
   routes: [
     route({
       ...appRoute('GET /v1/help/version'),

@@ -1,3 +1,4 @@
+import {createHash} from 'node:crypto';
 import type {Article, Library} from '#common/help';
 import type {Reader, Tx} from '../../platform/db/database';
 import {newId} from '../../platform/ids';
@@ -38,23 +39,31 @@ export function storeArticle(
   });
 }
 
-/** Adds each starter guide whose ID has never been used, so no editor's work is overwritten. */
-export async function addStarterGuides({db, clock}: Storage): Promise<void> {
-  const starters = readStarterLibrary();
+const hashOf = (content: string) => createHash('sha256').update(content).digest('hex').slice(0, 16);
+
+/** Adds and updates the starter guides, except where an editor wrote, changed or withdrew one. */
+export async function updateStarterGuides({db, clock}: Storage): Promise<void> {
+  const starters = readStarterLibrary().map(guide => {
+    const content = serialize({...guide, ...cleanHtml(guide.bodyHtml)});
+    return {id: guide.id, content, starterHash: hashOf(content), updatedAt: clock()};
+  });
   await db.write(async tx => {
     await lockLibrary(tx);
-    const used = new Set(
-      (await tx.selectFrom('articles').select('id').execute()).map(row => row.id),
-    );
-    const rows = starters
-      .filter(guide => !used.has(guide.id))
-      .map(guide => ({
-        id: guide.id,
-        content: serialize({...guide, ...cleanHtml(guide.bodyHtml)}),
-        updatedAt: clock(),
-      }));
-    if (rows.length > 0) {
-      await tx.insertInto('articles').values(rows).execute();
+    const ids = starters.map(({id}) => id);
+    const rows = await tx.selectFrom('articles').selectAll().where('id', 'in', ids).execute();
+    const stored = new Map(rows.map(row => [row.id, row]));
+    const added = starters.filter(({id}) => !stored.has(id));
+    const improved = starters.filter(starter => {
+      const {content, starterHash} = stored.get(starter.id) ?? {};
+      return content && content !== starter.content && hashOf(content) === starterHash;
+    });
+    if (added.length > 0) {
+      await tx.insertInto('articles').values(added).execute();
+    }
+    for (const starter of improved) {
+      await tx.updateTable('articles').set(starter).where('id', '=', starter.id).execute();
+    }
+    if (added.length + improved.length > 0) {
       await markChanged(tx);
     }
   });

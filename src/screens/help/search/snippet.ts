@@ -1,18 +1,10 @@
+import {plainText} from '#common/guideSteps';
 import {toTerms, toWords} from './terms';
 
 const MAX_SNIPPET = 160;
 const LEAD_IN = 40;
 const MAX_SENTENCES_READ = 80;
-const BLOCK_END = /<\/(?:p|h\d|li|tr|blockquote|pre|figcaption|caption|div)>|<br\s*\/?>/gi;
-// The server's cleaner and the Markdown reader write no other entities.
-const ENTITIES: Record<string, string> = {
-  amp: '&',
-  lt: '<',
-  gt: '>',
-  quot: '"',
-  '#39': "'",
-  nbsp: ' ',
-};
+const BLOCK_END = /<\/(?:p|h\d|li|tr|blockquote|pre|figure|caption|div)>|<br\s*\/?>/gi;
 
 /** The sentences of an article's cleaned HTML, as plain text. */
 export function toSentences(html: string): string[] {
@@ -20,11 +12,12 @@ export function toSentences(html: string): string[] {
     .replace(/\s+/g, ' ')
     .replace(BLOCK_END, '\n')
     .replace(/<\/t[dh]>/gi, ' ')
-    .replace(/<[^<>]*>/g, '')
-    .replace(/&(amp|lt|gt|quot|#39|nbsp);/g, (entity, name: string) => ENTITIES[name] ?? entity)
-    .replace(/([.?!]) (?=[A-Z])/g, '$1\n')
     .split('\n')
-    .map(sentence => sentence.replace(/ +/g, ' ').trim())
+    .flatMap(block =>
+      plainText(block)
+        .replace(/([.?!]) (?=[A-Z])/g, '$1\n')
+        .split('\n'),
+    )
     .filter(sentence => sentence !== '');
 }
 
