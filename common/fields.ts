@@ -18,7 +18,8 @@ export const paragraphs = (max: number) =>
     .trim()
     .refine(text => characterCount(text) <= max, `Use at most ${max} characters.`);
 
-const digits = (pattern: RegExp, message: string) =>
+/** Digits as people type them, with spaces or dashes between. */
+export const digits = (pattern: RegExp, message: string) =>
   z
     .string(message)
     .overwrite(text => text.replace(/[\s\u2010-\u2015-]/g, ''))

@@ -65,6 +65,7 @@ export const paymentSchema = z.object({
   appliedTo: z.string().nullable(),
   balanceAfterCents: z.int().nullable(),
   reversedCents: z.int().describe('How much was later refunded, charged back or returned.'),
+  returnReason: z.string().nullable().describe('Why a bank payment was returned, or not sent.'),
 });
 export type Payment = z.infer<typeof paymentSchema>;
 
@@ -81,7 +82,7 @@ export const describePayment = (origin: Payment['origin'], method: Payment['card
 /** What every receipt of a bank payment says, until the payment is reversed. */
 export const debitNote = ({debitOn, reversedCents}: Pick<Payment, 'debitOn' | 'reversedCents'>) =>
   debitOn && reversedCents === 0
-    ? `The money should leave your bank account on ${formatDate(debitOn)}. Your bank may still return this payment, and you would then owe it again.`
+    ? `The money should leave your bank account on or soon after ${formatDate(debitOn)}. Your bank may still return this payment, and you would then owe it again.`
     : null;
 
 export const pendingPaymentSchema = paymentSchema.pick({id: true, amountCents: true, origin: true});

@@ -1,5 +1,6 @@
 import {startPair} from '../server/src/cli/pair';
 import {startServer} from '../server/src/server';
+import {BANK_SETTINGS} from './bank';
 import {type DatabaseKind, scratchDatabase} from './database';
 import {SECRETS} from './secrets';
 
@@ -27,6 +28,7 @@ export async function startStack({
   const options = {clock, timers: live, logDestination: {write: (line: string) => logs.push(line)}};
   const environment = {
     ...SECRETS,
+    ...BANK_SETTINGS,
     ...scratch.settings,
     PORT: '0',
     SANDBOX_PORT: '0',

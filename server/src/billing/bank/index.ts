@@ -1,3 +1,27 @@
+import {SECOND} from '#common/dates';
 import type {Feature} from '../../platform/feature';
+import {atMostEvery} from '../../platform/sweeps/sweep';
+import {endAuthorization, endedBankAccounts} from './accounts/authorizations';
+import {bankRoutes} from './accounts/routes';
+import {bankCollector} from './collector';
+import {authorizationsRoute, bankStaffLists, overdueDebits, overdueDebitsGauge} from './oversight';
+import {catchUpWithFolder} from './sending/catchUp';
+import {offeredBank, optionalBankSettings} from './settings';
+import {findBankFaults} from './verify';
 
-export const bank: Feature = {};
+export const bank: Feature = {
+  routes: [...bankRoutes, authorizationsRoute],
+  settings: optionalBankSettings,
+  services: settings => ({bank: offeredBank(settings)}),
+  collectors: {bank: bankCollector},
+  hidesMethod: (services, method) => method.type === 'bank' && !services.bank,
+  sweeps: {
+    bankFolder: atMostEvery(30 * SECOND, catchUpWithFolder),
+    endedBankAccounts,
+    overdueDebits,
+  },
+  gauges: {bank_debits_overdue: overdueDebitsGauge},
+  staffLists: bankStaffLists,
+  findFaults: findBankFaults,
+  on: {methodRemoved: endAuthorization},
+};

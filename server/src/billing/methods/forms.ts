@@ -10,7 +10,7 @@ import {customerIdOf, newOneTimeCustomerId} from '../processor/customers';
 import {newProcessorId} from '../processor/hyperswitch';
 import {alertRefusal} from '../processor/state';
 import type {CardFormRow} from './tables';
-import {acceptCard, savedCards} from './wallet';
+import {acceptCard, savedMethods} from './wallet';
 
 const FORM_LIFETIME = 30 * MINUTE;
 /** A form sent in its last moment still gets time to finish. */
@@ -26,7 +26,8 @@ export const formPageUrl = ({settings}: Services, id: string) =>
 
 export async function openForm(services: Services, accountId: string, save: boolean) {
   const {db, processor, clock, log} = services;
-  if (save && (await savedCards(db.read, accountId)).length >= MAX_SAVED_CARDS) {
+  const saved = await savedMethods(db.read, accountId);
+  if (save && saved.filter(method => method.type === 'card').length >= MAX_SAVED_CARDS) {
     throw new Problem(409, 'card_limit', CARD_LIMIT_MESSAGE);
   }
   await services.throttles.count(['action', `card-form:${accountId}`]);

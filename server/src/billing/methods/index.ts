@@ -18,7 +18,7 @@ import {
   requireUsable,
   retireAllCards,
   retireCard,
-  savedCards,
+  savedMethods,
 } from './wallet';
 
 async function presentForm(
@@ -58,17 +58,19 @@ export const cards: Feature = {
     }),
     route({
       ...appRoute('GET /v1/payment-methods'),
-      summary: 'Saved cards, the default first',
+      summary: 'Saved cards and bank accounts, the default first',
       access: 'subscriber',
-      async handle({caller}, {db}) {
-        const saved = await savedCards(db.read, caller.account.id);
+      async handle({caller}, services) {
+        const saved = (await savedMethods(services.db.read, caller.account.id)).filter(
+          method => !services.features.some(feature => feature.hidesMethod?.(services, method)),
+        );
         saved.sort((a, b) => b.isDefault - a.isDefault);
         return {items: saved.map(card => presentCard(card, caller.today))};
       },
     }),
     route({
       ...appRoute('PUT /v1/payment-methods/:id/default'),
-      summary: 'Make a saved card the default',
+      summary: 'Make a saved method the default',
       access: 'subscriber',
       handle: ({caller, params}, services) =>
         withAccount(services, caller.account.id, async locked => {
@@ -79,7 +81,7 @@ export const cards: Feature = {
     }),
     route({
       ...appRoute('DELETE /v1/payment-methods/:id'),
-      summary: 'Delete a saved card',
+      summary: 'Delete a saved card or bank account',
       access: 'subscriber',
       handle: ({caller, params}, services) =>
         withAccount(services, caller.account.id, async locked =>

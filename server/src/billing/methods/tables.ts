@@ -1,11 +1,12 @@
 import type {CardForm, PaymentMethod} from '#common/cards';
 import type {LockedAccount} from '../../account/records/lock';
+import type {Services} from '../../platform/services';
 
 export interface CardRow {
   id: string;
   accountId: string;
   type: PaymentMethod['type'];
-  /** 1 to 3 while saved, and unique within the account, so there is never a fourth. */
+  /** While saved: 1 to 3 for a card, 4 or 5 for a bank account. Being unique, it holds the limits. */
   slot: number | null;
   /** `once` is entered for one payment. `retired` waits to be removed at the processor. */
   standing: 'saved' | 'once' | 'retired';
@@ -50,6 +51,8 @@ declare module '../../platform/feature' {
   interface Feature {
     /** Whether a retired method must stay at the processor a while longer. */
     stillNeedsMethod?(locked: LockedAccount, methodId: string): Promise<boolean>;
+    /** Whether a saved method is left out of the list, as of a type that is no longer offered. */
+    hidesMethod?(services: Services, method: CardRow): boolean;
   }
 
   interface Events {

@@ -55,7 +55,8 @@ export const removeRetiredCards = sweepDueRows({
       return usable?.standing !== 'saved' && !(await isStillNeeded(locked, card));
     });
     if (removable) {
-      const refusal = await services.processor.removeCard(card.providerCardId);
+      const refusal =
+        card.type === 'card' ? await services.processor.removeCard(card.providerCardId) : null;
       await withAccount(services, card.accountId, locked => forgetCard(locked, card, refusal));
     }
   },

@@ -3,7 +3,9 @@ import {
   firstOfExpiryMonth,
   isExpired,
   MAX_SAVED_CARDS,
+  methodExpiry,
   methodName,
+  type PaymentMethod,
 } from '#common/cards';
 import {type CalendarDate, HOUR} from '#common/dates';
 import {morningOf} from '../../account/notifications/daytime';
@@ -19,7 +21,7 @@ const SLOTS = Array.from({length: MAX_SAVED_CARDS}, (_, index) => index + 1);
 const UNUSED_CARD_LIFETIME = HOUR;
 
 /** Newest first. */
-export const savedCards = (db: Reader, accountId: string) =>
+export const savedMethods = (db: Reader, accountId: string) =>
   db
     .selectFrom('payment_methods')
     .selectAll()
@@ -79,31 +81,57 @@ export function requireUsable(card: CardRow, {today}: LockedAccount): CardRow {
 export async function makeDefault({tx, account}: LockedAccount, card: CardRow): Promise<void> {
   const update = tx.updateTable('payment_methods');
   await update.set({isDefault: 0, remindAt: null}).where('accountId', '=', account.id).execute();
-  await update
-    .set({isDefault: 1, remindAt: morningOf(firstOfExpiryMonth(card), account.timeZone)})
-    .where('id', '=', card.id)
-    .execute();
+  const remindAt = methodExpiry(card)
+    ? morningOf(firstOfExpiryMonth(card), account.timeZone)
+    : null;
+  await update.set({isDefault: 1, remindAt}).where('id', '=', card.id).execute();
 }
 
-/** Takes a card out of use. A sweep removes it at the processor once no payment needs it. */
-export async function retireCard(
+/** A saved method becomes the default unless another that can be paid with already is. */
+export async function offerAsDefault(locked: LockedAccount, method: CardRow): Promise<CardRow> {
+  const usual = (await savedMethods(locked.tx, locked.account.id)).find(each => each.isDefault);
+  if (usual && usual.id !== method.id && isUsable(usual, locked.today)) {
+    return method;
+  }
+  await makeDefault(locked, method);
+  return {...method, isDefault: 1};
+}
+
+async function takeOutOfUse(
   locked: LockedAccount,
-  card: CardRow,
-  fate = 'was deleted',
+  method: CardRow,
+  fate: string,
+  changes: Partial<CardRow>,
 ): Promise<void> {
-  const {tx, account, now} = locked;
-  await raise('methodRemoved', locked, card, fate);
+  const {tx, account, today} = locked;
+  await raise('methodRemoved', locked, method, fate);
   await tx
     .updateTable('payment_methods')
-    .set({standing: 'retired', slot: null, isDefault: 0, removeAt: now, remindAt: null})
-    .where('id', '=', card.id)
+    .set({...changes, isDefault: 0, remindAt: null})
+    .where('id', '=', method.id)
     .execute();
-  const others = card.isDefault ? await savedCards(tx, account.id) : [];
-  const newest = others.find(other => !isExpired(other, locked.today)) ?? others[0];
+  const others = method.isDefault ? await savedMethods(tx, account.id) : [];
+  const newest =
+    others.find(other => isUsable(other, today)) ?? others.find(other => !other.disabledReason);
   if (newest) {
     await makeDefault(locked, newest);
   }
 }
+
+/** A sweep removes it at the processor once no payment needs it. */
+export const retireCard = (locked: LockedAccount, card: CardRow, fate = 'was deleted') =>
+  takeOutOfUse(locked, card, fate, {standing: 'retired', slot: null, removeAt: locked.now});
+
+/** It stays in the list, with the reason, until the subscriber deals with it. */
+export const disableMethod = (
+  locked: LockedAccount,
+  method: CardRow,
+  {reason, mayAuthorizeAgain}: NonNullable<PaymentMethod['disabled']>,
+) =>
+  takeOutOfUse(locked, method, 'can no longer be used', {
+    disabledReason: reason,
+    mayAuthorizeAgain: Number(mayAuthorizeAgain),
+  });
 
 async function placeFor(
   {tx, account, now, today}: LockedAccount,
@@ -118,7 +146,7 @@ async function placeFor(
   if (!form.save) {
     return {standing: 'once' as const, slot: null, removeAt: now + UNUSED_CARD_LIFETIME};
   }
-  const filled = (await savedCards(tx, account.id)).map(card => card.slot);
+  const filled = (await savedMethods(tx, account.id)).map(card => card.slot);
   const slot = known?.slot ?? SLOTS.find(each => !filled.includes(each));
   return slot ? {standing: 'saved' as const, slot, removeAt: null} : nowhere;
 }
@@ -154,13 +182,7 @@ export async function acceptCard(locked: LockedAccount, form: CardFormRow, taken
   await (known
     ? tx.updateTable('payment_methods').set(card).where('id', '=', card.id).execute()
     : tx.insertInto('payment_methods').values(card).execute());
-
-  const usual = (await savedCards(tx, account.id)).find(each => each.isDefault);
-  const replacesDefault = !usual || usual.id === card.id || isExpired(usual, locked.today);
-  if (card.standing === 'saved' && replacesDefault) {
-    await makeDefault(locked, card);
-  }
-  return card;
+  return card.standing === 'saved' ? offerAsDefault(locked, card) : card;
 }
 
 export async function retireAllCards(locked: LockedAccount): Promise<void> {

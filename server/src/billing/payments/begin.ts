@@ -4,16 +4,17 @@ import type {PaymentRequest} from '#common/payments';
 import type {LockedAccount} from '../../account/records/lock';
 import {requireActive} from '../../account/records/subscriber';
 import {Problem} from '../../platform/http/problem';
-import {newId, randomCode} from '../../platform/ids';
 import {findCard, requireCard, requireUsable, retireCard} from '../methods/wallet';
-import {processorIdFor} from '../processor/hyperswitch';
+import {collectorOf} from './collectors';
 import {findPaymentBy, presentPayment} from './read';
 import type {PaymentRow} from './tables';
 
 /** Long enough for the request that began a payment to hear from the processor first. */
 const FIRST_CHECK_DELAY = 5 * SECOND;
 
-const newConfirmationId = () => [4, 4, 2].map(length => randomCode(length)).join('-');
+export const CONFIRMATION_LENGTH = 10;
+
+export const asConfirmationId = (code: string) => code.replace(/.{4}/g, '$&-');
 
 const UNSETTLED = {
   status: 'pending',
@@ -25,6 +26,7 @@ const UNSETTLED = {
   appliedTo: null,
   balanceAfterCents: null,
   reversedCents: 0,
+  returnReason: null,
   stuckSince: null,
   settledAt: null,
   recheckUntil: null,
@@ -46,7 +48,7 @@ export function requireSameAttempt(earlier: PaymentRow, request: PaymentRequest)
     throw new Problem(
       409,
       'idempotency_key_reused',
-      'That payment attempt was made with another amount or card. Nothing more was charged.',
+      'That payment attempt was made with another amount or payment method. Nothing more was charged.',
     );
   }
   return earlier;
@@ -80,15 +82,13 @@ export async function beginPayment(
   requireUsable(card, locked);
   const payment = newPaymentRow({
     ...request,
-    id: newId(),
+    ...collectorOf(locked, card.type).identify(account, request.idempotencyKey),
     accountId: account.id,
     methodType: card.type,
     customerId: card.customerId,
     providerCardId: card.providerCardId,
     brand: card.brand,
     last4: card.last4,
-    providerPaymentId: processorIdFor(`${account.id} ${request.idempotencyKey}`),
-    confirmationId: newConfirmationId(),
     origin,
     balanceBeforeCents: account.balanceCents,
     createdAt: now,

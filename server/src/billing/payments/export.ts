@@ -12,6 +12,8 @@ export const paymentsExport = exportKind({
     cardBrand: row => row.brand,
     cardLast4: row => row.last4,
     providerPaymentId: row => row.providerPaymentId,
+    methodType: row => row.methodType,
+    origin: row => row.origin,
   },
   // A failed one is news only if it was once credited, and so may have been exported.
   isWanted: async (row, db) =>

@@ -1,19 +1,23 @@
-// Brings a payment in line with the processor, whether a reply, a webhook or the sweep asks.
+// Brings a card payment in line with the processor, whether a reply, a webhook or the sweep asks.
 import {HOUR, MINUTE, SECOND} from '#common/dates';
 import type {Reader} from '../../platform/db/database';
+import {newId, randomCode} from '../../platform/ids';
 import type {Services} from '../../platform/services';
-import {backOff, sweepDueRows} from '../../platform/sweeps/sweep';
+import {backOff} from '../../platform/sweeps/sweep';
 import {
   type ChargeLabel,
   chargeLabelSchema,
   type ProcessorRecord,
   type ProcessorServices,
 } from '../processor/cardProcessor';
+import {processorIdFor} from '../processor/hyperswitch';
 import {describeTrouble} from '../processor/hyperswitchCalls';
 import {markProcessorDown} from '../processor/state';
 import {applyRecord} from './applyRecord';
-import {mayCollect} from './readBack';
-import {RESEND_PERIOD} from './result';
+import {asConfirmationId, CONFIRMATION_LENGTH} from './begin';
+import {type Collector, mayCollect} from './collectors';
+import {catchUpWithProcessor} from './readBack';
+import {FAILURE_REASONS, isOnSameTerms} from './result';
 import type {PaymentRow} from './tables';
 
 const STUCK_LIMIT = 5 * MINUTE;
@@ -39,10 +43,7 @@ async function labelOf(db: Reader, payment: PaymentRow): Promise<ChargeLabel> {
 }
 
 /** Sends the charge. An error or a timeout settles nothing, and leaves the payment pending. */
-export async function sendPayment(
-  services: ProcessorServices,
-  payment: PaymentRow,
-): Promise<PaymentRow> {
+async function sendCharge(services: ProcessorServices, payment: PaymentRow): Promise<PaymentRow> {
   const {processor, db, log, clock} = services;
   const label = await labelOf(db.read, payment);
   try {
@@ -81,10 +82,9 @@ async function updateUnlessSettled(
   return result.numUpdatedRows > 0;
 }
 
-/** A charge goes out again only on the terms that it was begun on. */
 async function isStillWanted(services: Services, payment: PaymentRow): Promise<boolean> {
   const {db, clock} = services;
-  if (!(await mayCollect(services))) {
+  if (!(await mayCollect(services, 'card'))) {
     return false;
   }
   const account = await db.read
@@ -92,12 +92,7 @@ async function isStillWanted(services: Services, payment: PaymentRow): Promise<b
     .select(['balanceCents', 'autopayId'])
     .where('id', '=', payment.accountId)
     .executeTakeFirstOrThrow();
-  return (
-    payment.status === 'pending' &&
-    clock() < payment.createdAt + RESEND_PERIOD &&
-    account.balanceCents >= (payment.balanceBeforeCents ?? -Infinity) &&
-    (payment.origin !== 'autopay' || account.autopayId !== null)
-  );
+  return isOnSameTerms(payment, account, clock());
 }
 
 async function resendOrCancel(services: Services, payment: PaymentRow, record: ProcessorRecord) {
@@ -105,7 +100,7 @@ async function resendOrCancel(services: Services, payment: PaymentRow, record: P
   if (record.state === 'unknown' && (await isStillWanted(services, payment))) {
     // Written first, so that no process gives up on a charge that is on its way.
     if (await updateUnlessSettled(services, payment, {lastSentAt: now})) {
-      await sendPayment(services, payment);
+      await sendCharge(services, payment);
     }
   } else if (record.state === 'waiting' && payment.stuckSince === null) {
     await updateUnlessSettled(services, payment, {stuckSince: now});
@@ -125,23 +120,32 @@ function nextCheck(payment: PaymentRow, now: number, wasAnswered: boolean): numb
     : null;
 }
 
-export const unsettledPayments = sweepDueRows({
-  table: 'payments',
-  dueAt: 'checkAt',
-  concurrency: 16,
-  async work(services, due) {
-    let payment: PaymentRow = due;
-    let wasAnswered = false;
-    try {
-      const retrieved = await retrievePayment(services, due);
-      payment = retrieved.payment;
-      wasAnswered = true;
-      await resendOrCancel(services, payment, retrieved.record);
-    } catch (err) {
-      // Someone may be watching this payment, so it is not left to wait out its lease.
-      services.log.warn({err, paymentId: due.id}, 'a payment could not be checked');
-    }
-    const checkAt = nextCheck(payment, services.clock(), wasAnswered);
-    await updateUnlessSettled(services, payment, {checkAt});
-  },
-});
+async function followCharge(services: Services, due: PaymentRow): Promise<void> {
+  let payment: PaymentRow = due;
+  let wasAnswered = false;
+  try {
+    const retrieved = await retrievePayment(services, due);
+    payment = retrieved.payment;
+    wasAnswered = true;
+    await resendOrCancel(services, payment, retrieved.record);
+  } catch (err) {
+    // Someone may be watching this payment, so it is not left to wait out its lease.
+    services.log.warn({err, paymentId: due.id}, 'a payment could not be checked');
+  }
+  const checkAt = nextCheck(payment, services.clock(), wasAnswered);
+  await updateUnlessSettled(services, payment, {checkAt});
+}
+
+export const cardCollector: Collector = {
+  catchUp: catchUpWithProcessor,
+  unavailableReason: FAILURE_REASONS.processor_unavailable,
+  identify: (account, idempotencyKey) => ({
+    id: newId(),
+    confirmationId: asConfirmationId(randomCode(CONFIRMATION_LENGTH)),
+    providerPaymentId: processorIdFor(`${account.id} ${idempotencyKey}`),
+  }),
+  send: sendCharge,
+  follow: followCharge,
+};
+
+export {sendPayment} from './collectors';

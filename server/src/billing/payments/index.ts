@@ -1,7 +1,8 @@
 import type {Feature} from '../../platform/feature';
 import {serviceTime} from '../../platform/time';
+import {unsettledPayments} from './collectors';
 import {paymentsExport} from './export';
-import {unsettledPayments} from './follow';
+import {cardCollector} from './follow';
 import {paymentGauges} from './gauges';
 import {failedPaymentSection, pendingPaymentSection} from './homeSection';
 import {operatorRoutes} from './operatorRoutes';
@@ -15,6 +16,7 @@ import {webhookRoute} from './webhook';
 export const payments: Feature = {
   routes: [...subscriberRoutes, ...operatorRoutes, webhookRoute],
   sweeps: {unsettledPayments, processorReadBack, watchedCharges},
+  collectors: {card: cardCollector},
   gauges: paymentGauges,
   exports: {payments: paymentsExport},
   homeSections: {pendingPayment: pendingPaymentSection, failedPayment: failedPaymentSection},
@@ -37,6 +39,7 @@ export const payments: Feature = {
             'brand',
             'last4',
             'failureReason',
+            'returnReason',
           ])
           .where('accountId', '=', account.id)
           .orderBy('createdAt', 'desc')

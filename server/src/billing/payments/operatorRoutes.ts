@@ -82,6 +82,9 @@ export const operatorRoutes = [
     reply: paymentSchema,
     async handle({params, body}, services) {
       const stored = found(await findPaymentBy(services.db.read, 'id', params.id), 'payment');
+      if (stored.methodType !== 'card') {
+        throw new Problem(409, 'not_a_card_payment', 'Only a card payment can be settled by hand.');
+      }
       // The processor is often unreachable just when this route is needed.
       const retrieved = await retrievePayment(services, stored).catch(err => {
         services.log.warn({err, paymentId: stored.id}, 'resolving without the processor');

@@ -1,14 +1,13 @@
-import {setTimeout as sleep} from 'node:timers/promises';
 import {SECOND} from '#common/dates';
 import type {PaymentRequest} from '#common/payments';
 import {withAccount} from '../../account/records/lock';
 import type {Subscriber} from '../../account/records/subscriber';
 import {busy} from '../../platform/http/problem';
 import type {Services} from '../../platform/services';
+import {findCard} from '../methods/wallet';
 import {beginPayment, requireSameAttempt} from './begin';
-import {sendPayment} from './follow';
+import {collectorOf, mayCollect, sendPayment} from './collectors';
 import {findPaymentByKey} from './read';
-import {mayCollect} from './readBack';
 import {failedAs} from './result';
 import {settle} from './settle';
 import type {PaymentRow} from './tables';
@@ -26,10 +25,8 @@ export async function pay(
   if (known) {
     return requireSameAttempt(known, request);
   }
-  const maySend = await Promise.race([
-    mayCollect(services),
-    sleep(READ_BACK_WAIT, false, {ref: false}),
-  ]);
+  const type = (await findCard(services.db.read, accountId, request.methodId))?.type ?? 'card';
+  const maySend = await mayCollect(services, type, 0, READ_BACK_WAIT);
   // Its first sending may have been charged, and then lost with a restored backup.
   if (!maySend && isRepeat) {
     throw busy('We cannot check on that payment yet.');
@@ -40,10 +37,11 @@ export async function pay(
       return {payment: requireSameAttempt(raced, request), isToSend: false};
     }
     const begun = await beginPayment(locked, request);
+    const {unavailableReason} = collectorOf(services, type);
     return {
       payment: maySend
         ? begun
-        : await settle(locked, begun, failedAs('processor_unavailable', true)),
+        : await settle(locked, begun, failedAs('processor_unavailable', true, unavailableReason)),
       isToSend: maySend,
     };
   });

@@ -1,5 +1,6 @@
 import type {Payment} from '#common/payments';
 import type {Reader} from '../../platform/db/database';
+import {codeFor} from '../../platform/ids';
 import {serviceTime} from '../../platform/time';
 import type {PaymentRow} from './tables';
 
@@ -12,12 +13,17 @@ export const findPaymentBy = (
 export const readPayment = (db: Reader, id: string) =>
   db.selectFrom('payments').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 
+/** All that a bank file has room for of a key, and so all that a payment rebuilt from one has. */
+export const shortKey = (idempotencyKey: string) => codeFor(idempotencyKey, 7);
+
+export const formsOfKey = (idempotencyKey: string) => [idempotencyKey, shortKey(idempotencyKey)];
+
 export const findPaymentByKey = (db: Reader, accountId: string, idempotencyKey: string) =>
   db
     .selectFrom('payments')
     .selectAll()
     .where('accountId', '=', accountId)
-    .where('idempotencyKey', '=', idempotencyKey)
+    .where('idempotencyKey', 'in', formsOfKey(idempotencyKey))
     .executeTakeFirst();
 
 export function presentPayment(row: PaymentRow, timeZone: string): Payment {
@@ -40,5 +46,6 @@ export function presentPayment(row: PaymentRow, timeZone: string): Payment {
     appliedTo: row.appliedTo,
     balanceAfterCents: row.balanceAfterCents,
     reversedCents: row.reversedCents,
+    returnReason: row.returnReason,
   };
 }

@@ -83,7 +83,7 @@ const reader = perServer(services => {
  * Whether a charge may go out: the processor answers, and this process has seen that we lack none
  * of its payments. A failure within the last `restMs` stands, so that a crowd does not ask again.
  */
-export async function mayCollect(services: Services, restMs = 0): Promise<boolean> {
+export async function catchUpWithProcessor(services: Services, restMs = 0): Promise<boolean> {
   const {progress, read} = reader(services);
   const {readThrough, downSince} = await readProcessorState(services.db.read);
   const now = services.clock();
@@ -96,6 +96,8 @@ export async function mayCollect(services: Services, restMs = 0): Promise<boolea
   }
   return Math.abs(now - progress.failedAt) >= restMs && read();
 }
+
+export const mayCollect = catchUpWithProcessor;
 
 export const processorReadBack = atMostEvery(READ_INTERVAL, async services => {
   await reader(services).read();

@@ -88,6 +88,9 @@ async function bringInLine(services: ProcessorServices, id: string): Promise<Fin
   const record = await processor.retrieve(id);
   const {charge} = record;
   let payment: PaymentRow | undefined = await findPaymentBy(db.read, 'providerPaymentId', id);
+  if (payment && payment.methodType !== 'card') {
+    return {problem: null};
+  }
   if (payment) {
     payment = await applyRecord(services, payment, record, askedAt);
   } else if (charge?.label) {

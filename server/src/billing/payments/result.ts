@@ -1,9 +1,10 @@
 import {MINUTE} from '#common/dates';
 import type {FailureCode} from '#common/payments';
+import type {AccountRow} from '../../account/records/tables';
 import type {ProcessorRecord} from '../processor/cardProcessor';
 import type {PaymentRow} from './tables';
 
-export const RESEND_PERIOD = 15 * MINUTE;
+const RESEND_PERIOD = 15 * MINUTE;
 /** How long after the last try a request might still be on its way to the processor. */
 const LAST_TRY_WAIT = 5 * MINUTE;
 
@@ -14,7 +15,7 @@ export type Result = (
   certain: boolean;
 };
 
-const REASONS: Record<FailureCode, string> = {
+export const FAILURE_REASONS: Record<FailureCode, string> = {
   declined: 'Your bank asked for a check that could not be completed. Try another card.',
   card_gone: 'This card is no longer on file, so nothing was charged. Please enter it again.',
   processor_unavailable:
@@ -23,12 +24,27 @@ const REASONS: Record<FailureCode, string> = {
     'We got no answer from the card network, so your card may have been charged. Check with your bank before paying again.',
 };
 
-export const failedAs = (code: FailureCode, certain: boolean, reason = REASONS[code]): Result => ({
+export const failedAs = (
+  code: FailureCode,
+  certain: boolean,
+  reason = FAILURE_REASONS[code],
+): Result => ({
   status: 'failed',
   code,
   reason,
   certain,
 });
+
+/** A payment goes out only on the terms that it was begun on. */
+export const isOnSameTerms = (
+  payment: PaymentRow,
+  account: Pick<AccountRow, 'balanceCents' | 'autopayId'>,
+  now: number,
+) =>
+  payment.status === 'pending' &&
+  now < payment.createdAt + RESEND_PERIOD &&
+  account.balanceCents >= (payment.balanceBeforeCents ?? -Infinity) &&
+  (payment.origin !== 'autopay' || account.autopayId !== null);
 
 /** What the processor's record, asked for at `askedAt`, means for a payment. Null settles nothing. */
 export function resultOf(

@@ -7,7 +7,7 @@ import {PAGE_SIZE} from '../../platform/http/params';
 import {found, Problem} from '../../platform/http/problem';
 import {Content, route} from '../../platform/http/route';
 import {pay} from './pay';
-import {findPaymentBy, presentPayment} from './read';
+import {findPaymentBy, formsOfKey, presentPayment} from './read';
 
 async function ownPayment(db: Reader, {account}: Subscriber, id: string) {
   const payment = await findPaymentBy(db, 'id', id);
@@ -20,7 +20,8 @@ async function ownPayment(db: Reader, {account}: Subscriber, id: string) {
 export const subscriberRoutes = [
   route({
     ...appRoute('POST /v1/payments'),
-    summary: 'Pay with a card. Repeat the request, key and all, until it is answered',
+    summary:
+      'Pay with a card or a bank account. Repeat the request, key and all, until it is answered',
     // An account that is not active is refused further in, after a known key is answered.
     access: 'anySubscriber',
     handle: async ({caller, body}, services) =>
@@ -37,7 +38,7 @@ export const subscriberRoutes = [
         .where('accountId', '=', account.id)
         .where('createdAt', '>', withinDays ? now - withinDays * DAY : 0)
         .$if(Boolean(idempotencyKey), query =>
-          query.where('idempotencyKey', '=', idempotencyKey ?? ''),
+          query.where('idempotencyKey', 'in', formsOfKey(idempotencyKey ?? '')),
         )
         .$if(Boolean(status), query => query.where('status', '=', status!))
         // An automatic charge that met an outage is simply made again.

@@ -24,6 +24,7 @@ export interface PaymentRow extends Exported {
   appliedTo: string | null;
   balanceAfterCents: number | null;
   reversedCents: number;
+  returnReason: string | null;
   origin: Payment['origin'];
   /** The balance when it began. It is not sent again once the balance is below this. */
   balanceBeforeCents: number | null;

@@ -5,6 +5,7 @@ export async function findUnlistedCharges({db, processor}: ProcessorServices, si
   const credited = await db.read
     .selectFrom('payments')
     .select('providerPaymentId')
+    .where('methodType', '=', 'card')
     .where('status', '=', 'completed')
     .where('createdAt', '>=', since)
     .execute();

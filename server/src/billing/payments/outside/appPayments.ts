@@ -30,6 +30,7 @@ const STORED_FORMS = [
     (parts: string[]) => parts.join('-').toLowerCase(),
   ],
   ['providerPaymentId', /^PAY_(\w+)$/, (parts: string[]) => `pay_${parts[0]}`],
+  ['providerPaymentId', /^(\w{15})$/, (parts: string[]) => parts.join('')],
 ] as const;
 
 /** The payments made here by these accounts, and by any other that one of these names points to. */

@@ -98,6 +98,12 @@ const lookalikeOf = ({today}: Books, paid: Paid, {amountCents, reversedOn = toda
       Math.abs(daysBetween(entry.date, reversedOn)) <= SAME_MONEY_DAYS,
   );
 
+const heldPaymentOf = ({held}: Books, cents: number): string | undefined =>
+  [...held.values()]
+    .filter(({kind, status}) => kind === 'payment' && status === 'held')
+    .map(({record}) => JSON.parse(record))
+    .find(payment => payment.amountCents === cents)?.reference;
+
 /** Payments of the very amount come before those that it would be a part of. */
 export function onlyPaymentThatFits(books: Books, reversal: Unnamed): Paid {
   const {amountCents, reversedOn = books.today} = reversal;
@@ -131,13 +137,13 @@ export function onlyPaymentThatFits(books: Books, reversal: Unnamed): Paid {
     ) ??
     firstTwo(payments, hasRoom) ??
     [];
-  if (first && !second) {
+  const rival = second ? nameOf(second) : heldPaymentOf(books, amountCents);
+  if (first && !rival) {
     return first;
   }
-  const fitting =
-    first && second
-      ? `fits more than one payment, such as ${nameOf(first)} and ${nameOf(second)}`
-      : 'fits no payment so far';
+  const fitting = first
+    ? `fits more than one payment, such as ${nameOf(first)} and ${rival}`
+    : 'fits no payment so far';
   throw mayBeCounted(
     'doubtful_reversal',
     `Reversal ${reversal.reference}, of ${formatMoney(amountCents)}, ${fitting}. Send it with the payment that it reverses.`,

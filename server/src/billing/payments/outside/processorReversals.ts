@@ -9,15 +9,17 @@ interface ProcessorReversal {
   payment: PaymentRow;
   processorId: string;
   amountCents: number;
-  reason: 'refund' | 'chargeback';
+  reason: 'refund' | 'chargeback' | 'returned';
   date: CalendarDate;
   /** A dispute that was won. */
   isWithdrawn: boolean;
   /** False for one that the operator may have dealt with another way, which is only paired. */
   mayPost: boolean;
+  /** The caller tells the subscriber, in words of its own. */
+  isQuiet?: boolean;
 }
 
-/** Counts a refund or dispute once, whether or not the operator sends it too. Safe to repeat. */
+/** Counts a refund, dispute or return once, even if the operator sends it too. Safe to repeat. */
 export function recordProcessorReversal(
   locked: LockedAccount,
   reversal: ProcessorReversal,
@@ -49,7 +51,7 @@ export function recordProcessorReversal(
       undoReversal(books, entry);
     }
     // One that was over before we heard of it is kept only for the operator's copy to pair with.
-    if (isWithdrawn && isNew) {
+    if ((isWithdrawn && isNew) || reversal.isQuiet) {
       books.notices.length = 0;
     }
     await saveReversedAmounts(locked.tx, [books]);
