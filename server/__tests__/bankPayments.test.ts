@@ -143,7 +143,9 @@ test('exports and look-up have the payment, and nothing has its account number',
     cli(['backup', `${outbox}.db`], stack.environment);
     places.push(readFileSync(`${outbox}.db`, 'latin1'));
   }
-  expect(places.filter(text => text.includes(BANK_ACCOUNTS.pays) || text.includes(corrected))).toEqual([]);
+  expect(
+    places.filter(text => text.includes(BANK_ACCOUNTS.pays) || text.includes(corrected)),
+  ).toEqual([]);
 });
 
 test('verify finds a credit that has no debit', async () => {

@@ -9,7 +9,19 @@ import {paymentTools} from './support/payments';
 import {times, withStack} from './support/stack';
 
 const {stack, world} = withStack();
-const {holder, debited, trade, tradeOn, answer, answerFile, receive, saveFile, send, recordsOf, outbox} = bankTools(stack, world);
+const {
+  holder,
+  debited,
+  trade,
+  tradeOn,
+  answer,
+  answerFile,
+  receive,
+  saveFile,
+  send,
+  recordsOf,
+  outbox,
+} = bankTools(stack, world);
 const {alertsOf} = paymentTools(stack, world);
 
 const methodOf = async person => (await person.cards()).find(each => each.id === person.methodId);
@@ -68,7 +80,10 @@ test('a closed account is disabled, with its AutoPay and the debits that have no
   expect([await person.balance(), person.debited()]).toEqual([12000, [debit.amountCents]]);
   expect(await person.cards()).toMatchObject([
     {id: cardId, isDefault: true},
-    {expired: true, disabled: {reason: expect.stringContaining('closed'), mayAuthorizeAgain: false}},
+    {
+      expired: true,
+      disabled: {reason: expect.stringContaining('closed'), mayAuthorizeAgain: false},
+    },
   ]);
   expect((await person.get('/v1/autopay')).state).toBe('off');
   await expect(person.pay(500, person.methodId)).rejects.toThrow('method_disabled');

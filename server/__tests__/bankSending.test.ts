@@ -9,7 +9,10 @@ import {cli} from './support/cli';
 import {times, withStack} from './support/stack';
 
 const {stack, world} = withStack();
-const {holder, validated, send, trade, tradeOn, recordsOf, answer, outbox} = bankTools(stack, world);
+const {holder, validated, send, trade, tradeOn, recordsOf, answer, outbox} = bankTools(
+  stack,
+  world,
+);
 
 beforeEach(async () => {
   await tradeOn(22);
@@ -37,10 +40,12 @@ test('a file written before a holiday weekend settles after it, in 94 ASCII char
   const [file] = (await send()).files;
   const records = recordsOf(file.name);
   expect(records.filter(record => /^[ -~]{94}$/.test(record))).toHaveLength(10);
-  expect(records.slice(0, 6).map(record => record.replace(/^(6.{38})\w{15}/, '$1<the reference>'))).toEqual([
+  expect(
+    records.slice(0, 6).map(record => record.replace(/^(6.{38})\w{15}/, '$1<the reference>')),
+  ).toEqual([
     '101 12345678010000000012705281630A094101SANDBOX BANK           CABLE ACCOUNT                  ',
     '5225CABLE ACCOUNT                       1000000001WEBPAYMENT   270301270601   1123456780000001',
-    '638110000000123456789012345670000000000<the reference>LUKASZ NGUYEN-WEISS O\'S 0123456780000001',
+    "638110000000123456789012345670000000000<the reference>LUKASZ NGUYEN-WEISS O'S 0123456780000001",
     '6281100000001234567          0000000000<the reference>ACCOUNT HOLDER        S 0123456780000002',
     '822500000200220000000000000000000000000000001000000001                         123456780000001',
     '9000001000001000000020022000000000000000000000000000000                                       ',
@@ -112,7 +117,10 @@ test('after a restore, what went out is back in the books and does not go again'
   await stack.setTime(march(2));
   await waiting.pay(12000, waiting.methodId);
   const restore = await backUp();
-  await unsaved.pay(12000, await addBankAccount(unsaved, '24682468', {holderName: unsaved.holderName}));
+  await unsaved.pay(
+    12000,
+    await addBankAccount(unsaved, '24682468', {holderName: unsaved.holderName}),
+  );
   const receipt = await lost.pay(12000, lost.methodId);
   await tradeOn(2);
   await tradeOn(8);
@@ -185,7 +193,10 @@ test('the command writes nothing beside a damaged file, or with another key', as
   const run = (changes = {}) => cli(['bank', 'send', outbox], {...stack.environment, ...changes});
   const damaged = path.join(outbox, 'damaged.ach');
   writeFileSync(damaged, 'half a file');
-  expect(run()).toMatchObject({status: 1, stderr: expect.stringContaining('damaged.ach is damaged')});
+  expect(run()).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('damaged.ach is damaged'),
+  });
   rmSync(damaged);
   expect(run({BANK_DATA_KEY: 'f'.repeat(64)})).toMatchObject({
     status: 1,
