@@ -36,3 +36,15 @@ test("at 320 wide, touching a past cycle's bar opens that cycle", async ({app, w
   await app.sees('Peak day');
   await expect(page).toHaveURL(new RegExp(`/usage/${last}$`));
 });
+
+test('upload is drawn apart, and its jump leads to a guide', async ({app, world, page}) => {
+  const person = await meteredSubscriber(world, Array(10).fill([30, 12]));
+  await person.earlierCycle(1, Array(30).fill([19, 1]));
+  await app.signIn(person);
+  await app.tap(/^Usage/);
+  await page.getByLabel('Chart of daily use').click();
+  await app.sees(/^18\sGB download, 12\sGB upload$/);
+  await app.isAccessible();
+  await app.tap(/^Upload jumped on/);
+  await expect(page).toHaveURL(/high-upload$/);
+});

@@ -3,8 +3,11 @@ import type {World} from './world';
 
 export const PLAN = {name: 'Internet 500', downMbps: 500, upMbps: 20, allowanceGb: 1000};
 
+/** A day's total, its total and upload, or no reading. */
+type Amount = number | [gb: number, uploadGb: number] | null;
+
 /** A subscriber ten days into a 30-day cycle, with these readings from its first day. */
-export async function meteredSubscriber(world: World, amounts: (number | null)[], plan = {}) {
+export async function meteredSubscriber(world: World, amounts: Amount[], plan = {}) {
   const person = await world.subscriber();
   const cycleStart = addDays(await world.today(), -10);
   const cycle = (start: string, facts = {}) =>
@@ -13,11 +16,19 @@ export async function meteredSubscriber(world: World, amounts: (number | null)[]
       cycleEnd: addDays(start, 29),
       ...facts,
     });
-  const read = (gbs: (number | null)[], start = cycleStart) =>
+  const read = (gbs: Amount[], start = cycleStart) =>
     world.admin.put(`${person.path}/usage`, {
-      days: gbs.flatMap((gb, day) => (gb === null ? [] : {date: addDays(start, day), gb})),
+      days: gbs.flatMap((amount, day) => {
+        const [gb, uploadGb] = [amount].flat();
+        return gb === null ? [] : {date: addDays(start, day), gb, uploadGb};
+      }),
     });
+  async function earlierCycle(cyclesAgo: number, gbs: Amount[], facts = {}) {
+    const start = addDays(cycleStart, -30 * cyclesAgo);
+    await cycle(start, facts);
+    await read(gbs, start);
+  }
   await cycle(cycleStart, plan);
   await read(amounts);
-  return {...person, cycleStart, cycle, read, usage: () => person.get('/v1/usage')};
+  return {...person, cycleStart, cycle, read, earlierCycle, usage: () => person.get('/v1/usage')};
 }

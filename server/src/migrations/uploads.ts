@@ -1,3 +1,4 @@
 import type {Migration} from '../platform/db/schemaBuilder';
 
-export const uploads: Migration = async () => {};
+export const uploads: Migration = ({addColumn}) =>
+  addColumn('readings', 'uploadHundredths', 'int?');

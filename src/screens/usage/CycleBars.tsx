@@ -1,6 +1,6 @@
 import {BarChart} from 'react-native-chart-kit/v2';
 import {Rect} from 'react-native-svg';
-import {periodMonth} from '#common/dates';
+import {formatDay} from '#common/dates';
 import {type CycleSummary, formatGb} from '#common/usage';
 import {useNav} from '../../navigation/routes';
 import {usePalette} from '../../theme/appearance';
@@ -12,7 +12,8 @@ export function CycleBars({cycles}: {cycles: CycleSummary[]}) {
   const navigation = useNav();
   const {bars} = usePalette();
   const data = [...cycles].reverse();
-  const months = data.map(cycle => periodMonth(cycle.cycleStart, cycle.cycleEnd, 'MMM'));
+  // By the first day, since two cycles can share a month.
+  const names = data.map(cycle => formatDay(cycle.cycleStart));
   return (
     <ChartFrame>
       {frame => (
@@ -22,7 +23,8 @@ export function CycleBars({cycles}: {cycles: CycleSummary[]}) {
           xKey="cycleStart"
           yKey="usedGb"
           yDomain={{min: 0, max: Math.max(1, ...data.map(cycle => cycle.usedGb)), nice: true}}
-          formatXLabel={(_, index) => months[index] ?? ''}
+          formatXLabel={(_, index) => names[index] ?? ''}
+
           formatYLabel={gb => formatGb(gb)}
           renderBar={({bar: {x, y, width, height, raw}, radius}) => (
             <Rect

@@ -1,41 +1,58 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {formatPeriod, periodMonth} from '#common/dates';
-import {type CycleSummary, formatGb} from '#common/usage';
+import {formatPeriod} from '#common/dates';
+import {type CycleSummary, formatGb, lengthOfCycle} from '#common/usage';
 import {countOf} from '#common/words';
-import {Button} from '../../components/basics/Button';
 import {Copy} from '../../components/basics/Copy';
 import {Column, Line} from '../../components/basics/Layout';
 import {PillBar} from '../../components/basics/PillBar';
 import {Tappable} from '../../components/basics/Tappable';
 import {Card} from '../../components/cards/Card';
+import {Pills} from '../../components/forms/Pills';
 import {useNav} from '../../navigation/routes';
 import {CycleBars} from './CycleBars';
 import {styles} from './styles';
 import {LEVELS} from './UsageBar';
 
-const SHOWN_AT_FIRST = 6;
+const COUNTS = [3, 6, 12] as const;
 
 export function PastCycles({cycles}: {cycles: CycleSummary[]}) {
   const navigation = useNav();
-  const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? cycles : cycles.slice(0, SHOWN_AT_FIRST);
+  const [count, setCount] = useState<number>(COUNTS[1]);
+  const shown = cycles.slice(0, count);
+  // Each choice must show more than the one before it.
+  const counts = COUNTS.filter((_, index) => cycles.length > (COUNTS[index - 1] ?? 0));
   const largestGb = Math.max(1, ...shown.map(cycle => cycle.usedGb));
   return shown.length > 0 ? (
     <Card title={`Last ${countOf(shown.length, 'cycle')}`}>
+      {counts.length > 1 && (
+        <Pills
+          label="Cycles to show"
+          options={counts.map(each => [each, `${each} cycles`])}
+          value={count}
+          onChange={setCount}
+        />
+      )}
       <CycleBars cycles={shown} />
       <Column gap="none">
-        {shown.map(({cycleStart, cycleEnd, usedGb, percent, level, reportedDays}) => {
+        {shown.map(cycle => {
+          const {cycleStart, cycleEnd, usedGb, percent, level, reportedDays} = cycle;
+          const period = formatPeriod(cycleStart, cycleEnd);
+          const missingDays = lengthOfCycle(cycle) - reportedDays;
+          const missing =
+            missingDays > 0 && reportedDays > 0 && `${countOf(missingDays, 'day')} missing`;
           const total = reportedDays > 0 ? `${formatGb(usedGb, 0)} GB` : 'No data';
           const share = percent === null ? 'Unlimited' : `${percent}%`;
           return (
             <Tappable
               key={cycleStart}
-              label={`${formatPeriod(cycleStart, cycleEnd)}: ${total}, ${share}`}
+              label={[`${period}: ${total}`, reportedDays > 0 && share, missing]
+                .filter(Boolean)
+                .join(', ')}
               onPress={() => navigation.navigate('Cycle', {cycleStart})}
               style={styles.cycle}>
               <Line wrap gap="xs">
-                <Copy>{periodMonth(cycleStart, cycleEnd, 'MMM')}</Copy>
+                <Copy>{period}</Copy>
                 <Copy kind="small">
                   <Copy kind="strong">{total}</Copy>
                   {reportedDays > 0 && `, ${share}`}
@@ -48,13 +65,11 @@ export function PastCycles({cycles}: {cycles: CycleSummary[]}) {
                   fill={LEVELS[level].fill}
                 />
               </View>
+              {missing && <Copy kind="small">{missing}</Copy>}
             </Tappable>
           );
         })}
       </Column>
-      {shown.length < cycles.length && (
-        <Button look="link" label="Show earlier cycles" onPress={() => setShowsAll(true)} />
-      )}
     </Card>
   ) : null;
 }

@@ -1,5 +1,6 @@
 import {formatPeriod} from '#common/dates';
-import {type CycleSummary, formatGb} from '#common/usage';
+import {type CycleSummary, describeRoom, formatGb} from '#common/usage';
+import {countOf} from '#common/words';
 import {Copy} from '../../components/basics/Copy';
 import {Line} from '../../components/basics/Layout';
 import {Card} from '../../components/cards/Card';
@@ -9,10 +10,10 @@ export function TotalCard({
   cycle,
   note,
 }: {
-  cycle: Omit<CycleSummary, 'reportedDays'>;
+  cycle: Omit<CycleSummary, 'reportedDays'> & {missingDays: number; finished?: boolean};
   note?: string;
 }) {
-  const {usedGb, allowanceGb, percent, level} = cycle;
+  const {usedGb, allowanceGb, percent, level, missingDays} = cycle;
   return (
     <Card>
       <Line wrap gap="sm" accessible>
@@ -25,9 +26,17 @@ export function TotalCard({
         </Copy>
       </Line>
       {percent !== null && <UsageBar percent={percent} level={level} />}
-      {level !== 'normal' && (
-        <Copy kind="strong" ink={LEVELS[level].ink}>
-          {usedGb > allowanceGb ? `${formatGb(usedGb - allowanceGb)} GB over` : LEVELS[level].words}
+      {percent !== null && (
+        <Line wrap gap="xs">
+          <Copy kind="strong" ink={LEVELS[level].ink}>
+            {describeRoom(cycle, cycle.finished ? 'unused' : 'left')}
+          </Copy>
+          {level === 'amber' && <Copy kind="small">{LEVELS.amber.words}</Copy>}
+        </Line>
+      )}
+      {missingDays > 0 && (
+        <Copy kind="small" ink="heading">
+          {`${countOf(missingDays, 'day')} missing, so the true total may be higher.`}
         </Copy>
       )}
       <Copy kind="small">

@@ -5,8 +5,10 @@ import {DataScreen} from '../../components/frame/DataScreen';
 import {EmptyView} from '../../components/states/StateViews';
 import type {RouteProps} from '../../navigation/routes';
 import {useExport, useUsage} from './api';
+import {Comparison} from './Comparison';
 import {DailyChart} from './DailyChart';
-import {OutlookCard, PaceWarning} from './Outlook';
+import {Insights} from './Insights';
+import {OutlookCard, PaceWarning, SilentMeter} from './Outlook';
 import {PastCycles} from './PastCycles';
 import {TotalCard} from './TotalCard';
 
@@ -42,9 +44,12 @@ export function UsageScreen({navigation}: RouteProps<'Usage'>) {
                 }
               />
               <Failure error={exporting.error} />
+              <SilentMeter silentSince={usage.silentSince} />
               <PaceWarning forecast={usage.forecast} />
               <DailyChart days={days} />
-              <OutlookCard forecast={usage.forecast} overage={usage.overage} />
+              <Insights insights={usage.insights} />
+              <OutlookCard usage={usage} />
+              <Comparison cycle={usage} />
             </>
           ) : (
             <Card>

@@ -2,6 +2,7 @@ import {queryOptions, useMutation, useQuery, useQueryClient} from '@tanstack/rea
 import type {CycleDetail, Usage, UsageDay} from '#common/usage';
 import {api} from '../../api/client';
 import {saveText, shareFile} from '../../device/files';
+import {daysAsCsv} from './dayWords';
 
 export const usageQuery = queryOptions({
   queryKey: ['usage'],
@@ -10,18 +11,9 @@ export const usageQuery = queryOptions({
 
 export const useUsage = () => useQuery(usageQuery);
 
-function currentCycleOf({
-  plan,
-  usedGb,
-  percent,
-  level,
-  days,
-  cycles,
-}: Usage): CycleDetail | undefined {
-  const reportedDays = days.filter(day => day.gb !== null).length;
-  return plan
-    ? {...plan, usedGb, percent, level, days, reportedDays, previous: cycles[0] ?? null}
-    : undefined;
+function currentCycleOf({plan, ...usage}: Usage): CycleDetail | undefined {
+  const reportedDays = usage.days.filter(day => day.gb !== null).length;
+  return plan ? {...plan, ...usage, reportedDays, finished: false} : undefined;
 }
 
 /** The current cycle starts from what Usage saved, so that its table opens offline too. */
@@ -36,19 +28,8 @@ export function useCycle(cycleStart: string) {
   });
 }
 
-export const noteOn = ({gb, heavy}: UsageDay) =>
-  gb === null ? 'not reported' : heavy ? 'unusually heavy' : '';
-
 export const useExport = () =>
   useMutation({
-    async mutationFn(days: UsageDay[]) {
-      const rows = days.map(day => `${day.date},${day.gb?.toFixed(2) ?? ''},${noteOn(day)}\r\n`);
-      await shareFile(
-        await saveText(
-          `usage-${days[0]?.date}.csv`,
-          'text/csv',
-          `date,gb,note\r\n${rows.join('')}`,
-        ),
-      );
-    },
+    mutationFn: async (days: UsageDay[]) =>
+      shareFile(await saveText(`usage-${days[0]?.date}.csv`, 'text/csv', daysAsCsv(days))),
   });

@@ -3,5 +3,6 @@ import {space} from '../../theme/tokens';
 
 export const styles = StyleSheet.create({
   chart: {height: 190},
+  key: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg},
   cycle: {gap: space.xs, paddingVertical: space.sm},
 });

@@ -4,11 +4,13 @@ import {withAccountNumber} from '../../account/records/lock';
 import {byAccountNumber} from '../../account/records/params';
 import type {Feature} from '../../platform/feature';
 import {route} from '../../platform/http/route';
+import {cycleInputSchema} from './cycleInput';
+import {cyclesImport} from './cyclesImport';
 import {usageSection} from './homeSection';
-import {cyclesImport, readingsImport} from './imports';
-import {cycleInputSchema, putCycle} from './putCycle';
+import {putCycle} from './putCycle';
 import {putReadings} from './putReadings';
 import {readCycle, readUsage} from './read';
+import {readingsImport} from './readingsImport';
 import {readingsInputSchema, requireSound} from './readingsInput';
 
 export const usage: Feature = {
@@ -46,7 +48,7 @@ export const usage: Feature = {
       body: readingsInputSchema,
       handle: ({params, body}, services) =>
         withAccountNumber(services, params.number, locked =>
-          putReadings(locked.tx, [requireSound({...body, locked})]),
+          putReadings(locked, [requireSound({...body, locked})]),
         ),
     }),
   ],

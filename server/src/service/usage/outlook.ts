@@ -1,59 +1,50 @@
-import {addDays, type CalendarDate, daysBetween, MINUTE} from '#common/dates';
-import type {Forecast, Usage, UsageDay} from '#common/usage';
-import type {Subscriber} from '../../account/records/subscriber';
-import {instantOf} from '../../platform/time';
-import {forecastRest, summarizeDays} from './forecast';
-import type {OverageTerms} from './putCycle';
+import {addDays, daysBetween} from '#common/dates';
+import {type Forecast, type Usage, type UsageDay, wholeDaysOf} from '#common/usage';
+import type {OverageTerms} from './cycleInput';
+import {type Meter, unmeasuredShare} from './days';
+import {forecastRest} from './forecast';
+import {sumOf} from './statistics';
+import {storedDaysOf} from './summary';
 import type {CycleRow} from './tables';
 
-/** The share of a day that its reading leaves out. Half of today, when the meter does not say. */
-function unmeasuredShare({account, today}: Subscriber, date: CalendarDate, measuredThrough = 0) {
-  const start = instantOf(date, 0, account.timeZone);
-  const lastMinute = instantOf(addDays(date, 1), 0, account.timeZone) - MINUTE;
-  if (measuredThrough <= start) {
-    return date === today ? 0.5 : 0;
-  }
-  return Math.max(0, (lastMinute - measuredThrough) / (lastMinute - start));
+/** Down to tenths, or to two figures below 1 GB, so that a little never becomes none. */
+function roundBudget(gb: number): number {
+  const scale = 10 ** Math.max(1, 1 - Math.floor(Math.log10(gb)));
+  return Math.floor(gb * scale + 1e-6) / scale;
 }
 
 export function forecastCycle(
-  caller: Subscriber,
   [cycle, ...earlier]: [CycleRow, ...CycleRow[]],
   days: UsageDay[],
-  measuredThrough?: number,
+  meter: Meter,
 ): Forecast | null {
-  const {today} = caller;
-  const lastReported = days.findLast(day => day.gb !== null)?.date ?? addDays(cycle.cycleStart, -1);
-  const lastDayLeft = unmeasuredShare(caller, lastReported, measuredThrough);
-  const daysLeft = daysBetween(lastReported, cycle.cycleEnd) + lastDayLeft;
-  const wholeDays = days.filter(({date}) => date !== lastReported || lastDayLeft === 0);
-  const gaps = days.filter(({date, gb}) => gb === null && date < lastReported).length;
+  const {today} = meter;
+  const unmeasured = days.map(({date, gb}) => (gb === null ? 1 : unmeasuredShare(meter, date)));
+  const daysBehind = sumOf(unmeasured.slice(0, -1));
+  const restOfToday = unmeasured.at(-1)!;
+  const daysAhead = restOfToday + daysBetween(today, cycle.cycleEnd);
   const rest = forecastRest(
-    summarizeDays(wholeDays.flatMap(({gb}) => gb ?? [])),
-    earlier.map(each => ({
-      count: each.reportedDays,
-      sum: each.usedHundredths / 100,
-      sumOfSquares: each.sumOfSquares / 100 ** 2,
-    })),
-    daysLeft,
+    wholeDaysOf(days).map(day => day.gb),
+    earlier.map(storedDaysOf),
+    daysBehind + daysAhead,
   );
   if (!rest) {
     return null;
   }
   const total = (gb: number) => Math.round(cycle.usedHundredths + gb * 100) / 100;
-  const leftGb = cycle.allowanceGb - total(0);
-  const hasRoom = cycle.allowanceGb > 0 && leftGb > 0 && daysLeft > 0;
-  const runsOutOn =
-    hasRoom &&
-    rest.likely >= leftGb &&
-    addDays(lastReported, Math.ceil(leftGb / rest.rate - lastDayLeft));
+  const [lowGb, likelyGb, highGb] = [total(rest.low), total(rest.likely), total(rest.high)];
+  const rate = rest.likely && rest.likely / (daysBehind + daysAhead);
+  // The missing days have had their share of the allowance, though no reading shows it.
+  const leftGb = cycle.allowanceGb - total(rate * daysBehind);
+  const runsOut = total(0) < cycle.allowanceGb && cycle.allowanceGb < likelyGb;
   return {
-    lowGb: total(rest.low),
-    likelyGb: total(rest.likely),
-    // A gap may yet be filled in, or may never be counted.
-    highGb: total(rest.high + gaps * rest.rate),
-    runsOutOn: runsOutOn ? (runsOutOn < today ? today : runsOutOn) : null,
-    dailyBudgetGb: hasRoom ? Math.floor((leftGb / Math.max(daysLeft, 1)) * 10) / 10 : null,
+    lowGb,
+    likelyGb,
+    highGb,
+    tooEarly: highGb > 2 * lowGb,
+    runsOutOn: runsOut ? addDays(today, Math.max(0, Math.ceil(leftGb / rate - restOfToday))) : null,
+    dailyBudgetGb:
+      leftGb > 0 && daysAhead > 0 ? roundBudget(leftGb / Math.max(daysAhead, 1)) : null,
   };
 }
 

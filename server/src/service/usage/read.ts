@@ -1,17 +1,26 @@
 import {addDays, type CalendarDate, daysBetween} from '#common/dates';
-import type {CycleDetail, Usage, UsageDay} from '#common/usage';
+import {
+  type CycleDetail,
+  lengthOfCycle,
+  type Usage,
+  type UsageDay,
+  wholeDaysOf,
+} from '#common/usage';
 import type {Subscriber} from '../../account/records/subscriber';
 import type {Reader} from '../../platform/db/database';
 import {found} from '../../platform/http/problem';
 import {serviceTime} from '../../platform/time';
+import {covers, daysOf, type Meter} from './days';
+import {findInsights} from './insights';
 import {estimateOverage, forecastCycle} from './outlook';
-import {summarizeCycle} from './summary';
+import {readingsWithin, spanOf} from './spans';
+import {type DaysSummary, meanOf, summarizeDays} from './statistics';
+import {storedDaysOf, summarizeCycle} from './summary';
 import type {CycleRow} from './tables';
-import {readingsOf} from './totals';
 
 const LISTED_CYCLES = 12;
-/** A heavy day is this many times the cycle's middle day, and this far above it. */
-const HEAVY = {times: 2.5, marginGb: 5, minDays: 5};
+/** Yesterday's reading may be in tonight's file. Two days without one is silence. */
+const SILENT_AFTER_DAYS = 2;
 
 const cyclesBackFrom = (db: Reader, accountId: string, date: CalendarDate, count: number) =>
   db
@@ -23,76 +32,132 @@ const cyclesBackFrom = (db: Reader, accountId: string, date: CalendarDate, count
     .limit(count)
     .execute();
 
-/** Every day of the cycle so far. One without a reading is null, never zero. */
-async function daysOf(db: Reader, cycle: CycleRow, today: CalendarDate): Promise<UsageDay[]> {
-  const readings = new Map(
-    (await readingsOf(db, cycle)).map(({date, hundredths}) => [date, hundredths / 100]),
-  );
-  const middle = [...readings.values()].sort((a, b) => a - b)[Math.floor(readings.size / 2)] ?? 0;
-  const heavyGb =
-    readings.size < HEAVY.minDays
-      ? Infinity
-      : Math.max(middle * HEAVY.times, middle + HEAVY.marginGb);
-  const length = daysBetween(cycle.cycleStart, cycle.cycleEnd < today ? cycle.cycleEnd : today) + 1;
-  return Array.from({length}, (_, index) => {
-    const date = addDays(cycle.cycleStart, index);
-    const gb = readings.get(date) ?? null;
-    return {date, gb, heavy: (gb ?? 0) >= heavyGb};
-  });
+async function readMeter(db: Reader, {account, today}: Subscriber): Promise<Meter> {
+  const meter = await db
+    .selectFrom('meters')
+    .select('measuredThrough')
+    .where('accountId', '=', account.id)
+    .executeTakeFirst();
+  return {today, timeZone: account.timeZone, ...meter};
 }
+
+async function readSilence(db: Reader, {account, today}: Subscriber) {
+  const last = await db
+    .selectFrom('readings')
+    .select('date')
+    .where('accountId', '=', account.id)
+    .orderBy('date', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return last && daysBetween(last.date, today) > SILENT_AFTER_DAYS ? last.date : null;
+}
+
+/** The cycle that held this one's middle day, a year earlier. */
+async function cycleAYearBefore(db: Reader, cycle: CycleRow) {
+  const date = addDays(cycle.cycleStart, Math.floor(lengthOfCycle(cycle) / 2) - 365);
+  const rows = await cyclesBackFrom(db, cycle.accountId, date, 1);
+  return rows.find(row => covers(row, date));
+}
+
+const dailyAverage = (days: DaysSummary) =>
+  days.count > 0 ? Math.round(meanOf(days) * 100) / 100 : null;
+
+const wholeDaysAverage = (days: UsageDay[]) =>
+  dailyAverage(summarizeDays(wholeDaysOf(days).map(day => day.gb)));
+
+/** A cycle's days, how it compares and what stands out in it. `earlier` is newest first. */
+async function examineCycle(db: Reader, cycle: CycleRow, earlier: CycleRow[], meter: Meter) {
+  const {accountId, allowanceGb} = cycle;
+  const [previous] = earlier;
+  const spans = [cycle, previous ?? cycle].map(each =>
+    spanOf(accountId, [each.cycleStart, each.cycleEnd]),
+  );
+  const readings = (await readingsWithin(db, spans)).get(accountId) ?? [];
+  const yearAgo = await cycleAYearBefore(db, cycle);
+  const days = daysOf(cycle, readings, meter);
+  const daysBefore = previous ? daysOf(previous, readings, meter) : [];
+  return {
+    days,
+    missingDays: days.filter(({date, gb}) => gb === null && date < meter.today).length,
+    dailyAverageGb: wholeDaysAverage(days),
+    previous: previous
+      ? {...summarizeCycle(previous), dailyAverageGb: wholeDaysAverage(daysBefore)}
+      : null,
+    yearAgo: yearAgo
+      ? {...summarizeCycle(yearAgo), dailyAverageGb: dailyAverage(storedDaysOf(yearAgo))}
+      : null,
+    insights: findInsights({
+      allowanceGb,
+      days,
+      daysBefore: previous?.cycleEnd === addDays(cycle.cycleStart, -1) ? daysBefore : [],
+      earlier: earlier.map(row => ({...summarizeCycle(row), ...storedDaysOf(row)})),
+    }),
+  };
+}
+
+const NO_CYCLE = {
+  plan: null,
+  usedGb: 0,
+  percent: null,
+  level: 'normal',
+  days: [],
+  missingDays: 0,
+  dailyAverageGb: null,
+  previous: null,
+  yearAgo: null,
+  insights: [],
+  forecast: null,
+  overage: null,
+} satisfies Partial<Usage>;
 
 export async function readUsage(db: Reader, caller: Subscriber): Promise<Usage> {
   const {account, today} = caller;
   const rows = await cyclesBackFrom(db, account.id, today, LISTED_CYCLES + 1);
-  const meter = await db
-    .selectFrom('meters')
-    .selectAll()
-    .where('accountId', '=', account.id)
-    .executeTakeFirst();
+  const meter = await readMeter(db, caller);
   const finished = rows.filter(row => row.cycleEnd < today).slice(0, LISTED_CYCLES);
   const history = {
     cycles: finished.map(summarizeCycle),
-    measuredThrough: meter ? serviceTime(meter.measuredThrough, account.timeZone) : null,
+    measuredThrough: meter.measuredThrough
+      ? serviceTime(meter.measuredThrough, account.timeZone)
+      : null,
+    silentSince: await readSilence(db, caller),
   };
   const current = rows.find(row => row.cycleEnd >= today);
   if (!current) {
-    return {
-      plan: null,
-      usedGb: 0,
-      percent: null,
-      level: 'normal',
-      days: [],
-      forecast: null,
-      overage: null,
-      ...history,
-    };
+    return {...NO_CYCLE, ...history};
   }
   const {name, downMbps, upMbps, allowanceGb, cycleStart, cycleEnd, usedGb, percent, level} =
     summarizeCycle(current);
-  const days = await daysOf(db, current, today);
-  const forecast = forecastCycle(caller, [current, ...finished], days, meter?.measuredThrough);
+  const findings = await examineCycle(db, current, finished, meter);
+  const forecast = forecastCycle([current, ...finished], findings.days, meter);
   return {
     plan: {name, downMbps, upMbps, allowanceGb, cycleStart, cycleEnd},
     usedGb,
     percent,
     level,
-    days,
     forecast,
     overage: estimateOverage(current, forecast),
+    ...findings,
     ...history,
   };
 }
 
 export async function readCycle(
   db: Reader,
-  {account, today}: Subscriber,
+  caller: Subscriber,
   cycleStart: CalendarDate,
 ): Promise<CycleDetail> {
-  const [row, previous] = await cyclesBackFrom(db, account.id, cycleStart, 2);
+  const [row, ...earlier] = await cyclesBackFrom(
+    db,
+    caller.account.id,
+    cycleStart,
+    LISTED_CYCLES + 1,
+  );
   const cycle = found(row?.cycleStart === cycleStart ? row : null, 'cycle');
+  const meter = await readMeter(db, caller);
   return {
     ...summarizeCycle(cycle),
-    days: await daysOf(db, cycle, today),
-    previous: previous ? summarizeCycle(previous) : null,
+    finished: cycle.cycleEnd < caller.today,
+    ...(await examineCycle(db, cycle, earlier, meter)),
   };
 }

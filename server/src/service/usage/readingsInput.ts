@@ -9,12 +9,15 @@ const MAX_DAYS = 1200;
 const MAX_DAILY_GB = 150_000;
 const CLOCK_SKEW = 5 * MINUTE;
 
+const gbField = z
+  .number('Give the GB as a number.')
+  .min(0, 'A reading cannot be negative.')
+  .max(MAX_DAILY_GB, 'That is more than a line can carry in a day.');
+
 export const readingSchema = z.object({
   date: dateField,
-  gb: z
-    .number('Give the GB as a number.')
-    .min(0, 'A reading cannot be negative.')
-    .max(MAX_DAILY_GB, 'That is more than a line can carry in a day.'),
+  gb: gbField,
+  uploadGb: gbField.nullish().describe('The part of `gb` that was upload.'),
 });
 
 export const readingsInputSchema = z.object({
@@ -23,17 +26,31 @@ export const readingsInputSchema = z.object({
 });
 export type Report = z.infer<typeof readingsInputSchema> & {locked: LockedAccount};
 
-export const futureDateFault = (date: CalendarDate, today: CalendarDate) =>
-  date > today && `${date} is in the future.`;
+/** Rounding to millionths first keeps 1.005 from rounding down as a binary fraction. */
+export const toHundredths = (gb: number) => Math.round(Math.round(gb * 1e6) / 1e4);
+
+export function readingFault({date, gb, uploadGb}: Report['days'][number], today: CalendarDate) {
+  if (date > today) {
+    return {field: 'date', message: `${date} is in the future.`};
+  }
+  if (uploadGb && toHundredths(uploadGb) > toHundredths(gb)) {
+    return {
+      field: 'uploadGb',
+      message: `Upload is part of the day's ${gb} GB, so it cannot be more.`,
+    };
+  }
+  return null;
+}
 
 export function requireSound(report: Report): Report {
   const {locked, days, measuredThrough} = report;
   const seen = new Set<string>();
-  const faults = days.flatMap(({date}, index) => {
-    const message =
-      futureDateFault(date, locked.today) || (seen.has(date) && `${date} is given twice.`);
-    seen.add(date);
-    return message ? {field: `days.${index}.date`, message} : [];
+  const faults = days.flatMap((day, index) => {
+    const fault = seen.has(day.date)
+      ? {field: 'date', message: `${day.date} is given twice.`}
+      : readingFault(day, locked.today);
+    seen.add(day.date);
+    return fault ? {...fault, field: `days.${index}.${fault.field}`} : [];
   });
   if (faults.length > 0) {
     throw invalidFields(faults);

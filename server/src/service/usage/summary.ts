@@ -1,4 +1,5 @@
 import {type CycleSummary, levelOf, percentUsed} from '#common/usage';
+import type {DaysSummary} from './statistics';
 import type {CycleRow} from './tables';
 
 export function summarizeCycle(row: CycleRow): CycleSummary {
@@ -17,3 +18,9 @@ export function summarizeCycle(row: CycleRow): CycleSummary {
     level: levelOf(percent),
   };
 }
+
+export const storedDaysOf = (row: CycleRow): DaysSummary => ({
+  count: row.reportedDays,
+  sum: row.usedHundredths / 100,
+  sumOfSquares: row.sumOfSquares / 100 ** 2,
+});

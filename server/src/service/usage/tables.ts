@@ -11,17 +11,26 @@ export interface CycleRow {
   allowanceGb: number;
   /** JSON, when the plan states a price for going over. */
   overage: string | null;
-  /** This and the next two sum up the readings, so that no request reads an earlier cycle's days. */
+  /** This and the next two sum up the readings, so that no request reads a long history's days. */
   usedHundredths: number;
   reportedDays: number;
   sumOfSquares: number;
+  /** The highest threshold told of under this allowance. */
   alertedPercent: number;
+}
+
+export interface ReadingRow {
+  accountId: string;
+  date: string;
+  hundredths: number;
+  /** The part of `hundredths` that was upload, where the provider says. */
+  uploadHundredths: number | null;
 }
 
 declare module '../../platform/db/tables' {
   interface Tables {
     cycles: CycleRow;
-    readings: {accountId: string; date: string; hundredths: number};
+    readings: ReadingRow;
     meters: {accountId: string; measuredThrough: number};
   }
 }

@@ -1,0 +1,42 @@
+import type {CalendarDate} from '#common/dates';
+import type {AccountRow} from '../../account/records/tables';
+import type {Findings} from '../../platform/csv/kind';
+import type {Group} from '../../platform/csv/spool';
+import type {Reader} from '../../platform/db/database';
+import {dateAt} from '../../platform/time';
+
+/** As much of an account as checking its rows needs. A locked account is one too. */
+export interface Holder {
+  account: Pick<AccountRow, 'id' | 'accountNumber' | 'timeZone'>;
+  today: CalendarDate;
+}
+
+export const numbersOf = (groups: {key: string}[]) => groups.map(group => group.key);
+
+export async function readHolders(db: Reader, now: number, numbers: string[]): Promise<Holder[]> {
+  const accounts = await db
+    .selectFrom('accounts')
+    .select(['id', 'accountNumber', 'timeZone'])
+    .where('accountNumber', 'in', numbers)
+    .execute();
+  return accounts.map(account => ({account, today: dateAt(now, account.timeZone)}));
+}
+
+/** Gives each group its account. A group with none is a fault. */
+export function pairUp<Known extends Holder, Row extends {line: number}>(
+  holders: Known[],
+  groups: Group<Row>[],
+  findings: Findings,
+) {
+  const byNumber = new Map(holders.map(holder => [holder.account.accountNumber, holder]));
+  const pairs: {holder: Known; rows: Row[]}[] = [];
+  for (const group of groups) {
+    const holder = byNumber.get(group.key);
+    if (holder) {
+      pairs.push({holder, rows: group.rows});
+    } else {
+      findings.unknownAccount(group);
+    }
+  }
+  return pairs;
+}
