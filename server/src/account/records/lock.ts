@@ -14,7 +14,7 @@ export interface LockedAccount extends WorkWithEvents {
 }
 
 /** Updating the account's row is its lock, on either database. */
-const takeLock = (tx: Tx) =>
+export const takeLock = (tx: Tx) =>
   tx.updateTable('accounts').set(eb => ({lockCount: eb('lockCount', '+', 1)}));
 
 const asLocked = (
