@@ -6,6 +6,8 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 
 export const RESET_OID = '1.3.6.1.2.1.69.1.1.3.0';
+export const DOCS_IF = '.1.3.6.1.2.1.10.127.1';
+export const DOCS_IF3 = '.1.3.6.1.4.1.4491.2.1.20.1';
 
 /** A UDP port on loopback that takes packets and never answers. */
 export async function silentAgent(port = 0, address = '127.0.0.1') {
@@ -18,7 +20,7 @@ export async function silentAgent(port = 0, address = '127.0.0.1') {
 }
 
 /** Debian's snmpd playing a modem on loopback. Starting it again plays the reboot. */
-export async function startSnmpd(port: number) {
+export async function startSnmpd(port: number, tablesFile?: string) {
   const dir = mkdtempSync(path.join(tmpdir(), 'snmpd-'));
   const config = [
     'rwcommunity write 127.0.0.1',
@@ -27,6 +29,10 @@ export async function startSnmpd(port: number) {
     'rwuser operator priv',
     `override -rw .${RESET_OID} integer 2`,
   ];
+  for (const mib of tablesFile ? [DOCS_IF, DOCS_IF3] : []) {
+    const script = path.resolve('testing/modemTables.js');
+    config.push(`pass_persist ${mib} ${process.execPath} ${script} ${tablesFile} ${mib}`);
+  }
   writeFileSync(path.join(dir, 'modem.conf'), config.join('\n') + '\n');
   const agent = spawn(
     'snmpd',

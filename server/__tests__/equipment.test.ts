@@ -52,6 +52,28 @@ test('a device that reports back after the failure shows online, and the refresh
   expect(await person.notices()).toHaveLength(1);
 });
 
+test.each([
+  ['before', true],
+  ['after', false],
+])('a refresh claimed %s it is cancelled restarts nothing', async (_, isClaimedFirst) => {
+  const person = await modemOwner(world);
+  const {id} = (await person.refresh()).body;
+  await stack.advance(2 * MINUTE);
+  expect(isClaimedFirst ? await person.claims() : [{id}]).toMatchObject([{id}]);
+  const replies = await times(2, () => person.delete(`/v1/refreshes/${id}`));
+  expect(replies).toMatchObject([{failure: 'cancelled'}, {failure: 'cancelled'}]);
+  expect([await person.claims(), await person.notices()]).toEqual([[], []]);
+  expect((await person.report('rebooting')).body.code).toBe('refresh_withdrawn');
+});
+
+test('a restart that has begun cannot be cancelled', async () => {
+  const person = await modemOwner(world);
+  const {id} = (await person.refresh()).body;
+  await person.report('rebooting');
+  expect((await person.send('DELETE', `/v1/refreshes/${id}`)).body.code).toBe('already_restarted');
+  expect(await person.status()).toBe('rebooting');
+});
+
 test('no management address is taken until the settings allow its range', async () => {
   await expect(modemOwner(world, {managementAddress: '127.0.0.1'})).rejects.toThrow(
     'managementAddress',

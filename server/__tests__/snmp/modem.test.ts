@@ -81,6 +81,34 @@ test('a modem that refuses the reset fails at once, and stays online', async () 
   expect(await person.modem()).toMatchObject({online: true, lastRefresh: {failure: 'refused'}});
 });
 
+test.each([
+  [
+    'a wrong key',
+    {SNMP_USER: 'operator', SNMP_AUTH_KEY: 'wrong-secret', SNMP_PRIV_KEY: 'priv-secret'},
+  ],
+  [
+    'an unknown user',
+    {SNMP_USER: 'nobody', SNMP_AUTH_KEY: 'auth-secret', SNMP_PRIV_KEY: 'priv-secret'},
+  ],
+  ['no privacy key', {SNMP_USER: 'operator', SNMP_AUTH_KEY: 'auth-secret'}],
+])(
+  'v3 with %s fails at once, alerts the operator and does not blame the modem',
+  async (_, credentials) => {
+    await stack.services.db.write(tx => tx.deleteFrom('alerts').execute());
+    const person = await refreshWith(credentials);
+    expect(await person.modem()).toMatchObject({online: true, lastRefresh: {failure: 'our_fault'}});
+    expect((await person.notices())[0].body).toContain('on our side');
+    expect(await person.check()).toMatchObject({
+      online: true,
+      signal: 'unknown',
+      message: expect.stringContaining('on our side'),
+    });
+    const {items} = await world.admin.get('/alerts?kind=snmp_denied');
+    expect(items).toMatchObject([{message: expect.not.stringContaining('secret')}]);
+    expect(await resetValue()).toBe(2);
+  },
+);
+
 test('a silent modem stays queued, and is restarted when it answers', async () => {
   await stopAgent();
   const silent = await silentAgent(port);

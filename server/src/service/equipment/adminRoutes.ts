@@ -5,8 +5,10 @@ import {withAccountNumber} from '../../account/records/lock';
 import {byAccountNumber} from '../../account/records/params';
 import {found, Problem} from '../../platform/http/problem';
 import {route} from '../../platform/http/route';
+import {putSignal, signalInputSchema} from './checks/signals';
 import {deviceInputSchema, macField, putDevice, removeDevice} from './putDevice';
-import {advance, findRefresh} from './refreshes';
+import {findRefresh} from './readRefreshes';
+import {advance} from './refreshes';
 
 const deviceRoute = {
   path: '/admin/v1/accounts/:number/devices/:mac',
@@ -39,6 +41,15 @@ export const adminRoutes = [
     summary: 'Remove a device and withdraw its refreshes',
     handle: ({params}, services) =>
       withAccountNumber(services, params.number, locked => removeDevice(locked, params.mac)),
+  }),
+  route({
+    ...deviceRoute,
+    method: 'put',
+    path: `${deviceRoute.path}/signal`,
+    summary: "Report a device's signal. The newest reading is kept",
+    body: signalInputSchema,
+    handle: ({params, body}, services) =>
+      withAccountNumber(services, params.number, locked => putSignal(locked, params.mac, body)),
   }),
   route({
     method: 'post',

@@ -4,19 +4,18 @@ import {withAccount} from '../../account/records/lock';
 import type {Subscriber} from '../../account/records/subscriber';
 import type {Reader} from '../../platform/db/database';
 import type {Feature} from '../../platform/feature';
-import {found} from '../../platform/http/problem';
 import {route} from '../../platform/http/route';
 import {serviceTime} from '../../platform/time';
 import {adminRoutes} from './adminRoutes';
+import {askModem} from './checks/askModem';
+import {concludeCheck} from './checks/conclude';
+import {rechecks} from './checks/rechecks';
+import {standingCheck} from './checks/stored';
+import {ownDevice} from './devices';
 import {devicesImport} from './devicesImport';
 import {modemProbes} from './modemProbes';
-import {
-  findRefresh,
-  latestRefreshes,
-  overdueRefreshes,
-  presentRefresh,
-  requestRefresh,
-} from './refreshes';
+import {latestRefreshes, ownRefresh, presentRefresh} from './readRefreshes';
+import {cancelRefresh, overdueRefreshes, requestRefresh} from './refreshes';
 import {snmpSettings} from './settings';
 
 const RECENT_REFRESHES = 5;
@@ -38,6 +37,7 @@ async function listDevices(db: Reader, {account, now}: Subscriber): Promise<Devi
         online: row.online === 1,
         lastRefresh: recentRefreshes[0] ?? null,
         recentRefreshes,
+        lastCheck: await standingCheck(db, row, recent[0], now),
       };
     }),
   );
@@ -65,12 +65,34 @@ export const equipment: Feature = {
         ),
     }),
     route({
+      ...appRoute('POST /v1/devices/:id/checks'),
+      summary: 'Look at outages, the device and its signal, and advise one step. Restarts nothing',
+      access: 'subscriber',
+      async handle({caller: {account}, params, body}, services) {
+        const device = await ownDevice(services.db.read, account.id, params.id);
+        await services.throttles.count(['action', `check ${account.id}`]);
+        const answer = await askModem(services, device);
+        const {check} = await withAccount(services, account.id, locked =>
+          concludeCheck(locked, device.id, answer, body),
+        );
+        return check;
+      },
+    }),
+    route({
+      ...appRoute('DELETE /v1/refreshes/:id'),
+      summary: 'Cancel a refresh whose restart has not begun',
+      access: 'subscriber',
+      async handle({caller: {account, now}, params}, services) {
+        const refresh = await ownRefresh(services.db.read, account.id, params.id);
+        return presentRefresh(await cancelRefresh(services, refresh), now, account.timeZone);
+      },
+    }),
+    route({
       ...appRoute('PUT /v1/refreshes/:id/outcome'),
       summary: 'Say whether a refresh fixed the trouble',
       access: 'subscriber',
       async handle({caller, params, body}, {db}) {
-        const refresh = await findRefresh(db.read, params.id);
-        const {id} = found(refresh?.accountId === caller.account.id ? refresh : null, 'refresh');
+        const {id} = await ownRefresh(db.read, caller.account.id, params.id);
         await db.write(tx =>
           tx
             .updateTable('refreshes')
@@ -82,7 +104,7 @@ export const equipment: Feature = {
     }),
     ...adminRoutes,
   ],
-  sweeps: {overdueRefreshes, modemProbes},
+  sweeps: {overdueRefreshes, modemProbes, rechecks},
   settings: snmpSettings,
   imports: {devices: devicesImport},
 };

@@ -1,9 +1,11 @@
 import {HOUR, MINUTE, SECOND} from '#common/dates';
 import type {Services} from '../../platform/services';
 import {backOff, sweepDueRows} from '../../platform/sweeps/sweep';
-import {advance, findRefresh} from './refreshes';
+import {setOnline} from './devices';
+import {orderReset, readUptimeMs} from './modem/snmp';
+import {findRefresh} from './readRefreshes';
+import {advance} from './refreshes';
 import {mayManage} from './settings';
-import {orderReset, readUptimeMs} from './snmp';
 import type {RefreshRow} from './tables';
 
 const WATCH_PERIOD = HOUR;
@@ -17,19 +19,30 @@ function hasRestarted(
   return uptimeMs < Math.max(Number(uptimeBeforeMs), now - Number(orderedAt));
 }
 
+/** The modem answered, so it is online, whatever became of the refresh. */
+async function turnedAway(services: Services, row: RefreshRow, answer: 'refused' | 'denied') {
+  await advance(services, row, {
+    status: 'failed',
+    failure: answer === 'denied' ? 'our_fault' : 'refused',
+  });
+  await markOnline(services, row);
+}
+
 async function probe(services: Services, id: string, address: string): Promise<void> {
   const {settings, db, clock} = services;
   const askedAt = clock();
-  const uptimeMs = mayManage(settings, address) ? await readUptimeMs(settings, address) : null;
-  const row = uptimeMs === null ? undefined : await findRefresh(db.read, id);
-  if (uptimeMs === null || !row) {
+  const uptimeMs = mayManage(settings, address) ? await readUptimeMs(services, address) : 'silent';
+  const row = uptimeMs === 'silent' ? undefined : await findRefresh(db.read, id);
+  if (uptimeMs === 'silent' || !row) {
     return;
   }
-  if (row.status === 'pending') {
+  if (uptimeMs === 'denied') {
+    await turnedAway(services, row, 'denied');
+  } else if (row.status === 'pending') {
     const {moved} = await advance(services, row, {status: 'rebooting', uptimeBeforeMs: uptimeMs});
-    if (moved && !(await orderReset(settings, address))) {
-      await advance(services, row, {status: 'failed', failure: 'refused'});
-      await markOnline(services, row);
+    const answer = moved && (await orderReset(services, address));
+    if (answer === 'refused' || answer === 'denied') {
+      await turnedAway(services, row, answer);
     }
   } else if (row.status === 'failed') {
     await markOnline(services, row);
@@ -40,7 +53,7 @@ async function probe(services: Services, id: string, address: string): Promise<v
 
 const markOnline = ({db}: Services, row: RefreshRow) =>
   db.write(async tx => {
-    await tx.updateTable('devices').set({online: 1}).where('id', '=', row.deviceId).execute();
+    await setOnline(tx, row.deviceId, true);
     await tx.updateTable('refreshes').set({probeAt: null}).where('id', '=', row.id).execute();
   });
 

@@ -4,6 +4,7 @@ import {line} from '#common/fields';
 import type {LockedAccount} from '../../account/records/lock';
 import {invalidField} from '../../platform/http/problem';
 import {newId} from '../../platform/ids';
+import {type AccountDevices, readDevices, saveDevices} from './devices';
 import {mayManage, type SnmpSettings} from './settings';
 
 const MAX_DEVICES = 50;
@@ -22,40 +23,50 @@ export const deviceInputSchema = z.object({
   managementAddress: z.union([z.ipv4(), z.ipv6()], 'Give an IP address.').nullish(),
 });
 
-export const devicesOf = ({tx, account}: LockedAccount) =>
-  tx.selectFrom('devices').selectAll().where('accountId', '=', account.id).execute();
+type DeviceInput = z.infer<typeof deviceInputSchema>;
 
-export async function putDevice(
-  locked: LockedAccount,
+/** The rules for adding or changing a device, for the route and the file alike. */
+export function placeDevice(
+  {accountId, byMac}: AccountDevices,
   settings: SnmpSettings,
   mac: string,
-  input: z.infer<typeof deviceInputSchema>,
-) {
-  const {tx, account} = locked;
-  const {type, model, label = null, managementAddress = null} = input;
+  {type, model, online, label = null, managementAddress = null}: DeviceInput,
+): void {
   if (managementAddress && (type !== 'modem' || !mayManage(settings, managementAddress))) {
     throw invalidField(
       'managementAddress',
       'Only a modem inside SNMP_RANGES, with SNMP credentials set, can have one.',
     );
   }
-  const facts = {type, model, label, managementAddress, online: Number(input.online)};
-  const devices = await devicesOf(locked);
-  const known = devices.find(device => device.mac === mac);
-  if (!known && devices.length >= MAX_DEVICES) {
+  if (!byMac.has(mac) && byMac.size >= MAX_DEVICES) {
     throw invalidField('mac', `An account has at most ${MAX_DEVICES} devices.`);
   }
-  await (known
-    ? tx.updateTable('devices').set(facts).where('id', '=', known.id).execute()
-    : tx
-        .insertInto('devices')
-        .values({id: newId(), accountId: account.id, mac, ...facts})
-        .execute());
+  const id = byMac.get(mac)?.id ?? newId();
+  byMac.set(mac, {
+    id,
+    accountId,
+    mac,
+    type,
+    model,
+    label,
+    managementAddress,
+    online: Number(online),
+  });
 }
 
-/** Also withdraws its refreshes. A device that is already gone is no fault. */
-export async function removeDevice(locked: LockedAccount, mac: string): Promise<void> {
-  const id = (await devicesOf(locked)).find(device => device.mac === mac)?.id ?? '';
-  await locked.tx.deleteFrom('refreshes').where('deviceId', '=', id).execute();
-  await locked.tx.deleteFrom('devices').where('id', '=', id).execute();
+async function editDevices({tx, account}: LockedAccount, edit: (devices: AccountDevices) => void) {
+  const accounts = await readDevices(tx, [account.id]);
+  accounts.forEach(edit);
+  await saveDevices(tx, accounts);
 }
+
+export const putDevice = (
+  locked: LockedAccount,
+  settings: SnmpSettings,
+  mac: string,
+  input: DeviceInput,
+) => editDevices(locked, devices => placeDevice(devices, settings, mac, input));
+
+/** A device that is already gone is no fault. */
+export const removeDevice = (locked: LockedAccount, mac: string) =>
+  editDevices(locked, ({byMac}) => byMac.delete(mac));

@@ -4,77 +4,28 @@ import {
   deviceName,
   FAILURE_REASONS,
   isUnderWay,
-  type Refresh,
   REFRESH_DEADLINE,
   REFRESH_PAUSE,
 } from '#common/equipment';
 import {countOf} from '#common/words';
 import {notify} from '../../account/notifications/notify';
 import {type LockedAccount, withAccount} from '../../account/records/lock';
-import type {Reader} from '../../platform/db/database';
 import {found, Problem} from '../../platform/http/problem';
 import {newId} from '../../platform/ids';
 import type {Storage} from '../../platform/services';
 import {sweepDueRows} from '../../platform/sweeps/sweep';
-import {serviceTime} from '../../platform/time';
-import {mayManage, type SnmpSettings} from './settings';
+import {healthOnRecord} from './checks/stored';
+import {ownDevice, setOnline} from './devices';
+import {findRefresh, isOverdue, latestRefreshes, presentRefresh, timedOut} from './readRefreshes';
+import {addressOf, type SnmpSettings} from './settings';
 import type {RefreshRow} from './tables';
-
-const UNATTENDED_AFTER = MINUTE;
-
-export const findRefresh = (db: Reader, id: string) =>
-  db.selectFrom('refreshes').selectAll().where('id', '=', id).executeTakeFirst();
-
-export const latestRefreshes = (db: Reader, deviceId: string, count: number) =>
-  db
-    .selectFrom('refreshes')
-    .selectAll()
-    .where('deviceId', '=', deviceId)
-    .orderBy('requestedAt', 'desc')
-    .limit(count)
-    .execute();
-
-const isOverdue = (row: RefreshRow, now: number) =>
-  isUnderWay(row) && now >= row.requestedAt + REFRESH_DEADLINE;
-
-function timedOut(row: RefreshRow) {
-  const unsent = row.queued ? 'not_picked_up' : 'unreachable';
-  return {
-    status: 'failed',
-    failure: row.status === 'rebooting' ? 'no_return' : unsent,
-    finishedAt: row.requestedAt + REFRESH_DEADLINE,
-  } as const;
-}
-
-export function presentRefresh(stored: RefreshRow, now: number, timeZone: string): Refresh {
-  const row = isOverdue(stored, now) ? {...stored, ...timedOut(stored)} : stored;
-  return {
-    id: row.id,
-    deviceId: row.deviceId,
-    status: row.status,
-    failure: row.failure,
-    requestedAt: serviceTime(row.requestedAt, timeZone),
-    finishedAt: row.finishedAt ? serviceTime(row.finishedAt, timeZone) : null,
-    unattended:
-      row.status === 'pending' && row.queued === 1 && now > row.requestedAt + UNATTENDED_AFTER,
-    fixed: row.fixed === null ? null : row.fixed === 1,
-  };
-}
 
 export async function requestRefresh(
   {tx, account, now}: LockedAccount,
   settings: SnmpSettings,
   deviceId: string,
 ) {
-  const device = found(
-    await tx
-      .selectFrom('devices')
-      .selectAll()
-      .where('id', '=', deviceId)
-      .where('accountId', '=', account.id)
-      .executeTakeFirst(),
-    'device',
-  );
+  const device = await ownDevice(tx, account.id, deviceId);
   const [last] = await latestRefreshes(tx, deviceId, 1);
   const waitMs = last ? last.requestedAt + REFRESH_PAUSE - now : 0;
   if (waitMs > 0) {
@@ -83,10 +34,7 @@ export async function requestRefresh(
       retryAfterSeconds: Math.ceil(waitMs / SECOND),
     });
   }
-  const address =
-    device.managementAddress && mayManage(settings, device.managementAddress)
-      ? device.managementAddress
-      : null;
+  const address = addressOf(settings, device);
   const refresh: RefreshRow = {
     id: newId(),
     deviceId,
@@ -102,6 +50,9 @@ export async function requestRefresh(
     fixed: null,
     probeAt: address ? now : null,
     expiresAt: now + REFRESH_DEADLINE,
+    healthBefore: await healthOnRecord(tx, device, last, now),
+    recheckAt: null,
+    helped: null,
   };
   await tx.insertInto('refreshes').values(refresh).execute();
   return presentRefresh(refresh, now, account.timeZone);
@@ -110,18 +61,10 @@ export async function requestRefresh(
 type Progress =
   | {status: 'rebooting'; uptimeBeforeMs?: number}
   | {status: 'done'}
-  | {status: 'failed'; failure: 'refused'};
+  | {status: 'failed'; failure: 'refused' | 'our_fault' | 'cancelled'};
 
-async function finish(
-  locked: LockedAccount,
-  row: RefreshRow,
-  result: Partial<RefreshRow>,
-): Promise<Partial<RefreshRow>> {
-  const device = await locked.tx
-    .selectFrom('devices')
-    .selectAll()
-    .where('id', '=', row.deviceId)
-    .executeTakeFirstOrThrow();
+async function announce(locked: LockedAccount, row: RefreshRow, result: Partial<RefreshRow>) {
+  const device = await ownDevice(locked.tx, row.accountId, row.deviceId);
   await notify(locked, {
     key: `refresh:${row.id}`,
     type: 'account',
@@ -131,20 +74,40 @@ async function finish(
       : 'The refresh has finished. Did that fix it?',
     link: {screen: 'Equipment'},
   });
+}
+
+async function finish(
+  locked: LockedAccount,
+  row: RefreshRow,
+  result: Partial<RefreshRow>,
+): Promise<Partial<RefreshRow>> {
+  if (result.failure !== 'cancelled') {
+    await announce(locked, row, result);
+  }
   // A modem that is still away is watched a while longer, so that it shows online on its return.
   const probeAt = result.failure === 'no_return' ? row.probeAt : null;
-  return {finishedAt: locked.now, ...result, queued: null, expiresAt: null, probeAt};
+  const recheckAt = result.status === 'done' ? locked.now : null;
+  return {finishedAt: locked.now, ...result, queued: null, expiresAt: null, probeAt, recheckAt};
+}
+
+function mayFollow(row: RefreshRow, progress: Progress): boolean {
+  if (progress.status === 'done') {
+    return row.status === 'rebooting';
+  }
+  const comesBeforeTheOrder = progress.status === 'rebooting' || progress.failure === 'cancelled';
+  return comesBeforeTheOrder ? row.status === 'pending' : isUnderWay(row);
 }
 
 function changesFor(locked: LockedAccount, row: RefreshRow, progress?: Progress) {
   if (isOverdue(row, locked.now)) {
     return finish(locked, row, timedOut(row));
   }
-  if (progress?.status === 'rebooting') {
-    return row.status === 'pending' ? {...progress, orderedAt: locked.now, queued: null} : null;
+  if (!progress || !mayFollow(row, progress)) {
+    return null;
   }
-  const mayFinish = progress?.status === 'done' ? row.status === 'rebooting' : isUnderWay(row);
-  return progress && mayFinish ? finish(locked, row, progress) : null;
+  return progress.status === 'rebooting'
+    ? {...progress, orderedAt: locked.now, queued: null}
+    : finish(locked, row, progress);
 }
 
 /** Applies the deadline, then the progress if it may follow. `moved` says whether it did. */
@@ -159,14 +122,23 @@ export function advance(storage: Storage, {id, accountId}: RefreshRow, progress?
     const refresh = {...row, ...changes};
     const isBack = progress?.status === 'done' && row.orderedAt !== null;
     if (isBack || changes?.status === 'rebooting') {
-      await tx
-        .updateTable('devices')
-        .set({online: Number(isBack)})
-        .where('id', '=', row.deviceId)
-        .execute();
+      await setOnline(tx, row.deviceId, isBack);
     }
     return {refresh, moved: changes !== null && refresh.status === progress?.status};
   });
+}
+
+/** Once this returns, no restart can follow, so the device is safe to unplug. */
+export async function cancelRefresh(storage: Storage, row: RefreshRow): Promise<RefreshRow> {
+  const {refresh} = await advance(storage, row, {status: 'failed', failure: 'cancelled'});
+  if (refresh.orderedAt !== null) {
+    throw new Problem(
+      409,
+      'already_restarted',
+      'The restart has begun, so it cannot be cancelled.',
+    );
+  }
+  return refresh;
 }
 
 export const overdueRefreshes = sweepDueRows({

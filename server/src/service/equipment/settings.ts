@@ -30,6 +30,12 @@ export function mayManage(settings: SnmpSettings, address: string): boolean {
   );
 }
 
+/** Where this server reaches the device itself. Null leaves it to the provider's systems. */
+export const addressOf = (
+  settings: SnmpSettings,
+  {managementAddress}: {managementAddress: string | null},
+) => (managementAddress && mayManage(settings, managementAddress) ? managementAddress : null);
+
 declare module '../../platform/settings' {
   interface Settings extends SnmpSettings {}
 }

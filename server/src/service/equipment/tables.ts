@@ -1,4 +1,4 @@
-import type {Device, Refresh} from '#common/equipment';
+import type {Check, Device, Refresh} from '#common/equipment';
 
 export interface DeviceRow extends Pick<
   Device,
@@ -7,6 +7,9 @@ export interface DeviceRow extends Pick<
   online: number;
   managementAddress: string | null;
 }
+
+/** How a device is doing, in one word. */
+export type Health = Check['signal'] | 'offline';
 
 export interface RefreshRow extends Pick<Refresh, 'id' | 'deviceId' | 'status' | 'failure'> {
   accountId: string;
@@ -22,11 +25,39 @@ export interface RefreshRow extends Pick<Refresh, 'id' | 'deviceId' | 'status' |
   fixed: number | null;
   probeAt: number | null;
   expiresAt: number | null;
+  healthBefore: Health | null;
+  recheckAt: number | null;
+  helped: number | null;
+}
+
+/** The newest reading that the provider has sent for a device. */
+export interface SignalRow {
+  deviceId: string;
+  accountId: string;
+  measuredAt: number;
+  /** `Levels`, as JSON. */
+  levels: string;
+}
+
+/** A device's latest check. */
+export interface CheckRow {
+  deviceId: string;
+  accountId: string;
+  checkedAt: number;
+  /** The device's status and latest refresh at the time. The check stands only while they do. */
+  circumstances: string;
+  cablesCheckedAt: number | null;
+  /** `Check`, as JSON. */
+  result: string;
+  /** The `Counters` that later checks measure growth from, as JSON. */
+  baseline: string | null;
 }
 
 declare module '../../platform/db/tables' {
   interface Tables {
     devices: DeviceRow;
     refreshes: RefreshRow;
+    device_signals: SignalRow;
+    device_checks: CheckRow;
   }
 }
