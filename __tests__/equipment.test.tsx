@@ -70,9 +70,9 @@ test('a failure gives the steps by hand, and a third refresh in a day says to st
   await stack.advance(15 * MINUTE);
   await openEquipment(person);
   for (const words of [
-    'The refresh failed',
+    'Online, but not restarted',
     'To restart it by hand',
-    'Another restart is unlikely to help',
+    /another is unlikely to help/,
   ]) {
     await phone.sees(words);
   }

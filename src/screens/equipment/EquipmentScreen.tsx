@@ -2,11 +2,10 @@ import type {DeviceList} from '#common/equipment';
 import {countOf} from '#common/words';
 import {useHome} from '../../api/home';
 import {DataScreen} from '../../components/frame/DataScreen';
-import {EmptyView} from '../../components/states/StateViews';
-import {callSupport} from '../../device/dialer';
 import type {RouteProps} from '../../navigation/routes';
 import {useDevices, useServerNow} from './api';
 import {DeviceCard} from './DeviceCard';
+import {NoEquipment} from './NoEquipment';
 
 function Devices({
   list,
@@ -45,12 +44,7 @@ export function EquipmentScreen({navigation}: RouteProps<'Equipment'>) {
         list.items.length > 0 ? (
           <Devices list={list} receivedAt={query.dataUpdatedAt} stale={query.isError} />
         ) : (
-          <EmptyView
-            icon="router-wireless"
-            title="No equipment on this account"
-            message="If you have a modem or cable box, call us to add it."
-            action={callSupport}
-          />
+          <NoEquipment />
         )
       }
     </DataScreen>

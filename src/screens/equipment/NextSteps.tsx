@@ -1,56 +1,57 @@
-import type {Device} from '#common/equipment';
+import type {Check, Device} from '#common/equipment';
 import {useOnline} from '../../api/useOnline';
-import {Button} from '../../components/basics/Button';
-import {Copy} from '../../components/basics/Copy';
+import {type Action, Button} from '../../components/basics/Button';
 import {Column} from '../../components/basics/Layout';
+import {callSupport} from '../../device/dialer';
 import {useNav} from '../../navigation/routes';
 import {describeAttempts} from './wording';
 
-const GUIDES = {modem: 'no-internet', cable_box: 'black-or-frozen-picture'};
-
-const BY_HAND = {
-  modem: [
-    'Unplug the modem’s power cord. Take out its backup battery, if it has one.',
-    'Wait 30 seconds, and check that the round cable is tight.',
-    'Plug it in and allow 5 minutes for its lights to settle.',
-  ],
-  cable_box: [
-    'Unplug the box’s power cord.',
-    'Wait 30 seconds, and check that its cables are tight.',
-    'Plug it in and allow 5 minutes, then turn it on.',
-  ],
+const GUIDES = {
+  offline: {label: 'Follow the guide', modem: 'no-internet', cable_box: 'black-or-frozen-picture'},
+  cables: {label: 'Follow the cable guide', modem: 'check-cables', cable_box: 'check-cables'},
+  indoors: {label: 'Something is still wrong', modem: 'wifi-coverage', cable_box: 'tv-no-signal'},
 };
 
-export function UnplugSteps({device}: {device: Device}) {
-  return (
-    <Column gap="xs">
-      <Copy kind="strong">To restart it by hand</Copy>
-      {BY_HAND[device.type].map((step, index) => (
-        <Copy key={step}>{`${index + 1}. ${step}`}</Copy>
-      ))}
-    </Column>
-  );
+/** The ways on from a device, each taking along what was found and tried. */
+export function useWaysOn(device: Device, check: Check | null = device.lastCheck) {
+  const navigation = useNav();
+  const online = useOnline();
+  const context = describeAttempts(device, check);
+  const guide = (topic: keyof typeof GUIDES): Action => ({
+    icon: 'book-open-variant',
+    label: GUIDES[topic].label,
+    onPress: () => navigation.navigate('Guide', {articleId: GUIDES[topic][device.type], context}),
+  });
+  const chat: Action = {
+    icon: 'chat-outline',
+    label: 'Chat with an agent',
+    disabled: !online,
+    onPress: () => navigation.navigate('Chat', {context}),
+  };
+  return {guide, chat};
 }
 
 /** Where to go when restarting is not helping. */
 export function NextSteps({device}: {device: Device}) {
-  const navigation = useNav();
-  const online = useOnline();
+  const {guide, chat} = useWaysOn(device);
   return (
     <Column gap="sm">
       <Button
         look="outline"
-        icon="book-open-variant"
-        label="Follow the guide"
-        onPress={() => navigation.navigate('Guide', {articleId: GUIDES[device.type]})}
+        {...guide(device.lastCheck?.advice === 'check_cables' ? 'cables' : 'offline')}
       />
-      <Button
-        look="outline"
-        icon="chat-outline"
-        label="Chat with an agent"
-        disabled={!online}
-        onPress={() => navigation.navigate('Chat', {context: describeAttempts(device)})}
-      />
+      <Button look="outline" {...chat} />
+    </Column>
+  );
+}
+
+/** What still works when the phone cannot reach us. */
+export function OfflineSteps({device}: {device: Device}) {
+  const {guide} = useWaysOn(device);
+  return (
+    <Column gap="sm">
+      <Button {...guide('offline')} />
+      <Button look="outline" {...callSupport} />
     </Column>
   );
 }

@@ -6,6 +6,13 @@ export function SupportScreen({navigation}: RouteProps<'Support'>) {
   return (
     <Screen title="Support" subtitle="Fix it without a call">
       <OptionRow
+        label="Check my connection"
+        detail="Find the fault in a few seconds"
+        icon="pulse"
+        fill="sky"
+        onPress={() => navigation.navigate('ConnectionCheck')}
+      />
+      <OptionRow
         label="Equipment"
         detail="Refresh your modem or cable box"
         icon="router-wireless"

@@ -6,7 +6,7 @@ export function SupportTile() {
   return (
     <Tile
       title="Support"
-      summary="Refresh equipment, read guides"
+      summary="Check or refresh equipment, read guides"
       icon="lifebuoy"
       fill="sky"
       gradient="support"

@@ -13,7 +13,11 @@ export const useDevices = () =>
   useQuery({
     ...devicesQuery,
     refetchInterval: query =>
-      (query.state.data?.items.some(device => isUnderWay(device.lastRefresh)) ? 2 : 30) * SECOND,
+      (query.state.data?.items.some(
+        ({lastRefresh}) => isUnderWay(lastRefresh) || lastRefresh?.rechecking,
+      )
+        ? 2
+        : 30) * SECOND,
   });
 
 /** The server's time, ticking each second, whatever the phone's clock is set to. */
@@ -38,11 +42,30 @@ export function useRequestRefresh(deviceId: string) {
           list && {
             now: lastRefresh.requestedAt,
             items: list.items.map(device =>
-              device.id === deviceId ? {...device, lastRefresh} : device,
+              device.id === deviceId ? {...device, lastRefresh, lastCheck: null} : device,
             ),
           },
       ),
     onSettled() {
+      client.invalidateQueries(devicesQuery);
+    },
+  });
+}
+
+export function useCancelRefresh(refreshId: string) {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: () => api('DELETE /v1/refreshes/:id', {params: {id: refreshId}}),
+    onSuccess: () => client.invalidateQueries(devicesQuery),
+  });
+}
+
+export function useCheck(deviceId: string) {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (body: {cablesChecked?: boolean}) =>
+      api('POST /v1/devices/:id/checks', {params: {id: deviceId}, body}),
+    onSuccess() {
       client.invalidateQueries(devicesQuery);
     },
   });

@@ -6,6 +6,8 @@ declare module '../../navigation/routes' {
   interface Routes {
     Support: undefined;
     Equipment: undefined;
+    /** With no device named, it checks the first that carries the service. */
+    ConnectionCheck: {deviceId?: string; service?: string} | undefined;
   }
 }
 
@@ -21,6 +23,11 @@ export const equipment: Domain = {
       path: 'equipment',
       menuIcon: 'router-wireless',
       load: async () => (await import('./EquipmentScreen')).EquipmentScreen,
+    },
+    ConnectionCheck: {
+      title: 'Check my connection',
+      path: 'connection-check',
+      load: async () => (await import('./check/ConnectionCheckScreen')).ConnectionCheckScreen,
     },
   },
   HomeTile: SupportTile,

@@ -1,32 +1,11 @@
 import {formatTime, MINUTE} from '#common/dates';
 import {type Device, deviceName, type Refresh, USUAL_DOWNTIME} from '#common/equipment';
 import {countOf} from '#common/words';
-import {Copy} from '../../components/basics/Copy';
-import {Icon} from '../../components/basics/Icon';
-import {Column, Line} from '../../components/basics/Layout';
-import {PillBar} from '../../components/basics/PillBar';
-import {useAnnouncement} from '../../components/basics/useAnnouncement';
-import {Callout} from '../../components/cards/Callout';
-import {usePalette} from '../../theme/appearance';
-
-const MARKS = {
-  finished: {icon: 'check-circle', ink: 'good'},
-  'under way': {icon: 'progress-clock', ink: 'link'},
-  waiting: {icon: 'circle-outline', ink: 'muted'},
-} as const;
-
-function Step({title, detail, state}: {title: string; detail: string; state: keyof typeof MARKS}) {
-  const {icon, ink} = MARKS[state];
-  return (
-    <Line accessible role="group" aria-label={`${title}, ${state}. ${detail}`}>
-      <Icon name={icon} color={usePalette()[ink]} />
-      <Column grow gap="none">
-        <Copy kind="strong">{title}</Copy>
-        <Copy kind="small">{detail}</Copy>
-      </Column>
-    </Line>
-  );
-}
+import {Column} from '../../../components/basics/Layout';
+import {PillBar} from '../../../components/basics/PillBar';
+import {useAnnouncement} from '../../../components/basics/useAnnouncement';
+import {Callout} from '../../../components/cards/Callout';
+import {Step} from '../Step';
 
 interface RefreshStepsProps {
   device: Device;
@@ -38,7 +17,7 @@ interface RefreshStepsProps {
 
 export function RefreshSteps({device, refresh, now, cutOff}: RefreshStepsProps) {
   const rebooting = refresh.status === 'rebooting';
-  const elapsed = now - Date.parse(refresh.requestedAt);
+  const elapsed = now - Date.parse(refresh.restartedAt ?? refresh.requestedAt);
   const minutesLeft = Math.ceil((USUAL_DOWNTIME - elapsed) / MINUTE);
   const timeLeft =
     minutesLeft > 0 ? `About ${countOf(minutesLeft, 'minute')} left` : 'Taking longer than usual';

@@ -1,16 +1,10 @@
-import type {Service} from '#common/accounts';
-import {type Device, DEVICE_NAMES} from '#common/equipment';
-import {useHome} from '../../api/home';
-import {useOnline} from '../../api/useOnline';
-import {Copy} from '../../components/basics/Copy';
-import {Callout} from '../../components/cards/Callout';
-import {ConfirmSheet} from '../../components/frame/ConfirmSheet';
-import {OutageCallout} from '../outages/OutageCallout';
-
-const CARRIED: Record<Device['type'], Service[]> = {
-  modem: ['internet', 'phone'],
-  cable_box: ['tv'],
-};
+import {CARRIED, type Device, DEVICE_NAMES} from '#common/equipment';
+import {useHome} from '../../../api/home';
+import {useOnline} from '../../../api/useOnline';
+import {Copy} from '../../../components/basics/Copy';
+import {Callout} from '../../../components/cards/Callout';
+import {ConfirmSheet} from '../../../components/frame/ConfirmSheet';
+import {OutageCallout} from '../../outages/OutageCallout';
 
 interface RefreshSheetProps {
   device: Device;
