@@ -2,13 +2,16 @@ import {useEffect} from 'react';
 import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
-import {restoreSession} from './src/api/session';
+import {linkAt} from '#common/screenPaths';
+import {resumeSession} from './src/api/session';
 import {CrashBoundary} from './src/components/states/CrashBoundary';
 import {watchConnection} from './src/device/connection';
 import {startCrashReports} from './src/device/crashReports';
+import {watchLinks} from './src/device/openedPath';
+import {awaitLink} from './src/navigation/awaitedLink';
 import {Domains} from './src/navigation/domain';
-import {Root} from './src/shell/Root';
 import {domains} from './src/shell/domains';
+import {Root} from './src/shell/Root';
 import {AppearanceProvider} from './src/theme/appearance';
 import {TextSizeProvider} from './src/theme/textSize';
 
@@ -16,9 +19,10 @@ startCrashReports();
 
 export default function App() {
   useEffect(() => {
-    restoreSession();
+    resumeSession();
     return watchConnection();
   }, []);
+  useEffect(() => watchLinks(path => awaitLink(linkAt(path))), []);
 
   return (
     <GestureHandlerRootView style={styles.root}>

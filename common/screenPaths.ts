@@ -32,3 +32,15 @@ export function pathOf(link?: NoticeLink): string {
   const pattern = SCREEN_PATHS[link?.screen as keyof typeof SCREEN_PATHS] ?? SCREEN_PATHS.Inbox;
   return fillPath(pattern, link?.params);
 }
+
+/** The screen that a link from outside may open. Its query is dropped, so it can fill nothing in. */
+export function linkAt(path: string): NoticeLink | undefined {
+  for (const [screen, pattern] of Object.entries(SCREEN_PATHS)) {
+    const found = new RegExp(`^/${pattern.replace(/:\w+/, '([\\w-]+)')}/?(?:[?#]|$)`).exec(path);
+    if (found) {
+      const name = pattern.split(':')[1];
+      return {screen, params: name && found[1] ? {[name]: found[1]} : undefined};
+    }
+  }
+  return undefined;
+}

@@ -23,7 +23,7 @@ test('heavy libraries are fetched only when their screens are near', async ({app
   await app.menu('Help');
   await expect.poll(libraries).toEqual(['charts', 'search']);
   await app.tap(/^No Internet connection/);
-  await app.sees('Was this helpful?');
+  await app.sees('All of them');
   expect(await libraries()).toEqual(['charts', 'html', 'search']);
 });
 

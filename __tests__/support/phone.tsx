@@ -33,7 +33,7 @@ export function withServer(options: StackOptions = {}) {
     setConnected(true);
     keychain.clear();
     files.clear();
-    Object.assign(tray, {shown: [], scheduled: []});
+    Object.assign(tray, {shown: [], scheduled: [], launchedBy: undefined});
     await AsyncStorage.clear();
     await stack.setTime();
     await world.chargesWill('by_card');

@@ -1,6 +1,7 @@
 // Only native modules are replaced. The server, its database and the processor are real.
 import {configure} from '@testing-library/react-native';
 import {Linking} from 'react-native';
+import {listenForLinks} from './native/linking';
 
 configure({asyncUtilTimeout: 15_000});
 
@@ -8,6 +9,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
 jest.mock('@react-native-community/netinfo', () => require('./native/netinfo'));
+jest.mock('react-native-background-fetch', () => require('./native/backgroundFetch'));
 jest.mock('react-native-blob-util', () => require('./native/blobUtil'));
 jest.mock('react-native-keychain', () => require('./native/keychain'));
 jest.mock('react-native-linear-gradient', () => 'LinearGradient');
@@ -23,6 +25,8 @@ jest.mock(
 jest.mock('react-native-share', () => ({open: jest.fn(async () => ({success: true}))}));
 jest.mock('react-native-webview', () => ({WebView: 'WebView'}));
 jest.mocked(Linking.openURL).mockResolvedValue(undefined);
+jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
+jest.mocked(Linking.addEventListener).mockImplementation(listenForLinks);
 globalThis.WebSocket = require('ws').WebSocket;
 
 // Real replies arrive when they will, outside any `act`, and React warns about each one.

@@ -3,6 +3,7 @@ import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {DOMParser, type Element, onErrorStopParsing} from '@xmldom/xmldom';
 import plist from 'plist';
+import {SCREEN_PATHS} from '#common/screenPaths';
 import app from '../../app.json';
 import {devDependencies} from '../../package.json';
 import provider from '../../provider.json';
@@ -69,10 +70,20 @@ describe('Android', () => {
     );
   });
 
-  test('can see the dialer and maps apps, and answers no URL itself', () => {
+  test('can see the dialer and maps apps', () => {
     const [queries] = tags(manifest, 'queries');
     expect(attributes(queries, 'data', 'android:scheme')).toEqual(['tel', 'geo']);
-    expect(tags(application, 'data')).toHaveLength(0);
+  });
+
+  test("answers the links in the server's mail, and no others", () => {
+    const claimed = (name: string) =>
+      attributes(application, 'data', `android:${name}`).filter(Boolean);
+    expect(attributes(application, 'intent-filter', 'android:autoVerify')).toEqual([null, 'true']);
+    expect([...claimed('scheme'), ...claimed('host')]).toEqual(['https', '${serverHost}']);
+    expect(read('android/app/build.gradle')).toMatch(/serverHost: .*branding\.serverUrl/);
+    expect(
+      distinct([...claimed('path'), ...claimed('pathPrefix').map(start => `${start}*`)]),
+    ).toEqual(distinct(Object.values(SCREEN_PATHS).map(each => `/${each.replace(/:.*/, '*')}`)));
   });
 
   test('keeps app data out of backups and transfers', () => {
@@ -132,6 +143,7 @@ describe('iOS', () => {
   const APP = `ios/${app.name}`;
   const CATALOGUE = `${APP}/Images.xcassets`;
   const info = plist.parse(read(`${APP}/Info.plist`));
+  const project = read(`${APP}.xcodeproj/project.pbxproj`);
 
   test('the Podfile has a handler for each permission that the app prompts for', () => {
     const [list] = captures(read('ios/Podfile'), /^setup_permissions\((.*?)\)/gms);
@@ -178,7 +190,26 @@ describe('iOS', () => {
     });
   });
 
-  test('answers no URL, and needs no queried schemes since it only opens them', () => {
+  test('needs a version that sends Sec-Fetch-Dest, for the card form', () => {
+    expect(distinct(captures(project, /DEPLOYMENT_TARGET = (.*);/g))).toEqual(['16.4']);
+    expect(read('ios/Podfile')).toContain("platform :ios, '16.4'");
+  });
+
+  test("claims the server's links in both configurations", () => {
+    const files = captures(project, /CODE_SIGN_ENTITLEMENTS = (.*);/g);
+    const domains = [`applinks:${new URL(provider.serverUrl).host}`];
+    expect(files.map(file => plist.parse(read(`ios/${file}`)))).toEqual(
+      Array(2).fill({'com.apple.developer.associated-domains': domains}),
+    );
+  });
+
+  test('declares the background task, and registers it at launch', () => {
+    expect(info.UIBackgroundModes).toEqual(['fetch']);
+    expect(info.BGTaskSchedulerPermittedIdentifiers).toEqual(['com.transistorsoft.fetch']);
+    expect(read(`${APP}/AppDelegate.swift`)).toContain('sharedInstance().didFinishLaunching()');
+  });
+
+  test('has no scheme of its own, and needs no queried schemes since it only opens them', () => {
     expect(info.CFBundleURLTypes).toBeUndefined();
     const sources = filesIn('src').filter(file => /\.tsx?$/.test(file));
     expect(sources.filter(file => read(file).includes('canOpenURL'))).toEqual([]);
@@ -196,7 +227,7 @@ describe('iOS', () => {
     );
     expect(kinds.filter(kind => kind.NSPrivacyCollectedDataTypeTracking)).toEqual([]);
     expect(privacy.NSPrivacyTracking).toBe(false);
-    expect(read(`${APP}.xcodeproj/project.pbxproj`)).toContain('xcprivacy in Resources */,');
+    expect(project).toContain('xcprivacy in Resources */,');
   });
 
   test("starts the app under the provider's name", () => {

@@ -37,6 +37,8 @@ export const useSession = () => useSyncExternalStore(subscribe, () => state);
 
 export const isSignedIn = () => current !== null;
 
+export const signedInUser = () => current?.tokens.userId;
+
 onlineManager.subscribe(online => online && endAbandonedSessions());
 
 const tradeToken = (refreshToken: string, userId: string) =>
@@ -65,6 +67,15 @@ export async function restoreSession(): Promise<void> {
   } catch (error) {
     reportError(error);
     enter(null);
+  }
+}
+
+let restoring: Promise<void> | undefined;
+
+/** The screens and background work may each start first, and must share one session. */
+export async function resumeSession(): Promise<void> {
+  if (!current) {
+    await (restoring ??= restoreSession().finally(() => (restoring = undefined)));
   }
 }
 

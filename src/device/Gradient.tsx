@@ -1,4 +1,4 @@
-import type {ViewProps} from 'react-native';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 
 export interface GradientProps extends Pick<ViewProps, 'style' | 'children'> {
@@ -7,9 +7,16 @@ export interface GradientProps extends Pick<ViewProps, 'style' | 'children'> {
   locations?: number[];
 }
 
-const TOP_LEFT = {x: 0, y: 0};
-const BOTTOM_RIGHT = {x: 1, y: 1};
+const DIAGONAL = {start: {x: 0, y: 0}, end: {x: 1, y: 1}};
 
-export function Gradient(props: GradientProps) {
-  return <LinearGradient start={TOP_LEFT} end={BOTTOM_RIGHT} {...props} />;
+/** The library's view is only a backdrop, since on iOS padding on it clips what it holds. */
+export function Gradient({style, children, ...paint}: GradientProps) {
+  return (
+    <View style={[style, styles.withinCorners]}>
+      <LinearGradient {...DIAGONAL} {...paint} style={StyleSheet.absoluteFill} />
+      {children}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({withinCorners: {overflow: 'hidden'}});

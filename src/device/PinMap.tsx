@@ -1,4 +1,4 @@
-import {type ReactElement, useRef} from 'react';
+import type {ReactElement} from 'react';
 import {Platform, type ViewStyle} from 'react-native';
 import MapView, {Marker} from 'react-native-maps';
 import type {Place} from '#common/centers';
@@ -11,17 +11,25 @@ export interface PinMapProps {
   fallback: ReactElement;
 }
 
-const edgePadding = {top: 48, right: 32, bottom: 16, left: 32};
+const ROOM_AROUND_PINS = 1.6;
+/** About a mile, so that a lone pin has streets around it. */
+const LEAST_DEGREES = 0.02;
+
+function extentOf(degrees: number[]): [middle: number, span: number] {
+  const [least, most] = [Math.min(...degrees), Math.max(...degrees)];
+  return [(least + most) / 2, Math.max((most - least) * ROOM_AROUND_PINS, LEAST_DEGREES)];
+}
+
+function regionAround(pins: Place[]) {
+  const [latitude, latitudeDelta] = extentOf(pins.map(pin => pin.lat));
+  const [longitude, longitudeDelta] = extentOf(pins.map(pin => pin.lng));
+  return {latitude, longitude, latitudeDelta, longitudeDelta};
+}
 
 function TiledMap({pins, style}: PinMapProps) {
-  const map = useRef<MapView>(null);
   const points = pins.map(({id, name, lat, lng}) => ({id, name, latitude: lat, longitude: lng}));
   return (
-    <MapView
-      ref={map}
-      aria-label="Map of the centers"
-      style={style}
-      onMapReady={() => map.current?.fitToCoordinates(points, {edgePadding, animated: false})}>
+    <MapView aria-label="Map of the centers" style={style} initialRegion={regionAround(pins)}>
       {points.map(({id, name, ...coordinate}) => (
         <Marker key={id} title={name} coordinate={coordinate} />
       ))}

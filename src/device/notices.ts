@@ -6,11 +6,12 @@ import notifee, {
   TriggerType,
 } from 'react-native-notify-kit';
 import type {NoticeLink, Reminder} from '#common/notifications';
+import provider from '../../provider.json';
 import type {DeviceNotice} from './deviceNotice';
 
-const CHANNEL = {id: 'account', name: 'Your account'};
-
-let iconColor: string | undefined;
+const sound = 'default';
+// Android fixes a channel's sound when it is first made, so another sound needs another ID.
+const CHANNEL = {id: 'notices', name: 'Your account', sound};
 
 const toNative = ({key, title, body, link}: DeviceNotice): Notification => ({
   id: key,
@@ -22,8 +23,11 @@ const toNative = ({key, title, body, link}: DeviceNotice): Notification => ({
     pressAction: {id: 'default'},
     // The status bar keeps only an icon's outline, which would make the launcher's a blank disc.
     smallIcon: 'ic_notice',
-    color: iconColor,
+    color: provider.colors.brand,
+    // Android 7 has no channels.
+    sound,
   },
+  ios: {sound},
 });
 
 let onOpened: ((link: NoticeLink) => void) | undefined;
@@ -32,6 +36,17 @@ function open(notification: Notification | undefined): void {
   const link = JSON.parse(String(notification?.data?.link ?? null));
   if (link) {
     onOpened?.(link);
+  }
+}
+
+let launchedBy: string | undefined;
+
+/** Android goes on naming the notice that launched the app, even to the next person to sign in. */
+async function openLaunchingNotice(): Promise<void> {
+  const notification = (await notifee.getInitialNotification())?.notification;
+  if (notification && notification.id !== launchedBy) {
+    launchedBy = notification.id;
+    open(notification);
   }
 }
 
@@ -45,11 +60,10 @@ notifee.onForegroundEvent(onEvent);
 notifee.onBackgroundEvent(onEvent);
 
 export const deviceNotices = {
-  async start(whenOpened: (link: NoticeLink) => void, color: string): Promise<void> {
-    iconColor = color;
+  async start(whenOpened: (link: NoticeLink) => void): Promise<void> {
     onOpened = whenOpened;
     await notifee.createChannel(CHANNEL);
-    open((await notifee.getInitialNotification())?.notification);
+    await openLaunchingNotice();
     await notifee.requestPermission();
   },
   async show(notice: DeviceNotice): Promise<void> {

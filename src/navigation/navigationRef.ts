@@ -5,7 +5,7 @@ import type {RouteTable} from './routes';
 export const navigationRef = createNavigationContainerRef<RouteTable>();
 
 /** False for a screen that a newer server names and this version of the app lacks. */
-const canOpen = ({screen}: NoticeLink): boolean =>
+export const canOpen = ({screen}: NoticeLink): boolean =>
   navigationRef.isReady() && Boolean(navigationRef.getRootState()?.routeNames.includes(screen));
 
 /** Opens a screen named by data: a notice, a guide's link or the menu. */

@@ -6,11 +6,13 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {Platform} from 'react-native';
+import type {NoticeLink} from '#common/notifications';
 import provider from '../../provider.json';
 import {openedPath} from '../device/openedPath';
-import {navigationRef} from '../navigation/navigationRef';
+import {followLinksWith, retryAwaitedLink} from '../navigation/awaitedLink';
+import {canOpen, navigationRef, openLink} from '../navigation/navigationRef';
 import type {RouteName, RouteTable} from '../navigation/routes';
 import {usePalette} from '../theme/appearance';
 import {useReducedMotion} from '../theme/useReducedMotion';
@@ -42,6 +44,14 @@ const placeAt = (path: string, audience: keyof typeof ROUTES) =>
 export const linkedPlace = () =>
   openedPath && !placeAt(openedPath, 'guest') ? placeAt(openedPath, 'member') : undefined;
 
+/** A guest is taken to Sign in, and the link waits. */
+function follow(link: NoticeLink): boolean {
+  const signIn = {screen: 'SignIn'};
+  const needsSignIn = !canOpen(link) && canOpen(signIn);
+  openLink(needsSignIn ? signIn : link);
+  return navigationRef.isReady() && !needsSignIn;
+}
+
 const documentTitle = {
   formatter: (options?: {title?: string}) =>
     [options?.title, provider.name].filter(Boolean).join(' · '),
@@ -62,6 +72,7 @@ export function Navigator({audience, initialState, onPlaceChange}: NavigatorProp
     return {...base, colors: {...base.colors, background}};
   }, [dark, background]);
   const motion = useReducedMotion() && {animation: 'none' as const};
+  useEffect(() => followLinksWith(follow), []);
 
   return (
     <NavigationContainer
@@ -70,7 +81,10 @@ export function Navigator({audience, initialState, onPlaceChange}: NavigatorProp
       linking={linking}
       documentTitle={documentTitle}
       initialState={initialState}
-      onReady={() => onPlaceChange?.(navigationRef.getRootState())}
+      onReady={() => {
+        onPlaceChange?.(navigationRef.getRootState());
+        retryAwaitedLink();
+      }}
       onStateChange={onPlaceChange}>
       <Stack.Navigator
         initialRouteName={first}

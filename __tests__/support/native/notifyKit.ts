@@ -1,6 +1,9 @@
 export const tray = {
   shown: [] as any[],
   scheduled: [] as any[],
+  channel: undefined as any,
+  /** Android names it each time it is asked. */
+  launchedBy: undefined as any,
   press: (_notification: object) => {},
 };
 
@@ -11,9 +14,9 @@ export const TriggerType = {TIMESTAMP: 0};
 const nothing = async () => {};
 
 export default {
-  createChannel: nothing,
+  createChannel: async channel => (tray.channel = channel),
   requestPermission: nothing,
-  getInitialNotification: nothing,
+  getInitialNotification: async () => tray.launchedBy && {notification: tray.launchedBy},
   onBackgroundEvent: nothing,
   onForegroundEvent: observer =>
     (tray.press = notification => observer({type: EventType.PRESS, detail: {notification}})),

@@ -1,6 +1,7 @@
 import {
   type ComponentRef,
   createContext,
+  type ReactNode,
   type RefObject,
   useContext,
   useEffect,
@@ -24,16 +25,23 @@ export function useScrollToTopOn(change: unknown): void {
   }, [change, scroller]);
 }
 
-/** A scroll view whose fields stay above the keyboard. */
-export function FormScroll(props: ScrollViewProps) {
-  const styles = useFrameStyles();
-  const scroller = useRef<Scroller>(null);
-  // iOS insets the scroll view itself. Android draws edge to edge, so it no longer resizes.
+/** iOS insets scroll views and web pages itself. Android draws edge to edge, and resizes nothing. */
+export function AboveKeyboard({children}: {children: ReactNode}) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
       enabled={Platform.OS === 'android'}
-      style={styles.fill}>
+      style={useFrameStyles().fill}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A scroll view whose fields stay above the keyboard. */
+export function FormScroll(props: ScrollViewProps) {
+  const scroller = useRef<Scroller>(null);
+  return (
+    <AboveKeyboard>
       <NearestScroller value={scroller}>
         <ScrollView
           ref={scroller}
@@ -43,6 +51,6 @@ export function FormScroll(props: ScrollViewProps) {
           {...props}
         />
       </NearestScroller>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

@@ -4,7 +4,7 @@ import {useOnline} from '../../api/useOnline';
 import {LimitedText} from '../../theme/textSize';
 import type {Action} from '../basics/Button';
 import {ActionBar} from './ActionBar';
-import {FormScroll} from './FormScroll';
+import {AboveKeyboard, FormScroll} from './FormScroll';
 import {Header, type HeaderProps} from './Header';
 import {type Freshness, StatusStrip} from './StatusStrip';
 import {useFrameStyles} from './styles';
@@ -39,7 +39,7 @@ export function Screen({actions = [], freshness, fixed, children, ...header}: Sc
         <Header {...header} />
       </LimitedText>
       {fixed ? (
-        <View style={styles.fill}>{children}</View>
+        <AboveKeyboard>{children}</AboveKeyboard>
       ) : (
         <FormScroll
           contentContainerStyle={[styles.content, header.overlap && styles.contentOverHeader]}

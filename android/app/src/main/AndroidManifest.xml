@@ -49,6 +49,34 @@
             <action android:name="android.intent.action.MAIN" />
             <category android:name="android.intent.category.LAUNCHER" />
         </intent-filter>
+        <!-- The links in mail, as listed in common/screenPaths.ts. -->
+        <intent-filter android:autoVerify="true">
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <category android:name="android.intent.category.BROWSABLE" />
+            <data android:scheme="https" />
+            <data android:host="${serverHost}" />
+            <data android:path="/" />
+            <data android:path="/billing" />
+            <data android:pathPrefix="/statements/" />
+            <data android:path="/activity" />
+            <data android:path="/pay" />
+            <data android:pathPrefix="/receipts/" />
+            <data android:path="/payment-methods" />
+            <data android:path="/autopay" />
+            <data android:path="/usage" />
+            <data android:path="/outages" />
+            <data android:path="/appointments" />
+            <data android:path="/equipment" />
+            <data android:path="/add-ons" />
+            <data android:path="/contact" />
+            <data android:path="/chat" />
+            <data android:path="/notifications" />
+            <data android:path="/profile" />
+            <data android:path="/confirm-email" />
+            <data android:path="/register" />
+            <data android:path="/forgot-password" />
+        </intent-filter>
       </activity>
     </application>
 </manifest>

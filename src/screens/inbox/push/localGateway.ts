@@ -1,69 +1,34 @@
 import {InfiniteQueryObserver, type QueryClient, QueryObserver} from '@tanstack/react-query';
 import {MINUTE} from '#common/dates';
-import {isWanted, type NoticeLink, type Notification} from '#common/notifications';
+import type {NoticeLink} from '#common/notifications';
 import {HOME_KEY} from '../../../api/queryCache';
 import type {Storage} from '../../../api/storage';
-import {reportError} from '../../../device/crashReports';
 import {deviceNotices} from '../../../device/notices';
-import {fills} from '../../../theme/tokens';
+import {wakeUps} from '../../../device/wakeUps';
 import {inboxQuery, prefsQuery, remindersQuery} from '../api';
+import {deliver, inTurn, stopDelivering} from './delivery';
 import type {PushGateway} from './PushGateway';
-
-const DELIVERED = 'deliveredNotices';
-const REMEMBERED_REMINDERS = 20;
-
-interface Delivered {
-  newestId: string;
-  /** Reminders given to the phone, which must not show again when their inbox items arrive. */
-  reminders: {key: string; at: string}[];
-}
 
 /** With no push service: shows each new inbox item once, and schedules reminders on the phone. */
 export function createLocalGateway(client: QueryClient, storage: Storage): PushGateway {
   const inbox = new InfiniteQueryObserver(client, {...inboxQuery, refetchInterval: MINUTE});
-  const prefs = new QueryObserver(client, prefsQuery);
-  const reminders = new QueryObserver(client, remindersQuery);
+  const wanted = new QueryObserver(client, prefsQuery);
+  const upcoming = new QueryObserver(client, remindersQuery);
   let listener: ((link: NoticeLink) => void) | undefined;
   let stops: (() => void)[] = [];
-  let work = Promise.resolve();
   let lastSeen: unknown[] = [];
 
-  async function deliver(): Promise<void> {
-    const current = [
-      inbox.getCurrentResult().data,
-      prefs.getCurrentResult().data,
-      reminders.getCurrentResult().data,
-    ] as const;
-    const [items, wanted, upcoming] = current;
-    if (
-      stops.length === 0 ||
-      !items ||
-      !wanted ||
-      !upcoming ||
-      current.every((data, index) => data === lastSeen[index])
-    ) {
+  async function deliverChanges(): Promise<void> {
+    const items = inbox.getCurrentResult().data;
+    const prefs = wanted.getCurrentResult().data;
+    const {data: reminders, dataUpdatedAt: remindersLoadedAt} = upcoming.getCurrentResult();
+    const current = [items, prefs, reminders, remindersLoadedAt];
+    const isUnchanged = current.every((data, index) => data === lastSeen[index]);
+    if (stops.length === 0 || !items || !prefs || !reminders || isUnchanged) {
       return;
     }
-    lastSeen = [...current];
-    const newestId = items[0]?.id ?? '';
-    // What was in the inbox before this phone signed in is not news.
-    const before = (await storage.read<Delivered>(DELIVERED)) ?? {newestId, reminders: []};
-    const fired = before.reminders
-      .filter(({at}) => Date.parse(at) <= Date.now())
-      .slice(-REMEMBERED_REMINDERS);
-    const isNews = ({id, key, read, type}: Notification) =>
-      id > before.newestId &&
-      !read &&
-      isWanted(wanted, type) &&
-      !fired.some(each => each.key === key);
-    const scheduled = await deviceNotices.schedule(
-      upcoming.filter(({type, at}) => isWanted(wanted, type) && Date.parse(at) > Date.now()),
-    );
-    await storage.write(DELIVERED, {newestId, reminders: [...fired, ...scheduled]});
-    for (const notice of items.filter(isNews).reverse()) {
-      await deviceNotices.show(notice);
-    }
-    if (newestId !== before.newestId) {
+    lastSeen = current;
+    if (await deliver(storage, {items, prefs, reminders, remindersLoadedAt})) {
       client.invalidateQueries({
         predicate: ({queryKey: [name]}) =>
           name === HOME_KEY[0] || name === remindersQuery.queryKey[0],
@@ -71,24 +36,21 @@ export function createLocalGateway(client: QueryClient, storage: Storage): PushG
     }
   }
 
-  function inTurn(step: () => Promise<void>): Promise<void> {
-    return (work = work.then(step).catch(reportError));
-  }
-
   return {
     register() {
-      const onChange = () => inTurn(deliver);
-      stops = [inbox.subscribe(onChange), prefs.subscribe(onChange), reminders.subscribe(onChange)];
-      return inTurn(() => deviceNotices.start(link => listener?.(link), fills.brand)).then(
-        onChange,
-      );
+      const onChange = () => inTurn(deliverChanges);
+      stops = [inbox.subscribe(onChange), wanted.subscribe(onChange), upcoming.subscribe(onChange)];
+      inTurn(wakeUps.start);
+      return inTurn(() => deviceNotices.start(link => listener?.(link))).then(onChange);
     },
     onMessage(next) {
       listener = next;
     },
-    unregister(options) {
+    async unregister(options) {
       stops.splice(0).forEach(stop => stop());
-      return options?.keepScheduled ? work : inTurn(deviceNotices.clear);
+      if (!options?.keepScheduled) {
+        await stopDelivering();
+      }
     },
   };
 }
