@@ -5,7 +5,7 @@ import type {Group} from '../../platform/csv/spool';
 import type {Reader} from '../../platform/db/database';
 import {dateAt} from '../../platform/time';
 
-/** As much of an account as checking its rows needs. A locked account is one too. */
+/** All that most rows need of an account. Reading whole accounts costs as much as the writes. */
 export interface Holder {
   account: Pick<AccountRow, 'id' | 'accountNumber' | 'timeZone'>;
   today: CalendarDate;

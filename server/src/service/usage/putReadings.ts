@@ -1,15 +1,18 @@
-import type {LockedAccount} from '../../account/records/lock';
 import {replaceRows} from '../../platform/db/bulkWrites';
-import type {Tx} from '../../platform/db/database';
 import type {Work} from '../../platform/services';
 import {covers, lastMinuteOf} from './days';
+import type {Holder} from './holders';
 import {type Report, toHundredths} from './readingsInput';
 import {cyclesTouching, readingsWithin, spanOf} from './spans';
 import type {CycleRow, ReadingRow} from './tables';
 import {saveCycles, tally} from './totals';
 
 /** When a report's readings reach to. Zero when they tell nothing new. */
-function meterTime({locked, days, measuredThrough}: Report, stored: ReadingRow[] = []): number {
+function meterTime(
+  {locked, days, measuredThrough}: Report,
+  now: number,
+  stored: ReadingRow[] = [],
+): number {
   if (measuredThrough || days.length === 0) {
     return measuredThrough ? Date.parse(measuredThrough) : 0;
   }
@@ -18,18 +21,22 @@ function meterTime({locked, days, measuredThrough}: Report, stored: ReadingRow[]
     return lastMinuteOf(last.date, locked.account.timeZone);
   }
   const before = stored.find(reading => reading.date === last.date);
-  return before?.hundredths === toHundredths(last.gb) ? 0 : locked.now;
+  return before?.hundredths === toHundredths(last.gb) ? 0 : now;
 }
 
 /** A meter never moves back, since an old day may be sent again long after newer ones. */
-async function advanceMeters(tx: Tx, reports: Report[], stored: Map<string, ReadingRow[]>) {
+async function advanceMeters(
+  {tx, now}: Work,
+  reports: Report[],
+  stored: Map<string, ReadingRow[]>,
+) {
   const ids = reports.map(({locked}) => locked.account.id);
   const meters = await tx.selectFrom('meters').selectAll().where('accountId', 'in', ids).execute();
   const before = new Map(meters.map(meter => [meter.accountId, meter.measuredThrough]));
   const values = [];
   for (const report of reports) {
     const {id} = report.locked.account;
-    const reached = meterTime(report, stored.get(id));
+    const reached = meterTime(report, now, stored.get(id));
     if (reached > (before.get(id) ?? 0)) {
       values.push(id, reached);
     }
@@ -62,7 +69,7 @@ export async function putReadings(work: Work, reports: Report[]): Promise<void> 
   const readings = await readingsWithin(tx, spans);
   const cycles = await cyclesTouching(tx, spans);
   const values = [];
-  const recounted = new Map<CycleRow, LockedAccount>();
+  const recounted = new Map<CycleRow, Holder>();
   for (const {locked, days} of reports) {
     const {id} = locked.account;
     const stored = new Map(readings.get(id)?.map(reading => [reading.date, reading]));
@@ -89,6 +96,6 @@ export async function putReadings(work: Work, reports: Report[]): Promise<void> 
     ['accountId', 'date', 'hundredths', 'uploadHundredths'],
     values,
   );
-  await advanceMeters(tx, reports, readings);
+  await advanceMeters(work, reports, readings);
   await saveCycles(work, recounted);
 }

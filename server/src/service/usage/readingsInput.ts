@@ -3,6 +3,7 @@ import {type CalendarDate, MINUTE} from '#common/dates';
 import {dateField, instantField} from '#common/fields';
 import type {LockedAccount} from '../../account/records/lock';
 import {invalidField, invalidFields} from '../../platform/http/problem';
+import type {Holder} from './holders';
 
 const MAX_DAYS = 1200;
 /** More than a 10 Gbps line can carry in a day. */
@@ -24,7 +25,7 @@ export const readingsInputSchema = z.object({
   days: z.array(readingSchema).max(MAX_DAYS, `Send at most ${MAX_DAYS} days at once.`),
   measuredThrough: instantField.optional(),
 });
-export type Report = z.infer<typeof readingsInputSchema> & {locked: LockedAccount};
+export type Report = z.infer<typeof readingsInputSchema> & {locked: Holder};
 
 /** Rounding to millionths first keeps 1.005 from rounding down as a binary fraction. */
 export const toHundredths = (gb: number) => Math.round(Math.round(gb * 1e6) / 1e4);
@@ -42,7 +43,7 @@ export function readingFault({date, gb, uploadGb}: Report['days'][number], today
   return null;
 }
 
-export function requireSound(report: Report): Report {
+export function requireSound(report: Report & {locked: LockedAccount}): Report {
   const {locked, days, measuredThrough} = report;
   const seen = new Set<string>();
   const faults = days.flatMap((day, index) => {

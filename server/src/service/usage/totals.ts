@@ -1,7 +1,8 @@
-import {type AddressedNotice, notifyAll} from '../../account/notifications/notify';
-import type {LockedAccount} from '../../account/records/lock';
+import {type Notice, notifyAll} from '../../account/notifications/notify';
+import {findAccountsByNumber} from '../../account/records/lock';
 import {replaceRows} from '../../platform/db/bulkWrites';
 import type {Work} from '../../platform/services';
+import type {Holder} from './holders';
 import {allowanceAlert, newThreshold} from './notices';
 import type {CycleRow} from './tables';
 
@@ -30,22 +31,25 @@ export function tally(cycle: CycleRow, hundredths: number, sign = 1): void {
 }
 
 /** Stores cycles that have changed, and sends any alert that they have earned. */
-export async function saveCycles(
-  work: Work,
-  cycles: Iterable<[CycleRow, LockedAccount]>,
-): Promise<void> {
+export async function saveCycles(work: Work, cycles: Iterable<[CycleRow, Holder]>): Promise<void> {
   const values = [];
-  const alerts: AddressedNotice[] = [];
+  const alerts = new Map<string, Notice>();
   for (const [cycle, {account, today}] of cycles) {
     const threshold = newThreshold(cycle, today);
     if (threshold) {
       cycle.alertedPercent = threshold;
-      alerts.push({account, notice: allowanceAlert(cycle, threshold)});
+      alerts.set(account.accountNumber, allowanceAlert(cycle, threshold));
     }
     for (const column of CYCLE_COLUMNS) {
       values.push(cycle[column]);
     }
   }
   await replaceRows(work.tx, 'cycles', CYCLE_COLUMNS, values);
-  await notifyAll(work, alerts);
+  if (alerts.size > 0) {
+    const accounts = await findAccountsByNumber(work.tx, [...alerts.keys()]);
+    await notifyAll(
+      work,
+      accounts.map(account => ({account, notice: alerts.get(account.accountNumber)!})),
+    );
+  }
 }
