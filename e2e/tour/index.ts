@@ -1,8 +1,9 @@
-import {access} from './access';
-import {help} from './help';
-import {money} from './money';
-import {service} from './service';
-import {settings} from './settings';
+import {readdirSync} from 'node:fs';
+
+const parts = readdirSync(__dirname).filter(file => !['index.ts', 'visit.ts'].includes(file));
 
 /** Every screen of the demo, by route. The accessibility test and the screenshots both take it. */
-export const tour = {...access, ...money, ...service, ...help, ...settings};
+export const tour = Object.assign(
+  {},
+  ...parts.flatMap(file => Object.values(require(`./${file}`))),
+);
