@@ -5,8 +5,10 @@ export const addOnOrderSchema = z.object({
   accountId: z.string(),
   addOnId: z.string(),
   status: z.enum(['requested', 'active', 'failed']),
-  monthlyCents: z.int(),
+  monthlyCents: z.int().describe('As agreed, whatever the add-on costs now.'),
+  terms: z.string().describe('As agreed.'),
   createdAt: z.string(),
+  endRequestedAt: z.string().nullable(),
 });
 export type AddOnOrder = z.infer<typeof addOnOrderSchema>;
 
@@ -16,6 +18,8 @@ export const addOnSchema = z.object({
   name: z.string(),
   monthlyCents: z.int(),
   terms: z.string(),
-  order: addOnOrderSchema.nullable().describe("This account's latest order of it."),
+  order: addOnOrderSchema
+    .nullable()
+    .describe("This account's latest order of it, until that ends."),
 });
 export type AddOn = z.infer<typeof addOnSchema>;

@@ -8,6 +8,7 @@ export const appointmentSchema = z.object({
   windowEnd: z.string(),
   reason: z.string(),
   status: z.enum(['scheduled', 'en_route', 'completed', 'cancelled']),
+  late: z.boolean().describe('Its window has passed, and it is neither completed nor cancelled.'),
 });
 export type Appointment = z.infer<typeof appointmentSchema>;
 

@@ -1,8 +1,6 @@
 import {z} from 'zod';
 import {idField, paragraphs} from './fields';
 
-export const CHAT_SOCKET_PATH = '/v1/chat';
-
 const chatTextField = paragraphs(2000).refine(text => text !== '', 'Type a message.');
 
 export const chatMessageSchema = z.object({
@@ -23,16 +21,24 @@ export const clientEventSchema = z.discriminatedUnion('type', [
     token: z.string(),
     conversationId: idField,
     after: z.int().min(0),
+    /** Connected only to send what was waiting: nobody is reading. */
+    away: z.boolean().optional(),
   }),
   outgoingSchema.extend({type: z.literal('message')}),
   z.object({type: z.literal('end')}),
+  z.object({type: z.literal('ping')}),
 ]);
 export type ClientEvent = z.infer<typeof clientEventSchema>;
 
+/** Until `joined`, `position` is the place that a first message would take. */
 export type ChatProgress =
-  | {type: 'queue'; position: number; agentsOnline: boolean}
-  | {type: 'agent_joined'; name: string}
+  | {type: 'queue'; position: number; joined: boolean; agentsOnline: boolean}
+  | {type: 'agent_joined'; name: string; agentsOnline: boolean}
   | {type: 'ended'};
 
+/** `pong` only ever answers `ping`, since an app that sends none would take it for progress. */
 export type ServerEvent =
-  ChatProgress | ({type: 'message'} & ChatMessage) | {type: 'error'; code: string; detail: string};
+  | ChatProgress
+  | ({type: 'message'} & ChatMessage)
+  | {type: 'error'; code: string; detail: string}
+  | {type: 'pong'};

@@ -9,6 +9,7 @@ export const outageSchema = z.object({
   description: z.string(),
   startedAt: z.string(),
   etaAt: z.string().nullable(),
+  overdue: z.boolean().describe('It has outlasted `etaAt`.'),
   resolvedAt: z.string().nullable(),
 });
 export type Outage = z.infer<typeof outageSchema>;

@@ -18,5 +18,5 @@ export async function joinChat(serverUrl: string, person, conversationId: string
     }
     expect(events).toContainEqual(expect.objectContaining(wanted));
   }
-  return {socket, send, hears, texts: () => events.flatMap(event => event.text ?? [])};
+  return {socket, events, send, hears, texts: () => events.flatMap(event => event.text ?? [])};
 }

@@ -5,13 +5,14 @@ import type {World} from './world';
 
 export const agentOf = (url: string) => createClient(`${url}/agent/v1`, SECRETS.AGENT_TOKEN);
 
-export const reportOutage = (world: World, id: string, status = 'repairing') =>
+export const reportOutage = (world: World, id: string, status = 'repairing', facts = {}) =>
   world.admin.put(`/outages/${id}`, {
     zip: '90012',
     service: 'internet',
     status,
     description: 'A cut cable.',
     startedAt: '2020-01-01T00:00:00Z',
+    ...facts,
   });
 
 export const addCenter = (world: World) =>
@@ -24,10 +25,10 @@ export const addCenter = (world: World) =>
     lng: -118.25,
   });
 
-export const offerWifi = (world: World, availableZips: string[]) =>
+export const offerWifi = (world: World, availableZips: string[], monthlyCents = 1000) =>
   world.admin.put('/add-ons/wifi', {
     name: 'Managed Wi-Fi',
-    monthlyCents: 1000,
+    monthlyCents,
     terms: 'Cancel at any time.',
     availableZips,
   });

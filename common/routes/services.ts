@@ -12,10 +12,14 @@ export const serviceShapes = {
     body: z.object({monthlyCents: centsField.optional()}),
     reply: addOnOrderSchema,
   },
+  'DELETE /v1/add-on-orders/:id': {params: byId, reply: addOnOrderSchema},
   'GET /v1/appointments': {reply: listOf(appointmentSchema)},
   'GET /v1/outages': {
     query: z.object({zip: zipField}),
-    reply: listOf(outageSchema).extend({knownZip: z.boolean()}),
+    reply: listOf(outageSchema).extend({
+      knownZip: z.boolean(),
+      served: z.boolean().describe('It has an outage, or an account that is not closed.'),
+    }),
   },
   'GET /v1/outage-watches': {reply: listOf(z.object({id: z.string(), outageId: z.string()}))},
   'PUT /v1/outages/:id/watch': {params: byId},

@@ -13,6 +13,9 @@ test('a chat is queued, ordered and delivered once, with the agent on another se
   const agent = agentOf(other.url);
   const [ahead, person] = [await world.subscriber(), await world.subscriber()];
   const first = await ahead.post('/v1/chats');
+  const waiting = await joinChat(stack.url, ahead, first.conversationId);
+  waiting.send({type: 'message', id: 'a', text: 'Hello?'});
+  await waiting.hears({type: 'queue', position: 1, joined: true});
   const {conversationId: id} = await person.post('/v1/chats');
   const chat = await joinChat(stack.url, person, id);
   await chat.hears({type: 'queue', position: 2, agentsOnline: false});

@@ -12,4 +12,8 @@ export default {
     await offerWifi(world, ['10001']);
     return {id: 'wifi', body: {}};
   },
+  async '/v1/add-on-orders/:id'(owner, world) {
+    await offerWifi(world, ['90012']);
+    return (await owner.post('/v1/add-ons/wifi/orders', {})).id;
+  },
 };

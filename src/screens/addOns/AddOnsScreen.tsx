@@ -1,5 +1,6 @@
 import {useState} from 'react';
-import type {AddOn} from '#common/addOns';
+import type {AddOn, AddOnOrder} from '#common/addOns';
+import {formatDay} from '#common/dates';
 import {formatMoney} from '#common/money';
 import {useOnline} from '../../api/useOnline';
 import {Button} from '../../components/basics/Button';
@@ -10,7 +11,7 @@ import {TotalRow} from '../../components/cards/Rows';
 import {ConfirmSheet} from '../../components/frame/ConfirmSheet';
 import {DataScreen} from '../../components/frame/DataScreen';
 import {EmptyView} from '../../components/states/StateViews';
-import {useAddOns, useOrder} from './api';
+import {heldOrder, useAddOns, useChangeAddOn} from './api';
 
 const RESULTS = {
   requested: {tone: 'info', title: 'Ordered', message: 'We will tell you when it is active.'},
@@ -22,28 +23,53 @@ const RESULTS = {
   },
 } as const;
 
+const resultOf = ({status, endRequestedAt}: AddOnOrder) =>
+  endRequestedAt
+    ? ({
+        tone: 'info',
+        title: `You asked to end it on ${formatDay(endRequestedAt)}`,
+        message: 'We will tell you when it has ended.',
+      } as const)
+    : RESULTS[status];
+
+/** An order keeps the price and terms that were agreed, whatever is offered now. */
 function Offer({addOn}: {addOn: AddOn}) {
+  const {monthlyCents, terms} = heldOrder(addOn) ?? addOn;
   return (
     <>
-      <TotalRow label="Each month" value={formatMoney(addOn.monthlyCents)} />
-      <Copy>{addOn.terms}</Copy>
+      <TotalRow label="Each month" value={formatMoney(monthlyCents)} />
+      <Copy>{terms}</Copy>
     </>
   );
 }
 
+/** The one thing that can be done with an add-on: its button, and its sheet. */
+const changeOf = (addOn: AddOn) =>
+  heldOrder(addOn)
+    ? ({
+        button: {look: 'outline', label: 'End', spokenLabel: `End ${addOn.name}`},
+        confirm: {look: 'destroy', label: 'Ask to end it'},
+        details: <Copy>We will tell you when it has ended. It can be billed until then.</Copy>,
+      } as const)
+    : ({
+        button: {label: 'Add', spokenLabel: `Add ${addOn.name}`},
+        confirm: {look: 'confirm', label: 'Add to my bill'},
+        details: <Offer addOn={addOn} />,
+      } as const);
+
 export function AddOnsScreen() {
   const online = useOnline();
-  const order = useOrder();
+  const change = useChangeAddOn();
   const [chosen, setChosen] = useState<AddOn>();
   return (
     <DataScreen
       query={useAddOns()}
       what="add-ons"
       title="Add-ons"
-      subtitle="Offered at your address">
+      subtitle="Extras for your service">
       {addOns => (
         <>
-          <Failure error={order.error} />
+          <Failure error={change.error} />
           {addOns.length === 0 && (
             <EmptyView
               icon="plus-box-outline"
@@ -54,13 +80,10 @@ export function AddOnsScreen() {
           {addOns.map(addOn => (
             <Card key={addOn.id} title={addOn.name}>
               <Offer addOn={addOn} />
-              {addOn.order && (
-                <Callout {...RESULTS[addOn.order.status]} announce={order.isSuccess} />
-              )}
-              {(addOn.order?.status ?? 'failed') === 'failed' && (
+              {addOn.order && <Callout {...resultOf(addOn.order)} announce={change.isSuccess} />}
+              {!addOn.order?.endRequestedAt && (
                 <Button
-                  label="Add"
-                  spokenLabel={`Add ${addOn.name}`}
+                  {...changeOf(addOn).button}
                   disabled={!online}
                   onPress={() => setChosen(addOn)}
                 />
@@ -69,16 +92,15 @@ export function AddOnsScreen() {
           ))}
           {chosen && (
             <ConfirmSheet
-              title={`Add ${chosen.name}?`}
+              title={`${changeOf(chosen).button.spokenLabel}?`}
               confirm={{
-                look: 'confirm',
-                label: 'Add to my bill',
-                busy: order.isPending,
+                ...changeOf(chosen).confirm,
+                busy: change.isPending,
                 disabled: !online,
-                onPress: () => order.mutate(chosen, {onSettled: () => setChosen(undefined)}),
+                onPress: () => change.mutate(chosen, {onSettled: () => setChosen(undefined)}),
               }}
               onCancel={() => setChosen(undefined)}>
-              <Offer addOn={chosen} />
+              {changeOf(chosen).details}
             </ConfirmSheet>
           )}
         </>

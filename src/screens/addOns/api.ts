@@ -9,11 +9,20 @@ const addOnsQuery = queryOptions({
 
 export const useAddOns = () => useQuery(addOnsQuery);
 
-export function useOrder() {
+/** The order that the account has or awaits, if any. */
+export const heldOrder = ({order}: AddOn) => (order?.status === 'failed' ? null : order);
+
+/** Orders an add-on at the price shown, or asks to end one that is held. */
+export function useChangeAddOn() {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: ({id, monthlyCents}: AddOn) =>
-      api('POST /v1/add-ons/:id/orders', {params: {id}, body: {monthlyCents}}),
+    mutationFn(addOn: AddOn) {
+      const {id, monthlyCents} = addOn;
+      const held = heldOrder(addOn);
+      return held
+        ? api('DELETE /v1/add-on-orders/:id', {params: {id: held.id}})
+        : api('POST /v1/add-ons/:id/orders', {params: {id}, body: {monthlyCents}});
+    },
     onSettled: () => client.invalidateQueries(addOnsQuery),
   });
 }

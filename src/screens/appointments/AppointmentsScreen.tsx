@@ -1,12 +1,16 @@
 import {type Appointment, formatWindow} from '#common/appointments';
+import {Button} from '../../components/basics/Button';
 import {Copy} from '../../components/basics/Copy';
 import {Column, Line} from '../../components/basics/Layout';
 import {PillBar} from '../../components/basics/PillBar';
+import {Callout} from '../../components/cards/Callout';
 import {Card} from '../../components/cards/Card';
 import {DataScreen} from '../../components/frame/DataScreen';
 import {EmptyView} from '../../components/states/StateViews';
+import {callSupport} from '../../device/dialer';
 import type {RouteProps} from '../../navigation/routes';
 import {useAppointments} from './api';
+import {isLateVisit} from './lateness';
 
 const STAGES = ['Scheduled', 'On the way', 'Done'];
 
@@ -25,6 +29,14 @@ function AppointmentCard({appointment}: {appointment: Appointment}) {
           ))}
         </Line>
       </Column>
+      {isLateVisit(appointment) && (
+        <Callout
+          tone="warning"
+          title="This visit is late"
+          message="Its window has passed. If no technician has come, call us for a new time.">
+          <Button {...callSupport} />
+        </Callout>
+      )}
     </Card>
   );
 }

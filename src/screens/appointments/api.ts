@@ -1,4 +1,5 @@
 import {queryOptions, useQuery} from '@tanstack/react-query';
+import {MINUTE} from '#common/dates';
 import {api} from '../../api/client';
 
 export const appointmentsQuery = queryOptions({
@@ -6,4 +7,4 @@ export const appointmentsQuery = queryOptions({
   queryFn: async () => (await api('GET /v1/appointments')).items,
 });
 
-export const useAppointments = () => useQuery(appointmentsQuery);
+export const useAppointments = () => useQuery({...appointmentsQuery, refetchInterval: MINUTE});

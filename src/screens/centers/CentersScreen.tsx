@@ -57,7 +57,7 @@ function CenterList({near}: {near: Place | {zip: string}}) {
           fill="brand"
           label={`${index + 1}. ${center.name}, ${center.distanceMiles} mi`}
           detail={`${center.address}\n${center.hours}\nTakes: ${center.methods.join(', ')}`}
-          spokenTrailing="Opens directions"
+          spokenTrailing={`Directions to ${center.name}`}
           onPress={() => Linking.openURL(directionsUrl(center)).catch(reportError)}
         />
       ))}

@@ -1,4 +1,5 @@
 import type {Domain} from '../../navigation/domain';
+import {ChatKeeper} from './ChatKeeper';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -16,4 +17,5 @@ export const chat: Domain = {
       load: async () => (await import('./ChatScreen')).ChatScreen,
     },
   },
+  Background: ChatKeeper,
 };

@@ -2,6 +2,7 @@ import {themedStyles} from '../../theme/themedStyles';
 import {CONTENT_WIDTH, fills, radius, space} from '../../theme/tokens';
 
 export const useChatStyles = themedStyles(palette => ({
+  fill: {flex: 1},
   page: {
     flex: 1,
     width: '100%',

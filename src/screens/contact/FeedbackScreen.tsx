@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
+import {v4 as uuid} from 'uuid';
 import {type Feedback, feedbackSchema, MAX_COMMENT} from '#common/contact';
 import {characterCount} from '#common/words';
 import {useOnline} from '../../api/useOnline';
@@ -27,8 +28,9 @@ const CATEGORIES: [Feedback['category'], string][] = [
 export function FeedbackScreen({navigation}: RouteProps<'Feedback'>) {
   const online = useOnline();
   const [sent, setSent] = useState(false);
+  const [idempotencyKey] = useState(() => uuid());
   const form = useServerForm(feedbackSchema, {rating: 0, category: 'app', comment: ''}, feedback =>
-    sendFeedback(feedback).then(() => setSent(true)),
+    sendFeedback(feedback, idempotencyKey).then(() => setSent(true)),
   );
   const {control} = form;
   const rating = useController({control, name: 'rating'});

@@ -19,4 +19,5 @@ export function useSetTexts() {
   };
 }
 
-export const sendFeedback = (feedback: Feedback) => api('POST /v1/feedback', {body: feedback});
+export const sendFeedback = (feedback: Feedback, idempotencyKey: string) =>
+  api('POST /v1/feedback', {body: {...feedback, idempotencyKey}});

@@ -71,7 +71,7 @@ export function OutagesScreen() {
   const zip = typedZip ?? address?.zip;
   const query = useOutages(zip);
   const found = query.data;
-  useAnnouncement(typedZip && found?.knownZip && summarizeOutages(found.items, `in ${typedZip}`));
+  useAnnouncement(typedZip && found?.served && summarizeOutages(found.items, `in ${typedZip}`));
   const zipForm = <ZipForm action="Check this ZIP code" onZip={setTypedZip} />;
   if (!zip) {
     return (
@@ -86,9 +86,9 @@ export function OutagesScreen() {
       what="outages"
       title="Outages"
       subtitle={typedZip ? `In ${zip}` : `At ${address?.line1}`}>
-      {({items, knownZip}) => (
+      {({items, knownZip, served}) => (
         <>
-          {knownZip || items.length > 0 || !typedZip ? (
+          {served || !typedZip ? (
             serviceSchema.options.map(service => (
               <ServiceCard
                 key={service}
@@ -99,9 +99,9 @@ export function OutagesScreen() {
             ))
           ) : (
             <Callout
-              tone="bad"
-              title="We do not know that ZIP code"
-              message="Check it, or try one nearby."
+              tone={knownZip ? 'info' : 'bad'}
+              title={knownZip ? `We do not serve ZIP code ${zip}` : 'We do not know that ZIP code'}
+              message="Check it against the service address on your bill."
               announce
             />
           )}

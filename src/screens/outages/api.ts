@@ -1,5 +1,6 @@
+import {useIsFocused} from '@react-navigation/native';
 import {queryOptions, useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
-import {MINUTE} from '#common/dates';
+import {MINUTE, SECOND} from '#common/dates';
 import {api, publicApi} from '../../api/client';
 import {homeQuery} from '../../api/home';
 import {useSession} from '../../api/session';
@@ -11,6 +12,15 @@ export const useOutages = (zip: string | undefined) =>
     enabled: zip !== undefined,
     refetchInterval: MINUTE,
   });
+
+/** Short enough that the reply is on screen within a minute of the change. */
+const HOME_RELOAD = 50 * SECOND;
+
+/** Reloads Home while it is on screen, so that outages come and go by themselves. */
+export function useFollowHome(): void {
+  const refetchInterval = useIsFocused() && HOME_RELOAD;
+  useQuery({...homeQuery, refetchInterval, refetchOnMount: false, notifyOnChangeProps: []});
+}
 
 /** The service address, which a guest does not have. */
 export function useOwnAddress() {

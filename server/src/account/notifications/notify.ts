@@ -20,6 +20,8 @@ export interface Notice {
   link?: NoticeLink;
   /** Ends the body with the balance as it stands when the notice goes out. */
   statesBalance?: boolean;
+  /** It is emailed as bills are, unless its toggle is off. */
+  isEmailed?: boolean;
   /** It is emailed whatever the subscriber's toggles say. */
   isMandatory?: boolean;
   /** Its email goes ahead of a bill run's, as a receipt must. */
@@ -101,7 +103,8 @@ export async function notifyAll(work: Work, notices: AddressedNotice[]): Promise
       isRead: 0,
       createdAt: now,
     });
-    if (notice.isMandatory || (EMAILED_TYPES.includes(type) && isWanted(prefsOf(user), type))) {
+    const isEmailed = notice.isEmailed || EMAILED_TYPES.includes(type);
+    if (notice.isMandatory || (isEmailed && isWanted(prefsOf(user), type))) {
       emails.push(...addressLetter(account, user, {...notice, body}));
     }
   }

@@ -7,7 +7,8 @@ import {exportKind} from '../../platform/exports/kind';
 import type {Feature} from '../../platform/feature';
 import {found} from '../../platform/http/problem';
 import {route} from '../../platform/http/route';
-import {findOrder, offeredAddOns, orderAddOn, settleOrder} from './orders';
+import {endRequestRoutes, endRequestsExport} from './endRequests';
+import {addOnsOf, findOrder, orderAddOn, settleOrder} from './orders';
 
 const MAX_ZIPS = 15_000;
 
@@ -15,9 +16,9 @@ export const addOns: Feature = {
   routes: [
     route({
       ...appRoute('GET /v1/add-ons'),
-      summary: 'The add-ons offered at the service address',
+      summary: 'The add-ons offered at the service address, or held by the account',
       access: 'subscriber',
-      handle: async ({caller}, {db}) => ({items: await offeredAddOns(db.read, caller.account)}),
+      handle: async ({caller}, {db}) => ({items: await addOnsOf(db.read, caller.account)}),
     }),
     route({
       ...appRoute('POST /v1/add-ons/:id/orders'),
@@ -72,6 +73,7 @@ export const addOns: Feature = {
         );
       },
     }),
+    ...endRequestRoutes,
   ],
   exports: {
     'add-on-orders': exportKind({
@@ -84,5 +86,6 @@ export const addOns: Feature = {
         terms: row => row.terms,
       },
     }),
+    'add-on-end-requests': endRequestsExport,
   },
 };

@@ -9,8 +9,8 @@ import {newId} from '../../platform/ids';
 import {serviceTime} from '../../platform/time';
 import type {OrderRow} from './tables';
 
-function presentOrder(
-  {id, accountId, addOnId, status, monthlyCents, createdAt}: OrderRow,
+export function presentOrder(
+  {id, accountId, addOnId, status, monthlyCents, terms, createdAt, endRequestedAt}: OrderRow,
   account: AccountRow,
 ): AddOnOrder {
   return {
@@ -19,11 +19,14 @@ function presentOrder(
     addOnId,
     status,
     monthlyCents,
+    terms,
     createdAt: serviceTime(createdAt, account.timeZone),
+    endRequestedAt: endRequestedAt ? serviceTime(endRequestedAt, account.timeZone) : null,
   };
 }
 
-export async function offeredAddOns(db: Reader, account: AccountRow): Promise<AddOn[]> {
+/** What is offered at the address, and what the account holds though it is offered no longer. */
+export async function addOnsOf(db: Reader, account: AccountRow): Promise<AddOn[]> {
   const offered = await db
     .selectFrom('add_on_zips')
     .innerJoin('add_ons', 'add_ons.id', 'addOnId')
@@ -37,9 +40,13 @@ export async function offeredAddOns(db: Reader, account: AccountRow): Promise<Ad
     .where('accountId', '=', account.id)
     .orderBy('id', 'desc')
     .execute();
-  return offered.map(addOn => {
+  const withdrawn = orders
+    .filter(order => order.heldAddOnId && !offered.some(addOn => addOn.id === order.addOnId))
+    .map(({addOnId: id, name, monthlyCents, terms}) => ({id, name, monthlyCents, terms}));
+  return [...withdrawn, ...offered].map(addOn => {
     const order = orders.find(each => each.addOnId === addOn.id);
-    return {...addOn, code: addOn.id, order: order ? presentOrder(order, account) : null};
+    const isShown = order && (order.heldAddOnId || !order.endRequestedAt);
+    return {...addOn, code: addOn.id, order: isShown ? presentOrder(order, account) : null};
   });
 }
 
@@ -73,7 +80,7 @@ export async function orderAddOn(
     terms,
     order: earlier,
   } = found(
-    (await offeredAddOns(tx, account)).find(addOn => addOn.id === addOnId),
+    (await addOnsOf(tx, account)).find(addOn => addOn.id === addOnId),
     'add-on at your address',
   );
   if (earlier && earlier.status !== 'failed') {
@@ -96,6 +103,7 @@ export async function orderAddOn(
     monthlyCents,
     terms,
     createdAt: now,
+    endRequestedAt: null,
   };
   await tx.insertInto('add_on_orders').values(order).execute();
   await announce(locked, order);
@@ -111,7 +119,10 @@ export async function settleOrder(
   status: 'active' | 'failed',
 ): Promise<void> {
   const order = found(await findOrder(locked.tx, id), 'order');
-  if (order.status !== 'requested' && order.status !== status) {
+  if (order.status === status) {
+    return;
+  }
+  if (order.status !== 'requested') {
     throw new Problem(409, 'already_settled', `That order is already ${order.status}.`);
   }
   await locked.tx

@@ -15,11 +15,11 @@ export const appointments: Feature = {
   routes: [
     route({
       ...appRoute('GET /v1/appointments'),
-      summary: 'Upcoming appointments, soonest first',
+      summary: 'Upcoming and late appointments, soonest first',
       access: 'subscriber',
       handle: async ({caller}, {db}) => ({
         items: (await upcomingAppointments(db.read, caller)).map(row =>
-          presentAppointment(row, caller.account.timeZone),
+          presentAppointment(row, caller),
         ),
       }),
     }),

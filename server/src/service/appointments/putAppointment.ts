@@ -1,17 +1,14 @@
 import {z} from 'zod';
 import {appointmentSchema} from '#common/appointments';
-import {HOUR} from '#common/dates';
 import {instantField, line} from '#common/fields';
 import {notify} from '../../account/notifications/notify';
 import type {LockedAccount} from '../../account/records/lock';
 import {invalidField} from '../../platform/http/problem';
 import {newId} from '../../platform/ids';
+import {newsOfVisit} from './notices';
 import {presentAppointment} from './read';
-import {appointmentNotice, dayBeforeAt} from './reminders';
+import {dayBeforeAt} from './reminders';
 import type {AppointmentRow} from './tables';
-
-/** A technician who is running late is still coming. */
-const LATE_GRACE = 4 * HOUR;
 
 export const appointmentInputSchema = z.object({
   windowStart: instantField,
@@ -33,16 +30,12 @@ export async function putAppointment(
   }
   const before = await tx
     .selectFrom('appointments')
-    .select('id')
+    .selectAll()
     .where('accountId', '=', account.id)
     .where('reference', '=', reference)
     .executeTakeFirst();
-  const shownUntil = {
-    scheduled: windowEnd,
-    en_route: windowEnd + LATE_GRACE,
-    completed: null,
-    cancelled: null,
-  }[input.status];
+  const isOpen = input.status === 'scheduled' || input.status === 'en_route';
+  const shownUntil = isOpen ? windowEnd : null;
   const remindAt =
     input.status === 'scheduled' && windowStart > now
       ? dayBeforeAt(windowStart, account.timeZone)
@@ -60,8 +53,9 @@ export async function putAppointment(
   await (before
     ? tx.updateTable('appointments').set(row).where('id', '=', row.id).execute()
     : tx.insertInto('appointments').values(row).execute());
-  if (row.status === 'en_route' && Number(shownUntil) > now) {
-    await notify(locked, appointmentNotice(row, account.timeZone));
+  const news = newsOfVisit(before, row, locked);
+  if (news) {
+    await notify(locked, news);
   }
-  return presentAppointment(row, account.timeZone);
+  return presentAppointment(row, locked);
 }

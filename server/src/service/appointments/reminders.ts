@@ -1,30 +1,16 @@
-import {formatWindow} from '#common/appointments';
 import {addDays} from '#common/dates';
 import {morningAfterNight, morningOf} from '../../account/notifications/daytime';
-import {type Notice, notify} from '../../account/notifications/notify';
+import {notify} from '../../account/notifications/notify';
 import {withAccount} from '../../account/records/lock';
 import type {Subscriber} from '../../account/records/subscriber';
 import type {Reader} from '../../platform/db/database';
 import {sweepDueRows} from '../../platform/sweeps/sweep';
 import {dateAt} from '../../platform/time';
-import {presentAppointment, upcomingAppointments} from './read';
-import type {AppointmentRow} from './tables';
+import {reminderOf} from './notices';
+import {upcomingAppointments} from './read';
 
 export const dayBeforeAt = (windowStart: number, timeZone: string) =>
   morningOf(addDays(dateAt(windowStart, timeZone), -1), timeZone);
-
-export function appointmentNotice(row: AppointmentRow, timeZone: string): Notice {
-  return {
-    key: `appointment:${row.id}:${row.windowStart}:${row.status}`,
-    type: 'appointment',
-    title:
-      row.status === 'en_route'
-        ? 'Your technician is on the way'
-        : 'A technician visit is coming up',
-    body: `${row.reason}: ${formatWindow(presentAppointment(row, timeZone))}.`,
-    link: {screen: 'Appointments'},
-  };
-}
 
 export const appointmentReminders = sweepDueRows({
   table: 'appointments',
@@ -45,7 +31,7 @@ export const appointmentReminders = sweepDueRows({
       const remindAt = isAhead ? morningAfterNight(now, account.timeZone) : null;
       await tx.updateTable('appointments').set({remindAt}).where('id', '=', row.id).execute();
       if (isAhead && !remindAt) {
-        await notify(locked, appointmentNotice(row, account.timeZone));
+        await notify(locked, reminderOf(row, account.timeZone));
       }
     }),
 });
@@ -55,7 +41,7 @@ export async function comingAppointmentNotices(db: Reader, caller: Subscriber) {
   return (await upcomingAppointments(db, caller))
     .filter(row => row.status === 'scheduled')
     .map(row => ({
-      ...appointmentNotice(row, timeZone),
+      ...reminderOf(row, timeZone),
       at: dayBeforeAt(row.windowStart, timeZone),
     }));
 }

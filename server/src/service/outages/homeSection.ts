@@ -13,8 +13,8 @@ export const outagesSection: HomeSection<Outage[]> = {
       'etaAt', o.etaAt, 'resolvedAt', null))
     from outages o
     where o.zip = accounts.zip and o.resolvedAt is null and o.startedAt <= ${slot('now')})`,
-  present: (json, {account}) =>
+  present: (json, {account, now}) =>
     (JSON.parse(json ?? '[]') as OutageRow[])
       .filter(row => servicesOf(account).includes(row.service))
-      .map(row => presentOutage(row, account.timeZone)),
+      .map(row => presentOutage(row, account.timeZone, now)),
 };

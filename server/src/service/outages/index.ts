@@ -3,6 +3,7 @@ import {appRoute} from '#common/appRoutes';
 import {instantField, line, referenceField, zipField} from '#common/fields';
 import {outageSchema} from '#common/outages';
 import {timeZoneOfZip} from '../../account/records/places';
+import type {Reader} from '../../platform/db/database';
 import {retryOnDuplicate} from '../../platform/db/retryOnDuplicate';
 import type {Feature} from '../../platform/feature';
 import {route} from '../../platform/http/route';
@@ -10,6 +11,7 @@ import type {Storage} from '../../platform/services';
 import {outagesSection} from './homeSection';
 import {presentOutage} from './present';
 import type {OutageRow} from './tables';
+import {outagesUnderWay} from './underWay';
 import {restoreNotices, watchRoutes} from './watches';
 
 const outageInputSchema = outageSchema.pick({service: true, status: true}).extend({
@@ -19,10 +21,16 @@ const outageInputSchema = outageSchema.pick({service: true, status: true}).exten
   etaAt: instantField.nullish(),
 });
 
-/** The ZIP list lacks the Caribbean and Pacific territories, whose prefixes give their zones. */
-const zoneOf = (zip: string) =>
-  timeZoneOfZip(zip) ??
-  ((/^00[6-9]/.test(zip) && 'America/Puerto_Rico') || (/^969/.test(zip) && 'Pacific/Guam') || null);
+async function hasSubscribers(db: Reader, zip: string): Promise<boolean> {
+  const account = await db
+    .selectFrom('accounts')
+    .select('id')
+    .where('zip', '=', zip)
+    .where('status', '!=', 'closed')
+    .limit(1)
+    .executeTakeFirst();
+  return account !== undefined;
+}
 
 function putOutage({db, clock}: Storage, id: string, input: z.infer<typeof outageInputSchema>) {
   return db.write(async tx => {
@@ -58,15 +66,14 @@ export const outages: Feature = {
       summary: 'Outages under way in a ZIP code',
       access: 'public',
       async handle({query: {zip}}, {db, clock}) {
-        const rows = await db.read
-          .selectFrom('outages')
-          .selectAll()
-          .where('zip', '=', zip)
-          .where('resolvedAt', 'is', null)
-          .where('startedAt', '<=', clock())
-          .execute();
-        const zone = zoneOf(zip);
-        return {items: rows.map(row => presentOutage(row, zone ?? 'UTC')), knownZip: zone !== null};
+        const now = clock();
+        const rows = await outagesUnderWay(db.read, zip, now);
+        const zone = timeZoneOfZip(zip);
+        return {
+          items: rows.map(row => presentOutage(row, zone ?? 'UTC', now)),
+          knownZip: zone !== null,
+          served: rows.length > 0 || (await hasSubscribers(db.read, zip)),
+        };
       },
     }),
     ...watchRoutes,
@@ -80,7 +87,7 @@ export const outages: Feature = {
       reply: outageSchema,
       async handle({params, body}, services) {
         const row = await retryOnDuplicate(() => putOutage(services, params.id, body));
-        return presentOutage(row, zoneOf(row.zip) ?? 'UTC');
+        return presentOutage(row, timeZoneOfZip(row.zip) ?? 'UTC', services.clock());
       },
     }),
   ],

@@ -9,6 +9,14 @@ export interface ChatRow {
   agentName: string | null;
   lastSequence: number;
   idleAt: number | null;
+  /** Its turn with the agents, from the first message until it ends. */
+  ticket: string | null;
+  /** The last message that is known to have reached the subscriber. */
+  seenSequence: number | null;
+  /** Kept ahead of the clock while the subscriber has the chat on screen. */
+  presentUntil: number | null;
+  /** When to check that an agent's reply arrived. */
+  notifyAt: number | null;
 }
 
 declare module '../../platform/db/tables' {

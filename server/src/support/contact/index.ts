@@ -5,7 +5,7 @@ import {presentAccount} from '../../account/records/present';
 import {exportKind} from '../../platform/exports/kind';
 import type {Feature} from '../../platform/feature';
 import {route} from '../../platform/http/route';
-import {newId} from '../../platform/ids';
+import {storeFeedback} from './feedback';
 import {requireUsMobile, setTextNumber} from './texts';
 
 export const contact: Feature = {
@@ -35,16 +35,11 @@ export const contact: Feature = {
     }),
     route({
       ...appRoute('POST /v1/feedback'),
-      summary: 'Send feedback',
+      summary: 'Send feedback; with the same key it is stored once',
       access: 'anySubscriber',
-      async handle({caller: {account, now}, body}, {db, throttles}) {
-        await throttles.count(['action', `feedback:${account.id}`]);
-        await db.write(tx =>
-          tx
-            .insertInto('feedback')
-            .values({...body, id: newId(), accountId: account.id, createdAt: now})
-            .execute(),
-        );
+      async handle({caller: {account}, body}, services) {
+        await services.throttles.count(['action', `feedback:${account.id}`]);
+        await withAccount(services, account.id, locked => storeFeedback(locked, body));
       },
     }),
   ],

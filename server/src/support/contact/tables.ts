@@ -11,6 +11,6 @@ declare module '../../platform/db/tables' {
   interface Tables {
     /** Each consent and each withdrawal is a row of its own. */
     text_consents: Submission & {number: string; status: 'given' | 'withdrawn'; wording: string};
-    feedback: Submission & Feedback;
+    feedback: Submission & Feedback & {idempotencyKey: string | null};
   }
 }

@@ -1,0 +1,79 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useEffect, useState} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+import {outgoingSchema} from '#common/chat';
+import {useUserStorage} from '../../api/UserScope';
+import {Button} from '../../components/basics/Button';
+import {Column, Line} from '../../components/basics/Layout';
+import {Field} from '../../components/forms/Field';
+import {reportError} from '../../device/crashReports';
+import {useChatStyles} from './styles';
+
+const DRAFT = 'chatDraft';
+const resolver = zodResolver(outgoingSchema.pick({text: true}));
+
+interface ComposerProps {
+  /** What was already tried. It waits in the box, so that nothing is sent unseen. */
+  context?: string;
+  onSend(text: string): void;
+}
+
+function MessageBox({draft, context = '', onSend}: ComposerProps & {draft: string}) {
+  const styles = useChatStyles();
+  const storage = useUserStorage();
+  const form = useForm({
+    resolver,
+    defaultValues: {text: [context, draft].filter(Boolean).join('\n')},
+  });
+  const text = useWatch({control: form.control, name: 'text'});
+  const ownWords = text.replace(context, '').trim();
+  useEffect(() => {
+    storage.write(DRAFT, ownWords).catch(reportError);
+  }, [storage, ownWords]);
+
+  const send = form.handleSubmit(message => {
+    onSend(message.text);
+    form.reset({text: ''});
+  });
+  const multiline = context !== '' || draft.includes('\n');
+  return (
+    <>
+      <Line gap="sm" style={styles.composer}>
+        <Column grow>
+          <Field
+            control={form.control}
+            name="text"
+            label="Message"
+            multiline={multiline}
+            numberOfLines={multiline ? 5 : 1}
+            autoCorrect
+            autoCapitalize="sentences"
+            submitBehavior={multiline ? 'newline' : 'submit'}
+            onSubmitEditing={() => send()}
+          />
+        </Column>
+        <Button label="Send" onPress={send} />
+      </Line>
+      {ownWords !== text.trim() && (
+        <Button
+          look="link"
+          label="Leave out what I tried"
+          onPress={() => form.setValue('text', ownWords)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The message box. What is typed in it is kept on the phone until it is sent. */
+export function Composer(props: ComposerProps) {
+  const storage = useUserStorage();
+  const [draft, setDraft] = useState<string>();
+  useEffect(() => {
+    storage
+      .read<string>(DRAFT)
+      .catch(reportError)
+      .then(saved => setDraft(saved || ''));
+  }, [storage]);
+  return draft === undefined ? null : <MessageBox {...props} draft={draft} />;
+}
