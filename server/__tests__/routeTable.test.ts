@@ -50,6 +50,8 @@ test('only these routes are public', () => {
       .map(([method, pattern]) => `${method} ${pattern}`)
       .sort(),
   ).toEqual([
+    'GET /.well-known/apple-app-site-association',
+    'GET /.well-known/assetlinks.json',
     'GET /card-entry/:id',
     'GET /card-entry/:id/done',
     'GET /health',

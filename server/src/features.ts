@@ -21,6 +21,7 @@ import {exportFeeds} from './provider/exports';
 import {loading} from './provider/loading';
 import {lookup} from './provider/lookup';
 import {operation} from './provider/operation';
+import {appLinks} from './provider/operation/appLinks';
 import {addOns} from './service/addOns';
 import {appointments} from './service/appointments';
 import {equipment} from './service/equipment';
@@ -72,6 +73,7 @@ export const features: Feature[] = [
   exportFeeds(exportKinds),
   lookup,
   operation,
+  appLinks,
 ];
 
 export const routes = features.flatMap(feature => feature.routes ?? []);
