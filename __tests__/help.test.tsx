@@ -66,3 +66,14 @@ test('rich text keeps its bold and lists, and links open screens and an in-app b
   await fireEvent.press(await screen.findByText('the meter'), {});
   await phone.sees('No cycle covers today');
 });
+
+test('the search opens a job of the app, and points past a filter that hides the answer', async () => {
+  await signInAndKeepLibrary();
+  await openGuide('change my email', /^Change your email\. Do it/);
+  await phone.sees('Email me a code');
+  await phone.tap('Back');
+  await fireEvent.press(await screen.findByRole('radio', {name: 'TV'}));
+  await phone.type('Search', 'no dial tone');
+  await phone.tap('The best answer is under Phone. No dial tone');
+  await phone.sees('Is your Internet working?');
+});

@@ -23,6 +23,7 @@ export const LINKABLE_SCREENS = [
   'Activity',
   'Usage',
   'Equipment',
+  'ConnectionCheck',
   'Outages',
   'Appointments',
   'Contact',

@@ -1,4 +1,4 @@
-// Prints the app's own ranking of the starter guides for each line of a file.
+// Prints the app's own ranking of its jobs and the starter guides for each line of a file.
 import {existsSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {readStarterLibrary} from '../server/src/support/help/starterLibrary';
@@ -10,9 +10,9 @@ async function rank(file: string) {
   const search = await buildSearch(articles);
   for (const query of readFileSync(file, 'utf8').split(/\r?\n/)) {
     if (query.trim() !== '') {
-      console.log(
-        JSON.stringify({query, titles: search.find(query).map(({id}) => titleOf.get(id))}),
-      );
+      const jobs = search.findJobs(query).map(({title}) => title);
+      const guides = search.find(query).map(({id}) => titleOf.get(id));
+      console.log(JSON.stringify({query, titles: [...jobs, ...guides]}));
     }
   }
 }

@@ -8,6 +8,13 @@ export const help: Visits = {
     await app.page.getByRole('heading', {name: 'Phone'}).waitFor({state: 'hidden'});
     await app.sees(/modem.* lights/i);
     await look('help-search');
+    await app.field('Search').fill('turn off autopay');
+    await app.sees('Do it in this app');
+    await look('help-job');
+    await app.page.getByRole('radio', {name: 'TV'}).click();
+    await app.field('Search').fill('no dial tone');
+    await app.sees('The best answer is under Phone');
+    await look('help-elsewhere');
   },
 
   async Guide(app, look) {

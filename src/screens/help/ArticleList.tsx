@@ -15,6 +15,9 @@ const LOOKS = {
 const CHARACTERS_A_MINUTE = 1200;
 const MORE_AT_ONCE = 30;
 
+export const isUnder = (article: Article, service: Service | null) =>
+  !service || article.service === service || article.alsoIn.includes(service);
+
 export function describeLength({bodyHtml}: Article): string {
   const guide = splitGuide(bodyHtml);
   if (asksQuestions(guide)) {

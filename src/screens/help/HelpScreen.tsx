@@ -3,16 +3,15 @@ import {useForm, useWatch} from 'react-hook-form';
 import {type Service, SERVICE_NAMES} from '#common/accounts';
 import {splitGuide} from '#common/guideSteps';
 import type {Article} from '#common/help';
-import {countOf} from '#common/words';
 import {Copy, Heading} from '../../components/basics/Copy';
-import {useAnnouncement} from '../../components/basics/useAnnouncement';
 import {Field} from '../../components/forms/Field';
 import {Pills} from '../../components/forms/Pills';
 import {DataScreen} from '../../components/frame/DataScreen';
 import {EmptyView, LoadingView} from '../../components/states/StateViews';
 import type {RouteProps} from '../../navigation/routes';
 import {useLibrary} from './api';
-import {ArticleList, ArticleRow} from './ArticleList';
+import {ArticleList, isUnder} from './ArticleList';
+import {SearchResults} from './SearchResults';
 import {StillStuck} from './StillStuck';
 import {useSearch} from './useSearch';
 
@@ -22,9 +21,6 @@ const FILTERS: [Service | null, string][] = [
   ...GROUPS.map((service): [Service, string] => [service, SERVICE_NAMES[service]]),
 ];
 const MAX_QUERY_LENGTH = 500;
-
-const isUnder = (article: Article, service: Service | null) =>
-  !service || article.service === service || article.alsoIn.includes(service);
 
 /** A service's own troubleshooting guides first, then its other articles, then shared ones. */
 const rankOf = ({alsoIn, bodyHtml}: Article) =>
@@ -65,12 +61,6 @@ function Browser({articles}: {articles: Article[]}) {
   const query = useDeferredValue(useWatch({control, name: 'query'}).trim());
   const [service, setService] = useState<Service | null>(null);
   const search = useSearch(articles);
-  const listed = useMemo(
-    () => new Map(articles.filter(each => isUnder(each, service)).map(each => [each.id, each])),
-    [articles, service],
-  );
-  const matches = useMemo(() => search?.find(query, id => listed.has(id)), [search, query, listed]);
-  useAnnouncement(query !== '' && matches && `${countOf(matches.length, 'guide')} found`);
 
   return (
     <>
@@ -85,14 +75,12 @@ function Browser({articles}: {articles: Article[]}) {
       />
       <Pills label="Service" options={FILTERS} value={service} onChange={setService} />
       {query === '' && <Groups articles={articles} service={service} />}
-      {query !== '' && !matches && <LoadingView what="the search" />}
-      {query !== '' && matches?.length === 0 && (
-        <EmptyView icon="magnify" title="Nothing fits that" message="Try other words, or ask us." />
-      )}
-      {matches?.map(({id, snippet}) => {
-        const article = listed.get(id);
-        return article && <ArticleRow key={id} article={article} snippet={snippet} />;
-      })}
+      {query !== '' &&
+        (search ? (
+          <SearchResults articles={articles} search={search} query={query} service={service} />
+        ) : (
+          <LoadingView what="the search" />
+        ))}
       <Copy centered>Not finding it?</Copy>
       <StillStuck />
     </>

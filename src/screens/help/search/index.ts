@@ -1,8 +1,11 @@
-import MiniSearch, {type SearchResult} from 'minisearch';
+import MiniSearch from 'minisearch';
+import {findJobs} from './findJobs';
+import {fits} from './fits';
+import type {Job} from './jobs';
 import {Lexicon} from './lexicon';
-import {type Query, readQuery} from './query';
+import {readQuery} from './query';
 import {bestSnippet, toSentences} from './snippet';
-import {isIncidental, standsAlone, toPairs, toTerms, toWords} from './terms';
+import {standsAlone, toPairs, toTerms, toWords} from './terms';
 
 export interface SearchableArticle {
   id: string;
@@ -18,14 +21,16 @@ export interface HelpMatch {
 
 export interface HelpSearch {
   /** Best first, and empty when nothing fits. */
-  find(query: string, keep?: (id: string) => boolean): HelpMatch[];
+  find(query: string): HelpMatch[];
+  /** What the app can do about it, which is shown before the guides. */
+  findJobs(query: string): Job[];
 }
 
-const BOOST = {title: 2, keywords: 2, pairs: 1, body: 0.7};
+/** The headline is the title and the keywords together. */
+const BOOST = {title: 0.3, headline: 2, pairs: 0.6, body: 0.7};
 const HEADLINE_WORD_WEIGHT = 5;
-const INCIDENTAL_WEIGHT = 0.4;
 const MAX_RESULTS = 10;
-const MIN_SHARE_OF_BEST = 0.2;
+const MIN_SHARE_OF_BEST = 0.15;
 const SLICE_MS = 4;
 
 type Entry = Record<'id' | keyof typeof BOOST, string>;
@@ -44,20 +49,10 @@ function toEntry(article: SearchableArticle, sentences: string[], lexicon: Lexic
   return {
     id: article.id,
     title: field(title),
-    keywords: field(keywords.flat()),
+    headline: field([title, ...keywords].flat()),
     pairs: field([title, ...keywords].flatMap(toPairs)),
     body: field(termsOf(sentences.join(' '), 1)),
   };
-}
-
-/** A word met in passing, or one guess at a typo among unknown words, is no answer. */
-function fits({match}: SearchResult, {sought, typed}: Query): boolean {
-  const found = sought.filter(term => Array.isArray(match[term]));
-  const inHeadline = found.filter(term => match[term]?.some(field => field !== 'body'));
-  return (
-    found.length > sought.length / 2 ||
-    inHeadline.some(term => typed.has(term) || found.length > 1 || sought.length <= 2)
-  );
 }
 
 /** Indexes in short slices, so that the screen stays live however large the library is. */
@@ -70,8 +65,7 @@ export async function buildSearch(articles: readonly SearchableArticle[]): Promi
     processTerm: term => term,
     searchOptions: {
       boost: BOOST,
-      boostTerm: term => (isIncidental(term) ? INCIDENTAL_WEIGHT : 1),
-      bm25: {k: 1.2, b: 0.4, d: 0.2},
+      bm25: {k: 2, b: 0.2, d: 0.5},
     },
   });
 
@@ -87,16 +81,18 @@ export async function buildSearch(articles: readonly SearchableArticle[]): Promi
   }
 
   return {
-    find(text, keep = () => true) {
+    findJobs: text => findJobs(readQuery(text, lexicon).terms),
+    find(text) {
       const query = readQuery(text, lexicon);
       const ranked = index
-        .search([...query.sought, ...query.pairs].join(' '), {
-          filter: result => keep(result.id) && fits(result, query),
-        })
+        .search([...query.sought, ...query.pairs].join(' '), {boostTerm: query.weightOf})
         // Softens MiniSearch's reward for each term met, which favours a long guide's stray words.
-        .map(({id, score, queryTerms}) => ({id, score: score / Math.sqrt(queryTerms.length)}))
+        .map(result => ({...result, score: result.score / Math.sqrt(result.queryTerms.length)}))
         .sort((a, b) => b.score - a.score)
         .slice(0, MAX_RESULTS);
+      if (!ranked.slice(0, 3).some(result => fits(result, query))) {
+        return [];
+      }
       const floor = (ranked[0]?.score ?? 0) * MIN_SHARE_OF_BEST;
       return ranked
         .filter(({score}) => score >= floor)

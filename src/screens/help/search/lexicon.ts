@@ -1,5 +1,5 @@
 import MiniSearch from 'minisearch';
-import {SYNONYM_WORDS, toTerms} from './terms';
+import {toTerms, VOCABULARY_WORDS} from './terms';
 import {FILLER} from './vocabulary';
 
 const MIN_PREFIX = 2;
@@ -14,7 +14,7 @@ export class Lexicon {
   private readonly spellings = new MiniSearch<{id: string}>({fields: ['id'], tokenize: id => [id]});
 
   constructor() {
-    this.learn(SYNONYM_WORDS, 1);
+    this.learn(VOCABULARY_WORDS, 1);
   }
 
   learn(words: string[], weight: number) {

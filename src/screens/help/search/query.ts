@@ -1,30 +1,35 @@
 import type {Lexicon} from './lexicon';
-import {standsAlone, toPairs, toTerms, toWords} from './terms';
+import {readings} from './rewording';
+import {isIncidental, standsAlone, toPairs, toTerms, toWords} from './terms';
 
-const MAX_QUERY_LENGTH = 500;
-// "The picture is fine but there's no sound" is not about the picture.
-const WHAT_WORKS =
-  /\b(?:(?:tv|internet|wi-?fi|phone|picture|sound|cable)(?: and)? )+(?:is|are|works?) (?:fine|ok|okay|good)\b/gi;
-const AMOUNT = /\$\d[\d,.]*|\b\d+\.\d\d\b/g;
+const INCIDENTAL_WEIGHT = 0.4;
+const GUESS_WEIGHT = 0.7;
 
 export interface Query {
+  /** In order, with any negation. */
+  terms: string[];
   sought: string[];
   pairs: string[];
-  /** The terms as typed, before any guess at a typo. */
-  typed: Set<string>;
+  /** 1, or less for a word that sets the scene and for a guess at a typo. */
+  weightOf(term: string): number;
 }
 
 export function readQuery(text: string, lexicon: Lexicon): Query {
-  const words = toWords(
-    text.slice(0, MAX_QUERY_LENGTH).replace(WHAT_WORKS, ' ').replace(AMOUNT, ' dollars '),
-  );
+  const words =
+    readings(text)
+      .map(toWords)
+      .find(reading => toTerms(reading).some(standsAlone)) ?? [];
   const stillTyping = /[a-z]$/i.test(text);
+  const typed = new Set(toTerms(words));
   const terms = toTerms(
     words.flatMap((word, at) => lexicon.mend(word, stillTyping && at === words.length - 1)),
   );
+  const guessed = new Set(terms.filter(term => !typed.has(term)));
   return {
+    terms,
     sought: [...new Set(terms.filter(standsAlone))],
     pairs: [...new Set(toPairs(terms))],
-    typed: new Set(toTerms(words)),
+    weightOf: term =>
+      isIncidental(term) ? INCIDENTAL_WEIGHT : guessed.has(term) ? GUESS_WEIGHT : 1,
   };
 }

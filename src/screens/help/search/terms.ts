@@ -1,6 +1,23 @@
 import {stemmer} from 'stemmer';
+import {KINDS} from './kinds';
 import {FILLER, INCIDENTAL, NEGATION, SYNONYMS} from './vocabulary';
 
+const PAIR_REACH = 3;
+/** The stemmer would make these one with words that mean something else. */
+const UNSTEMMED = new Set([
+  'news',
+  'ads',
+  'installer',
+  'announcer',
+  'rated',
+  'rating',
+  'ratings',
+  'checking',
+  'savings',
+  'controller',
+  'personal',
+  'teams',
+]);
 const MAX_CACHED_STEMS = 20_000;
 const stems = new Map<string, string>();
 
@@ -10,7 +27,7 @@ function stem(word: string): string {
     if (stems.size >= MAX_CACHED_STEMS) {
       stems.clear();
     }
-    stemmed = stemmer(word);
+    stemmed = UNSTEMMED.has(word) ? word : stemmer(word);
     stems.set(word, stemmed);
   }
   return stemmed;
@@ -29,7 +46,13 @@ interface Wording {
   term: string;
 }
 
-export const SYNONYM_WORDS = toWords(Object.entries(SYNONYMS).flat().join(' '));
+export const VOCABULARY_WORDS = toWords([SYNONYMS, KINDS].flatMap(Object.entries).flat().join(' '));
+
+const kindOf = new Map(
+  Object.entries(KINDS).flatMap(([kind, words]) =>
+    toWords(words).map(word => [stem(word), stem(kind)] as const),
+  ),
+);
 
 const wordingsByFirstStem = new Map<string, Wording[]>();
 for (const [meaning, wordings] of Object.entries(SYNONYMS)) {
@@ -62,17 +85,27 @@ export function toTerms(words: string[]): string[] {
       terms.push(current);
     }
   });
-  return terms;
+  return terms.flatMap(term => {
+    const kind = kindOf.get(term);
+    return kind ? [kind, term] : term;
+  });
 }
 
-/** Neighbouring terms in either order, which tell "no sound" from a guide that has both words. */
+/** Nearby terms in either order, which tell "no sound" from a guide that has both words. */
 export function toPairs(terms: string[]): string[] {
-  return terms.slice(1).map((term, at) => [terms[at], term].sort().join('+'));
+  return terms.flatMap((term, at) =>
+    terms
+      .slice(at + 1, at + 1 + PAIR_REACH)
+      .filter((other, gap) => gap === 0 || [term, other].every(standsAlone))
+      .filter(other => kindOf.get(other) !== term)
+      .map(other => [term, other].sort().join('+')),
+  );
 }
 
 const incidentalTerms = new Set(toTerms(INCIDENTAL));
 
-export const isIncidental = (term: string) => incidentalTerms.has(term);
+/** A word that has a kind counts through that, and need not count in full again. */
+export const isIncidental = (term: string) => incidentalTerms.has(term) || kindOf.has(term);
 
 /** A negation counts only beside the word that it negates. */
 export const standsAlone = (term: string) => term !== NEGATION;

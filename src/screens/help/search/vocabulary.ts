@@ -7,14 +7,24 @@ export const FILLER = new Set(
     anything are around as at be because been before being but by can come comes could did do does
     doing done else even ever few for from get gets getting give go goes going gone got guys had has
     have having he hello help her here hey hi him his how i id if ill im in into is issue issues it
-    its ive just keep keeps kept know let like literally look looking make may me might mine much my
+    its ive just know let like literally look looking make may me might mine much my
     need now of ok on one or our please pls problem problems put really ridiculous right said say
     saying says see seem seems she should since so some something still such suddenly tell than thank
     thanks that thats the their them then there theres these they theyre thing things think this
     those though to told too tried try trying u up ur us very want wanted was way we went were what
     whats when where wheres whether which while who why will with would yesterday yet you your youre
     husband wife mom dad mother father today morning last trouble bit tired sick annoyed frustrated
-    seriously apparently basically reason idea sure whole lot
+    seriously apparently basically reason idea sure whole lot soon stuff somewhere option great clue else whatever whenever
+    ours yours myself itself anybody everyone everybody somehow maybe probably quite pretty super totally
+    completely absolutely honestly simply exactly finally currently recently lately anyway however
+    although unless instead either neither both each many most several multiple numerous couple
+    four five six seven eight nine ten eleven twelve fifteen twenty thirty forty fifty hundred
+    awful horrible useless worst stupid crazy nuts insane joke unacceptable unfair absurd damn hell
+    sucks suck crap garbage angry upset mad fed hate wish hope guess feel felt believe wonder
+    wondering noticed realized found figure needs needed wants looks looked seemed gave gives makes
+    made making tells telling thought knew saw seen weve youve theyve hes shes wed youd
+    sister brother aunt uncle niece nephew grandma grandpa grandmother grandfather friend roommate
+    boyfriend girlfriend elderly during despite regarding whom whose ought must shall
   `),
 );
 
@@ -22,7 +32,24 @@ export const FILLER = new Set(
 export const INCIDENTAL = wordsOf(`
   day week month year hour minute time night every always once two three first next later new old
   home house here out off down back over through work use show take turn stop nothing everything
-  people someone only other same more half
+  people someone only other same more half date service company customer somebody
+  afternoon weekend long little good bad start happen ask child broken constantly watch
+`);
+
+/** These show that a query is about the service, though not which guide it needs. */
+export const BROAD_SUBJECTS = wordsOf(
+  'internet wifi tv cable phone box modem router account app service',
+);
+
+/** These show it too, and narrow the choice. */
+export const SUBJECTS = wordsOf(`
+  bill charge fee pay payment autopay refund channel remote picture caption dvr commercials landline
+  call voicemail message data connection disconnect network signal speed outage technician appointment
+  equipment streaming agent complaint bank email password record gb online reception restore transfer
+  relocate spanish gaming netgear arris hdmi ppv usage upload download dialtone paperless overcharge
+  unasked cancel buffer lag pixelate notification percent hold moving ping collections restart volume sound
+  cheaper increase signin mbps card spam scam video
+
 `);
 
 export const NEGATION = 'no';
@@ -33,9 +60,19 @@ export const NEGATION = 'no';
  */
 export const SYNONYMS: Record<string, string> = {
   [NEGATION]: `not, no longer, cant, cannot, wont, doesnt, dont, didnt, isnt, arent, wasnt, havent, hasnt,
-    couldnt, wouldnt, never, without, unable, zero, aint`,
+    couldnt, wouldnt, never, without, unable, zero, aint, none`,
+  broken: `broke, not working, doesnt work, dont work, wont work, isnt working, arent working, hasnt worked,
+    didnt work, never works, no longer works, stopped working, quit working, not functioning, out of order`,
+  online: 'on line',
+  addon: 'add on',
+  soundbar: 'sound bar',
+  signout: 'sign out, log out, logout, log off',
+  dropoff: 'drop off',
+  unstable:
+    'not stable, never stable, isnt stable, unreliable, not reliable, inconsistent, erratic, hit or miss',
   wifi: 'wi fi, wireless, wlan',
-  internet: 'broadband, inet',
+  internet: 'broadband, inet, net',
+  channel: 'tv station, local station',
   tv: 'television, telly',
   phone: 'telephone',
   landline: 'land line, home phone, house phone',
@@ -43,7 +80,7 @@ export const SYNONYMS: Record<string, string> = {
   modem: 'gateway',
   box: 'set top box, set top, settop, stb, converter',
   remote: 'remote control, clicker',
-  voicemail: 'voice mail, vm, answering machine, voice message',
+  voicemail: 'voice mail, vm, answering machine, answering service, voice message',
   dialtone: 'dial tone',
   password: 'pass word, passcode, passphrase, pw, pwd, network key, security key',
   signin: 'sign in, log in, login, log on, logon, log into, sign into, logging in',
@@ -51,19 +88,21 @@ export const SYNONYMS: Record<string, string> = {
   bill: 'invoice, statement',
   pay: 'paid',
   price: 'rate, cost',
-  increase: 'went up, gone up, go up, goes up, going up, shot up, jump, hike, raise, rise, rose',
+  increase:
+    'went up, gone up, go up, goes up, going up, shot up, jump, hike, jack up, bump up, creep up, climb, skyrocket, raise, rise, rose',
   high: 'higher, expensive, pricey',
   lower: 'cheaper, cheap, reduce',
   refund: 'money back, reimburse, reimbursement',
   discount: 'promo, promotion, promotional, deal',
   cancel: 'terminate, termination, discontinue, unsubscribe, cancellation',
-  technician: 'tech, cable guy, repairman, repair man, installer, engineer',
+  technician:
+    'tech, cable guy, repairman, repair man, repair guy, repair person, serviceman, service man, installer, engineer',
   appointment: 'appt',
   agent: 'representative, rep, human, real person, live person',
   slow: 'sluggish, crawl, slower, slowly, slowdown',
   lag: 'laggy, latency',
   throttle: 'slowed down on purpose, deprioritize',
-  drop: `cut out, cuts out, cutting out, in and out, on and off, off and on, intermittent,
+  drop: `cut out, cuts out, cutting out, cut in and out, in and out, on and off, off and on, intermittent,
     intermittently, kicked off, kicks me off, comes and goes`,
   cap: 'allowance, limit, quota, allotment',
   gb: 'gig, gigabyte, tb, terabyte',
@@ -76,14 +115,18 @@ export const SYNONYMS: Record<string, string> = {
   caption: 'subtitle, cc, closed caption, sub title',
   spam: 'robocall, robo call, telemarketer',
   scam: 'scammer, phishing, fraud',
-  twice: 'double, duplicate, two times, 2 times, 2x',
+  twice: 'double billed, double charged, double payment, duplicate, two times, 2 times, 2x',
   wrong: 'incorrect, mistake',
   buy: 'bought, purchase',
   child: 'kid, children, son, daughter, grandson, granddaughter, teen, teenager, grandkid',
   computer: 'laptop, pc, desktop, macbook, chromebook',
   power: 'electricity',
-  forgot: 'forget, forgotten',
-  broken: 'broke',
+  forgot: 'forget, forgotten, cant remember, dont remember, cannot remember',
+  loud: 'louder',
+  commercial: 'advert, advertisement',
+  unwanted: 'didnt want, did not want, never wanted',
+  large: 'larger, big, bigger, huge',
+  small: 'smaller, tiny',
   dead: 'died',
   send: 'sent',
   ring: 'rang, rung',
@@ -93,6 +136,24 @@ export const SYNONYMS: Record<string, string> = {
   dollar: 'buck',
   movie: 'film',
   lose: 'lost',
+  unasked: `unauthorized, without permission, without my permission, without my consent, without consent,
+    without my knowledge, without asking, never ordered, didnt order, did not order, never authorized,
+    didnt authorize, did not authorize, never agreed, didnt agree, did not agree, never asked for, didnt ask for,
+    did not ask for, never requested, didnt request, did not request, never signed up, didnt sign up,
+    did not sign up, never subscribed, didnt subscribe, without authorization, without my authorization,
+    never approved, didnt approve, did not approve`,
+  overcharge: 'overbill, over charge, over bill',
+  fail: 'didnt go through, not go through, wont go through, doesnt go through, never went through',
+  silent: 'hear nothing, silence',
+  unknown: 'dont recognize, do not recognize, unfamiliar, unrecognized, mystery, strange, weird',
+  promise: 'quote, guarantee, advertise',
+  ppv: 'pay per view',
+  echeck: 'e check',
+  email: 'e mail',
+  poor: 'terrible, lousy, crappy',
+  steal: 'stole, stolen',
+  constantly:
+    'keeps, kept, times a day, every few minutes, randomly, random, all the time, over and over, repeatedly, continually, continuously, nonstop, non stop, frequently',
   take: 'took, taken',
   arrive: 'show up, turn up',
   subscribe: 'pay for, paid for',
