@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import provider from '../provider.json';
-import {methodName} from './cards';
+import {methodName, type PaymentMethod} from './cards';
 import {type CalendarDate, formatDate} from './dates';
 import {dateField} from './fields';
 import {formatMoney} from './money';
@@ -39,9 +39,15 @@ export const scheduledPaymentSchema = waitingPaymentSchema.extend({
 export type ScheduledPayment = z.infer<typeof scheduledPaymentSchema>;
 
 /** The app shows these words, and the server stores them. */
-export const schedulingWording = (
-  card: WaitingPayment['card'],
+export function schedulingWording(
+  method: Pick<PaymentMethod, 'type' | 'brand' | 'last4'>,
   amountCents: number,
   date: CalendarDate,
-) =>
-  `I authorize ${provider.name} to charge ${formatMoney(amountCents)} to ${methodName(card)} once, on ${formatDate(date)}, or less if I owe less that day. I can cancel it in the app until it is made.`;
+) {
+  const [amount, name, day] = [formatMoney(amountCents), methodName(method), formatDate(date)];
+  const what =
+    method.type === 'bank'
+      ? `debit ${amount} from ${name} once, on or after ${day}`
+      : `charge ${amount} to ${name} once, on ${day}`;
+  return `I authorize ${provider.name} to ${what}, or less if I owe less that day. I can cancel it in the app until 9 AM that day.`;
+}

@@ -1,6 +1,7 @@
 // What AutoPay and scheduled payments share.
 import {randomUUID} from 'node:crypto';
 import {MINUTE} from '#common/dates';
+import {addBankAccount} from '../../testing/bank';
 import {autopayTools, DUE, MARCH_FIRST, MORNING} from './support/autopay';
 import {paymentTools} from './support/payments';
 import {schedulingTools} from './support/scheduling';
@@ -17,7 +18,10 @@ afterEach(async () => {
   await setOutage('none');
 });
 
-describe.each([['a card', undefined]])('three ways of paying on one day, with %s', (_, method) => {
+describe.each([
+  ['a card', undefined],
+  ['a bank account', addBankAccount],
+])('three ways of paying on one day, with %s', (_, method) => {
   async function withBoth() {
     const person = await planner(method);
     await person.schedule({amountCents: 5000});
@@ -101,6 +105,35 @@ test('a restored mandate is checked before its charge, even if no sweep has reac
   await stack.setTime(MORNING);
   await stack.sweep('scheduledCharges');
   expect([await person.paid(), await person.waiting()]).toEqual([[], []]);
+});
+
+test('debits go on while the card processor is down', async () => {
+  const person = await planner(addBankAccount);
+  await Promise.all([person.schedule({amountCents: 5000}), person.enrol()]);
+  await setOutage('down');
+  await sweepAt(MORNING);
+  expect(await person.paid()).toEqual(['scheduled 5000', 'autopay 7000']);
+});
+
+test('but after a restore they wait for it, since it knows of lost payments and cancellations', async () => {
+  const people = await times(4, () => planner(addBankAccount));
+  const [cancelled, turnedOff, paidByCard, unchanged] = people;
+  const payment = await cancelled.schedule();
+  await Promise.all([turnedOff.enrol(), paidByCard.schedule(), unchanged.schedule()]);
+  const restore = await backUp();
+  await Promise.all([cancelled.cancel(payment), turnedOff.delete('/v1/autopay')]);
+  await paidByCard.pay(12000, await paidByCard.addCard());
+  await setOutage('down');
+  await restore();
+  await sweepAt(MORNING);
+  await setOutage('none');
+  await later(2 * MINUTE);
+  expect(await Promise.all(people.map(person => person.paid()))).toEqual([
+    [],
+    [],
+    ['manual 12000'],
+    ['scheduled 12000'],
+  ]);
 });
 
 test('a slow processor has 64 calls in flight, across both kinds, and one for each charge', async () => {

@@ -9,8 +9,8 @@ import {statementScreens} from './statements/screens';
 
 declare module '../../navigation/routes' {
   interface Routes {
-    /** `cardFormId` is the form through which a new card has just been entered. */
-    Pay: {cardFormId?: string} | undefined;
+    /** `cardFormId` names a card that has just been entered, and `methodId` a new bank account. */
+    Pay: {cardFormId?: string; methodId?: string} | undefined;
     Receipt: {paymentId: string};
     Autopay: undefined;
     /** `addedId` is the payment that has just been scheduled. */

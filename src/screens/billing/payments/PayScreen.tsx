@@ -36,7 +36,13 @@ export function PayScreen({route, navigation}: RouteProps<'Pay'>) {
         },
       ]}
       subtitle={home.data && describeOwed(home.data)}>
-      {([loadedHome, saved]) => <PayForm home={loadedHome} saved={saved} entered={entered} />}
+      {([loadedHome, saved]) => (
+        <PayForm
+          home={loadedHome}
+          saved={saved}
+          entered={saved.find(each => each.id === route.params?.methodId) ?? entered}
+        />
+      )}
     </DataScreen>
   );
 }

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {debitConsent} from '#common/bank';
 import {METHOD_LABELS, methodName} from '#common/cards';
 import type {Home} from '#common/home';
 import {formatBalance, formatMoney} from '#common/money';
@@ -73,12 +74,7 @@ export function PaymentSheet({home: latest, attempt, send, onClose}: PaymentShee
         />
         <Row label="Balance afterwards" value={formatBalance(balanceCents - amountCents)} />
       </Rows>
-      {saved?.type === 'bank' && (
-        <Copy kind="small">
-          You authorize one debit of {amount} from this account. It is credited today, and your
-          receipt says when the money should leave.
-        </Copy>
-      )}
+      {saved?.type === 'bank' && <Copy kind="small">{debitConsent(amountCents, saved)}</Copy>}
     </ConfirmSheet>
   );
 }

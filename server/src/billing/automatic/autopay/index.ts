@@ -7,8 +7,8 @@ import type {Services} from '../../../platform/services';
 import type {Sweep} from '../../../platform/sweeps/sweep';
 import {collecting} from '../collecting';
 import {reportEndingsNow} from '../collecting/endings';
-import {autopayCollector} from './collector';
 import {autopaySection} from './homeSection';
+import {autopayKind} from './kind';
 import {lateChargesRoute} from './operatorViews';
 import {planForChangedBooks, ruledOutCharges} from './plan';
 import {readAutopay} from './read';
@@ -41,7 +41,7 @@ const withdrawnAutopay: Sweep = async services => {
   }
 };
 
-export const autopay = collecting(autopayCollector, {
+export const autopay = collecting(autopayKind, {
   routes: [
     route({
       ...appRoute('GET /v1/autopay'),

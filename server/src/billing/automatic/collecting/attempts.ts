@@ -4,7 +4,7 @@ import type {LockedAccount} from '../../../account/records/lock';
 import {beginPayment} from '../../payments/begin';
 import {findPaymentByKey} from '../../payments/read';
 import type {PaymentRow} from '../../payments/tables';
-import type {Charge} from './collector';
+import type {Charge} from './kind';
 import type {Origin} from './tables';
 
 const KEY_NAMESPACE = '6f1c0a52-6c0e-4f0b-9d57-3b1f4f0c8e21';

@@ -5,16 +5,16 @@ import type {AccountRow} from '../../../account/records/tables';
 import type {Services} from '../../../platform/services';
 import {sweepDueRows} from '../../../platform/sweeps/sweep';
 import {dateAt} from '../../../platform/time';
-import {sendPayment} from '../../payments/follow';
+import {findCard} from '../../methods/wallet';
+import {mayCollect, sendPayment} from '../../payments/collectors';
 import {readPayment} from '../../payments/read';
-import {mayCollect} from '../../payments/readBack';
 import {isPostponed} from '../../payments/settle';
 import type {PaymentRow} from '../../payments/tables';
 import {reportTrouble} from '../../processor/state';
 import {beginAttempt} from './attempts';
-import {asRuns, type Collector} from './collector';
 import {isBehindAnother, reasonToWait} from './delays';
-import {checkMandateOnce} from './restores';
+import {asRuns, type AutomaticKind} from './kind';
+import {checkMandateOnce, sinceLastRestore} from './restores';
 import type {Delay, Run} from './tables';
 import {CALLS_AT_ONCE, processorTurns} from './turns';
 
@@ -26,24 +26,24 @@ const PROCESSOR_REST = 10 * SECOND;
 /** A few more than can call at once, so that the database's share leaves no call's place empty. */
 const RUNS_AT_ONCE = CALLS_AT_ONCE + 8;
 
-const closed = ({whenClosed}: Collector) => ({...whenClosed, runAt: null, waitingFor: null});
+const closed = ({whenClosed}: AutomaticKind) => ({...whenClosed, runAt: null, waitingFor: null});
 
 const isPastGrace = (run: Run, today: CalendarDate) => daysBetween(run.dueDate, today) > GRACE_DAYS;
 
 /** Charges, skips or puts off a run that is due. Its payment commits with the run's link to it. */
 async function collect(
   {settings}: Services,
-  collector: Collector,
+  kind: AutomaticKind,
   locked: LockedAccount,
   {id, waitingFor: knownDelay}: Run,
 ): Promise<PaymentRow | undefined> {
   const {tx, account, now, today} = locked;
   const waitingFor = knownDelay ?? (await reasonToWait(tx, account, now));
   if (!waitingFor) {
-    await collector.replan?.(locked);
+    await kind.replan?.(locked);
   }
   const run = await asRuns(tx)
-    .selectFrom(collector.table)
+    .selectFrom(kind.table)
     .selectAll()
     .where('id', '=', id)
     .executeTakeFirst();
@@ -51,13 +51,13 @@ async function collect(
     return;
   }
   async function update(changes: Partial<Run>): Promise<undefined> {
-    await asRuns(tx).updateTable(collector.table).set(changes).where('id', '=', id).execute();
+    await asRuns(tx).updateTable(kind.table).set(changes).where('id', '=', id).execute();
   }
   const skip = (reason: string) =>
-    collector.tellSkipped(locked, run, reason).then(() => update(closed(collector)));
+    kind.tellSkipped(locked, run, reason).then(() => update(closed(kind)));
 
   // After a restore, an attempt comes back from the processor with no link from its run.
-  const forgotten = (await collector.attemptsAt(locked, run)).find(each => !isPostponed(each));
+  const forgotten = (await kind.attemptsAt(locked, run)).find(each => !isPostponed(each));
   if (forgotten) {
     return update({paymentId: forgotten.id, waitingFor: null});
   }
@@ -68,11 +68,11 @@ async function collect(
   if (waitingFor && run.amountCents > 0) {
     return update({waitingFor, runAt: now + RETRY_DELAY});
   }
-  const decision = await collector.decide(locked, run, settings);
+  const decision = await kind.decide(locked, run, settings);
   if (typeof decision === 'string') {
     return skip(decision);
   }
-  const payment = await beginAttempt(locked, collector.origin, decision);
+  const payment = await beginAttempt(locked, kind.origin, decision);
   await update({paymentId: payment.id, waitingFor: null});
   return payment;
 }
@@ -80,7 +80,7 @@ async function collect(
 /** Closes the run once its payment has a result, or reopens it if the processor was at fault. */
 async function followAttempt(
   services: Services,
-  collector: Collector,
+  kind: AutomaticKind,
   run: Run,
   payment: PaymentRow,
 ): Promise<void> {
@@ -89,34 +89,38 @@ async function followAttempt(
   }
   await withAccount(services, run.accountId, async locked => {
     const update = asRuns(locked.tx)
-      .updateTable(collector.table)
+      .updateTable(kind.table)
       .where('id', '=', run.id)
       .where('paymentId', '=', payment.id);
     if (!isPostponed(payment)) {
-      await update.set(closed(collector)).execute();
+      await update.set(closed(kind)).execute();
       return;
     }
-    const attempts = (await collector.attemptsAt(locked, run)).length;
+    const attempts = (await kind.attemptsAt(locked, run)).length;
     const runAt = locked.now + Math.min(RETRY_DELAY * 2 ** (attempts - 1), LONGEST_RETRY_DELAY);
     await update.set({paymentId: null, waitingFor: 'processor', runAt}).execute();
-    await collector.replan?.(locked);
+    await kind.replan?.(locked);
   });
 }
 
 /** Asked outside the account's lock, since it may call the processor. */
 async function findDelay(
   services: Services,
-  collector: Collector,
+  kind: AutomaticKind,
   account: AccountRow,
   run: Run,
 ): Promise<Delay | null> {
   const {db, clock} = services;
-  const mandate = await collector.mandateOf(db.read, account, run);
-  if (!(await mayCollect(services, PROCESSOR_REST))) {
+  const mandate = await kind.mandateOf(db.read, account, run);
+  const method = mandate && (await findCard(db.read, account.id, mandate.methodId));
+  // A debit need not wait out the processor, once no card payment can be missing from the books.
+  const goesWithout =
+    method?.type === 'bank' && (await sinceLastRestore(services)).fullyChecked.has(kind);
+  if (!(await mayCollect(services, goesWithout ? 'bank' : 'card', PROCESSOR_REST))) {
     return 'processor';
   }
   try {
-    await (mandate && checkMandateOnce(services, collector, mandate));
+    await (mandate && checkMandateOnce(services, kind, mandate));
   } catch (error) {
     await reportTrouble(services, error);
     return 'processor';
@@ -126,33 +130,34 @@ async function findDelay(
     : reasonToWait(db.read, account, clock());
 }
 
-export const dueCharges = (collector: Collector) =>
+export const dueCharges = (kind: AutomaticKind) =>
   sweepDueRows({
-    table: collector.table,
+    table: kind.table,
     dueAt: 'runAt',
     concurrency: RUNS_AT_ONCE,
     leaseMs: RETRY_DELAY,
     async work(services, run) {
       const {db, clock} = services;
       if (run.paymentId) {
-        return followAttempt(services, collector, run, await readPayment(db.read, run.paymentId));
+        return followAttempt(services, kind, run, await readPayment(db.read, run.paymentId));
       }
       const account = await db.read
         .selectFrom('accounts')
         .selectAll()
         .where('id', '=', run.accountId)
         .executeTakeFirstOrThrow();
-      const waitingFor = await findDelay(services, collector, account, run);
+      const waitingFor = await findDelay(services, kind, account, run);
       const today = dateAt(clock(), account.timeZone);
       if (waitingFor && waitingFor === run.waitingFor && !isPastGrace(run, today)) {
         return;
       }
       const begun = await withAccount(services, account.id, locked =>
-        collect(services, collector, locked, {...run, waitingFor}),
+        collect(services, kind, locked, {...run, waitingFor}),
       );
       if (begun) {
-        const sent = await processorTurns(services)(() => sendPayment(services, begun));
-        await followAttempt(services, collector, run, sent);
+        const send = () => sendPayment(services, begun);
+        const sent = await (begun.methodType === 'card' ? processorTurns(services)(send) : send());
+        await followAttempt(services, kind, run, sent);
       }
     },
   });

@@ -7,7 +7,7 @@ import {hasMoneyLeftOut} from '../../books/ledger/missingMoney';
 import {readNightlyLoad} from '../../books/ledger/nightlyLoad';
 import {findPaymentBy} from '../../payments/read';
 import {hasUncreditedCharge} from '../../payments/watchList';
-import {collectorsOf} from './collector';
+import {automaticKinds} from './kind';
 import type {Delay, Run} from './tables';
 
 const EVENING_HOUR = 18;
@@ -39,7 +39,7 @@ export async function isBehindAnother(
 ): Promise<boolean> {
   const today = dateAt(clock(), account.timeZone);
   const firsts = await Promise.all(
-    collectorsOf(features).map(each => each.firstInLine?.(db.read, account.id, today)),
+    automaticKinds(features).map(each => each.firstInLine?.(db.read, account.id, today)),
   );
   return firsts.some(first => first && first.id !== run.id);
 }

@@ -4,7 +4,7 @@ import {newId} from '../../../platform/ids';
 import type {Services} from '../../../platform/services';
 import {backOff, sweepDueRows} from '../../../platform/sweeps/sweep';
 import {customerIdOf} from '../../processor/customers';
-import {collectorsOf} from './collector';
+import {automaticKinds} from './kind';
 import {noteName, readNotes} from './notes';
 import {sinceLastRestore} from './restores';
 import type {EndingRow, Origin} from './tables';
@@ -36,10 +36,10 @@ async function writeEndings(services: Services, accountId: string, endings: Endi
     await processor.addCustomer(customerIdOf(accountId));
   }
   const notes = {...stored};
-  for (const collector of collectorsOf(features)) {
-    const name = noteName(collector.origin);
-    for (const {mandateId} of endings.filter(ending => ending.origin === collector.origin)) {
-      notes[name] = collector.withEnding(String(notes[name] ?? ''), mandateId);
+  for (const kind of automaticKinds(features)) {
+    const name = noteName(kind.origin);
+    for (const {mandateId} of endings.filter(ending => ending.origin === kind.origin)) {
+      notes[name] = kind.withEnding(String(notes[name] ?? ''), mandateId);
     }
   }
   await processor.writeNotes(customerIdOf(accountId), notes);

@@ -1,11 +1,11 @@
 import type {Feature} from '../../../platform/feature';
 import type {GaugeRule} from '../../../platform/metrics';
 import {dueCharges} from './collect';
-import {asRuns, type Collector} from './collector';
 import {endedMandates} from './endings';
+import {asRuns, type AutomaticKind} from './kind';
 import {checkAllMandates, restoredMandates, sinceLastRestore} from './restores';
 
-const waitingCharges = ({table}: Collector): GaugeRule => ({
+const waitingCharges = ({table}: AutomaticKind): GaugeRule => ({
   help: 'Charges of this kind that are due and held up, by what they wait for.',
   label: 'reason',
   async read({db}) {
@@ -20,17 +20,17 @@ const waitingCharges = ({table}: Collector): GaugeRule => ({
 });
 
 /** A feature with all that makes its runs be charged, once each. */
-export const collecting = (collector: Collector, own: Omit<Feature, 'start'>): Feature => ({
+export const collecting = (kind: AutomaticKind, own: Omit<Feature, 'start'>): Feature => ({
   ...own,
-  collector,
+  automaticKind: kind,
   sweeps: {
     ...own.sweeps,
-    [`${collector.origin}Restores`]: restoredMandates(collector),
-    [`${collector.origin}Charges`]: dueCharges(collector),
+    [`${kind.origin}Restores`]: restoredMandates(kind),
+    [`${kind.origin}Charges`]: dueCharges(kind),
     endedMandates,
   },
-  gauges: {...own.gauges, [`${collector.origin}_waiting`]: waitingCharges(collector)},
-  on: {...own.on, reconciled: services => checkAllMandates(services, collector)},
+  gauges: {...own.gauges, [`${kind.origin}_waiting`]: waitingCharges(kind)},
+  on: {...own.on, reconciled: services => checkAllMandates(services, kind)},
   async start(services) {
     await sinceLastRestore(services);
   },

@@ -6,9 +6,9 @@ import {withAccount} from '../../../account/records/lock';
 import {newId} from '../../../platform/ids';
 import {perServer, type Services} from '../../../platform/services';
 import type {Sweep} from '../../../platform/sweeps/sweep';
-import {mayCollect} from '../../payments/readBack';
+import {mayCollect} from '../../payments/collectors';
 import type {ProcessorServices} from '../../processor/cardProcessor';
-import type {Collector, Mandate} from './collector';
+import type {AutomaticKind, Mandate} from './kind';
 import {noteName, readNotes} from './notes';
 import {processorTurns} from './turns';
 
@@ -19,7 +19,7 @@ const nothingChecked = () => ({
   /** IDs sort by time, so a mandate with a later one came from no backup. */
   since: newId(),
   checked: new Set<string>(),
-  fullyChecked: new Set<Collector>(),
+  fullyChecked: new Set<AutomaticKind>(),
   newestEnding: '',
 });
 
@@ -41,22 +41,20 @@ export async function sinceLastRestore(services: Services) {
 }
 
 /** Ends the mandate if the processor remembers that it ended. Throws if it cannot be asked. */
-async function checkMandate(services: ProcessorServices, collector: Collector, mandate: Mandate) {
+async function checkMandate(services: ProcessorServices, kind: AutomaticKind, mandate: Mandate) {
   const notes = await readNotes(services, mandate.accountId);
-  const note = String(notes?.[noteName(collector.origin)] ?? '');
-  if (collector.withEnding(note, mandate.id) === note) {
-    await withAccount(services, mandate.accountId, locked =>
-      collector.endRestored(locked, mandate.id),
-    );
+  const note = String(notes?.[noteName(kind.origin)] ?? '');
+  if (kind.withEnding(note, mandate.id) === note) {
+    await withAccount(services, mandate.accountId, locked => kind.endRestored(locked, mandate.id));
     return false;
   }
   return true;
 }
 
-export async function checkMandateOnce(services: Services, collector: Collector, mandate: Mandate) {
+export async function checkMandateOnce(services: Services, kind: AutomaticKind, mandate: Mandate) {
   const {since, checked} = await sinceLastRestore(services);
   if (mandate.id < since && !checked.has(mandate.id)) {
-    if (await processorTurns(services)(() => checkMandate(services, collector, mandate))) {
+    if (await processorTurns(services)(() => checkMandate(services, kind, mandate))) {
       checked.add(mandate.id);
     }
   }
@@ -65,11 +63,11 @@ export async function checkMandateOnce(services: Services, collector: Collector,
 /** One that cannot be checked now is still checked before its next charge. */
 export async function checkAllMandates(
   services: ProcessorServices,
-  collector: Collector,
-  check = (mandate: Mandate): Promise<unknown> => checkMandate(services, collector, mandate),
+  kind: AutomaticKind,
+  check = (mandate: Mandate): Promise<unknown> => checkMandate(services, kind, mandate),
 ): Promise<void> {
   await pMap(
-    await collector.mandatesInForce(services.db.read),
+    await kind.mandatesInForce(services.db.read),
     mandate =>
       check(mandate).catch(err => services.log.warn({err}, 'a mandate could not be checked')),
     {concurrency: CHECKS_AT_ONCE},
@@ -78,15 +76,15 @@ export async function checkAllMandates(
 
 /** The app should not show a mandate that has ended, so this does not wait for its next charge. */
 export const restoredMandates =
-  (collector: Collector): Sweep =>
+  (kind: AutomaticKind): Sweep =>
   async (services, stopping) => {
     const {fullyChecked} = await sinceLastRestore(services);
-    if (!fullyChecked.has(collector) && (await mayCollect(services, MINUTE))) {
+    if (!fullyChecked.has(kind) && (await mayCollect(services, 'card', MINUTE))) {
       await checkAllMandates(
         services,
-        collector,
-        async mandate => stopping.aborted || checkMandateOnce(services, collector, mandate),
+        kind,
+        async mandate => stopping.aborted || checkMandateOnce(services, kind, mandate),
       );
-      fullyChecked.add(collector);
+      fullyChecked.add(kind);
     }
   };

@@ -5,7 +5,7 @@ import {route} from '../../../platform/http/route';
 import {collecting} from '../collecting';
 import {reportEndingsNow} from '../collecting/endings';
 import {cancelOnRequest, cancelWaiting} from './cancel';
-import {scheduledCollector} from './collector';
+import {scheduledKind} from './kind';
 import {
   presentScheduled,
   scheduledNote,
@@ -15,7 +15,7 @@ import {
 } from './read';
 import {schedulePayment} from './schedule';
 
-export const scheduled = collecting(scheduledCollector, {
+export const scheduled = collecting(scheduledKind, {
   routes: [
     route({
       ...appRoute('POST /v1/scheduled-payments'),

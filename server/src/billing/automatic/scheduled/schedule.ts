@@ -16,7 +16,7 @@ import {newId} from '../../../platform/ids';
 import {serviceTime} from '../../../platform/time';
 import {requireSavedCard, requireUsable} from '../../methods/wallet';
 import {GRACE_DAYS} from '../collecting/collect';
-import {ENDINGS_NOTED} from './collector';
+import {ENDINGS_NOTED} from './kind';
 import {scheduledName, scheduledOf} from './read';
 import type {ScheduledRow} from './tables';
 

@@ -21,7 +21,7 @@ export interface Charge extends Pick<PaymentRow, 'amountCents' | 'methodId'> {
 }
 
 /** What is particular to one kind of automatic payment. */
-export interface Collector<Row extends Run = Run> {
+export interface AutomaticKind<Row extends Run = Run> {
   origin: Origin;
   table: {[Name in keyof Tables]: Tables[Name] extends Run ? Name : never}[keyof Tables];
   /** Its own columns to clear when a run closes. */
@@ -50,12 +50,12 @@ export interface Collector<Row extends Run = Run> {
 
 declare module '../../../platform/feature' {
   interface Feature {
-    collector?: Collector;
+    automaticKind?: AutomaticKind;
   }
 }
 
-export const collectorsOf = (features: Feature[]) =>
-  features.flatMap(feature => feature.collector ?? []);
+export const automaticKinds = (features: Feature[]) =>
+  features.flatMap(feature => feature.automaticKind ?? []);
 
-/** For queries on whichever table a collector names, by the columns that they all have. */
+/** For queries on whichever table a kind names, by the columns that they all have. */
 export const asRuns = (db: Reader) => db as unknown as Kysely<Record<string, Run>>;

@@ -3,14 +3,14 @@ import {formatDay} from '#common/dates';
 import {formatMoney} from '#common/money';
 import {notify} from '../../../account/notifications/notify';
 import {instantOf} from '../../../platform/time';
-import type {Collector} from '../collecting/collector';
+import type {AutomaticKind} from '../collecting/kind';
 import {statementDues} from './collectible';
 import {replanAutopay} from './plan';
 import type {RunRow} from './tables';
 import {findTerms, reasonToSkip} from './terms';
 import {turnOffAutopay} from './turnOff';
 
-export const autopayCollector: Collector<RunRow> = {
+export const autopayKind: AutomaticKind<RunRow> = {
   origin: 'autopay',
   table: 'autopay_runs',
   whenClosed: {lateFrom: null, reconsiderAt: null},

@@ -5,8 +5,8 @@ import {notify} from '../../../account/notifications/notify';
 import {unconfirmedCents} from '../../../account/records/dues';
 import {findCard} from '../../methods/wallet';
 import {findAttempts} from '../collecting/attempts';
-import type {Collector} from '../collecting/collector';
 import {recordEnding} from '../collecting/endings';
+import type {AutomaticKind} from '../collecting/kind';
 import {cancelWaiting} from './cancel';
 import {scheduledName, waitingPayments} from './read';
 import type {ScheduledRow} from './tables';
@@ -15,7 +15,7 @@ import type {ScheduledRow} from './tables';
 export const ENDINGS_NOTED = 50;
 const TAIL_LENGTH = 8;
 
-export const scheduledCollector: Collector<ScheduledRow> = {
+export const scheduledKind: AutomaticKind<ScheduledRow> = {
   origin: 'scheduled',
   table: 'scheduled_payments',
 
