@@ -14,6 +14,9 @@ test("after a spring of a billing system's files, every balance is its own, and 
       'day with the processor down',
       'refund at the processor',
       'backup restored',
+      'bank debit',
+      'scheduled payment completed',
+      'three ways of paying on one day',
     ]),
   );
 }, 600_000);

@@ -3,8 +3,10 @@ import {Keyboard} from 'react-native';
 import type {CalendarDate} from '#common/dates';
 import type {Home} from '#common/home';
 import {Button} from '../../../components/basics/Button';
+import {Copy} from '../../../components/basics/Copy';
 import {Callout} from '../../../components/cards/Callout';
 import {Pills} from '../../../components/forms/Pills';
+import {styles} from '../styles';
 import {DaySheet} from './DaySheet';
 import {formatWeekday, lateness} from './wording';
 
@@ -31,6 +33,9 @@ export function WhenToPay({home, date, onChange}: WhenToPayProps) {
 
   return (
     <>
+      <Copy kind="label" style={styles.group}>
+        When
+      </Copy>
       <Pills
         label="When to pay"
         options={OPTIONS}
