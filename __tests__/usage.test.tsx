@@ -50,7 +50,7 @@ test('a past cycle opens to its figures and table, and exports as CSV', async ()
   await phone.signIn(person);
   await phone.menu('Usage');
   await phone.tap(/: 40 GB, 4%, 28 days missing$/);
-  for (const words of ['20 GB', /, 30 GB$/, '15 GB a day more', 'not reported']) {
+  for (const words of ['20 GB', /, 30 GB$/, '15 GB a day more', '960 GB unused', 'not reported']) {
     await phone.sees(words);
   }
   await phone.tap('Export');

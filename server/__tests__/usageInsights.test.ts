@@ -56,6 +56,7 @@ test.each([
   ['upload that is no longer sent', [...days(6, [30, 20]), ...days(4, 30)], [days(30, [30, 1])]],
   ['readings after a gap', [...days(5, null), ...days(5, 30)], [days(10, 30)]],
   ['a tripling of very little', days(10, 0.9), [days(30, 0.3)]],
+  ['a rise early in the cycle before', days(10, 50), [[...days(8, 20), ...days(22, 50)]]],
   ['no use at all', days(10, 0), [days(30, 0)]],
   ['going over that has stopped', days(10, 30), [under, under, over, over, over]],
 ])('nothing is said of %s', async (_, amounts, earlier) => {

@@ -1,11 +1,13 @@
 import type {CalendarDate} from '#common/dates';
+import {takeLock} from '../../account/records/lock';
 import type {AccountRow} from '../../account/records/tables';
 import type {Findings} from '../../platform/csv/kind';
 import type {Group} from '../../platform/csv/spool';
 import type {Reader} from '../../platform/db/database';
+import type {Work} from '../../platform/services';
 import {dateAt} from '../../platform/time';
 
-/** All that most rows need of an account. Reading whole accounts costs as much as the writes. */
+/** All that most rows need of an account. Reading whole accounts would slow a nightly file. */
 export interface Holder {
   account: Pick<AccountRow, 'id' | 'accountNumber' | 'timeZone'>;
   today: CalendarDate;
@@ -20,6 +22,11 @@ export async function readHolders(db: Reader, now: number, numbers: string[]): P
     .where('accountNumber', 'in', numbers)
     .execute();
   return accounts.map(account => ({account, today: dateAt(now, account.timeZone)}));
+}
+
+export async function lockHolders({tx, now}: Work, numbers: string[]): Promise<Holder[]> {
+  await takeLock(tx).where('accountNumber', 'in', numbers).execute();
+  return readHolders(tx, now, numbers);
 }
 
 /** Gives each group its account. A group with none is a fault. */

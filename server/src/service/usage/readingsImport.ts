@@ -1,11 +1,10 @@
 import type {CalendarDate} from '#common/dates';
 import {accountNumber} from '../../account/records/byAccount';
-import {lockAccounts} from '../../account/records/lock';
 import * as cells from '../../platform/csv/cells';
 import {optional, required, type RowOf} from '../../platform/csv/columns';
 import {date} from '../../platform/csv/dateCells';
 import {type Findings, importKind} from '../../platform/csv/kind';
-import {numbersOf, pairUp, readHolders} from './holders';
+import {lockHolders, numbersOf, pairUp, readHolders} from './holders';
 import {putReadings} from './putReadings';
 import {readingFault, readingSchema} from './readingsInput';
 
@@ -40,7 +39,7 @@ export const readingsImport = importKind({
   },
   async write(groups, work) {
     const {findings} = work;
-    const accounts = pairUp(await lockAccounts(work, numbersOf(groups)), groups, findings);
+    const accounts = pairUp(await lockHolders(work, numbersOf(groups)), groups, findings);
     await putReadings(
       work,
       accounts.map(({holder, rows}) => ({
