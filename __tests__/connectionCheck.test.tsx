@@ -33,7 +33,9 @@ test('a poor line leads to the cable guide, then to an agent who is told what wa
   await phone.lacks(/dBmV/);
   await phone.tap('Show figures');
   await phone.sees('−17.5 dBmV');
-  await phone.control('Follow the cable guide');
+  await phone.tap('Follow the cable guide');
+  await phone.sees(/connector/);
+  await phone.tap('Back');
   await phone.tap('I have checked the cables');
   await phone.tap('Chat with an agent');
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue(

@@ -76,6 +76,17 @@ test('a wrong community gets no answer, and nothing is sent after 10 minutes', a
   ]);
 });
 
+test('a modem that stayed silent for the whole refresh is not left looking online', async () => {
+  const person = await refreshWith({SNMP_COMMUNITY: 'wrong'});
+  await stack.advance(10 * MINUTE);
+  await stack.sweep('overdueRefreshes');
+  await stack.sweep('rechecks');
+  expect(await person.modem()).toMatchObject({
+    lastRefresh: {failure: 'unreachable', helped: null},
+    lastCheck: {online: false, advice: 'check_power'},
+  });
+});
+
 test('a modem that refuses the reset fails at once, and stays online', async () => {
   const person = await refreshWith({SNMP_COMMUNITY: 'read'});
   expect(await person.modem()).toMatchObject({online: true, lastRefresh: {failure: 'refused'}});

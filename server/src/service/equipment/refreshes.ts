@@ -86,7 +86,9 @@ async function finish(
   }
   // A modem that is still away is watched a while longer, so that it shows online on its return.
   const probeAt = result.failure === 'no_return' ? row.probeAt : null;
-  const recheckAt = result.status === 'done' ? locked.now : null;
+  // A modem that never answered is checked too, so that an old status does not call it online.
+  const wasSilent = result.failure === 'unreachable' && row.managementAddress !== null;
+  const recheckAt = result.status === 'done' || wasSilent ? locked.now : null;
   return {finishedAt: locked.now, ...result, queued: null, expiresAt: null, probeAt, recheckAt};
 }
 

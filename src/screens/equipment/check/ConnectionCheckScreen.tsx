@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {CARRIED, type Device, deviceName} from '#common/equipment';
 import {Copy} from '../../../components/basics/Copy';
 import {Column} from '../../../components/basics/Layout';
@@ -20,10 +21,16 @@ export function ConnectionCheckScreen({
 }: RouteProps<'ConnectionCheck'>) {
   const query = useDevices();
   const devices = query.data?.items ?? [];
+  // A guide's link back here names no device, and means the one that was being checked.
+  const [asked, setAsked] = useState(params);
+  if (params && params !== asked) {
+    setAsked(params);
+  }
   const device =
-    devices.find(({id}) => id === params?.deviceId) ??
-    devices.find(({type}) => CARRIED[type].some(service => service === params?.service)) ??
+    devices.find(({id}) => id === asked?.deviceId) ??
+    devices.find(({type}) => CARRIED[type].some(service => service === asked?.service)) ??
     devices[0];
+  const lastFinished = device?.recentRefreshes.find(refresh => refresh.finishedAt);
   return (
     <DataScreen
       query={query}
@@ -41,7 +48,7 @@ export function ConnectionCheckScreen({
         device ? (
           <>
             <DeviceCheck
-              key={device.id}
+              key={`${device.id} ${lastFinished?.id}`}
               device={device}
               list={list}
               receivedAt={query.dataUpdatedAt}

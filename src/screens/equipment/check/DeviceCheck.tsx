@@ -1,4 +1,5 @@
-import {useEffect} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {type Device, DEVICE_NAMES, type DeviceList} from '#common/equipment';
 import {useOnline} from '../../../api/useOnline';
 import {Button} from '../../../components/basics/Button';
@@ -36,16 +37,18 @@ function Checking({device}: {device: Device}) {
   );
 }
 
-/** Runs as it appears, or as soon as the phone is back online. */
+/** Runs as it appears, on coming back from a guide, and when the phone is online again. */
 export function DeviceCheck({device, list, receivedAt}: DeviceCheckProps) {
   const online = useOnline();
   const now = useServerNow(list, receivedAt);
-  const {data: check, error, isIdle, mutate, variables} = useCheck(device.id);
-  useEffect(() => {
-    if (online && isIdle) {
-      mutate({});
-    }
-  }, [online, isIdle, mutate]);
+  const {data: check, error, mutate, variables} = useCheck(device.id);
+  useFocusEffect(
+    useCallback(() => {
+      if (online) {
+        mutate({});
+      }
+    }, [online, mutate]),
+  );
 
   if (check) {
     return (

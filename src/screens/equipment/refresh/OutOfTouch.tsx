@@ -11,7 +11,7 @@ export function OutOfTouch({device}: {device: Device}) {
         tone="warning"
         icon="wifi-off"
         title="This phone still cannot reach us"
-        message="The refresh is over by now. Rejoin your Wi-Fi, or turn Wi-Fi off to use mobile data, to see how it went. If service is still out, try these steps."
+        message="The refresh has ended. To see how it went, rejoin your Wi-Fi or use mobile data. If its lights went out only just now, give it 5 minutes before you try these steps."
         announce
       />
       <UnplugSteps device={device} />

@@ -73,7 +73,9 @@ function whileOnline(refresh: Refresh, check: Check | null): Outcome {
       offer: 'unplugging',
     };
   }
-  const fault = helped === false && check?.advice !== 'none' ? check?.title : undefined;
+  // A borderline line usually works, so there only the subscriber can say.
+  const isStillWrong = helped === false && check?.advice !== 'none' && check?.signal !== 'marginal';
+  const fault = isStillWrong ? check?.title : undefined;
   if (fault || fixed === false) {
     return {
       tone: 'warning',

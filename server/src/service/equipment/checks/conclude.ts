@@ -5,6 +5,7 @@ import type {LockedAccount} from '../../../account/records/lock';
 import {servicesOf} from '../../../account/records/present';
 import {serviceTime} from '../../../platform/time';
 import {presentOutage} from '../../outages/present';
+import {outagesUnderWay} from '../../outages/underWay';
 import {ownDevice, setOnline} from '../devices';
 import type {Counters} from '../modem/counters';
 import type {ModemAnswer, ModemReading} from '../modem/readModem';
@@ -19,16 +20,9 @@ import {verdictOn} from './verdict';
 const JUST_NOW = 30 * SECOND;
 
 async function outagesIn({tx, account, now}: LockedAccount, carried: Service[]) {
-  const rows = await tx
-    .selectFrom('outages')
-    .selectAll()
-    .where('zip', '=', account.zip)
-    .where('resolvedAt', 'is', null)
-    .where('startedAt', '<=', now)
-    .execute();
-  return rows
+  return (await outagesUnderWay(tx, account.zip, now))
     .filter(row => carried.includes(row.service))
-    .map(row => presentOutage(row, account.timeZone));
+    .map(row => presentOutage(row, account.timeZone, now));
 }
 
 /** The modem's own figures where it gave any, and otherwise the provider's. */

@@ -26,18 +26,22 @@ function hasHelped(before: Health | null, after: Health): boolean | null {
 
 async function recheck(services: Services, refresh: RefreshRow): Promise<void> {
   const {id, accountId, deviceId} = refresh;
+  const wasRestarted = refresh.status === 'done';
   const answer = await askModem(services, await ownDevice(services.db.read, accountId, deviceId));
   const isAway = typeof answer === 'string' ? answer === 'silent' : answer?.operational === false;
   await withAccount(services, accountId, async locked => {
     const record = (changes: Partial<RefreshRow>) =>
       locked.tx.updateTable('refreshes').set(changes).where('id', '=', id).execute();
-    if (isAway && locked.now < Number(refresh.finishedAt) + TIME_TO_SETTLE) {
+    if (wasRestarted && isAway && locked.now < Number(refresh.finishedAt) + TIME_TO_SETTLE) {
       return record({recheckAt: locked.now + LOOK_AGAIN_AFTER});
     }
     const {check, measuredAt} = await concludeCheck(locked, deviceId, answer);
     const signal = Number(measuredAt) >= Number(refresh.orderedAt) ? check.signal : 'unknown';
     const helped = hasHelped(refresh.healthBefore, isAway || !check.online ? 'offline' : signal);
-    return record({recheckAt: null, helped: helped === null ? null : Number(helped)});
+    return record({
+      recheckAt: null,
+      helped: wasRestarted && helped !== null ? Number(helped) : null,
+    });
   });
 }
 

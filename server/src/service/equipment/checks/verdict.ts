@@ -69,7 +69,7 @@ const badLine: Rule = ({signal, cablesChecked, isReadSinceCables}, device) => {
     return say(
       'check_cables',
       `The signal to your ${device} is ${quality}`,
-      `A ${quality} signal most often comes from a loose or damaged cable, which a restart does not mend.`,
+      `A ${quality} signal most often comes from a loose or damaged cable, which a restart will not fix.`,
     );
   }
   return isReadSinceCables
