@@ -11,6 +11,10 @@ export const entryKindSchema = z.enum([
 ]);
 export type EntryKind = z.infer<typeof entryKindSchema>;
 
+/** What Activity can be filtered by. */
+export const activityKindSchema = z.enum(['bills', 'payments', 'adjustments']);
+export type ActivityKind = z.infer<typeof activityKindSchema>;
+
 export const activityEntrySchema = z.object({
   id: z.string(),
   kind: entryKindSchema,

@@ -14,12 +14,19 @@ export const lineItemSchema = z
     afterPromotionCents: centsField
       .optional()
       .describe('What this line becomes when its promotion ends. A discount becomes 0.'),
+    tvProgramming: z
+      .boolean('Give true or false.')
+      .optional()
+      .describe("It is part of TV programming's all-in price."),
   })
   .refine(
     item => !item.promotionEnds || item.amountCents < 0 || item.afterPromotionCents !== undefined,
     {path: ['afterPromotionCents'], error: 'Say what a promotional price becomes when it ends.'},
   );
 export type LineItem = z.infer<typeof lineItemSchema>;
+
+export const taxSchema = z.object({label: line(200), amountCents: centsField});
+export type Tax = z.infer<typeof taxSchema>;
 
 const changeSchema = z.object({
   kind: z.enum(['new', 'ended', 'changed']),
@@ -50,12 +57,17 @@ export const statementSchema = periodTotalSchema.extend({
   accountId: z.string(),
   invoiceNumber: z.string().nullable(),
   issuedOn: z.string().nullable(),
+  revision: z.int().describe('How many times it has been corrected.'),
   withdrawn: z
     .enum(['void', 'replaced'])
     .nullable()
     .describe('Nothing is owed on it, and it is not listed.'),
   lineItems: z.array(lineItemSchema),
   taxCents: z.int(),
+  taxes: z.array(taxSchema).describe('They add up to taxCents, unless the provider named none.'),
+  tvAllInCents: z.int().nullable(),
+  contractEnds: z.string().nullable(),
+  franchiseAuthority: z.string().nullable(),
   dueDate: z.string(),
   status: z.enum(['open', 'paid', 'overdue']),
   pdfUrl: z.string(),
@@ -96,14 +108,17 @@ export function compareTotals(current: PeriodTotal, previous: PeriodTotal): stri
     : `${formatMoney(Math.abs(delta))} ${delta > 0 ? 'more' : 'less'} than ${month}`;
 }
 
-/** Lines under their groups, in order of first appearance. Ungrouped lines have no name. */
-export function groupLineItems(items: LineItem[]): {name?: string; items: LineItem[]}[] {
-  const groups = new Map<string | undefined, LineItem[]>();
-  for (const item of items) {
-    const group = groups.get(item.group) ?? [];
-    group.push(item);
-    groups.set(item.group, group);
-  }
-  const ungroupedName = groups.size > 1 ? 'Other charges' : undefined;
-  return [...groups].map(([name, grouped]) => ({name: name ?? ungroupedName, items: grouped}));
-}
+export const describeNewPrice = ({amountCents, afterPromotionCents}: EndingPromotion) =>
+  amountCents < 0
+    ? `Your bill goes up by ${formatMoney(afterPromotionCents - amountCents)}.`
+    : `Its price goes from ${formatMoney(amountCents)} to ${formatMoney(afterPromotionCents)}.`;
+
+export const describeNewTotal = ({totalAfterCents}: EndingPromotion) =>
+  `A bill like this one becomes ${formatMoney(totalAfterCents)}, before any change in taxes.`;
+
+/** With a dash for each character that some file system or address would refuse. */
+export const inFileName = (text: string) => text.replace(/[^A-Za-z\d]/gu, '-');
+
+/** Two invoices can share a period, so the number is part of a statement's file name. */
+export const statementFileStem = ({periodStart, invoiceNumber}: Statement) =>
+  inFileName([periodStart, invoiceNumber].filter(Boolean).join('-'));

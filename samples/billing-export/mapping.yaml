@@ -44,8 +44,16 @@ files:
           label: TRN_DESC
           reference: XREF_NO
           type: TRN_CD
+          franchise_authority: FRAN_CD
+          contract_ends: CTR_END_DT
+          tv_programming: PGM_FLG
+          promotion_ends: PROMO_END_DT
+          after_promotion: STD_AMT
         values:
           type: {CHG: charge, TAX: tax, BAL: summary, DUE: total_due}
+          franchise_authority:
+            F1: Example City Cable Commission, 1 Main St, Madison, WI 53703. 608-555-0100.
+            F2: Example County Cable Board, 40 Court St, Verona, WI 53593. 608-555-0109.
       - when: PMT
         kind: payments
         columns: {reference: DOC_NO, paid_on: TRN_DT, channel: SRC_CD}

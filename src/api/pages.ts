@@ -7,12 +7,16 @@ import {send} from './transport';
 type ItemOf<Reply> = Reply extends Page<infer Item> ? Item : never;
 
 /** A list that loads older pages on request, seen as one array. */
-export const pagedQuery = <Name extends RouteReplying<Page<unknown>>>(name: string, route: Name) =>
+export const pagedQuery = <Name extends RouteReplying<Page<unknown>>>(
+  name: string,
+  route: Name,
+  filter?: object,
+) =>
   infiniteQueryOptions({
-    queryKey: [name],
+    queryKey: filter ? [name, filter] : [name],
     queryFn: ({pageParam}) =>
       authorized(token =>
-        send(route, {query: {before: pageParam || undefined}} as never, token),
+        send(route, {query: {...filter, before: pageParam || undefined}} as never, token),
       ) as Promise<Page<ItemOf<ReplyOf<Name>>>>,
     initialPageParam: '',
     getNextPageParam: page => page.next,

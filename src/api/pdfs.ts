@@ -1,25 +1,43 @@
-import {useMutation, useQuery} from '@tanstack/react-query';
+import {onlineManager, skipToken, useMutation, useQuery} from '@tanstack/react-query';
 import type {RouteReplying} from '#common/appRoutes';
-import {downloadPdf, shareFile} from '../device/files';
+import {ApiError} from '../device/errors';
+import {downloadFile, findDownload, shareFile} from '../device/files';
 import {UNSAVED} from './queryCache';
 import {authorized} from './session';
 import {urlOf} from './transport';
 
-export interface PdfSource {
-  route: RouteReplying<'application/pdf'>;
+interface DocumentSource<MediaType> {
+  route: RouteReplying<MediaType>;
   params: Record<string, string>;
   filename: string;
+  /** Changes with its figures, so that a kept copy never shows beside newer ones. */
+  edition?: string;
+}
+export type PdfSource = DocumentSource<'application/pdf'>;
+
+/** Downloads again each time, since a bill can be corrected. Offline, it gives the last download. */
+export async function fetchDocument<MediaType extends string>(
+  mediaType: MediaType,
+  {route, params, filename, edition = 'only'}: DocumentSource<MediaType>,
+) {
+  const download = {filename, mediaType, edition};
+  const file = onlineManager.isOnline()
+    ? await authorized(token => downloadFile(urlOf(route, params), download, token))
+    : await findDownload(download);
+  if (!file) {
+    throw new ApiError(0);
+  }
+  return file;
 }
 
-const fetchPdf = ({route, params, filename}: PdfSource) =>
-  authorized(token => downloadPdf(urlOf(route, params), filename, token));
+const fetchPdf = (source: PdfSource) => fetchDocument('application/pdf', source);
 
-/** Downloads again on each visit, since a statement can be corrected. */
-export const usePdf = (source: PdfSource) =>
+export const usePdf = (source?: PdfSource) =>
   useQuery({
-    queryKey: ['pdf', source.route, source.params],
-    queryFn: () => fetchPdf(source),
+    queryKey: ['pdf', source],
+    queryFn: source ? () => fetchPdf(source) : skipToken,
     meta: UNSAVED,
+    networkMode: 'offlineFirst',
     staleTime: Infinity,
     gcTime: 0,
   });

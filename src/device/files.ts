@@ -10,22 +10,41 @@ const folder = () => `${BlobUtil.fs.dirs.CacheDir}/documents`;
 
 let wipes = 0;
 
-export async function downloadPdf(
+export type Download = Omit<LocalFile, 'uri'> & {edition: string};
+
+const placeOf = ({edition, filename}: Download) => `${folder()}/${edition}/${filename}`;
+
+const asLocal = (download: Download): LocalFile => ({
+  uri: `file://${placeOf(download)}`,
+  filename: download.filename,
+  mediaType: download.mediaType,
+});
+
+/** The system may have cleared it to make room. */
+export const findDownload = async (download: Download) =>
+  (await BlobUtil.fs.exists(placeOf(download))) ? asLocal(download) : undefined;
+
+/** What a failed download leaves must not later be taken for the document. */
+async function discard(file: string, error: ApiError): Promise<never> {
+  if (await BlobUtil.fs.exists(file)) {
+    await BlobUtil.fs.unlink(file);
+  }
+  throw error;
+}
+
+export async function downloadFile(
   path: string,
-  filename: string,
+  download: Download,
   accessToken: string,
 ): Promise<LocalFile> {
-  const file = `${folder()}/${filename}`;
+  const file = placeOf(download);
   const wipesAtStart = wipes;
   const response = await BlobUtil.config({path: file, overwrite: true, timeout: TIMEOUT_MS})
     .fetch('GET', serverUrl() + path, {Authorization: `Bearer ${accessToken}`})
-    .catch(() => {
-      throw new ApiError(0);
-    });
+    .catch(() => discard(file, new ApiError(0)));
   if (wipes !== wipesAtStart) {
     // Its owner signed out while it was on its way.
-    await BlobUtil.fs.unlink(file);
-    throw new ApiError(0);
+    return discard(file, new ApiError(0));
   }
   const {status} = response.info();
   if (status !== 200) {
@@ -34,9 +53,9 @@ export async function downloadPdf(
       .readFile(file, 'utf8')
       .then(JSON.parse)
       .catch(() => undefined);
-    throw new ApiError(status, body);
+    return discard(file, new ApiError(status, body));
   }
-  return {uri: `file://${file}`, filename, mediaType: 'application/pdf'};
+  return asLocal(download);
 }
 
 export async function saveText(

@@ -1,7 +1,7 @@
 import {countOf} from '#common/words';
 import {describeFault, effectOfFaults} from '../platform/csv/faults';
 import {loadFolder} from '../provider/loading/night/loadFolder';
-import type {FileReport, LoadReport} from '../provider/loading/night/report';
+import type {FileReport, LoadReport, PdfReport} from '../provider/loading/night/report';
 import {importOptions} from './importCommand';
 import {describeIgnored, describeTally, someOf} from './importOutput';
 import {withStorage} from './withStorage';
@@ -29,7 +29,22 @@ function printFile(file: FileReport, dryRun: boolean): void {
   [...notPosted, ...describeIgnored(file.ignoredColumns)].forEach(line => console.log(`  ${line}`));
 }
 
-function summary({outcome, dryRun, files, accountsLeftOut, rowsWritten}: LoadReport): string {
+function printPdfs(pdfs: PdfReport, dryRun: boolean): void {
+  const faults = pdfs.faults.map(({name, message}) => `${name}: ${message}`);
+  someOf(pdfs.faultCount, faults).forEach(line => console.error(line));
+  const counts = Object.entries({
+    [dryRun ? 'to attach' : 'attached']: pdfs.attached,
+    'loaded before': pdfs.unchanged,
+    'passed over, since the invoice was corrected or withdrawn': pdfs.outdated,
+    'left for next time': pdfs.waiting,
+    faulty: pdfs.faultCount,
+  }).flatMap(([fate, count]) => (count ? `${count} ${fate}` : []));
+  if (counts.length > 0) {
+    console.log(`PDFs: ${counts.join('; ')}.`);
+  }
+}
+
+function summary({outcome, dryRun, files, pdfs, accountsLeftOut, rowsWritten}: LoadReport): string {
   const total = (count: (file: FileReport) => number) =>
     files.reduce((sum, file) => sum + count(file), 0);
   const filesThatAre = (...states: FileReport['state'][]) =>
@@ -38,7 +53,7 @@ function summary({outcome, dryRun, files, accountsLeftOut, rowsWritten}: LoadRep
     return 'The folder has no file to load. Name each KIND.csv, or list it in mapping.yaml.';
   }
   if (outcome === 'nothing_new') {
-    return `Nothing is new: ${countOf(files.length, 'file')} loaded before.`;
+    return `Nothing is new: ${countOf(files.length + pdfs.unchanged, 'file')} loaded before.`;
   }
   if (outcome === 'faulty') {
     return `The files have ${countOf(
@@ -74,6 +89,7 @@ export async function loadCommand(
     mayCreate: true,
   });
   report.files.forEach(file => printFile(file, dryRun));
+  printPdfs(report.pdfs, dryRun);
   for (const name of report.unknownFiles) {
     console.error(
       `${name}: not loaded, since neither its name nor mapping.yaml says what it holds.`,
@@ -81,6 +97,8 @@ export async function loadCommand(
   }
   console.log(summary(report));
   const hasFailed =
-    report.outcome === 'empty' || report.files.some(({state}) => state === 'faulty');
+    report.outcome === 'empty' ||
+    report.pdfs.faultCount > 0 ||
+    report.files.some(({state}) => state === 'faulty');
   process.exitCode = Number(hasFailed);
 }

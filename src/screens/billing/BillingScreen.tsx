@@ -37,7 +37,7 @@ export function BillingScreen({navigation}: RouteProps<'Billing'>) {
           {current ? (
             <>
               <ChangesCard statement={current} />
-              <ChargesCard statement={current} />
+              <ChargesCard statement={current} brief />
               <PromotionWarnings promotions={current.endingPromotions} />
             </>
           ) : (
@@ -54,6 +54,20 @@ export function BillingScreen({navigation}: RouteProps<'Billing'>) {
             icon="history"
             fill="brand"
             onPress={() => navigation.navigate('Activity')}
+          />
+          <OptionRow
+            label="Year at a glance"
+            detail="Billed and paid by month"
+            icon="chart-bar"
+            fill="brand"
+            onPress={() => navigation.navigate('BillingYear')}
+          />
+          <OptionRow
+            label="Paperless billing"
+            detail="Choose email or paper"
+            icon="leaf"
+            fill="brand"
+            onPress={() => navigation.navigate('Paperless')}
           />
           <PastStatements all={all} />
         </>

@@ -1,5 +1,6 @@
+import {raise} from '../../platform/feature';
 import type {RefusalHandler} from '../../platform/mail/leases';
-import {lockAccount} from '../records/lock';
+import {lockAccount, type LockedAccount} from '../records/lock';
 import {findUserOfAccount} from '../records/users';
 import {notify} from './notify';
 
@@ -14,5 +15,13 @@ export const onMailboxRefusal: RefusalHandler = async (work, {accountId, recipie
       body: `Mail to ${recipient} was refused. Check the address in Profile.`,
       link: {screen: 'Profile'},
     });
+    await raise('mailboxRefused', locked);
   }
 };
+
+declare module '../../platform/feature' {
+  interface Events {
+    /** The login's own address has refused a mail for good, so a bill will not reach it either. */
+    mailboxRefused(locked: LockedAccount): Promise<void>;
+  }
+}

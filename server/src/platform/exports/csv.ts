@@ -3,10 +3,13 @@ import {formatMoney} from '#common/money';
 import {columnName} from '../csv/columns';
 import type {ExportKind} from './kind';
 
-function stringify(rows: unknown[][]): string {
+export const csvDollars = (cents: number) => formatMoney(cents).replace(/[$,]/g, '');
+
+export function csvLines(rows: unknown[][]): string {
   const options = {
-    // The library's own pattern lets through a formula that has a line break.
-    escapeFormulae: /^[=+\-@\t\r]/,
+    // The library's own pattern lets through a formula that has a line break, and would
+    // turn a negative amount into text.
+    escapeFormulae: /^(?!-\d+\.\d\d$)[=+\-@\t\r]/,
     // A spreadsheet set to semicolons or tabs would start a new cell at one.
     quotes: (value: unknown) => /[;\t]/.test(String(value)),
   };
@@ -21,16 +24,14 @@ const fieldsOf = (kind: ExportKind) => [
 ];
 
 export const csvHeader = (kind: ExportKind) =>
-  stringify([fieldsOf(kind).map(field => columnName(field.replace(/Cents$/, '')))]);
+  csvLines([fieldsOf(kind).map(field => columnName(field.replace(/Cents$/, '')))]);
 
 /** Money is in dollars, as in imports. Text that a spreadsheet would run gains an apostrophe. */
 export const csvRows = (kind: ExportKind, items: Record<string, unknown>[]) =>
-  stringify(
+  csvLines(
     items.map(item =>
       fieldsOf(kind).map(field =>
-        field.endsWith('Cents')
-          ? formatMoney(Number(item[field])).replace(/[$,]/g, '')
-          : item[field],
+        field.endsWith('Cents') ? csvDollars(Number(item[field])) : item[field],
       ),
     ),
   );

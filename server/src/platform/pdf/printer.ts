@@ -12,12 +12,19 @@ export interface Documents {}
 /** For each kind, the file under `server/src` that exports its layout by that name. Only threads load it. */
 export type Layouts = {[Name in keyof Documents]?: string};
 
+/** Every thread has these, as its `workerData`. */
+export interface PrinterOptions {
+  /** For the letters that the standard font lacks. */
+  extraFontFile?: string;
+}
+
 const MAX_WAITING = 200;
 
 /** Makes PDFs on threads that start at the first request and leave half the cores free. */
-export function createPrinter(log: Log, layouts: Layouts) {
+export function createPrinter(log: Log, layouts: Layouts, options: PrinterOptions = {}) {
   const pool = new Piscina({
     execArgv: [],
+    workerData: options,
     minThreads: 0,
     maxThreads: Math.max(1, Math.floor(availableParallelism() / 2)),
     idleTimeout: 10 * MINUTE,

@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
 import type {ActivityEntry} from '#common/activity';
-import {cardName} from '#common/cards';
 import {formatDate} from '#common/dates';
 import {formatBalance, formatMoney, formatSignedMoney} from '#common/money';
-import type {Payment} from '#common/payments';
+import {describePayment, type Payment} from '#common/payments';
 import {Badge, type BadgeProps} from '../../../components/basics/Badge';
 import {Copy} from '../../../components/basics/Copy';
 import {Icon} from '../../../components/basics/Icon';
@@ -85,7 +84,7 @@ export function AttemptRow({payment}: {payment: Payment}) {
   const badge = badgeOf(payment);
   return (
     <DatedLine
-      description={`${payment.origin === 'autopay' ? 'AutoPay' : 'Payment'} with ${cardName(payment.card)}`}
+      description={describePayment(payment.origin, payment.card)}
       date={payment.createdAt}
       spoken={`${amount}. ${badge.label}`}
       open={() => navigation.navigate('Receipt', {paymentId: payment.id})}>

@@ -1,14 +1,38 @@
+import {useState} from 'react';
+import {type BillRow, chargeSections, TAXES_AND_FEES, taxSection} from '#common/billLayout';
 import {formatDate, formatPeriod} from '#common/dates';
 import {formatMoney} from '#common/money';
-import {groupLineItems, type Statement} from '#common/statements';
+import type {Statement} from '#common/statements';
+import {Button} from '../../../components/basics/Button';
 import {Copy} from '../../../components/basics/Copy';
-import {Column} from '../../../components/basics/Layout';
+import {Tappable} from '../../../components/basics/Tappable';
 import {Card} from '../../../components/cards/Card';
 import {Row, Rows, TotalRow} from '../../../components/cards/Rows';
-import {styles} from '../styles';
+import {useNav} from '../../../navigation/routes';
+import {ChargeRows} from './ChargeRows';
+import {useQuestions} from './questions/api';
+import {placeQuestions} from './questions/placeQuestions';
+import {QuestionNote} from './questions/QuestionNote';
 import {useStatusBadge} from './useStatusBadge';
 
-export function ChargesCard({statement}: {statement: Statement}) {
+/** A brief card folds more taxes than this into one line, until that is tapped. */
+const TAXES_IN_BRIEF = 3;
+
+export function ChargesCard({statement, brief}: {statement: Statement; brief?: boolean}) {
+  const navigation = useNav();
+  const [isUnfolded, setUnfolded] = useState(!brief);
+  const [charges, taxes] = [chargeSections(statement), taxSection(statement)];
+  const sections = [...charges, taxes];
+  const questionsAbout = placeQuestions(useQuestions(statement.id), sections);
+  const isFolded =
+    !isUnfolded &&
+    taxes.rows.length > TAXES_IN_BRIEF &&
+    taxes.rows.flatMap(questionsAbout).length === 0;
+  const question = (row?: BillRow) =>
+    navigation.navigate('BillQuestion', {
+      statementId: statement.id,
+      ...(row && {label: row.label, cents: String(row.amountCents)}),
+    });
   const statusBadge = useStatusBadge();
   const {totalCents, remainingCents, remainingDueDate, earlierUnpaidCents, dueDate} = statement;
   const movedDueDate =
@@ -17,25 +41,26 @@ export function ChargesCard({statement}: {statement: Statement}) {
     <Card title="This statement">
       <Copy kind="small">{formatPeriod(statement.periodStart, statement.periodEnd)}</Copy>
       <Rows>
-        {groupLineItems(statement.lineItems).map(({name, items}) => (
-          <Column key={name ?? ''} gap="none">
-            {name ? (
-              <Copy kind="label" style={styles.group}>
-                {name}
-              </Copy>
-            ) : null}
-            {items.map(({label, amountCents, explanation}, index) => (
-              <Row
-                key={index}
-                ink="body"
-                label={label}
-                value={formatMoney(amountCents)}
-                note={explanation}
-              />
-            ))}
-          </Column>
+        {(isFolded ? charges : sections).map((section, index) => (
+          <ChargeRows
+            key={index}
+            section={section}
+            questionsAbout={questionsAbout}
+            onQuestion={question}
+          />
         ))}
-        <Row ink="body" label="Taxes" value={formatMoney(statement.taxCents)} />
+        {isFolded && (
+          <Tappable
+            label={`${TAXES_AND_FEES}. ${formatMoney(statement.taxCents)}. Show all ${taxes.rows.length}`}
+            onPress={() => setUnfolded(true)}>
+            <Row
+              ink="link"
+              label={TAXES_AND_FEES}
+              value={formatMoney(statement.taxCents)}
+              note={`Show all ${taxes.rows.length}`}
+            />
+          </Tappable>
+        )}
       </Rows>
       <TotalRow label="Total" value={formatMoney(totalCents)} />
       <Rows>
@@ -44,6 +69,9 @@ export function ChargesCard({statement}: {statement: Statement}) {
         ) : null}
         {statement.issuedOn ? <Row label="Issued" value={formatDate(statement.issuedOn)} /> : null}
         {!statement.withdrawn && <Row label="Due date" value={formatDate(dueDate)} />}
+        {statement.contractEnds ? (
+          <Row label="Contract ends" value={formatDate(statement.contractEnds)} />
+        ) : null}
         <Row label="Status" value={statusBadge(statement).label} />
         {remainingCents > 0 && (remainingCents !== totalCents || movedDueDate) && (
           <Row
@@ -60,6 +88,15 @@ export function ChargesCard({statement}: {statement: Statement}) {
           />
         )}
       </Rows>
+      {questionsAbout().map(asked => (
+        <QuestionNote key={asked.id} question={asked} about />
+      ))}
+      <Button
+        look="link"
+        icon="comment-question-outline"
+        label="Question a charge"
+        onPress={question}
+      />
     </Card>
   );
 }

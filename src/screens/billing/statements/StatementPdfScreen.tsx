@@ -1,18 +1,26 @@
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
+import {statementFileStem} from '#common/statements';
 import {usePdf} from '../../../api/pdfs';
 import {Failure} from '../../../components/cards/Callout';
 import {DataScreen} from '../../../components/frame/DataScreen';
 import {shareFile} from '../../../device/files';
 import {PdfView} from '../../../device/PdfView';
 import type {RouteProps} from '../../../navigation/routes';
+import {useStatement} from '../api';
 
 export function StatementPdfScreen({route: {params}}: RouteProps<'StatementPdf'>) {
-  const query = usePdf({
-    route: 'GET /v1/statements/:id/pdf' as const,
-    params: {id: params.statementId},
-    filename: `statement-${params.periodStart}.pdf`,
-  });
+  const statement = useStatement(params.statementId);
+  const shown = statement.data;
+  const pdf = usePdf(
+    shown && {
+      route: 'GET /v1/statements/:id/pdf',
+      params: {id: shown.id},
+      filename: `statement-${statementFileStem(shown)}.pdf`,
+      edition: `${shown.id}-${shown.withdrawn ?? shown.revision}`,
+    },
+  );
+  const query = shown ? pdf : {...statement, data: undefined};
   const share = useMutation({mutationFn: shareFile});
   const [viewError, setViewError] = useState<unknown>();
   const file = query.data;

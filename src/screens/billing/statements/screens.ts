@@ -4,7 +4,11 @@ declare module '../../../navigation/routes' {
   interface Routes {
     Billing: undefined;
     Statement: {statementId: string};
-    StatementPdf: {statementId: string; periodStart: string};
+    StatementPdf: {statementId: string};
+    /** With no `label`, about the whole bill. `cents` tells apart lines that share one. */
+    BillQuestion: {statementId: string; label?: string; cents?: string};
+    BillingYear: undefined;
+    Paperless: undefined;
     Activity: undefined;
   }
 }
@@ -23,8 +27,23 @@ export const statementScreens: Domain['screens'] = {
   },
   StatementPdf: {
     title: 'Statement PDF',
-    path: 'statements/:statementId/pdf/:periodStart',
+    path: 'statements/:statementId/pdf',
     load: async () => (await import('./StatementPdfScreen')).StatementPdfScreen,
+  },
+  BillQuestion: {
+    title: 'Question a charge',
+    path: 'statements/:statementId/question',
+    load: async () => (await import('./questions/BillQuestionScreen')).BillQuestionScreen,
+  },
+  BillingYear: {
+    title: 'Year at a glance',
+    path: 'year',
+    load: async () => (await import('./years/BillingYearScreen')).BillingYearScreen,
+  },
+  Paperless: {
+    title: 'Paperless billing',
+    path: 'paperless',
+    load: async () => (await import('./paperless/PaperlessScreen')).PaperlessScreen,
   },
   Activity: {
     title: 'Activity',

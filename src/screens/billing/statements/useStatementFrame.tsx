@@ -1,6 +1,5 @@
 import {formatPeriod} from '#common/dates';
 import type {Statement} from '#common/statements';
-import {useOnline} from '../../../api/useOnline';
 import {Badge} from '../../../components/basics/Badge';
 import type {Action} from '../../../components/basics/Button';
 import {useNav} from '../../../navigation/routes';
@@ -10,7 +9,6 @@ import {useStatusBadge} from './useStatusBadge';
 export function useStatementFrame(statement: Statement | undefined) {
   const navigation = useNav();
   const statusBadge = useStatusBadge();
-  const online = useOnline();
   if (!statement) {
     return {};
   }
@@ -18,8 +16,7 @@ export function useStatementFrame(statement: Statement | undefined) {
   const pdfAction: Action = {
     label: 'PDF',
     icon: 'file-pdf-box',
-    disabled: !online,
-    onPress: () => navigation.navigate('StatementPdf', {statementId, periodStart}),
+    onPress: () => navigation.navigate('StatementPdf', {statementId}),
   };
   const header = {
     subtitle: formatPeriod(periodStart, periodEnd),

@@ -1,6 +1,7 @@
 // How statements stand to each other, and to the entries around them.
 import {daysBetween, formatPeriod} from '#common/dates';
 import {formatMoney} from '#common/money';
+import {statementMonth} from '#common/statements';
 import {compareText} from '../../../platform/collections';
 import type {Books} from './books';
 import {isMoveToBill} from './entries';
@@ -43,6 +44,8 @@ export const isBesideAnother = (statement: StatementRow, others: StatementRow[])
 
 export const isRegular = (statement: StatementRow) =>
   !statement.withdrawn && !statement.isSupplement && lengthOf(statement) >= MIN_REGULAR_DAYS;
+
+export const titleOf = (statement: Period) => `${statementMonth(statement, 'MMMM yyyy')} statement`;
 
 export const describeStatement = ({
   invoiceNumber,

@@ -1,5 +1,16 @@
+import type {ActivityKind, EntryKind} from '#common/activity';
 import {sumCents} from '#common/money';
 import type {LedgerRow} from './tables';
+
+export const ACTIVITY_KINDS: Record<EntryKind, ActivityKind> = {
+  opening: 'bills',
+  statement: 'bills',
+  correction: 'bills',
+  payment: 'payments',
+  outside_payment: 'payments',
+  reversal: 'payments',
+  adjustment: 'adjustments',
+};
 
 export const totalOf = (entries: {amountCents: number}[]) =>
   sumCents(entries, entry => entry.amountCents);

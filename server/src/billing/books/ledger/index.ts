@@ -7,6 +7,7 @@ import type {Feature} from '../../../platform/feature';
 import {toPage} from '../../../platform/http/params';
 import {route} from '../../../platform/http/route';
 import {presentEntry, readActivity} from './activity';
+import {ACTIVITY_KINDS} from './entries';
 import {bookGauges, heldRoutes} from './heldRoutes';
 import {openingBalanceSchema, recordOpeningBalance} from './opening';
 import {openingImport} from './openingImport';
@@ -23,10 +24,16 @@ export const ledger: Feature = {
       async handle({caller, query}, {db}) {
         const activity = await readActivity(db.read, caller.account.id);
         const start = activity.findIndex(entry => Number(entry.id) === query.before) + 1;
-        return toPage(
+        const older =
           query.before && !start
             ? activity.filter(entry => Number(entry.id) < query.before!)
-            : activity.slice(start),
+            : activity.slice(start);
+        return toPage(
+          older.filter(
+            ({kind, date}) =>
+              date.startsWith(query.year ?? '') &&
+              (!query.kind || ACTIVITY_KINDS[kind] === query.kind),
+          ),
         );
       },
     }),

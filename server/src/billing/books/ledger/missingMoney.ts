@@ -13,14 +13,17 @@ declare module '../../../platform/db/tables' {
   }
 }
 
-export async function hasMoneyLeftOut(db: Reader, accountNumber: string, now: number) {
-  const mark = await db
+export async function withMoneyLeftOut(db: Reader, numbers: string[], now: number) {
+  const marks = await db
     .selectFrom('left_out_accounts')
-    .select('leftOutAt')
-    .where('accountNumber', '=', accountNumber)
-    .executeTakeFirst();
-  return mark !== undefined && now - mark.leftOutAt < WAIT;
+    .selectAll()
+    .where('accountNumber', 'in', numbers)
+    .execute();
+  return new Set(marks.filter(mark => now - mark.leftOutAt < WAIT).map(mark => mark.accountNumber));
 }
+
+export const hasMoneyLeftOut = async (db: Reader, accountNumber: string, now: number) =>
+  (await withMoneyLeftOut(db, [accountNumber], now)).size > 0;
 
 export const markMoneyLeftOut = ({tx, now}: Work, numbers: string[]) =>
   replaceRows(

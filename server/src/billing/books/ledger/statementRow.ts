@@ -1,5 +1,5 @@
 import type {CalendarDate} from '#common/dates';
-import type {LineItem} from '#common/statements';
+import type {LineItem, Tax} from '#common/statements';
 
 export interface StatementRow {
   id: string;
@@ -15,11 +15,15 @@ export interface StatementRow {
   periodEnd: string;
   lineItems: string;
   taxCents: number;
+  /** JSON: each tax by name. Null when the provider sent only their sum. */
+  taxes: string | null;
   totalCents: number;
   dueDate: string;
+  contractEnds: string | null;
+  franchiseAuthority: string | null;
   /** 1 when the opening balance already counts it, so that it has no ledger entry. */
   inOpening: number | null;
-  /** How many times it has been corrected. */
+  /** How many times it has been corrected. The provider's PDF is of one revision. */
   revision: number;
   /** All that the billing system says is owed on the issue date. */
   amountDueCents: number | null;
@@ -36,6 +40,7 @@ export interface StatementRow {
   remainingCents: number;
   remainingDueDate: string | null;
   remindAt: number | null;
+  promotionNoticeAt: number | null;
 }
 
 declare module '../../../platform/db/tables' {
@@ -56,3 +61,5 @@ export const versionsOf = ({versions, totalCents, postedOn}: StatementRow): Vers
   versions ? JSON.parse(versions) : [{totalCents, date: postedOn, revisedAt: null}];
 
 export const linesOf = (statement: StatementRow): LineItem[] => JSON.parse(statement.lineItems);
+
+export const taxesOf = (statement: StatementRow): Tax[] => JSON.parse(statement.taxes ?? '[]');

@@ -25,9 +25,10 @@ function wordingOf(books: Books, statement: StatementRow, before?: StatementRow)
   const shown = before ?? books.stored.statements.find(each => each.id === original?.id);
   const due = totalOf(books.ledger) > 0 && totalCents > 0 ? `, due ${formatDate(dueDate)}` : '';
   if (!shown) {
-    // One that is already past due is being loaded late, and is no news.
+    // One that is already past due is being loaded late, and is no news unless no paper went out.
+    const {paperlessSince} = books.account;
     return (
-      dueDate >= books.today && {
+      (dueDate >= books.today || (paperlessSince && statement.postedOn >= paperlessSince)) && {
         key: `statement:${id}`,
         event: 'is ready',
         body: `The total is ${total}${due}.`,
@@ -69,8 +70,16 @@ export function billNotices(books: Books): Notice[] {
           title: `Your ${statementMonth(statement)} statement ${wording.event}`,
           body: wording.body,
           statesBalance: true,
+          isMandatory: Boolean(books.account.paperlessSince),
           link: {screen: 'Statement', params: {statementId: statement.id}},
         }
       : [];
   });
+}
+
+declare module '../../../account/records/tables' {
+  interface AccountRow {
+    /** Set while no paper bill is sent. It is on the account so that a bill run needs no look-up. */
+    paperlessSince?: string | null;
+  }
 }

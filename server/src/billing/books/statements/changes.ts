@@ -1,4 +1,6 @@
-import type {LineItem, StatementChange} from '#common/statements';
+import type {LineItem, StatementChange, Tax} from '#common/statements';
+import {groupBy} from '../../../platform/collections';
+import {totalOf} from '../ledger/entries';
 
 const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
@@ -23,16 +25,7 @@ export function identityOf(label: string): string {
   return plain.replace(DATE_OR_RANGE, '').replace(/[^\p{L}\p{N}+]/gu, '');
 }
 
-function byIdentity(items: LineItem[]): Map<string, LineItem[]> {
-  const groups = new Map<string, LineItem[]>();
-  for (const item of items) {
-    const identity = identityOf(item.label);
-    const group = groups.get(identity) ?? [];
-    group.push(item);
-    groups.set(identity, group);
-  }
-  return groups;
-}
+const byIdentity = (items: LineItem[]) => groupBy(items, item => identityOf(item.label));
 
 const change = (kind: StatementChange['kind'], item: LineItem, deltaCents: number) => ({
   kind,
@@ -57,22 +50,28 @@ function compareAlike(before: LineItem[], after: LineItem[]): StatementChange[] 
   ];
 }
 
+const compareAll = (previous: LineItem[], current: LineItem[]) => {
+  const [before, after] = [byIdentity(previous), byIdentity(current)];
+  return [...new Set([...after.keys(), ...before.keys()])]
+    .flatMap(identity => compareAlike(before.get(identity) ?? [], after.get(identity) ?? []))
+    .sort((a, b) => Math.abs(b.deltaCents) - Math.abs(a.deltaCents));
+};
+
 interface Charges {
   lineItems: LineItem[];
   taxCents: number;
+  taxes?: Tax[];
+}
+
+/** Beside a bill that gives only their sum, every named tax would wrongly read as new. */
+function compareTaxes(previous: Charges, current: Charges): StatementChange[] {
+  return [previous, current].every(({taxes = [], taxCents}) => totalOf(taxes) === taxCents)
+    ? compareAll(previous.taxes ?? [], current.taxes ?? [])
+    : [{kind: 'changed', label: 'Taxes', deltaCents: current.taxCents - previous.taxCents}];
 }
 
 /** The differences, largest first and taxes last. They add up to the change in the total. */
-export function changesBetween(previous: Charges, current: Charges): StatementChange[] {
-  const before = byIdentity(previous.lineItems);
-  const after = byIdentity(current.lineItems);
-  const lines = [...new Set([...after.keys(), ...before.keys()])]
-    .flatMap(identity => compareAlike(before.get(identity) ?? [], after.get(identity) ?? []))
-    .sort((a, b) => Math.abs(b.deltaCents) - Math.abs(a.deltaCents));
-  const taxes: StatementChange = {
-    kind: 'changed',
-    label: 'Taxes',
-    deltaCents: current.taxCents - previous.taxCents,
-  };
-  return [...lines, taxes].filter(each => each.deltaCents !== 0);
-}
+export const changesBetween = (previous: Charges, current: Charges): StatementChange[] =>
+  [...compareAll(previous.lineItems, current.lineItems), ...compareTaxes(previous, current)].filter(
+    each => each.deltaCents !== 0,
+  );

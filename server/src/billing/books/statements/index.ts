@@ -3,19 +3,18 @@ import {dateField} from '#common/fields';
 import {statementSchema} from '#common/statements';
 import {withAccountNumber} from '../../../account/records/lock';
 import {byAccountNumber} from '../../../account/records/params';
-import {presentAccount} from '../../../account/records/present';
 import type {Feature} from '../../../platform/feature';
-import {Content, route} from '../../../platform/http/route';
+import {route} from '../../../platform/http/route';
 import type {Books} from '../ledger/books';
 import {countRecord, type RecordKind} from '../ledger/held';
 import {changeBooks} from '../ledger/post';
-import {readBooks} from '../ledger/readBooks';
 import {recordingRoute} from '../ledger/recordingRoute';
-import {summarizeAccount} from './accountSummary';
 import {adjustmentRecords, adjustmentSchema} from './adjustments';
 import {adjustmentsImport} from './adjustmentsImport';
 import {billingSection} from './homeSection';
+import {pdfRoutes} from './pdfRoutes';
 import {postBills} from './postBills';
+import {promotionNotices} from './promotionNotices';
 import {statementRecords, voidRecords} from './putStatement';
 import {listStatements, readStatement} from './read';
 import {comingDueNotices, dueDateReminders} from './reminders';
@@ -43,22 +42,7 @@ export const statements: Feature = {
       access: 'subscriber',
       handle: ({caller, params}, {db}) => readStatement(db.read, caller, params.id),
     }),
-    route({
-      ...appRoute('GET /v1/statements/:id/pdf'),
-      summary: 'A statement as a PDF',
-      access: 'subscriber',
-      async handle({caller, params}, {db, settings, throttles, printer}) {
-        const statement = await readStatement(db.read, caller, params.id);
-        await throttles.count(['action', `pdf:${caller.account.id}`]);
-        const pdf = await printer.print('statementPdf', {
-          account: presentAccount(caller.account),
-          statement,
-          summary: summarizeAccount(await readBooks(db.read, caller), statement.id),
-          notices: settings.STATEMENT_NOTICES,
-        });
-        return new Content(pdf, `statement-${statement.periodStart}.pdf`);
-      },
-    }),
+    ...pdfRoutes,
     route({
       method: 'put',
       path: '/admin/v1/accounts/:number/statements/:periodStart',
@@ -94,7 +78,7 @@ export const statements: Feature = {
       (books, record) => countAndPost(books, adjustmentRecords, record),
     ),
   ],
-  sweeps: {dueDateReminders},
+  sweeps: {dueDateReminders, promotionNotices},
   settings: statementSettings,
   imports: {statements: statementsImport, adjustments: adjustmentsImport},
   homeSections: {billing: billingSection},

@@ -1,9 +1,8 @@
 // The ledger entries of bills follow from all the records together, so their order cannot matter.
 import type {CalendarDate} from '#common/dates';
-import {statementMonth} from '#common/statements';
 import {soonestDueDate} from '../../../account/records/dues';
 import {compareText, groupBy} from '../../../platform/collections';
-import {inIssueOrder} from '../ledger/bills';
+import {inIssueOrder, titleOf} from '../ledger/bills';
 import type {Books, Posting} from '../ledger/books';
 import {isMoveToBill, totalOf} from '../ledger/entries';
 import {retryHeld} from '../ledger/held';
@@ -12,12 +11,12 @@ import type {LedgerRow} from '../ledger/tables';
 import {adjustmentRecords} from './adjustments';
 import {type Adjustment, matchAdjustments} from './billedAdjustments';
 import {billNotices} from './billNotices';
+import {schedulePromotionNotices} from './promotionNotices';
 import {statementRecords, voidRecords} from './putStatement';
 
 type Wanted = Omit<Posting, 'reference' | 'description'> & {date: CalendarDate; describe(): string};
 
 const latest = (a: CalendarDate, b: CalendarDate) => (a > b ? a : b);
-const titleOf = (statement: StatementRow) => `${statementMonth(statement, 'MMMM yyyy')} statement`;
 
 /** When it was voided or re-issued, whichever came first. */
 function withdrawalOf({statements}: Books, statement: StatementRow) {
@@ -140,5 +139,6 @@ function bringLedgerInLine(books: Books): void {
 export function postBills(books: Books): void {
   retryHeld(books, [statementRecords, voidRecords, adjustmentRecords]);
   bringLedgerInLine(books);
+  schedulePromotionNotices(books);
   books.notices.push(...billNotices(books));
 }

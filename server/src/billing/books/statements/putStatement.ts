@@ -1,4 +1,5 @@
 import {addDays, type CalendarDate, formatDate} from '#common/dates';
+import {formatMoney} from '#common/money';
 import {type LineItem, lineItemSchema} from '#common/statements';
 import {differs} from '../../../platform/collections';
 import {invalidField, Problem} from '../../../platform/http/problem';
@@ -9,6 +10,7 @@ import {type RecordKind, Unsettled} from '../ledger/held';
 import {linesOf, type StatementRow, type Version} from '../ledger/statementRow';
 import {requireLinesCertain} from './billedAdjustments';
 import {findInvoice, identifyStatement, markWithdrawn, withOriginals} from './identify';
+import {isCorrection} from './isCorrection';
 import type {StatementRecord} from './statementInput';
 import {placeVersion, revisionOf} from './versions';
 
@@ -33,6 +35,21 @@ function isInOpening(
 
 const notAfter = (date: CalendarDate, latest: CalendarDate) => (date < latest ? date : latest);
 
+/** A copy that leaves a detail out does not take it away, unless the taxes then no longer add up. */
+function detailsOf(record: StatementRecord, stored?: StatementRow) {
+  const {
+    taxes,
+    contractEnds = stored?.contractEnds ?? null,
+    franchiseAuthority = stored?.franchiseAuthority ?? null,
+  } = record;
+  const keptTaxes = stored?.taxCents === record.taxCents ? stored.taxes : null;
+  return {
+    taxes: taxes?.length ? JSON.stringify(taxes) : keptTaxes,
+    contractEnds,
+    franchiseAuthority,
+  };
+}
+
 function newStatement(books: Books, record: StatementRecord, version: Version): StatementRow {
   const {periodStart, periodEnd, dueDate, taxCents, issuedOn = null} = record;
   return {
@@ -47,6 +64,7 @@ function newStatement(books: Books, record: StatementRecord, version: Version): 
     dueDate,
     lineItems: JSON.stringify(record.lineItems),
     taxCents,
+    ...detailsOf(record),
     totalCents: version.totalCents,
     amountDueCents: record.amountDueCents ?? null,
     inOpening: isInOpening(books, record) ? 1 : null,
@@ -59,6 +77,7 @@ function newStatement(books: Books, record: StatementRecord, version: Version): 
     remainingCents: 0,
     remainingDueDate: null,
     remindAt: null,
+    promotionNoticeAt: null,
   };
 }
 
@@ -103,15 +122,14 @@ function changesTo(
   const {periodStart, periodEnd, dueDate, taxCents} = record;
   const {totalCents} = version;
   const lineItems = JSON.stringify(withKnownReferences(record.lineItems, stored));
-  const facts = {periodStart, periodEnd, dueDate, lineItems, taxCents, totalCents};
   const followingTotal =
     stored.amountDueCents === null ? null : stored.amountDueCents + totalCents - stored.totalCents;
-  return {
-    ...identity,
-    ...facts,
+  const facts = {
+    ...{periodStart, periodEnd, dueDate, lineItems, taxCents, totalCents},
+    ...detailsOf(record, stored),
     amountDueCents: record.amountDueCents ?? followingTotal,
-    revision: stored.revision + Number(differs(stored, facts)),
   };
+  return {...identity, ...facts, revision: stored.revision + Number(isCorrection(stored, facts))};
 }
 
 /** A held copy with no `revisedAt` arrived before this one, and must not later be taken for its correction. */
@@ -134,6 +152,12 @@ function putStatement(books: Books, record: StatementRecord): string {
     if (record[field] < record.periodStart) {
       throw invalidField(field, 'This date is before the start of the period.');
     }
+  }
+  if (record.taxes?.length && totalOf(record.taxes) !== record.taxCents) {
+    throw invalidField(
+      'taxes',
+      `These add up to ${formatMoney(totalOf(record.taxes))}, but taxCents is ${formatMoney(record.taxCents)}.`,
+    );
   }
   const totalCents = totalOf(record.lineItems) + record.taxCents;
   const version = {totalCents, ...revisionOf(books, record.revisedAt)};

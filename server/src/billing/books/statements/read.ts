@@ -1,12 +1,13 @@
+import {tvAllInCents} from '#common/billLayout';
 import type {CalendarDate} from '#common/dates';
 import {sumCents} from '#common/money';
-import type {LineItem, Statement} from '#common/statements';
+import type {Statement} from '#common/statements';
 import {duesOf} from '../../../account/records/dues';
 import type {AccountRow} from '../../../account/records/tables';
 import type {Reader} from '../../../platform/db/database';
 import {found} from '../../../platform/http/problem';
 import {newestFirst} from '../ledger/bills';
-import {linesOf, type StatementRow} from '../ledger/statementRow';
+import {linesOf, type StatementRow, taxesOf} from '../ledger/statementRow';
 import {changesBetween} from './changes';
 import {endingPromotions} from './promotions';
 
@@ -18,7 +19,7 @@ interface Viewer {
   today: CalendarDate;
 }
 
-type Parsed = Omit<StatementRow, 'lineItems'> & {lineItems: LineItem[]};
+type Parsed = Omit<StatementRow, 'lineItems' | 'taxes'> & Pick<Statement, 'lineItems' | 'taxes'>;
 
 function statusOf({remainingDueDate}: Parsed, today: CalendarDate): Statement['status'] {
   if (!remainingDueDate) {
@@ -37,11 +38,16 @@ function present({account, today}: Viewer, row: Parsed, before?: Parsed): Statem
     accountId,
     invoiceNumber: row.invoiceNumber,
     issuedOn: row.issuedOn,
+    revision: row.revision,
     withdrawn: row.withdrawn,
     periodStart,
     periodEnd,
     lineItems,
     taxCents,
+    taxes: row.taxes,
+    tvAllInCents: tvAllInCents(lineItems),
+    contractEnds: row.contractEnds,
+    franchiseAuthority: row.franchiseAuthority,
     totalCents,
     dueDate,
     status: statusOf(row, today),
@@ -61,7 +67,11 @@ function present({account, today}: Viewer, row: Parsed, before?: Parsed): Statem
   };
 }
 
-const parse = (row: StatementRow): Parsed => ({...row, lineItems: linesOf(row)});
+const parse = (row: StatementRow): Parsed => ({
+  ...row,
+  lineItems: linesOf(row),
+  taxes: taxesOf(row),
+});
 
 const inForce = (db: Reader, {account}: Viewer) =>
   db
@@ -91,12 +101,15 @@ export async function listStatements(db: Reader, viewer: Viewer): Promise<Statem
   return presentAll(db, viewer, rows.sort(newestFirst));
 }
 
-export async function readStatement(db: Reader, viewer: Viewer, id: string): Promise<Statement> {
+export async function findStatement(db: Reader, account: AccountRow, id: string) {
   const row = await db
     .selectFrom('statements')
     .selectAll()
     .where('id', '=', id)
-    .where('accountId', '=', viewer.account.id)
+    .where('accountId', '=', account.id)
     .executeTakeFirst();
-  return (await presentAll(db, viewer, [found(row, 'statement')]))[0]!;
+  return found(row, 'statement');
 }
+
+export const readStatement = async (db: Reader, viewer: Viewer, id: string): Promise<Statement> =>
+  (await presentAll(db, viewer, [await findStatement(db, viewer.account, id)]))[0]!;

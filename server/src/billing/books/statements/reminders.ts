@@ -12,6 +12,7 @@ import type {Feature} from '../../../platform/feature';
 import {sweepDueRows} from '../../../platform/sweeps/sweep';
 import {DAYS_BEFORE_DUE, firstReminderAt} from '../ledger/reminderTimes';
 import type {StatementRow} from '../ledger/statementRow';
+import {findStatement} from './read';
 
 /** The next part of a statement to fall due. A correction's increase has a later date of its own. */
 const comingPart = (account: AccountRow, statement: StatementRow, today: CalendarDate) =>
@@ -97,13 +98,8 @@ export const dueDateReminders = sweepDueRows({
   dueAt: 'remindAt',
   work: (services, {id, accountId}) =>
     withAccount(services, accountId, async locked => {
-      const {tx} = locked;
-      const statement = await tx
-        .selectFrom('statements')
-        .selectAll()
-        .where('id', '=', id)
-        .executeTakeFirstOrThrow();
-      const remindAt = await remind(locked, statement);
+      const {tx, account} = locked;
+      const remindAt = await remind(locked, await findStatement(tx, account, id));
       await tx.updateTable('statements').set({remindAt}).where('id', '=', id).execute();
     }),
 });

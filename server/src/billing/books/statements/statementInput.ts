@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import type {CalendarDate} from '#common/dates';
 import {centsField, dateField, instantField, line} from '#common/fields';
-import {lineItemSchema} from '#common/statements';
+import {lineItemSchema, taxSchema} from '#common/statements';
 import {totalOf} from '../ledger/entries';
 import {amountDueIn, summaryRoleOf} from './summaryRows';
 
@@ -9,12 +9,22 @@ export const MAX_LINE_ITEMS = 500;
 export const TOO_MANY_LINES = `Use at most ${MAX_LINE_ITEMS} lines.`;
 
 export const invoiceNumberField = line(64);
+export const franchiseAuthorityField = line(400);
 
 export const statementInputSchema = z.object({
   periodEnd: dateField,
   lineItems: z.array(lineItemSchema).max(MAX_LINE_ITEMS, TOO_MANY_LINES),
   taxCents: centsField,
+  taxes: z
+    .array(taxSchema)
+    .max(MAX_LINE_ITEMS, TOO_MANY_LINES)
+    .optional()
+    .describe('Each tax and fee by name. They must add up to taxCents.'),
   dueDate: dateField,
+  contractEnds: dateField.nullish().describe('Left out, it stays as it was. Null clears it.'),
+  franchiseAuthority: franchiseAuthorityField
+    .nullish()
+    .describe("The name, address and phone number of this area's, for the PDF."),
   issuedOn: dateField.optional().describe('Needed near the date of the opening balance.'),
   invoiceNumber: invoiceNumberField.optional(),
   replaces: invoiceNumberField

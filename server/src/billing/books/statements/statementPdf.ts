@@ -1,7 +1,8 @@
 import type {Account} from '#common/accounts';
+import {chargeSections, taxSection} from '#common/billLayout';
 import {formatDate, formatDay, formatPeriod} from '#common/dates';
-import {formatBalance, formatMoney, sumCents} from '#common/money';
-import {groupLineItems, type LineItem, type Statement} from '#common/statements';
+import {formatBalance, formatMoney} from '#common/money';
+import type {Statement} from '#common/statements';
 import {totalOf} from '../ledger/entries';
 import type {AccountSummary} from './accountSummary';
 import {Paper} from './paper';
@@ -11,12 +12,16 @@ interface StatementDocument {
   statement: Statement;
   summary: AccountSummary | null;
   notices: string[];
+  remitAddress: string[];
 }
 
-function noteOf({explanation, promotionEnds}: LineItem): string {
-  const promotion = promotionEnds && `Promotion ends ${formatDate(promotionEnds)}.`;
-  return [explanation, promotion].filter(Boolean).join(' ');
-}
+/** Each only if the provider sent it. */
+const factsOf = ({invoiceNumber, issuedOn, contractEnds}: Partial<Statement>) =>
+  [
+    invoiceNumber && `Invoice number ${invoiceNumber}`,
+    issuedOn && `Issued ${formatDate(issuedOn)}`,
+    contractEnds && `Contract ends ${formatDate(contractEnds)}`,
+  ].flatMap(fact => fact || []);
 
 function dueNote({dueDate}: Statement, {amountDueCents, earlier}: AccountSummary): string {
   const pastDueCents = totalOf(earlier.filter(part => part.isPastDue));
@@ -31,11 +36,14 @@ function dueNote({dueDate}: Statement, {amountDueCents, earlier}: AccountSummary
 
 function addSummary(paper: Paper, statement: Statement, summary: AccountSummary): void {
   const amountDue = formatBalance(summary.amountDueCents);
-  paper.letterhead({
-    label: 'Amount due',
-    value: amountDue,
-    note: dueNote(statement, summary),
-  });
+  paper.letterhead(
+    {
+      label: 'Amount due',
+      value: amountDue,
+      note: dueNote(statement, summary),
+    },
+    factsOf(statement),
+  );
 
   paper.heading('Account summary');
   paper.row('Previous balance', formatMoney(summary.previousBalanceCents));
@@ -60,43 +68,79 @@ function addSummary(paper: Paper, statement: Statement, summary: AccountSummary)
   paper.paragraph('Payments made after this statement was issued are in the app, under Activity.');
 }
 
-export function statementPdf({account, statement, summary, notices}: StatementDocument) {
+function addCharges(paper: Paper, statement: Statement): void {
+  const charges = chargeSections(statement);
+  paper.heading('New charges');
+  for (const {name, rows} of [...charges, taxSection(statement)]) {
+    if (name) {
+      paper.row(name, formatMoney(totalOf(rows)), {bold: true});
+    }
+    // Among groups, a lone tax is set as one too, or it would read as a line of the last.
+    const bold = !name && Boolean(charges[0]?.name);
+    for (const {label, amountCents, note, parts = []} of rows) {
+      paper.row(label, formatMoney(amountCents), {note, bold});
+      for (const part of parts) {
+        paper.row(part.label, formatMoney(part.amountCents), {note: part.note, isPart: true});
+      }
+    }
+  }
+  paper.row('Total new charges', formatMoney(statement.totalCents), {bold: true});
+}
+
+export function statementPdf({
+  account,
+  statement,
+  summary,
+  notices,
+  remitAddress,
+}: StatementDocument) {
   const period = formatPeriod(statement.periodStart, statement.periodEnd);
   const paper = new Paper(`Statement for ${period}`, account);
   if (summary) {
     addSummary(paper, statement, summary);
   } else if (statement.withdrawn) {
-    paper.letterhead({
-      label: 'This statement was',
-      value: statement.withdrawn === 'void' ? 'Cancelled' : 'Replaced',
-      note: 'Nothing is owed on it',
-    });
+    paper.letterhead(
+      {
+        label: 'This statement was',
+        value: statement.withdrawn === 'void' ? 'Cancelled' : 'Replaced',
+        note: 'Nothing is owed on it',
+      },
+      factsOf(statement),
+    );
   } else {
-    paper.letterhead({
-      label: 'New charges',
-      value: formatMoney(statement.totalCents),
-      note: `Due ${formatDate(statement.dueDate)}`,
-    });
+    paper.letterhead(
+      {
+        label: 'New charges',
+        value: formatMoney(statement.totalCents),
+        note: `Due ${formatDate(statement.dueDate)}`,
+      },
+      factsOf(statement),
+    );
     paper.paragraph("This copy shows the period's charges only. Your balance is in the app.");
   }
 
-  paper.heading('New charges');
-  for (const {name, items} of groupLineItems(statement.lineItems)) {
-    if (name) {
-      paper.row(name, formatMoney(sumCents(items, item => item.amountCents)), {bold: true});
-    }
-    for (const item of items) {
-      paper.row(item.label, formatMoney(item.amountCents), {note: noteOf(item)});
-    }
+  addCharges(paper, statement);
+  if (statement.franchiseAuthority) {
+    paper.heading('Your franchise authority');
+    paper.paragraph(statement.franchiseAuthority);
   }
-  paper.row('Taxes', formatMoney(statement.taxCents), {
-    bold: statement.lineItems.some(item => item.group),
-  });
-  paper.row('Total new charges', formatMoney(statement.totalCents), {bold: true});
-
   if (notices.length > 0) {
     paper.heading('Notices');
     notices.forEach(notice => paper.paragraph(notice));
+  }
+  if (remitAddress.length > 0 && summary && summary.amountDueCents > 0) {
+    paper.stub({
+      payee: remitAddress,
+      facts: [
+        ...factsOf({invoiceNumber: statement.invoiceNumber}),
+        `Amount due ${formatMoney(summary.amountDueCents)}`,
+        summary.earlier.length > 0
+          ? 'Due on the dates in the account summary'
+          : `Due ${formatDate(statement.dueDate)}`,
+      ],
+      advice:
+        'Write your account number on the check. If you have paid since, or use AutoPay, see your balance in the app first.',
+    });
   }
   return paper.finish();
 }

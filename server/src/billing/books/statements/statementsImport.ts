@@ -9,10 +9,12 @@ import {optional, type RowOf} from '../../../platform/csv/columns';
 import {date, dateAndTime} from '../../../platform/csv/dateCells';
 import {invalidField, parseInput} from '../../../platform/http/problem';
 import {type AccountFile, booksImport} from '../ledger/booksImport';
+import {totalOf} from '../ledger/entries';
 import {findInvoice} from './identify';
 import {postBills} from './postBills';
 import {statementRecords, voidRecords} from './putStatement';
 import {
+  franchiseAuthorityField,
   invoiceNumberField,
   MAX_LINE_ITEMS,
   type StatementRecord,
@@ -47,6 +49,9 @@ const columns = {
   reference: optional(cells.identifier, rules.reference),
   promotionEnds: optional(date, rules.promotionEnds),
   afterPromotion: optional(cells.money, rules.afterPromotionCents),
+  tvProgramming: optional(cells.flag, z.boolean()),
+  contractEnds: optional(date, dateField),
+  franchiseAuthority: optional(cells.text, franchiseAuthorityField),
   invoiceNumber: optional(cells.identifier, invoiceNumberField),
   replaces: optional(cells.identifier, invoiceNumberField),
   revisedAt: optional(
@@ -79,6 +84,7 @@ const toLineItem = (row: Line): LineItem => ({
   reference: row.reference ?? undefined,
   promotionEnds: row.promotionEnds ?? undefined,
   afterPromotionCents: row.afterPromotion ?? undefined,
+  tvProgramming: row.tvProgramming || undefined,
 });
 
 function roleOf({type, label}: Line): SummaryRole | null {
@@ -102,13 +108,19 @@ function toRecord(lines: [Line, ...Line[]]): StatementRecord {
   if (charges.length > MAX_LINE_ITEMS) {
     throw invalidField('lineItems', TOO_MANY_LINES);
   }
+  const taxes = charges
+    .filter(each => each.type === 'tax')
+    .map(({label, amount}) => ({label, amountCents: amount}));
   return {
     issuedOn,
     periodStart,
     periodEnd,
     dueDate,
     lineItems: charges.filter(each => each.type !== 'tax').map(toLineItem),
-    taxCents: sumCents(charges, each => (each.type === 'tax' ? each.amount : 0)),
+    taxCents: totalOf(taxes),
+    taxes,
+    contractEnds: lines.find(each => each.contractEnds)?.contractEnds,
+    franchiseAuthority: lines.find(each => each.franchiseAuthority)?.franchiseAuthority,
     invoiceNumber: first.invoiceNumber ?? undefined,
     replaces: first.replaces ?? undefined,
     revisedAt: first.void ? undefined : (first.revisedAt ?? undefined),
@@ -133,6 +145,11 @@ async function countLines(file: AccountFile, rows: [Row, ...Row[]]) {
     if (row.promotionEnds) {
       await findings.attempt(row, async () => parseInput(lineItemSchema, toLineItem(row as Line)));
     }
+  }
+  // These may be on one row alone, such as the line that is under contract.
+  for (const field of ['contractEnds', 'franchiseAuthority'] as const) {
+    const [first, ...others] = rows.filter(row => row[field]);
+    others.forEach(row => findings.requireAgreement(first!, row, [field]));
   }
   if (findings.faults.length === faultsBefore) {
     await file.count(rows[0], statementRecords, () => toRecord(rows as [Line, ...Line[]]));

@@ -39,11 +39,20 @@ async function awaitsFiles({tx, now}: Work, {files}: LoadReport): Promise<boolea
 const listed = (names: string[]) =>
   names.slice(0, NAMES_IN_ALERT).join(', ') + (names.length > NAMES_IN_ALERT ? ' and others' : '');
 
-async function alertOfFiles(storage: Storage, {outcome, files, unknownFiles}: LoadReport) {
+async function alertOfFiles(storage: Storage, {outcome, files, pdfs, unknownFiles}: LoadReport) {
   const faulty = files.filter(file => file.state === 'faulty').map(file => file.name);
   if (faulty.length > 0) {
     const effect = outcome === 'faulty' ? 'stopped the load' : 'kept those files out of the load';
     await alertDaily(storage, 'load_faulty', `Faults in ${listed(faulty)} ${effect}.`);
+  }
+  if (pdfs.faults[0]) {
+    const {name, message} = pdfs.faults[0];
+    const count = countOf(pdfs.faultCount, 'PDF');
+    await alertDaily(
+      storage,
+      'load_faulty_pdfs',
+      `The load could not attach ${count}. ${name}: ${message}`,
+    );
   }
   if (unknownFiles.length > 0) {
     const message = `The load does not know what these files hold, and left them: ${listed(unknownFiles)}.`;

@@ -4,6 +4,7 @@ import {readdir, stat} from 'node:fs/promises';
 import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {DAY} from '#common/dates';
+import {accountNumberField} from '#common/fields';
 import {date} from '../../../platform/csv/dateCells';
 import type {FileRule, Mapping} from './mapping';
 import {sourceName} from './rejects';
@@ -13,12 +14,23 @@ export const SETTLE_MS = 3000;
 /** What transfer programs add to a file's name until it is whole. */
 const IN_TRANSIT = /\.(part|partial|filepart|tmp)$/i;
 
-export interface FoundFile {
+const BILL_PDF = /^([\d -]+)_(.+)\.pdf$/i;
+
+export interface Listed {
   name: string;
   path: string;
-  rule: FileRule;
   stats: Stats;
   isUnfinished: boolean;
+}
+
+export interface FoundFile extends Listed {
+  rule: FileRule;
+}
+
+/** `ACCOUNT_INVOICE.pdf`. */
+export interface FoundPdf extends Listed {
+  accountNumber: string;
+  invoiceNumber: string;
 }
 
 const statIfThere = (file: string) =>
@@ -26,8 +38,7 @@ const statIfThere = (file: string) =>
 
 const isSame = (a: Stats, b?: Stats) => a.size === b?.size && a.mtimeMs === b.mtimeMs;
 
-export const hasChanged = async (file: FoundFile) =>
-  !isSame(file.stats, await statIfThere(file.path));
+export const hasChanged = async (file: Listed) => !isSame(file.stats, await statIfThere(file.path));
 
 async function listFiles(folder: string, {ignore}: Mapping) {
   const files = new Map<string, Stats>();
@@ -51,27 +62,34 @@ function dateInName({name, rule}: FoundFile): string {
 
 const sortKey = (file: FoundFile) => `${dateInName(file)} ${sourceName(file.name)} ${file.name}`;
 
-/** The files that the mapping names, oldest first, and the names of the others. */
+/** The files that the mapping names, oldest first; the bills' PDFs; and the names of the others. */
 export async function findFiles(folder: string, mapping: Mapping, settleMs = SETTLE_MS) {
   // Files carry the machine's own time, so the server's clock has no say here.
   const age = (stats: Stats) => Math.max(0, Date.now() - stats.mtimeMs);
   const before = await listFiles(folder, mapping);
-  await sleep(settleMs - Math.min(settleMs, ...[...before.values()].map(age)));
+  const youngest = [...before.values()].reduce((ms, stats) => Math.min(ms, age(stats)), settleMs);
+  await sleep(settleMs - youngest);
 
   const found: FoundFile[] = [];
+  const pdfs: FoundPdf[] = [];
   const unknownFiles: string[] = [];
   for (const [name, stats] of await listFiles(folder, mapping)) {
     const finalName = sourceName(name.replace(IN_TRANSIT, ''));
     const rule = mapping.files.find(({pattern}) => pattern.test(finalName));
     const isAbandoned = IN_TRANSIT.test(name) && age(stats) > DAY;
-    if (rule && !isAbandoned) {
-      const isUnfinished = IN_TRANSIT.test(name) || !isSame(stats, before.get(name));
-      found.push({name, path: path.join(folder, name), rule, stats, isUnfinished});
+    const isUnfinished = IN_TRANSIT.test(name) || !isSame(stats, before.get(name));
+    const file = {name, path: path.join(folder, name), stats, isUnfinished};
+    const [, account, invoiceNumber = ''] = BILL_PDF.exec(finalName) ?? [];
+    const accountNumber = account && accountNumberField.safeParse(account).data;
+    if (accountNumber && !isAbandoned) {
+      pdfs.push({...file, accountNumber, invoiceNumber});
+    } else if (rule && !isAbandoned) {
+      found.push({...file, rule});
     } else {
       unknownFiles.push(name);
     }
   }
   const keys = new Map(found.map(file => [file, sortKey(file)]));
   const {compare} = new Intl.Collator('en', {numeric: true});
-  return {found: found.sort((a, b) => compare(keys.get(a)!, keys.get(b)!)), unknownFiles};
+  return {found: found.sort((a, b) => compare(keys.get(a)!, keys.get(b)!)), pdfs, unknownFiles};
 }

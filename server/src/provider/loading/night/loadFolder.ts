@@ -4,6 +4,7 @@ import {gather} from '../../../platform/feature';
 import type {Storage} from '../../../platform/services';
 import {type Progress, withProgress} from '../progress';
 import type {ImportOptions} from '../runImport';
+import {loadPdfs} from './billPdfs';
 import {closeNight} from './closeNight';
 import {findFiles} from './folder';
 import {asOnlyLoad} from './lease';
@@ -13,7 +14,7 @@ import {readMapping} from './mapping';
 import type {Night} from './night';
 import {passOver} from './passOver';
 import {readNightFile} from './readFile';
-import {filesThatAre, type LoadReport, type NightFile} from './report';
+import {filesThatAre, type LoadReport, type NightFile, type PdfReport} from './report';
 
 export interface LoadOptions extends ImportOptions {
   skipFaulty?: boolean;
@@ -62,6 +63,13 @@ function conclude(files: NightFile[], {skipFaulty}: LoadOptions): LoadReport['ou
   return files.length > 0 ? 'nothing_new' : 'empty';
 }
 
+function withPdfs(ofRows: LoadReport['outcome'], pdfs: PdfReport): LoadReport['outcome'] {
+  if (ofRows !== 'empty' && ofRows !== 'nothing_new') {
+    return ofRows;
+  }
+  return pdfs.attached > 0 ? 'loaded' : 'nothing_new';
+}
+
 /** Does a night's work on a folder of files. Their faults are reported, and not thrown. */
 export async function loadFolder(storage: Storage, given: string, options: LoadOptions) {
   const {dryRun = false} = options;
@@ -70,14 +78,30 @@ export async function loadFolder(storage: Storage, given: string, options: LoadO
   const mapping = await readMapping(folder, kinds);
 
   async function load(progress: Progress): Promise<LoadReport> {
-    const {found, unknownFiles} = await findFiles(folder, mapping, options.settleMs);
+    const {
+      found,
+      pdfs: foundPdfs,
+      unknownFiles,
+    } = await findFiles(folder, mapping, options.settleMs);
     progress.stage = 'reading';
     const files = await sortOutLoaded(storage.db.read, found);
     const leftOut = new LeftOut(Object.keys(kinds));
-    const night: Night = {files, spool: openSpool(), leftOut, missingMoney: new Set(), progress};
+    const night: Night = {
+      files,
+      spool: openSpool(),
+      leftOut,
+      missingMoney: new Set(),
+      dryRun,
+      invoicesInFiles: foundPdfs.length > 0 ? new Set() : undefined,
+      progress,
+    };
     const rowsWritten = await loadRows(storage, night, options).finally(night.spool.close);
+    const ofRows = conclude(files, options);
+    // Before the notices go, so that a new bill's mail leads to the provider's own PDF.
+    const pdfs = await loadPdfs(storage, night, ofRows === 'faulty' ? [] : foundPdfs);
     const report = {
-      outcome: conclude(files, options),
+      outcome: foundPdfs.length > 0 ? withPdfs(ofRows, pdfs) : ofRows,
+      pdfs,
       dryRun,
       files: files.map(file => file.report),
       unknownFiles,

@@ -2,9 +2,9 @@
 import {createHash} from 'node:crypto';
 import {createReadStream} from 'node:fs';
 import {replaceRows} from '../../../platform/db/bulkWrites';
-import type {Reader} from '../../../platform/db/database';
+import type {Reader, Tx} from '../../../platform/db/database';
 import type {Work} from '../../../platform/services';
-import type {FoundFile} from './folder';
+import type {FoundFile, FoundPdf, Listed} from './folder';
 import type {FileRule} from './mapping';
 import {isRejectsFile} from './rejects';
 import {newFileReport, type NightFile} from './report';
@@ -13,7 +13,7 @@ declare module '../../../platform/db/tables' {
   interface Tables {
     loaded_files: {
       pathHash: string;
-      /** Of the file's bytes, and of what the mapping says about them. */
+      /** Of the file's bytes, and of what the mapping says about them. A PDF has its size here. */
       digest: string;
       modifiedAt: number;
       /** When the load that left some of its rows out ended. */
@@ -25,8 +25,8 @@ declare module '../../../platform/db/tables' {
 /** Stands in for a digest, and matches none. */
 const READ_AGAIN = 'read again';
 
-const pathHash = (file: FoundFile) => createHash('sha256').update(file.path).digest('hex');
-const modifiedAt = (file: FoundFile) => Math.floor(file.stats.mtimeMs);
+const pathHash = (file: Listed) => createHash('sha256').update(file.path).digest('hex');
+const modifiedAt = (file: Listed) => Math.floor(file.stats.mtimeMs);
 
 async function digestOf({path, rule}: FoundFile): Promise<string> {
   const parts = rule.parts.map(({kindName, when, names, values, constants, negate}) => [
@@ -88,3 +88,19 @@ export const rememberLoaded = ({tx, now}: Work, files: NightFile[], {isWhole = t
       file.rejectedLines.size > 0 ? now : null,
     ]),
   );
+
+/** A folder may gather a great many PDFs, so they are known by size and time without being read. */
+export async function notYetAttached(db: Reader, files: FoundPdf[]): Promise<FoundPdf[]> {
+  const known = await db
+    .selectFrom('loaded_files')
+    .selectAll()
+    .where('pathHash', 'in', files.map(pathHash))
+    .execute();
+  const stamps = new Set(known.map(row => String([row.pathHash, row.digest, row.modifiedAt])));
+  return files.filter(file => !stamps.has(String(stampOf(file))));
+}
+
+const stampOf = (file: FoundPdf) => [pathHash(file), String(file.stats.size), modifiedAt(file)];
+
+export const rememberAttached = (tx: Tx, files: FoundPdf[]) =>
+  replaceRows(tx, 'loaded_files', ['pathHash', 'digest', 'modifiedAt'], files.flatMap(stampOf));

@@ -14,6 +14,9 @@ export interface Night {
   leftOut: LeftOut;
   /** The accounts that had rows of money left out. */
   missingMoney: Set<string>;
+  /** When there are PDFs: the invoices that the night's rows name, by `invoiceKey`. */
+  invoicesInFiles?: Set<string>;
+  dryRun: boolean;
   progress: Progress;
 }
 

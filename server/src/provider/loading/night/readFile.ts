@@ -4,11 +4,12 @@ import {readRows} from '../../../platform/csv/readRows';
 import {fileTooLarge, MAX_FILE_BYTES} from '../../../platform/csv/records';
 import {requireFewRows} from '../../../platform/csv/spool';
 import {hasChanged} from './folder';
+import {invoiceKey} from './matchPdfs';
 import {type Feed, type Night, rejectRows} from './night';
 import {addFaults, newFileReport, type NightFile} from './report';
 
 /** Spools a file's sound rows, and returns the others. */
-async function spoolRows({spool, progress}: Night, file: NightFile) {
+async function spoolRows({spool, progress, invoicesInFiles}: Night, file: NightFile) {
   if (file.stats.size > MAX_FILE_BYTES) {
     refuseFile(1, fileTooLarge().message);
   }
@@ -27,6 +28,9 @@ async function spoolRows({spool, progress}: Night, file: NightFile) {
     requireFewRows(key, count, row.line);
     counts.set(key, count);
     spool.add(part, row);
+    if (row.invoiceNumber) {
+      invoicesInFiles?.add(invoiceKey(key, row.invoiceNumber as string));
+    }
     progress.rows += 1;
   });
   Object.assign(file.report, read);

@@ -14,11 +14,41 @@ export interface FileReport extends Tally {
   rejectsFile: string | null;
 }
 
+/** How many of the folder's PDFs came to each end. */
+export interface PdfReport {
+  attached: number;
+  unchanged: number;
+  /** Its invoice has been corrected since this file was attached, or is withdrawn. */
+  outdated: number;
+  /** It is still being written, or rows that it may depend on were left out. */
+  waiting: number;
+  faultCount: number;
+  faults: {name: string; message: string}[];
+}
+
+const MAX_PDF_FAULTS = 100;
+
+export const emptyPdfReport = (): PdfReport => ({
+  attached: 0,
+  unchanged: 0,
+  outdated: 0,
+  waiting: 0,
+  faultCount: 0,
+  faults: [],
+});
+
+export function addPdfFault(report: PdfReport, name: string, message: string): void {
+  if ((report.faultCount += 1) <= MAX_PDF_FAULTS) {
+    report.faults.push({name, message});
+  }
+}
+
 export interface LoadReport {
   /** `incomplete` left a whole file out and loaded the rest. `faulty` was stopped by its faults. */
   outcome: 'loaded' | 'incomplete' | 'faulty' | 'nothing_new' | 'empty';
   dryRun: boolean;
   files: FileReport[];
+  pdfs: PdfReport;
   unknownFiles: string[];
   accountsLeftOut: number;
   /** In a faulty load, above zero only if the data changed between the check and the writing. */

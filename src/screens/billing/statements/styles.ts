@@ -1,0 +1,27 @@
+import {themedStyles} from '../../../theme/themedStyles';
+import {radius, space} from '../../../theme/tokens';
+
+export const useBillStyles = themedStyles(palette => ({
+  group: {marginTop: space.sm},
+  parts: {
+    marginBottom: space.sm,
+    paddingLeft: space.md,
+    borderLeftWidth: 2,
+    borderLeftColor: palette.track,
+  },
+  question: {
+    marginBottom: space.sm,
+    padding: space.md,
+    borderRadius: radius.control,
+    backgroundColor: palette.inset,
+  },
+  month: {paddingVertical: space.sm},
+  legend: {justifyContent: 'flex-start'},
+  barFigure: {textAlign: 'right'},
+  barSpace: {flex: 1},
+  bar: {height: 10, borderRadius: 5},
+  swatch: {width: space.xl},
+  billed: {backgroundColor: palette.bars.general},
+  // Hollow, so that colour is not all that tells it from the other.
+  paid: {borderWidth: 2, borderColor: palette.good},
+}));
