@@ -54,7 +54,9 @@ export async function startServer(
     throttles,
     log,
     metrics: createMetrics(storage, Object.entries(gather(features, 'gauges'))),
-    printer: createPrinter(log, gather(features, 'documents')),
+    printer: createPrinter(log, gather(features, 'documents'), {
+      extraFontFile: settings.PDF_FONT_FILE,
+    }),
     mailer: createMailer(settings),
   };
   const services: Services = Object.assign(
