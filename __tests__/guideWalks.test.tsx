@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {phone, withServer} from './support/phone';
 
 const {world} = withServer();
@@ -48,6 +48,14 @@ test('what was tried in one guide reaches the agent through the next', async () 
   await openGuide('Black screen or frozen picture');
   await answer(/No Input/, 'The box stays dark', 'The box stays dark');
   await phone.sees(/Press Guide on the cable remote[^]*Check the box's power/);
+});
+
+test('it reaches the agent through an article without steps too', async () => {
+  await signIn();
+  await openGuide('Slow Internet');
+  await answer('Only far from the router');
+  await fireEvent.press(await screen.findByText('contact us'), {});
+  await phone.sees(/Only far from the router[^]*Weak Wi-Fi/);
 });
 
 test.each([

@@ -92,7 +92,7 @@ export function splitGuide(bodyHtml: string): Guide {
     }
   }
   const [introduction = '', ...steps] = parts;
-  return {introduction, steps: steps.map(readStep), closing: sinceStep};
+  return {introduction, steps: steps.map(readStep), closing: steps.length > 0 ? sinceStep : ''};
 }
 
 export const asksQuestions = ({steps}: Guide) => steps.some(step => step.answers.length > 0);

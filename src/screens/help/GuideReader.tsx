@@ -31,7 +31,8 @@ export function GuideReader({article, context}: {article: Article; context?: str
   }
 
   const follow = (link: ArticleLink, answer?: string) => {
-    const stop = hasSteps ? stopFor(guide, link) : undefined;
+    // With nothing tried, Contact is a screen like any other.
+    const stop = hasSteps || context ? stopFor(guide, link) : undefined;
     if (stop !== undefined) {
       show(shown ? goOn(shown, stop, answer) : {done: walk?.done ?? [], at: stop});
     } else if (shown && answer && link.kind === 'guide') {

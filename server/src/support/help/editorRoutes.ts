@@ -35,7 +35,7 @@ export const editorRoutes = [
       title: line(150),
       bodyHtml: z.string(),
       alsoIn: z.array(serviceSchema).max(3).default([]),
-      keywords: z.array(line(80)).max(100).default([]),
+      keywords: z.array(line(80)).max(300).default([]),
     }),
     reply: articleSchema.extend({removed: z.array(z.string())}),
     async handle({params: {id}, body}, services) {

@@ -4,12 +4,14 @@ import {toTerms, toWords} from './terms';
 const MAX_SNIPPET = 160;
 const LEAD_IN = 40;
 const MAX_SENTENCES_READ = 80;
+const JUMP = /: <a href="#[^<]*<\/a>/g;
 const BLOCK_END = /<\/(?:p|h\d|li|tr|blockquote|pre|figure|caption|div)>|<br\s*\/?>/gi;
 
 /** The sentences of an article's cleaned HTML, as plain text. */
 export function toSentences(html: string): string[] {
   return html
     .replace(/\s+/g, ' ')
+    .replace(JUMP, '')
     .replace(BLOCK_END, '\n')
     .replace(/<\/t[dh]>/gi, ' ')
     .split('\n')
