@@ -15,6 +15,14 @@ export function OutsideLinkScreen({route}: RouteProps<'OutsideLink'>) {
     <OutsidePage
       url={url}
       onNavigate={setShownUrl}
+      renderFailure={retry => (
+        <EmptyView
+          icon="link-off"
+          title="This page did not load"
+          message="Check your connection and try again."
+          action={{label: 'Try again', icon: 'refresh', onPress: retry}}
+        />
+      )}
       renderElsewhere={open => (
         <EmptyView
           icon="open-in-new"

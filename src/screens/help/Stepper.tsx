@@ -97,7 +97,12 @@ export function Stepper(props: StepperProps) {
             label: 'Previous step',
             onPress: () => onMove(goBack(walk)),
           },
-          walk.at !== 0 && guide.steps.length > 0 && {look: 'link', label: 'Start again', onPress: () => onMove(walkFrom(0))},
+          walk.at !== 0 &&
+            guide.steps.length > 0 && {
+              look: 'link',
+              label: 'Start again',
+              onPress: () => onMove(walkFrom(0)),
+            },
         ]}
       />
       {step && <AskAgent summary={props.summary} />}
