@@ -1,6 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useEffect, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
+import {Keyboard} from 'react-native';
 import {outgoingSchema} from '#common/chat';
 import {useUserStorage} from '../../api/UserScope';
 import {Button} from '../../components/basics/Button';
@@ -31,11 +32,19 @@ function MessageBox({draft, context = '', onSend}: ComposerProps & {draft: strin
     storage.write(DRAFT, ownWords).catch(reportError);
   }, [storage, ownWords]);
 
+  // The box shrinks to leave room for replies. iOS replaces its view then, which loses the focus.
+  const [multiline, setMultiline] = useState(context !== '' || draft.includes('\n'));
+  useEffect(() => {
+    if (Keyboard.isVisible()) {
+      form.setFocus('text');
+    }
+  }, [form, multiline]);
+
   const send = form.handleSubmit(message => {
     onSend(message.text);
     form.reset({text: ''});
+    setMultiline(false);
   });
-  const multiline = context !== '' || draft.includes('\n');
   return (
     <>
       <Line gap="sm" style={styles.composer}>
