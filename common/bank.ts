@@ -7,6 +7,7 @@ import {formatMoney} from './money';
 export const MAX_BANK_ACCOUNTS = 2;
 export const BANK_LIMIT_MESSAGE = `You can keep up to ${MAX_BANK_ACCOUNTS} bank accounts. Delete one to add another.`;
 
+const NAME_MESSAGE = 'Enter the name on the account.';
 const ROUTING_WEIGHTS = [3, 7, 1, 3, 7, 1, 3, 7, 1];
 
 export function isRoutingNumber(number: string): boolean {
@@ -24,7 +25,7 @@ export const bankAccountRequestSchema = bankConsentSchema.extend({
   ),
   accountNumber: digits(/^\d{4,17}$/, 'Enter the 4 to 17 digit account number.'),
   accountType: z.enum(['checking', 'savings'], 'Choose checking or savings.'),
-  holderName: line(100),
+  holderName: z.string(NAME_MESSAGE).trim().min(1, NAME_MESSAGE).pipe(line(100)),
 });
 export type BankAccountRequest = z.infer<typeof bankAccountRequestSchema>;
 export type BankNumbers = Pick<

@@ -40,8 +40,6 @@ export type CardForm = z.infer<typeof cardFormSchema>;
 export const methodName = (method: {brand: string; last4: string}) =>
   `${method.brand} •••• ${method.last4}`;
 
-export const cardName = methodName;
-
 type Expiry = Pick<PaymentMethod, 'expMonth' | 'expYear'>;
 
 export const NO_EXPIRY: Expiry = {expMonth: 12, expYear: 9999};

@@ -79,11 +79,18 @@ const ORIGIN_NAMES: Record<Payment['origin'], string> = {
 export const describePayment = (origin: Payment['origin'], method: Payment['card']) =>
   `${ORIGIN_NAMES[origin]} with ${methodName(method)}`;
 
-/** What every receipt of a bank payment says, until the payment is reversed. */
-export const debitNote = ({debitOn, reversedCents}: Pick<Payment, 'debitOn' | 'reversedCents'>) =>
+export const isReturned = (payment: Payment) =>
+  payment.returnReason !== null && payment.reversedCents === payment.amountCents;
+
+/** What every receipt of a bank payment says: when the money leaves, or why it did not. */
+export const debitNote = ({
+  debitOn,
+  reversedCents,
+  returnReason,
+}: Pick<Payment, 'debitOn' | 'reversedCents' | 'returnReason'>) =>
   debitOn && reversedCents === 0
     ? `The money should leave your bank account on or soon after ${formatDate(debitOn)}. Your bank may still return this payment, and you would then owe it again.`
-    : null;
+    : returnReason;
 
 export const pendingPaymentSchema = paymentSchema.pick({id: true, amountCents: true, origin: true});
 

@@ -4,7 +4,10 @@ import path from 'node:path';
 import type {Stack, StackOptions} from './stack';
 
 const CALLS = ['now', 'advance', 'setTime', 'sweep', 'restart', 'stop'] as const;
-export type ForkedStack = Pick<Stack, 'url' | 'sandboxUrl' | (typeof CALLS)[number]>;
+export type ForkedStack = Pick<
+  Stack,
+  'url' | 'sandboxUrl' | 'environment' | (typeof CALLS)[number]
+>;
 
 /** A stack in its own process, for tests whose module system is React Native's. */
 export async function forkStack(options: StackOptions = {}): Promise<ForkedStack> {

@@ -6,5 +6,5 @@ startStack(JSON.parse(process.argv[2])).then(stack => {
     const result = await stack[name](argument);
     process.send({result}, () => name === 'stop' && process.exit());
   });
-  process.send({url: stack.url, sandboxUrl: stack.sandboxUrl});
+  process.send({url: stack.url, sandboxUrl: stack.sandboxUrl, environment: stack.environment});
 });

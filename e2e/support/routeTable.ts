@@ -3,12 +3,14 @@ import {runInNewContext} from 'node:vm';
 import {build, type Plugin} from 'esbuild';
 import type {ScreenEntry} from '../../src/navigation/domain';
 
-/** Keeps each domain's index, and empties what it imports, which needs React Native. */
+/** Keeps each domain's index and lists of screens, and empties the rest, which needs React Native. */
 const indexesOnly: Plugin = {
   name: 'indexes-only',
   setup(bundler) {
-    bundler.onResolve({filter: /./}, ({importer}) =>
-      importer.endsWith('index.ts') ? {path: 'empty', namespace: 'empty'} : undefined,
+    bundler.onResolve({filter: /./}, ({importer, path: imported}) =>
+      /(index|screens)\.ts$/.test(importer) && !imported.endsWith('/screens')
+        ? {path: 'empty', namespace: 'empty'}
+        : undefined,
     );
     bundler.onLoad({filter: /./, namespace: 'empty'}, () => ({contents: 'module.exports = {}'}));
   },

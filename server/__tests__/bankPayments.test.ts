@@ -55,11 +55,11 @@ test.each([
 test('an authorization is copied to the subscriber, and kept for two years after it ends', async () => {
   const person = await holder();
   const kept = async () => (await world.admin.get(`${person.path}/bank-authorizations`)).items;
-  const [{wording, givenAt}] = await kept();
+  const [{methodId, wording, givenAt}] = await kept();
   expect(wording).toContain('to debit Checking •••• 6789');
   expect(givenAt).toContain('2027-03-01T10:0');
   expect(await person.told()).toContain(wording);
-  await person.delete(`/v1/payment-methods/${person.methodId}`);
+  await world.admin.delete(`${person.path}/bank-accounts/${methodId}`);
   await trade();
   expect(person.entries()).toEqual([]);
   await later(730 * DAY);

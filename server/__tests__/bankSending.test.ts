@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {readdirSync, renameSync, rmSync, statSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {addBankAccount} from '../../testing/bank';
@@ -6,6 +7,7 @@ import {openStorage} from '../src/storage';
 import {MORNING} from './support/autopay';
 import {bankTools, march} from './support/bank';
 import {cli} from './support/cli';
+import {paymentTools} from './support/payments';
 import {times, withStack} from './support/stack';
 
 const {stack, world} = withStack();
@@ -13,6 +15,8 @@ const {holder, validated, send, trade, tradeOn, recordsOf, answer, outbox} = ban
   stack,
   world,
 );
+
+const {setOutage} = paymentTools(stack, world);
 
 beforeEach(async () => {
   await tradeOn(22);
@@ -25,7 +29,7 @@ async function backUp() {
   return () => putBack(stack.services.db);
 }
 
-async function runAutopay() {
+async function collectOnDueDate() {
   await stack.setTime(MORNING);
   await stack.sweep();
 }
@@ -57,7 +61,7 @@ test('a file written before a holiday weekend settles after it, in 94 ASCII char
 test('AutoPay goes as a recurring debit, and a second file that day has the next modifier', async () => {
   const person = await validated();
   await person.put('/v1/autopay', {methodId: person.methodId, consent: true});
-  await runAutopay();
+  await collectOnDueDate();
   const [first] = (await send()).files;
   await person.pay(500, person.methodId);
   const [second] = (await send()).files;
@@ -154,12 +158,12 @@ test.each([
   const restore = await backUp();
   await byHand.pay(12000, byHand.methodId);
   await inPart.pay(5000, inPart.methodId);
-  await runAutopay();
+  await collectOnDueDate();
   await trade();
 
   await restore();
   renameSync(outbox, seesFolder ? outbox : `${outbox}-away`);
-  await runAutopay();
+  await collectOnDueDate();
   renameSync(seesFolder ? outbox : `${outbox}-away`, outbox);
   await tradeOn(16);
   expect([automatic, byHand, inPart].map(person => person.debited())).toEqual([
@@ -181,11 +185,28 @@ test('AutoPay by card waits for a lost debit to come back, and its return finds 
   await trade();
   const charges = await world.charges();
   await restore();
-  await runAutopay();
+  await collectOnDueDate();
   expect([await person.balance(), await world.charges()]).toEqual([0, charges]);
   await restore();
   expect(await answer({...person.entries().at(-1), code: 'R01'})).toMatchObject({returns: 1});
   expect(await person.balance()).toBe(12000);
+});
+
+test('a scheduled payment is debited once, through a processor outage and a restore', async () => {
+  const person = await validated();
+  const {methodId} = person;
+  const request = {amountCents: 5000, methodId, date: '2027-03-15', idempotencyKey: randomUUID()};
+  await person.post('/v1/scheduled-payments', request);
+  const restore = await backUp();
+  await setOutage('down');
+  await collectOnDueDate().finally(() => setOutage('none'));
+  await trade();
+  expect(person.entries().at(-1)).toMatchObject({amountCents: 5000, description: 'SCHEDULED'});
+  await restore();
+  await stack.restart();
+  await collectOnDueDate();
+  await tradeOn(16);
+  expect([await person.balance(), person.debited()]).toEqual([7000, [5000]]);
 });
 
 test('the command writes nothing beside a damaged file, or with another key', async () => {

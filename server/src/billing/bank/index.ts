@@ -1,16 +1,17 @@
 import {SECOND} from '#common/dates';
 import type {Feature} from '../../platform/feature';
 import {atMostEvery} from '../../platform/sweeps/sweep';
+import {bankAdminRoutes} from './accounts/adminRoutes';
 import {endAuthorization, endedBankAccounts} from './accounts/authorizations';
 import {bankRoutes} from './accounts/routes';
 import {bankCollector} from './collector';
-import {authorizationsRoute, bankStaffLists, overdueDebits, overdueDebitsGauge} from './oversight';
+import {bankStaffLists, overdueDebits, overdueDebitsGauge} from './oversight';
 import {catchUpWithFolder} from './sending/catchUp';
 import {offeredBank, optionalBankSettings} from './settings';
 import {findBankFaults} from './verify';
 
 export const bank: Feature = {
-  routes: [...bankRoutes, authorizationsRoute],
+  routes: [...bankRoutes, ...bankAdminRoutes],
   settings: optionalBankSettings,
   services: settings => ({bank: offeredBank(settings)}),
   collectors: {bank: bankCollector},

@@ -1,20 +1,13 @@
 // What the operator and staff see of bank payments.
-import {z} from 'zod';
 import {HOUR} from '#common/dates';
-import {listOf} from '#common/fields';
-import {findAccountByNumber} from '../../account/records/lock';
-import {byAccountNumber} from '../../account/records/params';
 import {alertDaily} from '../../platform/alerts';
 import type {Feature} from '../../platform/feature';
-import {found} from '../../platform/http/problem';
-import {route} from '../../platform/http/route';
 import type {GaugeRule} from '../../platform/metrics';
 import type {Storage} from '../../platform/services';
 import {atMostEvery} from '../../platform/sweeps/sweep';
 import {serviceTime} from '../../platform/time';
 import {savedMethods} from '../methods/wallet';
 import {authorizationsOf} from './accounts/authorizations';
-import {bankAccountsOf} from './accounts/records';
 import {addBankingDays, bankDateAt} from './bankingDays';
 import {entriesOf} from './entries';
 
@@ -76,36 +69,3 @@ export const bankStaffLists: Feature['staffLists'] = {
       changeCodes: entry.changeCodes,
     })),
 };
-
-/** The proof that a bank asks for when a debit is disputed. */
-export const authorizationsRoute = route({
-  method: 'get',
-  path: '/admin/v1/accounts/:number/bank-authorizations',
-  summary: 'The wording and time of each bank authorization, for two years after it ends',
-  access: 'admin',
-  params: byAccountNumber,
-  reply: listOf(
-    z.object({
-      holderName: z.string(),
-      routingNumber: z.string(),
-      wording: z.string(),
-      givenAt: z.string(),
-      endedAt: z.string().nullable(),
-    }),
-  ),
-  async handle({params}, {db}) {
-    const {id, timeZone} = found(await findAccountByNumber(db.read, params.number), 'account');
-    const sources = await bankAccountsOf(db.read, id);
-    const items = (await authorizationsOf(db.read, id)).map(given => {
-      const {holderName, routingNumber} = sources.find(each => each.id === given.bankAccountId)!;
-      return {
-        holderName,
-        routingNumber,
-        wording: given.wording,
-        givenAt: serviceTime(given.givenAt, timeZone),
-        endedAt: given.endedAt ? serviceTime(given.endedAt, timeZone) : null,
-      };
-    });
-    return {items};
-  },
-});

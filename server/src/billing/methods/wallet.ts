@@ -58,8 +58,6 @@ export async function requireSavedCard({tx, account}: LockedAccount, id: string)
 export const isUsable = (method: CardRow, today: CalendarDate) =>
   !method.disabledReason && !isExpired(method, today);
 
-export const requireUnexpired = requireUsable;
-
 export function requireUsable(card: CardRow, {today}: LockedAccount): CardRow {
   if (card.disabledReason) {
     throw new Problem(

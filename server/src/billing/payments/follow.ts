@@ -147,5 +147,3 @@ export const cardCollector: Collector = {
   send: sendCharge,
   follow: followCharge,
 };
-
-export {sendPayment} from './collectors';

@@ -97,8 +97,6 @@ export async function catchUpWithProcessor(services: Services, restMs = 0): Prom
   return Math.abs(now - progress.failedAt) >= restMs && read();
 }
 
-export const mayCollect = catchUpWithProcessor;
-
 export const processorReadBack = atMostEvery(READ_INTERVAL, async services => {
   await reader(services).read();
 });

@@ -1,14 +1,14 @@
 import type {Account} from '#common/accounts';
 import {formatBalance, formatMoney} from '#common/money';
-import {type Payment, receiptFacts} from '#common/payments';
+import {debitNote, isReturned, type Payment, receiptFacts} from '#common/payments';
 import {Paper} from '../books/statements/paper';
 
 export function receiptPdf({account, payment}: {account: Account; payment: Payment}) {
   const paper = new Paper('Payment receipt', account);
   paper.letterhead({
-    label: 'Payment received',
+    label: isReturned(payment) ? 'Payment reversed' : 'Payment received',
     value: formatMoney(payment.amountCents),
-    note: 'Thank you',
+    note: isReturned(payment) ? 'It no longer counts' : 'Thank you',
   });
   paper.heading('Details');
   for (const [label, value] of receiptFacts(payment)) {
@@ -17,6 +17,10 @@ export function receiptPdf({account, payment}: {account: Account; payment: Payme
   paper.row('Balance after this payment', formatBalance(payment.balanceAfterCents ?? 0), {
     bold: true,
   });
+  const note = debitNote(payment);
+  if (note) {
+    paper.paragraph(note);
+  }
   return paper.finish();
 }
 

@@ -8,6 +8,9 @@ import {ItemLine} from '../../../components/cards/ItemLine';
 export const spokenCardName = (card: PaymentMethod) => `${card.brand} ending in ${card.last4}`;
 
 export function describeCard(card: PaymentMethod): string {
+  if (card.type === 'bank') {
+    return card.disabled ? 'Cannot be used' : `${card.isDefault ? 'Default bank' : 'Bank'} account`;
+  }
   if (card.expired) {
     return `Expired ${cardExpiry(card)}`;
   }
@@ -20,8 +23,20 @@ export function describeCard(card: PaymentMethod): string {
 export function CardSummary({card, trailing}: {card: PaymentMethod; trailing?: ReactNode}) {
   return (
     <ItemLine
-      icon={<IconSquare icon="credit-card" fill={card.expired ? 'slate' : 'brand'} round />}
-      aside={card.expired ? <Badge label="Expired" tone="bad" /> : trailing}>
+      icon={
+        <IconSquare
+          icon={card.type === 'bank' ? 'bank' : 'credit-card'}
+          fill={card.expired ? 'slate' : 'brand'}
+          round
+        />
+      }
+      aside={
+        card.expired ? (
+          <Badge label={card.disabled ? 'Disabled' : 'Expired'} tone="bad" />
+        ) : (
+          trailing
+        )
+      }>
       <Copy kind="strong">{methodName(card)}</Copy>
       <Copy kind="small">{describeCard(card)}</Copy>
     </ItemLine>

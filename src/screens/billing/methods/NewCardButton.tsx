@@ -1,16 +1,17 @@
 import {useState} from 'react';
-import {CARD_LIMIT_MESSAGE, MAX_SAVED_CARDS} from '#common/cards';
-import {Button} from '../../../components/basics/Button';
+import {CARD_LIMIT_MESSAGE} from '#common/cards';
+import {ButtonRow} from '../../../components/basics/Button';
 import {Copy} from '../../../components/basics/Copy';
 import {Toggle} from '../../../components/forms/Toggle';
 import {ConfirmSheet} from '../../../components/frame/ConfirmSheet';
 import {useNav} from '../../../navigation/routes';
+import {useRoom} from './api';
 
-export function NewCardButton({savedCount, disabled}: {savedCount: number; disabled: boolean}) {
+export function NewCardButton({disabled}: {savedCount?: number; disabled: boolean}) {
   const navigation = useNav();
   const [asking, setAsking] = useState(false);
   const [wantsSaved, setWantsSaved] = useState(true);
-  const hasRoom = savedCount < MAX_SAVED_CARDS;
+  const {hasRoomForCard: hasRoom, hasRoomForBank, offersBank} = useRoom();
   const save = wantsSaved && hasRoom;
 
   function enterCard() {
@@ -20,12 +21,26 @@ export function NewCardButton({savedCount, disabled}: {savedCount: number; disab
 
   return (
     <>
-      <Button
-        look="outline"
-        icon="plus"
-        label="Use a new card"
-        disabled={disabled}
-        onPress={() => setAsking(true)}
+      <ButtonRow
+        buttons={[
+          {
+            look: 'outline',
+            icon: 'plus',
+            label: offersBank && hasRoomForBank ? 'New card' : 'Use a new card',
+            spokenLabel: 'Use a new card',
+            disabled,
+            onPress: () => setAsking(true),
+          },
+          offersBank &&
+            hasRoomForBank && {
+              look: 'outline',
+              icon: 'plus',
+              label: 'Bank account',
+              spokenLabel: 'Use a bank account',
+              disabled,
+              onPress: () => navigation.navigate('BankAccountEntry', {purpose: 'pay'}),
+            },
+        ]}
       />
       {asking && (
         <ConfirmSheet

@@ -6,7 +6,9 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import {useId} from 'react';
-import {SECOND} from '#common/dates';
+import {type BankAccountRequest, MAX_BANK_ACCOUNTS} from '#common/bank';
+import {MAX_SAVED_CARDS, METHOD_LABELS, type MethodType} from '#common/cards';
+import {HOUR, SECOND} from '#common/dates';
 import {api} from '../../../api/client';
 import {UNSAVED} from '../../../api/queryCache';
 import {announce} from '../../../components/basics/screenReader';
@@ -32,14 +34,50 @@ function useCardChange(change: (id: string) => Promise<unknown>, result: string)
   });
 }
 
-export const useMakeDefault = () =>
+export const useMakeDefault = (type: MethodType) =>
   useCardChange(
     id => api('PUT /v1/payment-methods/:id/default', {params: {id}}),
-    'Default card changed',
+    `Default ${METHOD_LABELS[type].toLowerCase()} changed`,
   );
 
-export const useDeleteCard = () =>
-  useCardChange(id => api('DELETE /v1/payment-methods/:id', {params: {id}}), 'Card deleted');
+export const useDeleteMethod = (type: MethodType) =>
+  useCardChange(
+    id => api('DELETE /v1/payment-methods/:id', {params: {id}}),
+    `${METHOD_LABELS[type]} deleted`,
+  );
+
+export const useAuthorizeAgain = () =>
+  useCardChange(
+    id => api('PUT /v1/bank-accounts/:id/authorization', {params: {id}, body: {consent: true}}),
+    'Bank account authorized',
+  );
+
+export const useBankTerms = () =>
+  useQuery({queryKey: ['bankTerms'], queryFn: () => api('GET /v1/bank-terms'), staleTime: HOUR});
+
+/** What more can be saved. */
+export function useRoom() {
+  const saved = useCards().data ?? [];
+  const countOf = (type: MethodType) => saved.filter(method => method.type === type).length;
+  return {
+    offersBank: useBankTerms().data?.offered ?? false,
+    hasRoomForCard: countOf('card') < MAX_SAVED_CARDS,
+    hasRoomForBank: countOf('bank') < MAX_BANK_ACCOUNTS,
+  };
+}
+
+/** By the time that it resolves, the saved methods include it. */
+export function useSaveBankAccount() {
+  const client = useQueryClient();
+  return async (body: BankAccountRequest) => {
+    const method = await api('POST /v1/bank-accounts', {body}).finally(() =>
+      client.invalidateQueries({...cardsQuery, refetchType: 'none'}),
+    );
+    await client.refetchQueries(cardsQuery);
+    announce('Bank account saved');
+    return method;
+  };
+}
 
 /** Opens one form for as long as the calling screen is mounted. */
 export function useNewCardForm(save: boolean) {

@@ -4,6 +4,7 @@ declare module '../../../navigation/routes' {
   interface Routes {
     PaymentMethods: undefined;
     CardEntry: {purpose: 'save' | 'saveAndPay' | 'payOnce'};
+    BankAccountEntry: {purpose: 'pay'} | undefined;
   }
 }
 
@@ -18,5 +19,10 @@ export const methodScreens: Domain['screens'] = {
     title: 'Add a card',
     path: 'new-card/:purpose',
     load: async () => (await import('./CardEntryScreen')).CardEntryScreen,
+  },
+  BankAccountEntry: {
+    title: 'Add a bank account',
+    path: 'new-bank-account',
+    load: async () => (await import('./BankAccountEntryScreen')).BankAccountEntryScreen,
   },
 };

@@ -1,5 +1,5 @@
 import {formatBalance, formatMoney} from '#common/money';
-import {type Payment, receiptFacts} from '#common/payments';
+import {debitNote, isReturned, type Payment, receiptFacts} from '#common/payments';
 import {useHome} from '../../../api/home';
 import {useSharePdf} from '../../../api/pdfs';
 import {useOnline} from '../../../api/useOnline';
@@ -43,10 +43,18 @@ const OUTCOMES = {
     icon: 'help',
     fill: 'amber',
   },
+  returned: {
+    title: 'Payment reversed',
+    subtitle: 'It no longer counts',
+    icon: 'undo-variant',
+    fill: 'destroy',
+  },
 } as const;
 
 const outcomeOf = (payment: Payment) =>
-  OUTCOMES[isUnconfirmed(payment) ? 'unconfirmed' : payment.status];
+  isReturned(payment)
+    ? OUTCOMES.returned
+    : OUTCOMES[isUnconfirmed(payment) ? 'unconfirmed' : payment.status];
 
 const WAITING =
   'There is no need to pay again. You can leave this screen; we will email you the result.';
@@ -54,7 +62,8 @@ const WAITING =
 function ReceiptCard({payment}: {payment: Payment}) {
   const styles = usePaymentStyles();
   const {title, icon, fill} = outcomeOf(payment);
-  const note = payment.status === 'pending' ? WAITING : payment.failureReason;
+  const note =
+    payment.status === 'pending' ? WAITING : (payment.failureReason ?? debitNote(payment));
   const amount = formatMoney(payment.amountCents);
   useAnnouncement([title, amount, note].filter(Boolean).join('. '));
   return (

@@ -1,6 +1,8 @@
 import type {BankNumbers} from '#common/bank';
 import type {LockedAccount} from '../../../account/records/lock';
 import type {Reader} from '../../../platform/db/database';
+import {found} from '../../../platform/http/problem';
+import {findCard} from '../../methods/wallet';
 import type {BankSettings} from '../settings';
 import type {BankAccountRow, EntryRow} from '../tables';
 import {unsealNumber} from './sealing';
@@ -30,4 +32,9 @@ export async function bankAccountsBehind(
   const own = all.find(row => row.id === entry.bankAccountId);
   const numbers = own && {...own, accountNumber: unsealNumber(bank, own) ?? ''};
   return all.filter(row => numbers && (row === own || hasNumbers(bank, row, numbers)));
+}
+
+export async function requireBankMethod({tx, account}: LockedAccount, id: string) {
+  const method = await findCard(tx, account.id, id);
+  return found(method?.type === 'bank' ? method : null, 'bank account');
 }

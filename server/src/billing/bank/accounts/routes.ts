@@ -1,13 +1,13 @@
 import {appRoute} from '#common/appRoutes';
 import {type LockedAccount, withAccount} from '../../../account/records/lock';
 import type {Subscriber} from '../../../account/records/subscriber';
-import {found, Problem} from '../../../platform/http/problem';
+import {Problem} from '../../../platform/http/problem';
 import {route} from '../../../platform/http/route';
 import type {Services} from '../../../platform/services';
 import {presentCard} from '../../methods/present';
 import type {CardRow} from '../../methods/tables';
-import {findCard} from '../../methods/wallet';
 import type {BankSettings} from '../settings';
+import {requireBankMethod} from './records';
 import {authorizeAgain, saveBankAccount} from './save';
 
 async function authorize(
@@ -45,12 +45,8 @@ export const bankRoutes = [
     summary: 'Authorize again an account whose debit was stopped or disputed',
     access: 'subscriber',
     handle: ({caller, params}, services) =>
-      authorize(services, caller, async locked => {
-        const method = await findCard(locked.tx, caller.account.id, params.id);
-        return authorizeAgain(
-          locked,
-          found(method?.type === 'bank' ? method : null, 'bank account'),
-        );
-      }),
+      authorize(services, caller, async locked =>
+        authorizeAgain(locked, await requireBankMethod(locked, params.id)),
+      ),
   }),
 ];

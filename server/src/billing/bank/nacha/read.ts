@@ -34,6 +34,14 @@ const RECORDS = {
   'the file control record': /^(?!9{55})9\d{54}.{0,39}$/,
 };
 
+// Only these two end in spaces. Trimmed, and with no line end, they are known by what follows.
+const SHORT_HEADER = /^1.{39,92}(?=52\d\d.{46}[A-Z]{3}.{34}\d{7}6)/;
+const SHORT_CONTROL = /(?!9{55})9\d{54}(?=9{94})/;
+const ANY_RECORD = new RegExp(
+  `${SHORT_HEADER.source}|${SHORT_CONTROL.source}|.{1,${RECORD_LENGTH}}`,
+  'g',
+);
+
 /** By the standard's positions, which count from 1 and include both ends. */
 const field = (record: string, from: number, to: number) => record.slice(from - 1, to).trim();
 const dateField = (record: string, from: number) =>
@@ -48,7 +56,7 @@ class Records {
     text: string,
   ) {
     // Mainframes end a file with Ctrl-Z, and may put no line ends between its records.
-    const pieces = text.replaceAll('\x1a', '').match(new RegExp(`.{1,${RECORD_LENGTH}}`, 'g'));
+    const pieces = text.replaceAll('\x1a', '').match(ANY_RECORD);
     this.all = (pieces ?? []).map(piece => piece.trimEnd()).filter(Boolean);
   }
 
@@ -58,7 +66,14 @@ class Records {
 
   take(kind: keyof typeof RECORDS): string {
     const record = this.all[this.at++] ?? this.refuse(`is missing, and should be ${kind}`);
-    return RECORDS[kind].test(record) ? record : this.refuse(`cannot be read as ${kind}`);
+    if (RECORDS[kind].test(record)) {
+      return record;
+    }
+    return this.refuse(
+      record.length < RECORD_LENGTH && !/^[19]/.test(record)
+        ? `or the one before it is not ${RECORD_LENGTH} characters long`
+        : `cannot be read as ${kind}`,
+    );
   }
 
   skipFiller(): void {
