@@ -151,6 +151,15 @@ describe("a promotion's end", () => {
     expect(await toldBy(person, '04-29T12:00')).toHaveLength(1);
   });
 
+  test('is not told to an account that has closed', async () => {
+    const person = await household();
+    await person.statement(promoted(4, '2027-04-30'));
+    await person.update({status: 'closed'});
+    const subjects = (await world.mailTo(person.email)).map(mail => mail.subject);
+    expect(subjects).toContain('Your April statement is ready');
+    expect(subjects.join()).not.toContain('promotion');
+  });
+
   test('follows the newest bill in force, in whatever order they come', async () => {
     const person = await household();
     await person.statement(promoted(4, '2027-12-31', {invoiceNumber: 'APR'}));

@@ -22,6 +22,6 @@ export const useBillStyles = themedStyles(palette => ({
   bar: {height: 10, borderRadius: 5},
   swatch: {width: space.xl},
   billed: {backgroundColor: palette.bars.general},
-  // Hollow, so that colour is not all that tells it from the other.
-  paid: {borderWidth: 2, borderColor: palette.good},
+  // Thinner, so that colour is not all that tells it from the other.
+  paid: {height: 6, backgroundColor: palette.good},
 }));

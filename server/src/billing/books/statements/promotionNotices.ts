@@ -73,7 +73,7 @@ export const promotionNotices = sweepDueRows({
         return;
       }
       const morning = morningAfterNight(now, account.timeZone);
-      if (!morning) {
+      if (!morning && account.status !== 'closed') {
         await tellOfEndings(locked, statement);
       }
       await tx
