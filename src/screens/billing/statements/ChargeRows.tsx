@@ -5,6 +5,7 @@ import {Copy} from '../../../components/basics/Copy';
 import {Column} from '../../../components/basics/Layout';
 import {Tappable} from '../../../components/basics/Tappable';
 import {Row} from '../../../components/cards/Rows';
+import {styles} from '../styles';
 import {QuestionNote} from './questions/QuestionNote';
 import {useBillStyles} from './styles';
 
@@ -14,7 +15,7 @@ export interface Questioning {
 }
 
 function ChargeRow({row, isPart, ...questioning}: Questioning & {row: BillRow; isPart?: boolean}) {
-  const styles = useBillStyles();
+  const billStyles = useBillStyles();
   const {label, note, parts} = row;
   const value = formatMoney(row.amountCents);
   return (
@@ -33,7 +34,7 @@ function ChargeRow({row, isPart, ...questioning}: Questioning & {row: BillRow; i
         <QuestionNote key={question.id} question={question} />
       ))}
       {parts && (
-        <Column gap="none" style={styles.parts}>
+        <Column gap="none" style={billStyles.parts}>
           {parts.map((part, index) => (
             <ChargeRow key={index} row={part} isPart {...questioning} />
           ))}
@@ -45,7 +46,6 @@ function ChargeRow({row, isPart, ...questioning}: Questioning & {row: BillRow; i
 
 /** A group of a bill's lines. Each opens a question about it, and has its questions beneath it. */
 export function ChargeRows({section, ...questioning}: Questioning & {section: BillSection}) {
-  const styles = useBillStyles();
   return (
     <Column gap="none">
       {section.name ? (

@@ -2,7 +2,6 @@ import {themedStyles} from '../../../theme/themedStyles';
 import {radius, space} from '../../../theme/tokens';
 
 export const useBillStyles = themedStyles(palette => ({
-  group: {marginTop: space.sm},
   parts: {
     marginBottom: space.sm,
     paddingLeft: space.md,
