@@ -155,13 +155,13 @@ export const JOBS = [
   },
   {
     title: 'Turn paperless billing on or off',
-    screen: 'Billing',
+    screen: 'Paperless',
     guide: 'paperless',
     wordings: 'paperless, stop paper bills, paper bill',
   },
   {
     title: 'See your year at a glance',
-    screen: 'Billing',
+    screen: 'BillingYear',
     guide: 'year-summary',
     wordings: 'year summary, yearly summary, annual summary, annual statement',
   },
