@@ -1,10 +1,12 @@
 import {formatBalance, formatMoney} from '#common/money';
 import type {Profile} from '#common/profile';
+import {useHome} from '../../api/home';
 import {Copy} from '../../components/basics/Copy';
 import {Callout} from '../../components/cards/Callout';
 
-/** What deleting the login does to AutoPay and the balance. */
+/** What deleting the login does to automatic payments and the balance. */
 export function DeletionEffects({profile: {autopayOn, balanceCents}}: {profile: Profile}) {
+  const scheduled = useHome().data?.scheduledPayments ?? [];
   return (
     <>
       {autopayOn && (
@@ -12,6 +14,13 @@ export function DeletionEffects({profile: {autopayOn, balanceCents}}: {profile: 
           tone="warning"
           title="AutoPay will be turned off"
           message="It stays on until the deletion is carried out. After that, you must pay each bill another way."
+        />
+      )}
+      {scheduled.length > 0 && (
+        <Callout
+          tone="warning"
+          title="Scheduled payments will be cancelled"
+          message="Any whose day comes before the deletion is carried out will still be made."
         />
       )}
       {balanceCents > 0 && (

@@ -106,7 +106,7 @@ export function PayForm({home, saved, entered}: PayFormProps) {
       ) : (
         <Copy>You have no saved cards.</Copy>
       )}
-      <NewCardButton savedCount={saved.length} disabled={!canPay} />
+      <NewCardButton disabled={!canPay} />
       {obstacle && !scheduling && <Callout tone="warning" title={obstacle} announce />}
       <Button
         look="confirm"

@@ -8,7 +8,7 @@ import {Line} from '../../../components/basics/Layout';
 import {Tappable} from '../../../components/basics/Tappable';
 import {usePalette} from '../../../theme/appearance';
 import {LimitedText} from '../../../theme/textSize';
-import {useCalendarStyles} from './styles';
+import {useSchedulingStyles} from './styles';
 
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 const THEME = {calendarBackground: 'transparent'};
@@ -22,7 +22,7 @@ interface MonthHeaderProps {
 
 /** The library's own header and days have unlabelled arrows, and targets under 44 points. */
 function MonthHeader({month, addMonth, disableArrowLeft, disableArrowRight}: MonthHeaderProps) {
-  const styles = useCalendarStyles();
+  const styles = useSchedulingStyles();
   const {link} = usePalette();
   const arrow = (label: string, step: number, disabled: boolean) => (
     <Tappable label={label} disabled={disabled} onPress={() => addMonth(step)} style={styles.arrow}>
@@ -54,7 +54,7 @@ interface DayProps {
 }
 
 function Day({date, marking = {}, onPress}: DayProps) {
-  const styles = useCalendarStyles();
+  const styles = useSchedulingStyles();
   const {selected = false, marked: isDue, disabled = true} = marking;
   return (
     <Tappable
@@ -83,7 +83,7 @@ export interface PaymentCalendarProps {
 }
 
 export function PaymentCalendar({days, dueDates, chosen, onChoose}: PaymentCalendarProps) {
-  const styles = useCalendarStyles();
+  const styles = useSchedulingStyles();
   const [shown, show] = useState(chosen ?? days[0]!);
   const month = shown.slice(0, 7);
   // Each day is marked, since the library's own idea of today is the phone's and not the account's.

@@ -6,8 +6,8 @@ import {Button} from '../../../components/basics/Button';
 import {Copy} from '../../../components/basics/Copy';
 import {Callout} from '../../../components/cards/Callout';
 import {Pills} from '../../../components/forms/Pills';
-import {styles} from '../styles';
 import {DaySheet} from './DaySheet';
+import {useSchedulingStyles} from './styles';
 import {formatWeekday, lateness} from './wording';
 
 const OPTIONS: [isLater: boolean, label: string][] = [
@@ -23,6 +23,7 @@ interface WhenToPayProps {
 }
 
 export function WhenToPay({home, date, onChange}: WhenToPayProps) {
+  const styles = useSchedulingStyles();
   const [choosing, setChoosing] = useState(false);
   const late = date && lateness(date, home);
 
@@ -33,7 +34,7 @@ export function WhenToPay({home, date, onChange}: WhenToPayProps) {
 
   return (
     <>
-      <Copy kind="label" style={styles.group}>
+      <Copy kind="label" style={styles.when}>
         When
       </Copy>
       <Pills

@@ -1,7 +1,8 @@
 import {themedStyles} from '../../../theme/themedStyles';
 import {fills, radius, space} from '../../../theme/tokens';
 
-export const useCalendarStyles = themedStyles(palette => ({
+export const useSchedulingStyles = themedStyles(palette => ({
+  when: {marginTop: space.sm},
   // It reaches into the sheet's margins, so that each day is 44 wide on the narrowest phone.
   frame: {marginHorizontal: space.xs - space.xl},
   calendar: {paddingLeft: 0, paddingRight: 0},
