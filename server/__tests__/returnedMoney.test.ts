@@ -1,0 +1,26 @@
+import {APRIL, autopayTools, MARCH_FIRST, MORNING} from './support/autopay';
+import {paymentTools} from './support/payments';
+import {withStack} from './support/stack';
+
+const {stack, world} = withStack();
+const {enrolled, sweepAt} = autopayTools(stack, world);
+const {refund} = paymentTools(stack, world);
+
+test('a fee counts from the bill that prints it, so an earlier payment goes to refunded money, and AutoPay takes just that bill', async () => {
+  await stack.setTime(MARCH_FIRST);
+  const person = await enrolled();
+  await sweepAt(MORNING);
+  await refund((await person.get('/v1/payments')).items[0], 12000);
+  await sweepAt('2027-03-16T18:00:00Z');
+  await stack.setTime('2027-03-20T18:00:00Z');
+  const fee = {label: 'Technician visit', amountCents: 6000, reference: 'VISIT'};
+  await world.admin.put(`${person.path}/adjustments/VISIT`, {
+    description: fee.label,
+    amountCents: fee.amountCents,
+  });
+  await person.pay(1000, person.methodId);
+  await stack.setTime('2027-04-01T18:00:00Z');
+  await person.bill(0, {...APRIL, lineItems: [{label: 'Internet', amountCents: 8000}, fee]});
+  await sweepAt('2027-04-15T16:00:00Z');
+  expect([await person.taken(), await person.balance()]).toEqual([[12000, 14000], 11000]);
+});
