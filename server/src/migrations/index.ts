@@ -16,6 +16,7 @@ import {nightlyLoads} from './nightlyLoads';
 import {operator} from './operator';
 import {outages} from './outages';
 import {reconciliation} from './reconciliation';
+import {retention} from './retention';
 import {scheduledPayments} from './scheduledPayments';
 import {services} from './services';
 import {signals} from './signals';
@@ -49,4 +50,5 @@ export const migrations: Record<string, Migration> = {
   '022-signals': signals,
   '023-guides': guides,
   '024-follow-ups': followUps,
+  '025-retention': retention,
 };

@@ -1,6 +1,7 @@
 import type {Feature} from '../../platform/feature';
 import {countUnsent} from '../../platform/mail/queue';
 import {sendLane} from '../../platform/mail/sendLane';
+import {pruneRows} from '../../platform/sweeps/prune';
 import {deviceRoutes} from './deviceRoutes';
 import {unreadSection} from './homeSection';
 import {inboxRoutes} from './inboxRoutes';
@@ -9,6 +10,7 @@ import {onMailboxRefusal} from './refusedMail';
 export const notifications: Feature = {
   routes: [...inboxRoutes, ...deviceRoutes],
   sweeps: {
+    oldNotices: pruneRows('notifications', 'createdAt', 400),
     sendEmails: sendLane('bulk', onMailboxRefusal),
     sendUrgentEmails: sendLane('urgent', onMailboxRefusal),
   },

@@ -7,7 +7,7 @@ import type {Services} from '../services';
 /** Timed work. It may run twice, in several processes at once, and long after it was due. */
 export type Sweep = (services: Services, stopping: AbortSignal) => Promise<void>;
 
-type TableWithId = {
+export type TableWithId = {
   [Name in keyof Tables]: Tables[Name] extends {id: string} ? Name : never;
 }[keyof Tables];
 
@@ -30,8 +30,8 @@ export function sweepDueRows<Table extends TableWithId>(rule: DueRows<Table>): S
   const {concurrency = 4, leaseMs = 30 * SECOND} = rule;
   const batchSize = Math.max(concurrency, MIN_BATCH_SIZE);
   // The query builder cannot check names that come from a type parameter.
-  const table = rule.table as 'payments';
-  const dueAt = rule.dueAt as 'checkAt';
+  const table = rule.table as 'emails';
+  const dueAt = rule.dueAt as 'sendAt';
 
   async function lease({db, clock}: Services, rows: Row[]): Promise<Row[]> {
     return db.write(async tx => {

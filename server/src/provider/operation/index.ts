@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {Feature} from '../../platform/feature';
 import {Content, route} from '../../platform/http/route';
+import {pruneRows} from '../../platform/sweeps/prune';
 import {alertsRoute, recentAlerts} from './alerts';
 import {requireReady} from './readiness';
 
@@ -37,5 +38,6 @@ export const operation: Feature = {
     }),
     alertsRoute,
   ],
+  sweeps: {oldAlerts: pruneRows('alerts', 'createdAt', 400)},
   gauges: {recent_alerts: recentAlerts},
 };

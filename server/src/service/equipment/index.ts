@@ -5,6 +5,7 @@ import type {Subscriber} from '../../account/records/subscriber';
 import type {Reader} from '../../platform/db/database';
 import type {Feature} from '../../platform/feature';
 import {route} from '../../platform/http/route';
+import {pruneRows} from '../../platform/sweeps/prune';
 import {serviceTime} from '../../platform/time';
 import {adminRoutes} from './adminRoutes';
 import {askModem} from './checks/askModem';
@@ -104,7 +105,12 @@ export const equipment: Feature = {
     }),
     ...adminRoutes,
   ],
-  sweeps: {overdueRefreshes, modemProbes, rechecks},
+  sweeps: {
+    oldRefreshes: pruneRows('refreshes', 'requestedAt', 400),
+    overdueRefreshes,
+    modemProbes,
+    rechecks,
+  },
   settings: snmpSettings,
   imports: {devices: devicesImport},
 };
