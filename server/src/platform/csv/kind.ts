@@ -121,7 +121,10 @@ export interface ImportKind<Shape extends Columns = Columns> {
   batchGroups?: number;
   write(groups: Group<RowOf<Shape>>[], context: WriteContext): Promise<void>;
   /** Finds what `write` would refuse. Without it, `write` is run and rolled back. */
-  check?(groups: Group<RowOf<Shape>>[], context: ImportContext & {db: Reader}): Promise<void>;
+  check?(
+    groups: Group<RowOf<Shape>>[],
+    context: ImportContext & {db: Reader; isDryRun?: boolean},
+  ): Promise<void>;
 }
 
 export const importKind = <Shape extends Columns>(

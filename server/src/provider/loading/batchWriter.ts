@@ -18,7 +18,7 @@ export const rowsIn = (batch: Batch) =>
 /** Gives what each kind in a batch came to. A batch with any fault is not kept. */
 export function batchWriter(
   {db, clock, features}: Storage,
-  shared: {settings: ImportSettings; isNightlyLoad?: boolean},
+  shared: {settings: ImportSettings; isNightlyLoad?: boolean; isDryRun?: boolean},
 ) {
   let pause: Promise<void> | undefined;
 

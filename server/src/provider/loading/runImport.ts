@@ -21,7 +21,7 @@ export function runImport(
   {settings, dryRun = false, onProgress}: ImportOptions,
 ): Promise<ImportReport> {
   const spool = openSpool<ImportKind>();
-  const writeBatch = batchWriter(storage, {settings});
+  const writeBatch = batchWriter(storage, {settings, isDryRun: dryRun});
 
   async function pass(stage: 'checking' | 'writing', progress: Progress) {
     beginStage(progress, stage);

@@ -1,13 +1,15 @@
 import {z} from 'zod';
 import {referenceField} from '#common/fields';
-import {accountNumber, byAccount} from '../../account/records/byAccount';
+import {accountNumber} from '../../account/records/byAccount';
+import {lockAccounts} from '../../account/records/lock';
+import {groupBy} from '../../platform/collections';
 import * as cells from '../../platform/csv/cells';
 import {required} from '../../platform/csv/columns';
 import {dateAndTime} from '../../platform/csv/dateCells';
 import {importKind} from '../../platform/csv/kind';
 import {parseInput} from '../../platform/http/problem';
 import {withOffset} from '../../platform/time';
-import {appointmentInputSchema, putAppointment} from './putAppointment';
+import {appointmentInputSchema, type Booking, putAppointments, toBooking} from './putAppointment';
 
 const windowEdge = required(
   dateAndTime,
@@ -23,19 +25,38 @@ export const appointmentsImport = importKind({
     reason: required(cells.text, appointmentInputSchema.shape.reason),
     status: required(cells.word, appointmentInputSchema.shape.status),
   },
-  batchRows: 50,
-  write: byAccount(async (locked, rows, {findings}) => {
-    for (const row of findings.distinct(rows, 'reference')) {
-      const [windowStart, windowEnd] = [row.windowStart, row.windowEnd].map(time =>
-        withOffset(time, locked.account.timeZone),
-      );
-      await findings.attempt(row, () =>
-        putAppointment(
-          locked,
-          row.reference,
-          parseInput(appointmentInputSchema, {...row, windowStart, windowEnd}),
-        ),
-      );
+  batchRows: 200,
+  async write(groups, work) {
+    const {findings} = work;
+    const accounts = groupBy(
+      await lockAccounts(
+        work,
+        groups.map(group => group.key),
+      ),
+      locked => locked.account.accountNumber,
+    );
+    const bookings: Booking[] = [];
+    for (const group of groups.filter(({rows}) => findings.requireFew(rows, 'rows'))) {
+      const locked = accounts.get(group.key)?.[0];
+      if (!locked) {
+        findings.unknownAccount(group);
+        continue;
+      }
+      for (const row of findings.distinct(group.rows, 'reference')) {
+        const [windowStart, windowEnd] = [row.windowStart, row.windowEnd].map(time =>
+          withOffset(time, locked.account.timeZone),
+        );
+        await findings.attempt(row, async () =>
+          bookings.push(
+            toBooking(
+              locked,
+              row.reference,
+              parseInput(appointmentInputSchema, {...row, windowStart, windowEnd}),
+            ),
+          ),
+        );
+      }
     }
-  }),
+    await putAppointments(work, bookings);
+  },
 });

@@ -5,9 +5,10 @@ import {withAccountNumber} from '../../account/records/lock';
 import {byAccountNumber} from '../../account/records/params';
 import type {Feature} from '../../platform/feature';
 import {route} from '../../platform/http/route';
+import {pruneRows} from '../../platform/sweeps/prune';
 import {appointmentsImport} from './appointmentsImport';
 import {nextAppointmentSection} from './homeSection';
-import {appointmentInputSchema, putAppointment} from './putAppointment';
+import {appointmentInputSchema, putAppointments, toBooking} from './putAppointment';
 import {presentAppointment, upcomingAppointments} from './read';
 import {appointmentReminders, comingAppointmentNotices} from './reminders';
 
@@ -32,12 +33,13 @@ export const appointments: Feature = {
       body: appointmentInputSchema,
       reply: appointmentSchema,
       handle: ({params, body}, services) =>
-        withAccountNumber(services, params.number, locked =>
-          putAppointment(locked, params.reference, body),
-        ),
+        withAccountNumber(services, params.number, async locked => {
+          const [row] = await putAppointments(locked, [toBooking(locked, params.reference, body)]);
+          return presentAppointment(row!, locked);
+        }),
     }),
   ],
-  sweeps: {appointmentReminders},
+  sweeps: {oldAppointments: pruneRows('appointments', 'windowEnd', 400), appointmentReminders},
   imports: {appointments: appointmentsImport},
   homeSections: {nextAppointment: nextAppointmentSection},
   comingReminders: comingAppointmentNotices,

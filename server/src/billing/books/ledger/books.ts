@@ -48,7 +48,7 @@ export class Books {
   constructor(
     readonly account: AccountRow,
     readonly now: number,
-    readonly stored: StoredBooks,
+    readonly stored: StoredBooks = {ledger: [], statements: [], counted: [], held: []},
   ) {
     this.today = dateAt(now, account.timeZone);
     this.statements = new Map(stored.statements.map(row => [row.id, row]));

@@ -1,11 +1,12 @@
 import {referenceField} from '#common/fields';
 import {findAccountsByNumber, lockAccounts} from '../../../account/records/lock';
+import type {AccountRow} from '../../../account/records/tables';
 import * as cells from '../../../platform/csv/cells';
 import {type Columns, required, type RowOf} from '../../../platform/csv/columns';
 import {type Findings, type ImportKind, importKind} from '../../../platform/csv/kind';
 import type {Group} from '../../../platform/csv/spool';
 import type {Reader, Tx} from '../../../platform/db/database';
-import type {Books} from './books';
+import {Books} from './books';
 import {countOrHold, heldKey, type RecordKind} from './held';
 import {AlreadyCounted} from './providerRecords';
 import {readAllBooks} from './readBooks';
@@ -47,7 +48,8 @@ export class AccountFile {
 
   /** Without an opening balance, a year of old statements would be loaded as a year of debt. */
   hasOpened(row: Lined): boolean {
-    const opened = this.books.ledger.some(entry => !entry.paymentId);
+    const opened =
+      this.books.account.openedOn !== null || this.books.ledger.some(entry => !entry.paymentId);
     if (!opened) {
       const message = `Account ${this.books.account.accountNumber} has no opening balance. Import that first; a new customer's is 0.`;
       this.findings.fault(row, 'accountNumber', message);
@@ -77,6 +79,8 @@ interface BooksImport<Shape extends Columns, Shared> extends Pick<
   /** Reads what the rules need beside the books, once for a batch. */
   prepare?(db: Reader, all: Books[], rows: RowOf<Shape>[]): Promise<Shared>;
   apply(file: AccountFile, rows: Group<RowOf<Shape>>['rows'], shared: Shared): Promise<void>;
+  /** Where no stored record can make a row faulty, the check before a real import reads none. */
+  mayClash?(row: RowOf<Shape>): boolean;
   save?(tx: Tx, all: Books[]): Promise<void>;
 }
 
@@ -85,6 +89,7 @@ export function booksImport<Shape extends Columns, Shared = undefined>({
   prepare,
   apply,
   save,
+  mayClash = () => true,
   ...kind
 }: BooksImport<Shape, Shared>) {
   type Groups = Group<RowOf<Shape>>[];
@@ -111,12 +116,25 @@ export function booksImport<Shape extends Columns, Shared = undefined>({
   return importKind<Shape>({
     ...kind,
     batchGroups: 64,
-    async check(groups, {db, now, findings}) {
+    async check(groups, {db, now, findings, isDryRun}) {
       const accounts = await findAccountsByNumber(
         db,
         groups.map(group => group.key),
       );
-      await applyAll(db, groups, await readAllBooks(db, accounts, now), findings);
+      const clashing = new Set(
+        groups.flatMap(({key, rows}) => (isDryRun || rows.some(mayClash) ? key : [])),
+      );
+      const needsBooks = (account: AccountRow) =>
+        !account.openedOn || clashing.has(account.accountNumber);
+      const blank = accounts
+        .filter(account => !needsBooks(account))
+        .map(account => new Books(account, now));
+      await applyAll(
+        db,
+        groups,
+        [...blank, ...(await readAllBooks(db, accounts.filter(needsBooks), now))],
+        findings,
+      );
     },
     async write(groups, work) {
       const locked = await lockAccounts(

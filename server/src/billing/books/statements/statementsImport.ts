@@ -177,6 +177,7 @@ async function countVoid(file: AccountFile, rows: [Row, ...Row[]]) {
 export const statementsImport = booksImport({
   columns,
   batchRows: 600,
+  mayClash: row => Boolean(row.replaces || row.void),
   async apply(file, rows) {
     if (!file.hasOpened(rows[0])) {
       return;

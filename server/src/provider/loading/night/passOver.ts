@@ -1,12 +1,13 @@
 // One pass over a night's rows. Each account's rows from every file share a transaction, so that
 // a dry run's bills can see its accounts, and a kill never leaves a bill without its payment.
 import {markMoneyMended} from '../../../billing/books/ledger/missingMoney';
-import type {Findings, ImportSettings} from '../../../platform/csv/kind';
+import type {Findings} from '../../../platform/csv/kind';
 import type {Group} from '../../../platform/csv/spool';
 import type {Storage} from '../../../platform/services';
 import {batchWriter, rowsIn} from '../batchWriter';
 import {beginStage} from '../progress';
 import {addToTally, emptyTally} from '../report';
+import type {ImportOptions} from '../runImport';
 import {isMoneyKind} from './leftOut';
 import {type Feed, type Night, rejectRows} from './night';
 import {addFaults} from './report';
@@ -63,9 +64,9 @@ export async function passOver(
   storage: Storage,
   night: Night,
   stage: 'checking' | 'writing',
-  {settings, skipFaulty}: {settings: ImportSettings; skipFaulty?: boolean},
+  {settings, skipFaulty, dryRun}: ImportOptions & {skipFaulty?: boolean},
 ) {
-  const writeBatch = batchWriter(storage, {settings, isNightlyLoad: true});
+  const writeBatch = batchWriter(storage, {settings, isNightlyLoad: true, isDryRun: dryRun});
   beginStage(night.progress, stage);
   night.files.forEach(({report}) => Object.assign(report, emptyTally()));
   let rowsPassed = 0;
