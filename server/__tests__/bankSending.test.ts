@@ -224,4 +224,6 @@ test('the command writes nothing beside a damaged file, or with another key', as
     stderr: expect.stringContaining('cannot read 1 account number'),
   });
   expect(run()).toMatchObject({status: 0, stdout: expect.stringContaining('and 1 prenote')});
+  const elsewhere = cli(['bank', 'send', `${outbox}-other`], stack.environment);
+  expect(elsewhere.stderr).toContain('has none of the earlier files');
 });

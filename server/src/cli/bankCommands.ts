@@ -10,9 +10,14 @@ import {withStorage} from './withStorage';
 
 async function sendCommand(folder: string) {
   const bank = readSettings(bankSettingsSchema, process.env);
-  const {files, recovered, problems, unreadable} = await withStorage(storage =>
+  const {files, recovered, problems, unreadable, wasEmptied} = await withStorage(storage =>
     sendToBank(storage, bank, folder),
   );
+  if (wasEmptied) {
+    console.warn(
+      `${folder} has none of the earlier files. Keep them there: after a restore, only they stop a debit from going twice.`,
+    );
+  }
   if (recovered > 0) {
     console.log(
       `Entries in earlier files that this database had not recorded as sent: ${recovered}.`,

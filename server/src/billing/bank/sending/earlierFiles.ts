@@ -23,7 +23,8 @@ export async function readEarlierFiles(storage: Storage, bank: BankSettings, fol
   const files = await listFiles(folder);
   const recorded = await db.read.selectFrom('bank_files').select('name').execute();
   const known = new Set(recorded.map(file => file.name));
-  const found = {recovered: 0, problems: [] as string[]};
+  const wasEmptied = known.size > 0 && !recorded.some(file => files.has(file.name));
+  const found = {wasEmptied, recovered: 0, problems: [] as string[]};
 
   /** False when it must be read again. */
   async function takeIn(fileName: string, entry: ReadEntry): Promise<boolean> {
