@@ -6,6 +6,7 @@ export const SCREEN_PATHS = {
   Billing: 'billing',
   Statement: 'statements/:statementId',
   Activity: 'activity',
+  Paperless: 'paperless',
   Pay: 'pay',
   Receipt: 'receipts/:paymentId',
   PaymentMethods: 'payment-methods',

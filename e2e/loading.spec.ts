@@ -38,3 +38,54 @@ test('a screen whose code is slow to come says so, and then opens', async ({app,
   release();
   await app.sees('Change password');
 });
+
+/** Comes back to a saved Home while the navigator's code is held up, and returns its release. */
+async function returnWithoutShell({app, world, page}) {
+  await app.signIn(await world.debtor());
+  await app.sees('$120.00');
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('balanceCents'));
+  let release;
+  const held = new Promise(resolve => (release = resolve));
+  await page.route('**/assets/shell-*', route => held.then(() => route.continue()));
+  await page.reload({waitUntil: 'commit'});
+  await expect(app.button('Pay')).toBeEnabled();
+  return release;
+}
+
+test('the saved balance shows before the navigator, which then moves nothing', async ({
+  app,
+  world,
+  page,
+}) => {
+  const release = await returnWithoutShell({app, world, page});
+  const parts = [
+    page.getByRole('heading', {level: 1}),
+    page.getByText('$120.00', {exact: true}),
+    ...['Pay', 'Menu', 'Contact'].map(name => app.button(name)),
+  ];
+  const places = () => Promise.all(parts.map(part => part.boundingBox()));
+  const before = await places();
+  await expect(app.button(/^Billing/)).toHaveCount(0);
+  await page.evaluate(function watch() {
+    window.framesWithoutBalance ??= 0;
+    window.framesWithoutBalance += Number(!/balance due/i.test(document.body.innerText));
+    requestAnimationFrame(watch);
+  });
+
+  release();
+  await expect(app.button(/^Billing/)).toBeVisible();
+  expect(await places()).toEqual(before);
+  expect(await page.evaluate('framesWithoutBalance')).toBe(0);
+});
+
+for (const [button, words] of [
+  ['Pay', 'Pay with'],
+  ['Menu', 'Sign out'],
+]) {
+  test(`a tap on ${button} before the navigator is up is followed`, async ({app, world, page}) => {
+    const release = await returnWithoutShell({app, world, page});
+    await app.tap(button);
+    release();
+    await app.sees(words);
+  });
+}

@@ -1,9 +1,9 @@
 import {AppRegistry, type RootTag} from 'react-native';
 import App from '../App';
-import {name} from '../app.json';
+import app from '../app.json';
 
-AppRegistry.registerComponent(name, () => App);
-AppRegistry.runApplication(name, {
+AppRegistry.registerComponent(app.name, () => App);
+AppRegistry.runApplication(app.name, {
   rootTag: document.getElementById('root') as unknown as RootTag,
   initialProps: {},
 });

@@ -8,6 +8,7 @@ import App from '../../App';
 import {restoreSession} from '../../src/api/session';
 import {screenNames} from '../../src/shell/domains';
 import {loadScreen} from '../../src/shell/LazyScreen';
+import '../../src/shell/Shell';
 import {files} from './native/blobUtil';
 import {entries as keychain} from './native/keychain';
 import {setConnected} from './native/netinfo';
@@ -24,7 +25,7 @@ export function withServer(options: StackOptions = {}) {
     Object.assign(world, createWorld(stack));
     provider.devServerUrl = stack.url;
     // Compiling a screen for the first time can outlast a test's wait for it.
-    await Promise.all(screenNames.map(loadScreen));
+    await Promise.all([import('axios'), ...screenNames.map(loadScreen)]);
   }, 600_000);
   afterEach(async () => {
     await cleanup();

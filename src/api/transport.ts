@@ -1,4 +1,3 @@
-import axios from 'axios';
 import type {AppRoute, ReplyOf, RequestOf} from '#common/appRoutes';
 import {fillPath} from '#common/screenPaths';
 import {ApiError} from '../device/errors';
@@ -21,14 +20,17 @@ export async function send<Name extends AppRoute>(
     body?: object;
   };
   const request = {method: name.split(' ')[0], url: urlOf(name, params), params: query, data: body};
-  const response = await axios
-    .request({
-      baseURL: serverUrl(),
-      timeout: TIMEOUT_MS,
-      validateStatus: null,
-      ...request,
-      headers: accessToken ? {Authorization: `Bearer ${accessToken}`} : {},
-    })
+  // Loaded with the first request, since the saved balance needs none.
+  const response = await import('axios')
+    .then(({default: axios}) =>
+      axios.request({
+        baseURL: serverUrl(),
+        timeout: TIMEOUT_MS,
+        validateStatus: null,
+        ...request,
+        headers: accessToken ? {Authorization: `Bearer ${accessToken}`} : {},
+      }),
+    )
     .catch(() => {
       // The original error holds the request, with its token and body, so it goes no further.
       throw new ApiError(0);

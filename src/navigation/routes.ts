@@ -1,5 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
 import type {StackNavigationProp, StackScreenProps} from '@react-navigation/stack';
+import {createContext, useContext} from 'react';
 
 /**
  * Every screen and its parameters. Each domain adds its own in its `index.ts`.
@@ -11,4 +11,7 @@ export type RouteName = keyof Routes;
 export type RouteTable = {[Name in RouteName]: Routes[Name]};
 export type RouteProps<Name extends RouteName> = StackScreenProps<RouteTable, Name>;
 
-export const useNav = () => useNavigation<StackNavigationProp<RouteTable>>();
+/** The library's own hook would load the navigator before Home could be painted. */
+export const Navigation = createContext<StackNavigationProp<RouteTable> | null>(null);
+
+export const useNav = () => useContext(Navigation)!;

@@ -1,8 +1,10 @@
-import {type ComponentType, useEffect, useReducer, useState} from 'react';
+import {useIsFocused, useNavigationState} from '@react-navigation/native';
+import {type ComponentType, type ReactNode, useEffect, useMemo, useReducer, useState} from 'react';
 import {useAccountBlock} from '../api/home';
+import {ScreenPlace} from '../components/basics/screenPlace';
 import {Screen} from '../components/frame/Screen';
 import {LoadingView} from '../components/states/StateViews';
-import type {RouteName, RouteProps} from '../navigation/routes';
+import {Navigation, type RouteName, type RouteProps} from '../navigation/routes';
 import {BlockedNotice} from '../screens/access/BlockedNotice';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import {screens} from './domains';
@@ -50,13 +52,29 @@ function AwaitingCode({title}: {title: string}) {
   ) : null;
 }
 
+function InStack({navigation, route, children}: RouteProps<RouteName> & {children: ReactNode}) {
+  const isCurrent = useIsFocused();
+  const isFirst = useNavigationState(state => state.routes[0]?.key === route.key);
+  const place = useMemo(
+    () => ({isCurrent, goBack: isFirst ? undefined : navigation.goBack}),
+    [isCurrent, isFirst, navigation],
+  );
+  return (
+    <Navigation value={navigation}>
+      <ScreenPlace value={place}>{children}</ScreenPlace>
+    </Navigation>
+  );
+}
+
 /** Every route's component: its screen, or the blocking notice in its place. */
 export function LazyScreen(props: RouteProps<RouteName>) {
-  const {name} = props.route;
-  const Code = useScreenCode(name);
+  const {title, openWhenBlocked} = screens[props.route.name];
+  const Code = useScreenCode(props.route.name);
   const block = useAccountBlock();
-  if (block && !screens[name].openWhenBlocked) {
-    return <BlockedNotice block={block} />;
-  }
-  return Code ? <Code {...props} /> : <AwaitingCode title={screens[name].title} />;
+  const screen = Code ? <Code {...props} /> : <AwaitingCode title={title} />;
+  return (
+    <InStack {...props}>
+      {block && !openWhenBlocked ? <BlockedNotice block={block} /> : screen}
+    </InStack>
+  );
 }

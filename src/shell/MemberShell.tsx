@@ -7,9 +7,14 @@ import {openLink} from '../navigation/navigationRef';
 import {domains, screenNames, screens} from './domains';
 import {usePrefetching} from './usePrefetching';
 
+interface MemberShellProps {
+  startsWithMenu?: boolean;
+  children: ReactNode;
+}
+
 /** What surrounds every screen of a signed-in subscriber: the menu and background work. */
-export function MemberShell({children}: {children: ReactNode}) {
-  const [menuOpen, setMenuOpen] = useState(false);
+export function MemberShell({startsWithMenu, children}: MemberShellProps) {
+  const [menuOpen, setMenuOpen] = useState(startsWithMenu);
   const openMenu = useCallback(() => setMenuOpen(true), []);
   const blocked = useAccountBlock() !== null;
   usePrefetching();

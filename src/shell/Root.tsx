@@ -1,50 +1,58 @@
-import type {InitialState} from '@react-navigation/native';
-import {useRef} from 'react';
+import {type ComponentType, useEffect, useRef, useState} from 'react';
 import {useSession} from '../api/session';
 import {UserScope} from '../api/UserScope';
-import {MemberShell} from './MemberShell';
-import {linkedPlace, Navigator} from './Navigator';
+import {EarlyHome} from './EarlyHome';
+import type {ShellProps} from './Shell';
 
-const AT_WELCOME = {routes: [{name: 'Welcome'}]};
-const AT_SIGN_IN = {routes: [{name: 'Welcome'}, {name: 'SignIn'}]};
-const AT_HOME = {routes: [{name: 'Home'}]};
+/** The shell draws Home afresh, which would lose a tap that has begun. */
+const TAP_MS = 250;
 
-/** Shows the guest's or the subscriber's screens, and returns them to their place after expiry. */
+let loaded: {Shell: ComponentType<ShellProps>} | undefined;
+
+/** Paints the saved balance first, and then loads the shell. */
+function Launch(props: ShellProps) {
+  const [code, setCode] = useState(loaded);
+  const [isDue, setDue] = useState(props.session.status === 'guest');
+  const [menuAsked, setMenuAsked] = useState(false);
+  const [failure, setFailure] = useState<unknown>();
+  const tap = useRef<Promise<void>>(undefined);
+
+  useEffect(() => {
+    async function load() {
+      loaded = await import('./Shell');
+      await tap.current;
+      setCode(loaded);
+    }
+    if (isDue && !code) {
+      load().catch(setFailure);
+    }
+  }, [isDue, code]);
+
+  if (failure) {
+    throw failure;
+  }
+  if (code) {
+    return <code.Shell {...props} startsWithMenu={menuAsked} />;
+  }
+  return props.session.status === 'member' ? (
+    <EarlyHome
+      onDone={() => setDue(true)}
+      onTouch={() => (tap.current = new Promise(resolve => setTimeout(resolve, TAP_MS)))}
+      onMenu={() => setMenuAsked(true)}
+    />
+  ) : null;
+}
+
 export function Root() {
   const session = useSession();
-  const lastPlace = useRef<{userId: string; state?: InitialState}>(undefined);
-  const awaitedPlace = useRef<InitialState>(undefined);
-
+  const [places] = useState({});
   if (session.status === 'restoring') {
     return null;
   }
-  // Before anyone has been signed in, a browser's address picks the screen.
-  const last = lastPlace.current;
-  if (session.status === 'guest') {
-    awaitedPlace.current ??= linkedPlace();
-    if (last && !session.expired) {
-      last.state = AT_HOME;
-    }
-    return (
-      <UserScope key="guest">
-        <Navigator
-          audience="guest"
-          initialState={session.expired ? AT_SIGN_IN : last && AT_WELCOME}
-        />
-      </UserScope>
-    );
-  }
-  const {userId} = session;
-  const resumed = last?.userId === userId ? last.state : AT_HOME;
+  const userId = session.status === 'member' ? session.userId : undefined;
   return (
-    <UserScope key={userId} userId={userId}>
-      <MemberShell>
-        <Navigator
-          audience="member"
-          initialState={last ? resumed : awaitedPlace.current}
-          onPlaceChange={state => (lastPlace.current = {userId, state})}
-        />
-      </MemberShell>
+    <UserScope key={userId ?? 'guest'} userId={userId}>
+      <Launch session={session} places={places} />
     </UserScope>
   );
 }

@@ -1,10 +1,10 @@
 import type {StyleProp, ViewStyle} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
 import {usePalette} from '../../theme/appearance';
 import {fills, type Palette, welcome} from '../../theme/tokens';
 import {Copy} from './Copy';
 import {Icon, type IconName} from './Icon';
 import {Line} from './Layout';
+import {Spinner} from './Spinner';
 import {useBasicStyles} from './styles';
 import {Tappable} from './Tappable';
 
@@ -67,7 +67,7 @@ export function Button({
         style,
       ]}>
       {busy ? (
-        <ActivityIndicator size={18} color={ink} aria-hidden />
+        <Spinner size={18} color={ink} />
       ) : (
         icon && <Icon name={icon} color={ink} size={20} />
       )}

@@ -1,6 +1,5 @@
 import {Children} from 'react';
-import type {TextProps} from 'react-native';
-import {Text} from 'react-native-paper';
+import {Text, type TextProps} from 'react-native';
 import {usePalette} from '../../theme/appearance';
 import {enlarge, useTextGrowth} from '../../theme/textSize';
 import {DISPLAY_TEXT_LIMIT, type Palette, typeScale} from '../../theme/tokens';
@@ -33,7 +32,7 @@ export function Copy(props: CopyProps) {
   return (
     <Text
       maxFontSizeMultiplier={limit}
-      style={[enlarge(typeScale[kind], growth), styles.withinParent, {color}, alignment, style]}
+      style={[enlarge(typeScale[kind], growth), styles.copy, {color}, alignment, style]}
       {...rest}>
       {Children.map(children, child => (typeof child === 'string' ? keepTogether(child) : child))}
     </Text>

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {themedStyles} from '../../theme/themedStyles';
 import {fills, radius, space, TARGET} from '../../theme/tokens';
 
@@ -8,7 +9,11 @@ export const useBasicStyles = themedStyles(palette => ({
   center: {alignItems: 'center', justifyContent: 'center'},
   grow: {flex: 1},
   shrink: {flexShrink: 1},
-  withinParent: {maxWidth: '100%'},
+  copy: {
+    maxWidth: '100%',
+    textAlign: 'left',
+    fontFamily: Platform.select({web: 'Roboto, "Helvetica Neue", Helvetica, Arial, sans-serif'}),
+  },
   line: {flexDirection: 'row', alignItems: 'center'},
   wrap: {flexWrap: 'wrap', justifyContent: 'space-between'},
   button: {

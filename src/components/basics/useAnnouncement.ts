@@ -1,13 +1,14 @@
-import {NavigationContext} from '@react-navigation/native';
-import {useContext, useEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
+import {useScreenPlace} from './screenPlace';
 import {announce} from './screenReader';
 
 /** Announces a message when it appears or changes, unless its screen lies under another. */
 export function useAnnouncement(message: string | undefined | false): void {
-  const screen = useContext(NavigationContext);
+  const {isCurrent} = useScreenPlace();
+  const say = useEffectEvent((words: string) => isCurrent && announce(words));
   useEffect(() => {
-    if (message && (screen?.isFocused() ?? true)) {
-      announce(message);
+    if (message) {
+      say(message);
     }
-  }, [message, screen]);
+  }, [message]);
 }

@@ -1,7 +1,7 @@
-import {useFocusEffect} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
-import {type ReactNode, useCallback} from 'react';
+import {type ReactNode, useEffect} from 'react';
 import {useOnline} from '../../api/useOnline';
+import {useScreenPlace} from '../basics/screenPlace';
 import {ErrorView, LoadingView, OfflineView} from '../states/StateViews';
 import {Screen, type ScreenProps} from './Screen';
 
@@ -40,12 +40,13 @@ interface DataScreenProps<Data> extends Omit<ScreenProps, 'children' | 'freshnes
 export function DataScreen<Data>({query, what, children, ...screen}: DataScreenProps<Data>) {
   const online = useOnline();
   const client = useQueryClient();
+  const {isCurrent} = useScreenPlace();
   // Screens under the top one stay mounted, so coming back to one is not a new mount.
-  useFocusEffect(
-    useCallback(() => {
+  useEffect(() => {
+    if (isCurrent) {
       client.refetchQueries({type: 'active', stale: true}, {cancelRefetch: false});
-    }, [client]),
-  );
+    }
+  }, [client, isCurrent]);
 
   const {data, error, dataUpdatedAt: updatedAt} = query;
   const reload = () => query.refetch();

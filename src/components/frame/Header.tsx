@@ -1,4 +1,3 @@
-import {useNavigation, useNavigationState, useRoute} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -7,6 +6,7 @@ import {space} from '../../theme/tokens';
 import {IconButton} from '../basics/Button';
 import {Copy} from '../basics/Copy';
 import {Column, Line} from '../basics/Layout';
+import {useScreenPlace} from '../basics/screenPlace';
 import {ScreenTitle} from './ScreenTitle';
 import {useFrameStyles} from './styles';
 
@@ -19,17 +19,11 @@ export interface HeaderProps {
   overlap?: boolean;
 }
 
-/** True unless this screen is the first in the stack. */
-function useHasBack(): boolean {
-  const {key} = useRoute();
-  return useNavigationState(state => state.routes[0]?.key !== key);
-}
-
 export function BackButton() {
-  const navigation = useNavigation();
+  const {goBack} = useScreenPlace();
   const {onFill} = usePalette();
-  return useHasBack() ? (
-    <IconButton label="Back" icon="arrow-left" color={onFill} onPress={navigation.goBack} />
+  return goBack ? (
+    <IconButton label="Back" icon="arrow-left" color={onFill} onPress={goBack} />
   ) : null;
 }
 
@@ -38,7 +32,9 @@ export function Header({title, subtitle, accessory, overlap}: HeaderProps) {
   const paddingTop = useSafeAreaInsets().top + space.xl;
   return (
     <View style={[styles.header, overlap && styles.headerUnderCard, {paddingTop}]}>
-      <Line gap="xs" style={[styles.headerLine, useHasBack() && styles.headerLineWithBack]}>
+      <Line
+        gap="xs"
+        style={[styles.headerLine, useScreenPlace().goBack && styles.headerLineWithBack]}>
         <BackButton />
         <Column grow gap="none">
           <ScreenTitle title={title} />

@@ -1,19 +1,19 @@
-import {useIsFocused} from '@react-navigation/native';
 import {type ComponentRef, useLayoutEffect, useRef} from 'react';
 import {Platform, View} from 'react-native';
 import {Copy} from '../basics/Copy';
+import {useScreenPlace} from '../basics/screenPlace';
 import {useFrameStyles} from './styles';
 
 /** In a browser it takes focus as its screen opens, since the control that had it is now hidden. */
 export function ScreenTitle({title, centered}: {title: string; centered?: boolean}) {
   const holder = useRef<ComponentRef<typeof View>>(null);
-  const isOnTop = useIsFocused();
+  const {isCurrent} = useScreenPlace();
   // Runs before a field further down takes focus for itself, so that the field wins.
   useLayoutEffect(() => {
-    if (isOnTop && Platform.OS === 'web') {
+    if (isCurrent && Platform.OS === 'web') {
       holder.current?.focus();
     }
-  }, [isOnTop]);
+  }, [isCurrent]);
   return (
     <View
       ref={holder}

@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {ActivityIndicator} from 'react-native-paper';
 import {messageOf} from '../../device/errors';
 import type {Fill} from '../../theme/tokens';
 import {type Action, Button} from '../basics/Button';
@@ -7,6 +6,7 @@ import {Copy, Heading} from '../basics/Copy';
 import type {IconName} from '../basics/Icon';
 import {IconSquare} from '../basics/IconSquare';
 import {Column} from '../basics/Layout';
+import {Spinner} from '../basics/Spinner';
 import {useAnnouncement} from '../basics/useAnnouncement';
 import {useStateStyles} from './styles';
 
@@ -34,7 +34,7 @@ export function EmptyView({icon, fill, title, message, action, children}: EmptyV
 export function LoadingView({what}: {what: string}) {
   return (
     <Column style={useStateStyles().state}>
-      <ActivityIndicator size={40} aria-label={`Loading ${what}`} />
+      <Spinner size={40} label={`Loading ${what}`} />
       <Copy centered aria-hidden>
         Loading {what}…
       </Copy>

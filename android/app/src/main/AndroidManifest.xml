@@ -60,6 +60,7 @@
             <data android:path="/billing" />
             <data android:pathPrefix="/statements/" />
             <data android:path="/activity" />
+            <data android:path="/paperless" />
             <data android:path="/pay" />
             <data android:pathPrefix="/receipts/" />
             <data android:path="/payment-methods" />

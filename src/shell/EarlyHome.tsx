@@ -1,0 +1,58 @@
+import {useEffect, useEffectEvent} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useAccountBlock, useHome} from '../api/home';
+import {ScreenPlace} from '../components/basics/screenPlace';
+import {OpenMenu} from '../components/frame/ActionBar';
+import {openedPath} from '../device/openedPath';
+import {awaitLink} from '../navigation/awaitedLink';
+import {Navigation, type RouteProps} from '../navigation/routes';
+import {HomeScreen} from '../screens/home/HomeScreen';
+
+const PLACE = {isCurrent: false};
+const ROUTE = {key: 'Home', name: 'Home'} as const;
+
+/** Home only ever leads onward, and a tap is kept until the navigator can follow it. */
+const navigation = {
+  navigate: (screen: string, params?: Record<string, string>) => awaitLink({screen, params}),
+} as RouteProps<'Home'>['navigation'];
+
+interface EarlyHomeProps {
+  /** The balance has been painted, or there is none to paint. */
+  onDone(): void;
+  onTouch(): void;
+  onMenu(): void;
+}
+
+/** The saved Home, until the navigator draws it again with the other domains' tiles below. */
+export function EarlyHome({onDone, onTouch, onMenu}: EarlyHomeProps) {
+  const isSaved = useHome().data !== undefined;
+  const isShown = !useAccountBlock() && isSaved && (openedPath ?? '/') === '/';
+
+  const finish = useEffectEvent(onDone);
+  useEffect(() => {
+    if (isShown) {
+      requestAnimationFrame(() => setTimeout(() => finish()));
+    } else {
+      finish();
+    }
+  }, [isShown]);
+
+  function noteTouch() {
+    onTouch();
+    return false;
+  }
+
+  return isShown ? (
+    <View style={styles.fill} onStartShouldSetResponderCapture={noteTouch}>
+      <OpenMenu value={onMenu}>
+        <Navigation value={navigation}>
+          <ScreenPlace value={PLACE}>
+            <HomeScreen navigation={navigation} route={ROUTE} />
+          </ScreenPlace>
+        </Navigation>
+      </OpenMenu>
+    </View>
+  ) : null;
+}
+
+const styles = StyleSheet.create({fill: {flex: 1}});
