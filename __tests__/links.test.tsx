@@ -4,6 +4,8 @@ import {fillPath, SCREEN_PATHS} from '#common/screenPaths';
 import provider from '../provider.json';
 import {navigationRef} from '../src/navigation/navigationRef';
 import {screens} from '../src/shell/domains';
+import {sender} from '../testing/http';
+import {SECRETS} from '../testing/secrets';
 import {linkListeners} from './support/native/linking';
 import {network} from './support/network';
 import {phone, withServer} from './support/phone';
@@ -63,7 +65,10 @@ test('each link opens its screen in a running app, fills nothing in and changes 
       await follow('/');
     }
   }
-  expect(network.seen.filter(request => !request.startsWith('GET '))).toEqual([]);
+  // Chat readies an empty conversation, which no agent sees until something is written.
+  expect(network.seen.filter(request => !request.startsWith('GET '))).toEqual(['POST /v1/chats']);
+  const queue = await sender(stack.url, SECRETS.AGENT_TOKEN)('GET', '/agent/v1/chats');
+  expect(queue.body.items).toEqual([]);
 }, 180_000);
 
 test('a link that no mail has, or to another site, opens nothing', async () => {
