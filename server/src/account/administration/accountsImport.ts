@@ -4,7 +4,7 @@ import {type Findings, importKind} from '../../platform/csv/kind';
 import type {Group} from '../../platform/csv/spool';
 import type {Reader} from '../../platform/db/database';
 import {invalidField} from '../../platform/http/problem';
-import {accountNumber} from '../records/byAccount';
+import {accountNumber, phoneLast4Cell, zipCell} from '../records/accountCells';
 import {findAccountsByNumber, lockAccounts} from '../records/lock';
 import type {AccountRow} from '../records/tables';
 import {type AccountChange, accountFacts, accountInputSchema, saveAccounts} from './putAccount';
@@ -23,9 +23,9 @@ const columns = {
   line1: required(cells.text, address.line1),
   city: required(cells.text, address.city),
   state: required(cells.text, address.state),
-  zip: required(cells.zip, address.zip),
+  zip: required(zipCell, address.zip),
   services: required(cells.words, rules.services),
-  phone: required(cells.phoneLast4, rules.phoneLast4),
+  phone: required(phoneLast4Cell, rules.phoneLast4),
   contactEmail: optional(cells.text, rules.contactEmail),
   timeZone: optional(cells.text, rules.timeZone),
   autopayElsewhere: optional(cells.flag, rules.autopayElsewhere),

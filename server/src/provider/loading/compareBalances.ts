@@ -1,6 +1,6 @@
 import {centsField, dateField} from '#common/fields';
 import {formatMoney} from '#common/money';
-import {accountNumber} from '../../account/records/byAccount';
+import {accountNumber} from '../../account/records/accountCells';
 import {everyAccount} from '../../account/records/everyAccount';
 import * as cells from '../../platform/csv/cells';
 import {optional, required, type RowOf} from '../../platform/csv/columns';

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {referenceField} from '#common/fields';
-import {accountNumber} from '../../account/records/byAccount';
+import {accountNumber} from '../../account/records/accountCells';
 import {lockAccounts} from '../../account/records/lock';
 import {groupBy} from '../../platform/collections';
 import * as cells from '../../platform/csv/cells';

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {accountNumber} from '../../account/records/byAccount';
+import {accountNumber} from '../../account/records/accountCells';
 import {findAccountsByNumber, lockAccounts} from '../../account/records/lock';
 import type {AccountRow} from '../../account/records/tables';
 import * as cells from '../../platform/csv/cells';

@@ -1,5 +1,5 @@
 import {dateField} from '#common/fields';
-import {accountNumber} from '../../account/records/byAccount';
+import {accountNumber} from '../../account/records/accountCells';
 import {lockAccounts} from '../../account/records/lock';
 import {compareText} from '../../platform/collections';
 import * as cells from '../../platform/csv/cells';

@@ -1,5 +1,5 @@
 import type {CalendarDate} from '#common/dates';
-import {accountNumber} from '../../account/records/byAccount';
+import {accountNumber} from '../../account/records/accountCells';
 import * as cells from '../../platform/csv/cells';
 import {optional, required, type RowOf} from '../../platform/csv/columns';
 import {date} from '../../platform/csv/dateCells';

@@ -1,5 +1,5 @@
 import {dateField} from '#common/fields';
-import {accountNumber} from '../../../account/records/byAccount';
+import {accountNumber} from '../../../account/records/accountCells';
 import * as cells from '../../../platform/csv/cells';
 import {optional, required} from '../../../platform/csv/columns';
 import {date} from '../../../platform/csv/dateCells';

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {centsField, dateField} from '#common/fields';
 import {formatMoney, sumCents} from '#common/money';
 import {type LineItem, lineItemSchema} from '#common/statements';
-import {accountNumber} from '../../../account/records/byAccount';
+import {accountNumber} from '../../../account/records/accountCells';
 import {compareText, groupBy} from '../../../platform/collections';
 import * as cells from '../../../platform/csv/cells';
 import {optional, type RowOf} from '../../../platform/csv/columns';

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {dateField, line} from '#common/fields';
-import {accountNumber} from '../../../account/records/byAccount';
+import {accountNumber} from '../../../account/records/accountCells';
 import {compareText, groupBy} from '../../../platform/collections';
 import * as cells from '../../../platform/csv/cells';
 import {optional, required} from '../../../platform/csv/columns';

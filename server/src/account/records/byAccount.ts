@@ -1,5 +1,0 @@
-import {accountNumberField} from '#common/fields';
-import * as cells from '../../platform/csv/cells';
-import {required} from '../../platform/csv/columns';
-
-export const accountNumber = required(cells.accountNumber, accountNumberField);
