@@ -15,10 +15,10 @@ export class Debts {
   private untouchedFrom = 0;
 
   /** With `isOldestFirst`, what was paid on later debts is freed to cover this one first. */
-  owe(due: Due, {isOldestFirst = false} = {}): void {
-    const order = due.dueDate + (due.periodStart ?? due.dueDate);
+  owe({cents, dueDate, statementId, periodStart}: Due, {isOldestFirst = false} = {}): void {
+    const order = dueDate + (periodStart ?? dueDate);
     const at = this.debts.findLastIndex(other => other.order <= order) + 1;
-    this.debts.splice(at, 0, {...due, paidCents: 0, order});
+    this.debts.splice(at, 0, {cents, dueDate, statementId, periodStart, paidCents: 0, order});
     this.paidUpTo = Math.min(this.paidUpTo, at);
     this.untouchedFrom += Number(at < this.untouchedFrom);
     if (isOldestFirst) {
