@@ -17,15 +17,13 @@ export async function underWayCents(db: Reader, account: AccountRow): Promise<nu
   return pending?.origin === 'autopay' ? pending.amountCents : 0;
 }
 
-export const readCollectible = async (
-  db: Reader,
-  account: AccountRow,
-  books: Books,
-): Promise<Collectible> => ({
-  dues: statementDues(account),
-  leftOutCents:
-    books.returnedCents() + unconfirmedCents(account) + (await underWayCents(db, account)),
+export const collectibleOf = (books: Books, chargingCents: number): Collectible => ({
+  dues: statementDues(books.account),
+  leftOutCents: books.returnedCents() + unconfirmedCents(books.account) + chargingCents,
 });
+
+export const readCollectible = async (db: Reader, account: AccountRow, books: Books) =>
+  collectibleOf(books, await underWayCents(db, account));
 
 /** What turning AutoPay on today would start with. */
 export function firstCharge(

@@ -1,145 +1,109 @@
-import {isDeepStrictEqual} from 'node:util';
 import {type CalendarDate, MINUTE} from '#common/dates';
-import type {Due} from '../../../account/records/dues';
+import {notifyAll} from '../../../account/notifications/notify';
 import {type LockedAccount, withAccount} from '../../../account/records/lock';
-import type {WorkWithEvents} from '../../../platform/services';
+import {differs, groupBy} from '../../../platform/collections';
+import {insertRows, updateRows} from '../../../platform/db/bulkWrites';
+import type {Tx} from '../../../platform/db/database';
+import type {Work} from '../../../platform/services';
 import {sweepDueRows} from '../../../platform/sweeps/sweep';
+import {dateAt} from '../../../platform/time';
 import type {Books} from '../../books/ledger/books';
 import {readBooks} from '../../books/ledger/readBooks';
 import {reviewAfterLoad} from '../../books/ledger/review';
-import type {LedgerRow} from '../../books/ledger/tables';
-import {announceRun} from './announce';
-import {readCollectible} from './collectible';
-import {
-  billName,
-  billsOf,
-  type Collectible,
-  formerNames,
-  priceRuns,
-  scheduleBills,
-} from './schedule';
+import {reviseRuns} from './revise';
 import type {RunRow} from './tables';
-import {findTerms, reasonToSkip, type Terms} from './terms';
+import {readTerms} from './terms';
 
-async function lastChargeCents({tx, account}: LockedAccount) {
-  const last = await tx
-    .selectFrom('payments')
-    .select('amountCents')
-    .where('accountId', '=', account.id)
-    .where('origin', '=', 'autopay')
-    .where('status', '=', 'completed')
-    .orderBy('createdAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return last?.amountCents;
-}
-
-const reopensBill = (entry: LedgerRow) => entry.reason === 'misapplied' && entry.amountCents > 0;
-
-/** A bill that is past due waits for the next announcement, unless it has only just come or reopened. */
-function billsToAnnounce(
-  runs: RunRow[],
-  collectible: Collectible,
-  news: LedgerRow[],
-  terms: Terms,
-  {account, today}: LockedAccount,
-): Due[] {
-  const isReopened = news.some(reopensBill);
-  const priced = priceRuns(runs, collectible);
-  return collectible.dues.filter(due => {
-    const own = priced.find(({run}) => billsOf(run).includes(billName(due)));
-    return own
-      ? (isReopened && own.owedCents > own.run.announcedCents) ||
-          (own.run.reconsiderAt && !reasonToSkip(own.run, terms, account))
-      : isReopened ||
-          due.dueDate > today ||
-          news.some(entry => entry.statementId === due.statementId) ||
-          runs.some(run => formerNames(run, due, collectible.dues).length > 0);
-  });
-}
-
-async function saveRuns({tx}: LockedAccount, before: RunRow[], after: RunRow[]): Promise<void> {
-  for (const {id} of before.filter(old => !after.some(run => run.id === old.id))) {
-    await tx.deleteFrom('autopay_runs').where('id', '=', id).execute();
+async function saveRuns(tx: Tx, before: RunRow[], after: RunRow[]): Promise<void> {
+  const stored = new Map(before.map(run => [run.id, run]));
+  const kept = new Set(after.map(run => run.id));
+  const dropped = [...stored.keys()].filter(id => !kept.has(id));
+  if (dropped.length > 0) {
+    await tx.deleteFrom('autopay_runs').where('id', 'in', dropped).execute();
   }
-  for (const {runAt, ...run} of after) {
-    const old = before.find(each => each.id === run.id);
-    if (!old) {
-      await tx
-        .insertInto('autopay_runs')
-        .values({...run, runAt})
-        .execute();
-    } else if (!isDeepStrictEqual({...old}, {...run, runAt})) {
-      await tx.updateTable('autopay_runs').set(run).where('id', '=', run.id).execute();
-    }
-  }
+  // A stored run's `runAt` may be a sweep's lease, so it is left alone.
+  const changed = after.flatMap(({runAt: _, ...run}) =>
+    stored.has(run.id) && differs(stored.get(run.id), run) ? run : [],
+  );
+  await updateRows(tx, 'autopay_runs', changed);
+  await insertRows(
+    tx,
+    'autopay_runs',
+    after.filter(run => !stored.has(run.id)),
+  );
 }
 
-/**
- * Keeps the coming charges in step with the ledger, in the transaction that changed it. An amount
- * and its day are set only together with their notice, and no charge passes what was announced.
- * `seenDate` is the due date that the form showed, when the subscriber is agreeing to terms.
- */
+/** Keeps the coming charges in step with these books, in the transaction that changed them. */
 export async function planAutopay(
-  locked: LockedAccount,
-  books: Books,
+  work: Work,
+  all: Books[],
   seenDate?: CalendarDate,
 ): Promise<void> {
-  const {tx, account, today} = locked;
-  const terms = await findTerms(tx, account);
-  if (!terms) {
+  const {tx, now} = work;
+  const enrolled = new Map(
+    all.flatMap(books => (books.account.autopayId ? [[books.account.id, books]] : [])),
+  );
+  if (enrolled.size === 0) {
     return;
   }
-  const stored = await tx
-    .selectFrom('autopay_runs')
-    .selectAll()
-    .where('accountId', '=', account.id)
-    .where(eb => eb('runAt', 'is not', null).or('dueDate', '>', today))
-    .execute();
-  const before: RunRow[] = stored.filter(run => run.runAt !== null && !run.paymentId);
-  const spentDays = stored.flatMap(run => (before.includes(run) ? [] : run.dueDate));
-  const collectible = await readCollectible(tx, account, books);
-  const news = books.ledger.filter(
-    entry =>
-      entry.position > terms.plannedThrough && (entry.kind === 'statement' || reopensBill(entry)),
-  );
-  const bills = billsToAnnounce(before, collectible, news, terms, locked);
-  const lastCents = bills.length > 0 && (await lastChargeCents(locked));
-
-  let runs = before;
-  const announced = new Set<string>();
-  for (const date of new Set(bills.map(due => due.dueDate))) {
-    const {others, run} = scheduleBills(
-      runs,
-      bills.filter(due => due.dueDate === date),
-      {
-        ...collectible,
-        account,
-        today,
-        needsNoNotice: (dueDate, amountCents) => dueDate === seenDate || amountCents === lastCents,
-      },
-    );
-    if (run.announcedCents > 0 && !spentDays.includes(run.dueDate)) {
-      runs = [...others, run];
-      announced.add(run.id);
-    }
-  }
-  runs = priceRuns(runs, collectible).map(({run}) =>
-    announced.has(run.id)
-      ? {...run, reconsiderAt: reasonToSkip(run, terms, account) ? locked.now : null}
-      : run,
-  );
-  await saveRuns(locked, before, runs);
-  for (const run of runs.filter(each => announced.has(each.id) && each.amountCents > 0)) {
-    await announceRun(locked, run, terms);
-  }
-  if (news.length > 0) {
+  const ids = [...enrolled.keys()];
+  const runs = groupBy(
     await tx
-      .updateTable('autopay_authorizations')
-      .set({plannedThrough: news.at(-1)!.position})
-      .where('id', '=', account.autopayId)
-      .execute();
-  }
+      .selectFrom('autopay_runs')
+      .selectAll()
+      .where('accountId', 'in', ids)
+      .where(eb => eb('runAt', 'is not', null).or('dueDate', '>=', dateAt(now, 'UTC')))
+      .execute(),
+    run => run.accountId,
+  );
+  const charges = groupBy(
+    await tx
+      .selectFrom('payments')
+      .select(['accountId', 'amountCents', 'status'])
+      .where('accountId', 'in', ids)
+      .where('origin', '=', 'autopay')
+      .orderBy('createdAt', 'desc')
+      .execute(),
+    charge => charge.accountId,
+  );
+  const plans = (
+    await readTerms(
+      tx,
+      [...enrolled.values()].map(books => books.account),
+    )
+  ).map(terms => {
+    const books = enrolled.get(terms.accountId)!;
+    const latest = (status: string) =>
+      charges.get(terms.accountId)?.find(charge => charge.status === status)?.amountCents;
+    const stored =
+      runs.get(terms.accountId)?.filter(run => run.runAt !== null || run.dueDate > books.today) ??
+      [];
+    return {
+      id: terms.id,
+      ...reviseRuns({
+        books,
+        terms,
+        stored,
+        seenDate,
+        chargingCents: latest('pending') ?? 0,
+        lastCents: latest('completed'),
+      }),
+    };
+  });
+  await saveRuns(
+    tx,
+    plans.flatMap(plan => plan.before),
+    plans.flatMap(plan => plan.runs),
+  );
+  await notifyAll(
+    work,
+    plans.flatMap(plan => plan.notices),
+  );
+  await updateRows(
+    tx,
+    'autopay_authorizations',
+    plans.flatMap(({id, plannedThrough}) => (plannedThrough ? {id, plannedThrough} : [])),
+  );
 }
 
 /** A renewed card or a reopened account changes no books, so these are looked at by the clock. */
@@ -151,15 +115,13 @@ export const ruledOutCharges = sweepDueRows({
 });
 
 export async function replanAutopay(locked: LockedAccount): Promise<void> {
-  await planAutopay(locked, await readBooks(locked.tx, locked));
+  await planAutopay(locked, [await readBooks(locked.tx, locked)]);
 }
 
-export async function planForChangedBooks(work: WorkWithEvents, all: Books[]): Promise<void> {
-  const enrolled = all.filter(books => books.account.autopayId);
-  if (work.isNightlyLoad) {
-    return reviewAfterLoad(work, enrolled);
-  }
-  for (const books of enrolled) {
-    await planAutopay({...work, account: books.account, today: books.today}, books);
-  }
-}
+export const planForChangedBooks = (work: Work, all: Books[]) =>
+  work.isNightlyLoad
+    ? reviewAfterLoad(
+        work,
+        all.filter(books => books.account.autopayId),
+      )
+    : planAutopay(work, all);

@@ -8,17 +8,22 @@ import {underWayCents} from './collectible';
 import {billsOf, dueDateOf} from './schedule';
 import type {RunRow} from './tables';
 
-/** The authorization in force, with its card as it now stands. */
-export const findTerms = async (db: Reader, {autopayId}: AccountRow) =>
-  autopayId
-    ? db
-        .selectFrom('autopay_authorizations as given')
-        .innerJoin('payment_methods', 'payment_methods.id', 'given.methodId')
-        .select(['given.id', 'given.accountId'])
-        .select(['methodId', 'maxCents', 'brand', 'last4', 'expMonth', 'expYear', 'plannedThrough'])
-        .where('given.id', '=', autopayId)
-        .executeTakeFirst()
-    : undefined;
+/** The authorizations in force, each with its payment method as that now stands. */
+export const readTerms = (db: Reader, accounts: AccountRow[]) =>
+  db
+    .selectFrom('autopay_authorizations as given')
+    .innerJoin('payment_methods', 'payment_methods.id', 'given.methodId')
+    .select(['given.id', 'given.accountId'])
+    .select(['methodId', 'maxCents', 'brand', 'last4', 'expMonth', 'expYear', 'plannedThrough'])
+    .where(
+      'given.id',
+      'in',
+      accounts.map(account => account.autopayId ?? ''),
+    )
+    .execute();
+
+export const findTerms = async (db: Reader, account: AccountRow) =>
+  account.autopayId ? (await readTerms(db, [account]))[0] : undefined;
 
 export type Terms = Required<AutopayTerms> & {methodId: string};
 export type PlannedCharge = Pick<RunRow, 'dueDate' | 'amountCents' | 'waitingFor'>;

@@ -53,7 +53,7 @@ export async function turnOnAutopay(locked: LockedAccount, request: AutopayReque
     })
     .execute();
   await replaceAuthorization(locked, id);
-  await planAutopay(locked, books, first?.date);
+  await planAutopay(locked, [books], first?.date);
   const autopay = await readAutopay(tx, locked);
   await notify(locked, {
     key: `autopay-on:${id}`,
