@@ -20,6 +20,9 @@ test('a balance above the billing system’s is being checked, and Pay leaves th
   await app.menu('Billing');
   await app.sees('This statement');
   await app.sees('Your balance is being checked');
+  await app.sees(/^\$80\.00 due /);
+  await app.sees('$120.00 being checked');
+  await expect(app.text('overdue since')).toBeHidden();
   await inspect(app);
   await app.tap('Pay');
   await app.sees('$120.00 of your balance is being checked');

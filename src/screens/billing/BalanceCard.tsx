@@ -8,6 +8,7 @@ import {Card} from '../../components/cards/Card';
 import {useNav} from '../../navigation/routes';
 import {AutopayCallout} from './autopay/AutopayCallout';
 import {adviceOn} from './autopay/wording';
+import {beingCheckedCents, owedParts} from './owed';
 import {FailedPayment} from './payments/FailedPayment';
 import {PaymentUnderWay} from './payments/PaymentUnderWay';
 import {useCanPay} from './payments/useCanPay';
@@ -17,15 +18,10 @@ import {ScheduledCallout} from './scheduled/ScheduledCallout';
 import {styles} from './styles';
 import {countDownTo, describeDue} from './wording';
 
-function DueLines({
-  home: {
-    account,
-    billing: {due},
-    today,
-  },
-}: {
-  home: Home;
-}) {
+const isInParts = (home: Home) => home.billing.due.length > 1 || beingCheckedCents(home) > 0;
+
+function DueLines({home}: {home: Home}) {
+  const {account, today} = home;
   if (account.balanceCents <= 0) {
     return (
       <Copy kind="small">
@@ -33,11 +29,11 @@ function DueLines({
       </Copy>
     );
   }
-  return due.map(part => {
+  return owedParts(home).map(part => {
     const isLate = part.date < today;
     return (
       <Copy key={part.date} kind="small" ink={isLate ? 'bad' : 'muted'}>
-        {isLate || due.length > 1
+        {isLate || isInParts(home)
           ? describeDue(part, today)
           : `Due ${countDownTo(part.date, today)}`}
       </Copy>
@@ -68,15 +64,17 @@ export function BalanceCard({home}: {home: Home}) {
     home.autopay?.state === 'on'
       ? adviceOn(home).mustPay
       : firstShortfall(home) && !isUnconfirmed(home.failedPayment);
-  const isInParts = home.billing.due.length > 1;
+  const uncheckedCents = beingCheckedCents(home);
   return (
     <>
       <Card>
         <Line wrap>
           <Column gap="none" accessible style={styles.balance}>
-            <Copy kind="label">{balanceCents > 0 ? 'Balance due' : 'Balance'}</Copy>
+            <Copy kind="label">
+              {balanceCents > 0 && uncheckedCents === 0 ? 'Balance due' : 'Balance'}
+            </Copy>
             <Copy kind="hero">{formatBalance(balanceCents)}</Copy>
-            {!isInParts && <DueLines home={home} />}
+            {!isInParts(home) && <DueLines home={home} />}
           </Column>
           <Button
             look={mustPay ? 'confirm' : 'outline'}
@@ -86,9 +84,12 @@ export function BalanceCard({home}: {home: Home}) {
             style={styles.payButton}
           />
         </Line>
-        {isInParts && (
+        {isInParts(home) && (
           <Column gap="xs" accessible>
             <DueLines home={home} />
+            {uncheckedCents > 0 && (
+              <Copy kind="small">{formatMoney(uncheckedCents)} being checked</Copy>
+            )}
           </Column>
         )}
       </Card>

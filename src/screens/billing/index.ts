@@ -1,7 +1,7 @@
 import type {Domain} from '../../navigation/domain';
 import {activityQuery, statementsQuery} from './api';
 import {BillingTile} from './BillingTile';
-import {cardsQuery} from './methods/api';
+import {methodsQuery} from './methods/api';
 import {methodScreens} from './methods/screens';
 import {recentPaymentsQuery} from './payments/api';
 import {PaymentWatcher} from './payments/PaymentWatcher';
@@ -49,12 +49,12 @@ export const billing: Domain = {
   HomeTile: BillingTile,
   Background: PaymentWatcher,
   prefetchFirst: client =>
-    Promise.all([client.prefetchQuery(statementsQuery), client.prefetchQuery(cardsQuery)]),
+    Promise.all([client.prefetchQuery(statementsQuery), client.prefetchQuery(methodsQuery)]),
   prefetch: client =>
     Promise.all([
       client.prefetchQuery(statementsQuery),
       client.prefetchInfiniteQuery(activityQuery),
-      client.prefetchQuery(cardsQuery),
+      client.prefetchQuery(methodsQuery),
       client.prefetchQuery(recentPaymentsQuery),
     ]),
 };

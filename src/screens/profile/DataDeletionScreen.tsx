@@ -20,7 +20,7 @@ export function DataDeletionScreen() {
       {profile => (
         <>
           <Card title="What is deleted">
-            <Copy>Your login, saved cards, chats and preferences.</Copy>
+            <Copy>Your login, saved cards and bank accounts, chats and preferences.</Copy>
             <Copy>
               Billing records that the law requires stay with us. This does not cancel your service
               or what you owe.

@@ -13,7 +13,7 @@ import {Card} from '../../../components/cards/Card';
 import {Field} from '../../../components/forms/Field';
 import {Toggle} from '../../../components/forms/Toggle';
 import {useServerForm} from '../../../components/forms/useServerForm';
-import {CardChoices} from '../methods/CardChoices';
+import {MethodChoices} from '../methods/MethodChoices';
 import {useSetAutopay} from './api';
 import {NextCharge} from './NextCharge';
 
@@ -26,34 +26,36 @@ const formSchema = z.object({limit: limitField});
 interface AutopayFormProps {
   autopay: Autopay;
   /** At least one has not expired. */
-  cards: PaymentMethod[];
+  methods: PaymentMethod[];
   onDone(): void;
 }
 
-export function AutopayForm({autopay, cards, onDone}: AutopayFormProps) {
+export function AutopayForm({autopay, methods, onDone}: AutopayFormProps) {
   const online = useOnline();
   const setAutopay = useSetAutopay();
   const [chosenId, choose] = useState(autopay.methodId);
-  const usable = cards.filter(each => !each.expired);
-  const card = usable.find(each => each.id === chosenId) ?? usable[0]!;
+  const usable = methods.filter(each => !each.expired);
+  const method = usable.find(each => each.id === chosenId) ?? usable[0]!;
   const isOn = autopay.state === 'on';
   const seenAmountCents = isOn ? undefined : (autopay.firstCharge?.amountCents ?? 0);
   const form = useServerForm(
     formSchema,
     {limit: autopay.maxCents ? formatMoney(autopay.maxCents) : ''},
     ({limit}) =>
-      setAutopay({methodId: card.id, maxCents: limit, seenAmountCents, consent: true}).then(onDone),
+      setAutopay({methodId: method.id, maxCents: limit, seenAmountCents, consent: true}).then(
+        onDone,
+      ),
   );
   const limit = limitField.safeParse(useWatch({control: form.control, name: 'limit'})).data;
-  const wording = authorizationWording(card, limit);
-  // Agreement is to this very offer, so another card, limit or first charge asks for it again.
+  const wording = authorizationWording(method, limit);
+  // Agreement is to this very offer, so another method, limit or first charge asks for it again.
   const offer = `${wording} ${seenAmountCents}`;
   const [agreedTo, setAgreedTo] = useState('');
 
   return (
     <>
       <Heading>Pay with</Heading>
-      <CardChoices cards={cards} chosenId={card.id} onChoose={choose} />
+      <MethodChoices methods={methods} chosenId={method.id} onChoose={choose} />
       <Card>
         <Field
           control={form.control}
@@ -64,7 +66,7 @@ export function AutopayForm({autopay, cards, onDone}: AutopayFormProps) {
           inputMode="decimal"
         />
       </Card>
-      <NextCharge autopay={autopay} terms={{...card, maxCents: limit}} />
+      <NextCharge autopay={autopay} terms={{...method, maxCents: limit}} />
       <Card title="Your authorization">
         <Copy>{wording}</Copy>
         <Toggle

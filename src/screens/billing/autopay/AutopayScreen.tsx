@@ -8,8 +8,8 @@ import {both, DataScreen} from '../../../components/frame/DataScreen';
 import {useScrollToTopOn} from '../../../components/frame/FormScroll';
 import {EmptyView} from '../../../components/states/StateViews';
 import {useNav} from '../../../navigation/routes';
-import {AddCardButton} from '../methods/AddCardButton';
-import {useCards} from '../methods/api';
+import {AddMethodButtons} from '../methods/AddMethodButtons';
+import {useMethods} from '../methods/api';
 import {useAutopay, useTurnOffAutopay} from './api';
 import {AutopayForm} from './AutopayForm';
 import {AutopayTerms} from './AutopayTerms';
@@ -20,7 +20,7 @@ const BADGES = {
   elsewhere: undefined,
 };
 
-function Settings({autopay, cards}: {autopay: Autopay; cards: PaymentMethod[]}) {
+function Settings({autopay, methods}: {autopay: Autopay; methods: PaymentMethod[]}) {
   const navigation = useNav();
   const turnOff = useTurnOffAutopay();
   const [changing, setChanging] = useState(false);
@@ -41,7 +41,7 @@ function Settings({autopay, cards}: {autopay: Autopay; cards: PaymentMethod[]}) 
     return (
       <AutopayTerms
         autopay={autopay}
-        cards={cards}
+        methods={methods}
         turnOff={turnOff}
         onChange={() => setChanging(true)}
       />
@@ -57,8 +57,8 @@ function Settings({autopay, cards}: {autopay: Autopay; cards: PaymentMethod[]}) 
           announce
         />
       )}
-      {cards.some(card => !card.expired) ? (
-        <AutopayForm autopay={autopay} cards={cards} onDone={() => setChanging(false)} />
+      {methods.some(method => !method.expired) ? (
+        <AutopayForm autopay={autopay} methods={methods} onDone={() => setChanging(false)} />
       ) : (
         <>
           <EmptyView
@@ -66,7 +66,7 @@ function Settings({autopay, cards}: {autopay: Autopay; cards: PaymentMethod[]}) 
             title="AutoPay needs a saved card"
             message="Add one, and then turn AutoPay on here."
           />
-          <AddCardButton />
+          <AddMethodButtons />
           {changing && <Button look="outline" label="Cancel" onPress={() => setChanging(false)} />}
         </>
       )}
@@ -78,12 +78,12 @@ export function AutopayScreen() {
   const query = useAutopay();
   return (
     <DataScreen
-      query={both(query, useCards())}
+      query={both(query, useMethods())}
       what="AutoPay"
       title="AutoPay"
       subtitle="Pays each bill for you"
       accessory={query.data && BADGES[query.data.state]}>
-      {([autopay, cards]) => <Settings autopay={autopay} cards={cards} />}
+      {([autopay, methods]) => <Settings autopay={autopay} methods={methods} />}
     </DataScreen>
   );
 }

@@ -15,17 +15,17 @@ import {AutopayCallout} from './AutopayCallout';
 
 interface AutopayTermsProps {
   autopay: Autopay;
-  cards: PaymentMethod[];
+  methods: PaymentMethod[];
   turnOff: ReturnType<typeof useTurnOffAutopay>;
   onChange(): void;
 }
 
 /** AutoPay while it is on: the next charge, what was agreed, and the ways to alter it. */
-export function AutopayTerms({autopay, cards, turnOff, onChange}: AutopayTermsProps) {
+export function AutopayTerms({autopay, methods, turnOff, onChange}: AutopayTermsProps) {
   const online = useOnline();
   const home = useHome().data;
   const {methodId, maxCents, authorization} = autopay;
-  const card = cards.find(each => each.id === methodId);
+  const method = methods.find(each => each.id === methodId);
   return (
     <>
       {home &&
@@ -36,12 +36,12 @@ export function AutopayTerms({autopay, cards, turnOff, onChange}: AutopayTermsPr
         ))}
       <Card>
         <Rows>
-          {card && <Row label={METHOD_LABELS[card.type]} value={methodName(card)} />}
+          {method && <Row label={METHOD_LABELS[method.type]} value={methodName(method)} />}
           <Row label="Limit" value={maxCents ? formatMoney(maxCents) : 'None'} />
         </Rows>
         <Button
           look="outline"
-          label={`Change ${card?.type === 'bank' ? 'account' : 'card'} or limit`}
+          label={`Change ${method?.type === 'bank' ? 'account' : 'card'} or limit`}
           onPress={onChange}
         />
         <Failure error={turnOff.error} />

@@ -1,7 +1,7 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import type {AutopayRequest} from '#common/autopay';
 import {api} from '../../../api/client';
-import {cardsQuery} from '../methods/api';
+import {methodsQuery} from '../methods/api';
 import {reloadMoney} from '../payments/api';
 
 export const useAutopay = () =>
@@ -13,7 +13,7 @@ export function useSetAutopay() {
   // Also reloads after a failure, since a reply that was lost may hide a change that was made.
   return (request: AutopayRequest | null) =>
     (request ? api('PUT /v1/autopay', {body: request}) : api('DELETE /v1/autopay')).finally(() =>
-      Promise.all([reloadMoney(client), client.invalidateQueries(cardsQuery)]),
+      Promise.all([reloadMoney(client), client.invalidateQueries(methodsQuery)]),
     );
 }
 

@@ -7,7 +7,7 @@ import {Copy} from '../../../components/basics/Copy';
 import {Callout, Failure} from '../../../components/cards/Callout';
 import {ConfirmSheet} from '../../../components/frame/ConfirmSheet';
 import {useAuthorizeAgain} from './api';
-import {spokenCardName} from './CardSummary';
+import {spokenMethodName} from './MethodSummary';
 
 export function AuthorizeAgain({method}: {method: PaymentMethod}) {
   const online = useOnline();
@@ -19,7 +19,7 @@ export function AuthorizeAgain({method}: {method: PaymentMethod}) {
       <Button
         look="link"
         label="Authorize again"
-        spokenLabel={`Authorize again: ${spokenCardName(method)}`}
+        spokenLabel={`Authorize again: ${spokenMethodName(method)}`}
         disabled={!online}
         onPress={() => setAsking(true)}
       />

@@ -3,9 +3,9 @@ import {countOf} from '#common/words';
 import {DataScreen} from '../../../components/frame/DataScreen';
 import {EmptyView} from '../../../components/states/StateViews';
 import {AutopayRow} from '../autopay/AutopayRow';
-import {AddCardButton} from './AddCardButton';
-import {useCards} from './api';
-import {SavedCard} from './SavedCard';
+import {AddMethodButtons} from './AddMethodButtons';
+import {useMethods} from './api';
+import {SavedMethod} from './SavedMethod';
 
 function describeSaved(methods: PaymentMethod[]): string {
   const cards = methods.filter(method => method.type === 'card').length;
@@ -15,30 +15,30 @@ function describeSaved(methods: PaymentMethod[]): string {
 }
 
 export function PaymentMethodsScreen() {
-  const query = useCards();
+  const query = useMethods();
   return (
     <DataScreen
       query={query}
       what="your payment methods"
       title="Payment Methods"
       subtitle={query.data && describeSaved(query.data)}>
-      {cards => (
+      {methods => (
         <>
-          {cards.length === 0 && (
+          {methods.length === 0 && (
             <EmptyView
               icon="wallet-outline"
               title="No saved cards"
               message="Add one to pay your bill in three taps."
             />
           )}
-          {cards.map(card => (
-            <SavedCard
-              key={card.id}
-              card={card}
-              hasOthers={cards.some(other => other !== card && !other.disabled)}
+          {methods.map(method => (
+            <SavedMethod
+              key={method.id}
+              method={method}
+              hasOthers={methods.some(other => other !== method && !other.disabled)}
             />
           ))}
-          <AddCardButton />
+          <AddMethodButtons />
           <AutopayRow />
         </>
       )}

@@ -14,14 +14,14 @@ import {UNSAVED} from '../../../api/queryCache';
 import {announce} from '../../../components/basics/screenReader';
 import {reloadMoney} from '../payments/api';
 
-export const cardsQuery = queryOptions({
+export const methodsQuery = queryOptions({
   queryKey: ['cards'],
   queryFn: async () => (await api('GET /v1/payment-methods')).items,
 });
 
-export const useCards = () => useQuery(cardsQuery);
+export const useMethods = () => useQuery(methodsQuery);
 
-function useCardChange(change: (id: string) => Promise<unknown>, result: string) {
+function useMethodChange(change: (id: string) => Promise<unknown>, result: string) {
   const client = useQueryClient();
   return useMutation({
     mutationFn: change,
@@ -29,25 +29,25 @@ function useCardChange(change: (id: string) => Promise<unknown>, result: string)
     // Also after a failure, since a reply that was lost may hide a change that was made.
     onSettled() {
       reloadMoney(client);
-      return client.invalidateQueries(cardsQuery);
+      return client.invalidateQueries(methodsQuery);
     },
   });
 }
 
 export const useMakeDefault = (type: MethodType) =>
-  useCardChange(
+  useMethodChange(
     id => api('PUT /v1/payment-methods/:id/default', {params: {id}}),
     `Default ${METHOD_LABELS[type].toLowerCase()} changed`,
   );
 
 export const useDeleteMethod = (type: MethodType) =>
-  useCardChange(
+  useMethodChange(
     id => api('DELETE /v1/payment-methods/:id', {params: {id}}),
     `${METHOD_LABELS[type]} deleted`,
   );
 
 export const useAuthorizeAgain = () =>
-  useCardChange(
+  useMethodChange(
     id => api('PUT /v1/bank-accounts/:id/authorization', {params: {id}, body: {consent: true}}),
     'Bank account authorized',
   );
@@ -57,7 +57,7 @@ export const useBankTerms = () =>
 
 /** What more can be saved. */
 export function useRoom() {
-  const saved = useCards().data ?? [];
+  const saved = useMethods().data ?? [];
   const countOf = (type: MethodType) => saved.filter(method => method.type === type).length;
   return {
     offersBank: useBankTerms().data?.offered ?? false,
@@ -71,9 +71,9 @@ export function useSaveBankAccount() {
   const client = useQueryClient();
   return async (body: BankAccountRequest) => {
     const method = await api('POST /v1/bank-accounts', {body}).finally(() =>
-      client.invalidateQueries({...cardsQuery, refetchType: 'none'}),
+      client.invalidateQueries({...methodsQuery, refetchType: 'none'}),
     );
-    await client.refetchQueries(cardsQuery);
+    await client.refetchQueries(methodsQuery);
     announce('Bank account saved');
     return method;
   };
@@ -96,7 +96,7 @@ export function useCardForm(id: string | undefined) {
   async function read() {
     const form = await api('GET /v1/card-forms/:id', {params: {id: id ?? ''}});
     if (form.method?.saved) {
-      await client.invalidateQueries({...cardsQuery, refetchType: 'all'});
+      await client.invalidateQueries({...methodsQuery, refetchType: 'all'});
     }
     return form;
   }

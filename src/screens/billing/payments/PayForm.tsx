@@ -12,8 +12,8 @@ import {Field} from '../../../components/forms/Field';
 import {Pills} from '../../../components/forms/Pills';
 import {useScrollToTopOn} from '../../../components/frame/FormScroll';
 import {useNav} from '../../../navigation/routes';
-import {CardChoices} from '../methods/CardChoices';
-import {NewCardButton} from '../methods/NewCardButton';
+import {MethodChoices} from '../methods/MethodChoices';
+import {NewMethodButtons} from '../methods/NewMethodButtons';
 import {reasonNotToSchedule} from '../scheduled/obstacles';
 import {type ScheduleReview, ScheduleSheet} from '../scheduled/ScheduleSheet';
 import {WhenToPay} from '../scheduled/WhenToPay';
@@ -23,13 +23,13 @@ import {PaymentSheet} from './PaymentSheet';
 import {PaymentUnderWay} from './PaymentUnderWay';
 import {useAmountForm} from './useAmountForm';
 import {useCanPay} from './useCanPay';
-import {useCardChoice} from './useCardChoice';
+import {useMethodChoice} from './useMethodChoice';
 import {isUnconfirmed} from './wording';
 
 interface PayFormProps {
   home: Home;
   saved: PaymentMethod[];
-  /** A card entered from this screen, saved or not. */
+  /** A card or bank account entered from this screen, saved or not. */
   entered?: PaymentMethod | null;
 }
 
@@ -38,7 +38,7 @@ export function PayForm({home, saved, entered}: PayFormProps) {
   const canPay = useCanPay(home);
   const send = useSendPayment();
   const {form, hint, offers} = useAmountForm(home);
-  const {cards, chosen, gone, choose} = useCardChoice(saved, entered);
+  const {methods, chosen, gone, choose} = useMethodChoice(saved, entered);
   // The key is made with the sheet, so that even a double tap on Pay sends one attempt.
   const [review, setReview] = useState<Attempt>();
   const [scheduling, setScheduling] = useState<ScheduleReview>();
@@ -101,12 +101,12 @@ export function PayForm({home, saved, entered}: PayFormProps) {
         <WhenToPay home={home} date={date} onChange={setDate} />
       </Card>
       <Heading>Pay with</Heading>
-      {cards.length > 0 ? (
-        <CardChoices cards={cards} chosenId={chosen?.id} onChoose={choose} />
+      {methods.length > 0 ? (
+        <MethodChoices methods={methods} chosenId={chosen?.id} onChoose={choose} />
       ) : (
         <Copy>You have no saved cards.</Copy>
       )}
-      <NewCardButton disabled={!canPay} />
+      <NewMethodButtons disabled={!canPay} />
       {obstacle && !scheduling && <Callout tone="warning" title={obstacle} announce />}
       <Button
         look="confirm"

@@ -3,13 +3,13 @@ import {formatMoney} from '#common/money';
 import {useHome} from '../../../api/home';
 import {both, DataScreen} from '../../../components/frame/DataScreen';
 import type {RouteProps} from '../../../navigation/routes';
-import {useCardForm, useCards} from '../methods/api';
-import {overdueCents} from '../owed';
+import {useCardForm, useMethods} from '../methods/api';
+import {overdueCents, owedParts} from '../owed';
 import {describeDue} from '../wording';
 import {PayForm} from './PayForm';
 
 function describeOwed(home: Home): string | undefined {
-  const [first, ...later] = home.billing.due;
+  const [first, ...later] = owedParts(home);
   if (later.length === 0) {
     return first && describeDue(first, home.today);
   }
@@ -25,8 +25,8 @@ export function PayScreen({route, navigation}: RouteProps<'Pay'>) {
   const entered = useCardForm(route.params?.cardFormId).data?.method;
   return (
     <DataScreen
-      query={both(home, useCards())}
-      what="your cards"
+      query={both(home, useMethods())}
+      what="your payment methods"
       title="Pay"
       actions={[
         {

@@ -9,7 +9,7 @@ import {Copy} from '../../../components/basics/Copy';
 import {Row, Rows} from '../../../components/cards/Rows';
 import {ConfirmSheet} from '../../../components/frame/ConfirmSheet';
 import {AutopayCallout} from '../autopay/AutopayCallout';
-import {useCards} from '../methods/api';
+import {useMethods} from '../methods/api';
 import {owedCents} from '../owed';
 import {ScheduledCallout} from '../scheduled/ScheduledCallout';
 import type {Attempt, PaymentSender} from './attempt';
@@ -26,7 +26,7 @@ interface PaymentSheetProps {
 /** The one way that a payment leaves the phone, whether it is new or was found unsent. */
 export function PaymentSheet({home: latest, attempt, send, onClose}: PaymentSheetProps) {
   const online = useOnline();
-  const saved = useCards().data?.find(each => each.id === attempt.methodId);
+  const saved = useMethods().data?.find(each => each.id === attempt.methodId);
   const card = attempt.card ?? saved;
   const [openedAtCents] = useState(latest.account.balanceCents);
   // The payment itself changes Home, which must not show in the sheet as it closes.

@@ -13,7 +13,7 @@ import {api} from '../../../api/client';
 import {UNSAVED} from '../../../api/queryCache';
 import {useUserStorage} from '../../../api/UserScope';
 import {isRefusal, problemOf} from '../../../device/errors';
-import {cardsQuery} from '../methods/api';
+import {methodsQuery} from '../methods/api';
 import {listPayments, noteBalance, notePayment, reloadMoney} from './api';
 
 const ATTEMPT = 'paymentAttempt';
@@ -89,7 +89,7 @@ export function useSendPayment() {
     async onSuccess(payment) {
       notePayment(client, payment);
       if (payment.status === 'failed') {
-        client.invalidateQueries(cardsQuery);
+        client.invalidateQueries(methodsQuery);
       }
       await keep(null);
     },
@@ -101,7 +101,7 @@ export function useSendPayment() {
         }
         await keep(null);
         reloadMoney(client);
-        client.invalidateQueries(cardsQuery);
+        client.invalidateQueries(methodsQuery);
       }
     },
   });

@@ -11,6 +11,6 @@ export const usePaymentStyles = themedStyles(palette => ({
     backgroundColor: palette.surface,
   },
   chosen: {borderColor: palette.link, backgroundColor: palette.selected},
-  cardActions: {justifyContent: 'flex-end', margin: -space.sm},
+  methodActions: {justifyContent: 'flex-end', margin: -space.sm},
   outcome: {alignItems: 'center', paddingVertical: space.sm},
 }));

@@ -5,7 +5,7 @@ import {z} from 'zod';
 import type {Home} from '#common/home';
 import {formatBalance, formatMoney, suggestedPaymentCents} from '#common/money';
 import {typedPaymentField} from '#common/payments';
-import {overdueCents, owedCents} from '../owed';
+import {beingCheckedCents, overdueCents, owedCents} from '../owed';
 
 const resolver = zodResolver(z.object({amount: typedPaymentField}));
 
@@ -29,7 +29,7 @@ function balanceNote(home: Home) {
   if (balanceCents <= 0) {
     return 'Nothing is due. Anything that you pay becomes a credit.';
   }
-  const leftOutCents = balanceCents - owedCents(home);
+  const leftOutCents = beingCheckedCents(home);
   return (
     leftOutCents > 0 &&
     `${formatMoney(leftOutCents)} of your balance is being checked, so you need not pay it yet.`

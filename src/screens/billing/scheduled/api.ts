@@ -1,7 +1,7 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {inRunningOrder, type ScheduleRequest, type WaitingPayment} from '#common/scheduledPayments';
 import {api} from '../../../api/client';
-import {cardsQuery} from '../methods/api';
+import {methodsQuery} from '../methods/api';
 import {amendHome, reloadMoney} from '../payments/api';
 
 /** `change` answers with a payment and whether it now waits. Home shows that even if it cannot reload. */
@@ -22,7 +22,7 @@ function useScheduleChange<Given>(
     // Also after a failure, since a reply that was lost may hide a change that was made.
     onSettled() {
       reloadMoney(client);
-      client.invalidateQueries(cardsQuery);
+      client.invalidateQueries(methodsQuery);
     },
   });
 }

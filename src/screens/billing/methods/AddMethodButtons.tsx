@@ -7,7 +7,7 @@ import {useNav} from '../../../navigation/routes';
 import {useRoom} from './api';
 
 /** Saves a card or a bank account and comes back to this screen, or says why there is no room. */
-export function AddCardButton() {
+export function AddMethodButtons() {
   const navigation = useNav();
   const online = useOnline();
   const {offersBank, hasRoomForCard, hasRoomForBank} = useRoom();

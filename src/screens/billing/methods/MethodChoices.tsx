@@ -4,32 +4,32 @@ import {Column} from '../../../components/basics/Layout';
 import {Tappable} from '../../../components/basics/Tappable';
 import {usePalette} from '../../../theme/appearance';
 import {usePaymentStyles} from '../payments/styles';
-import {CardSummary, describeCard, spokenCardName} from './CardSummary';
+import {describeMethod, MethodSummary, spokenMethodName} from './MethodSummary';
 
-interface CardChoicesProps {
-  cards: PaymentMethod[];
+interface MethodChoicesProps {
+  methods: PaymentMethod[];
   chosenId: string | undefined;
   onChoose(id: string): void;
 }
 
-export function CardChoices({cards, chosenId, onChoose}: CardChoicesProps) {
+export function MethodChoices({methods, chosenId, onChoose}: MethodChoicesProps) {
   const styles = usePaymentStyles();
   const {link} = usePalette();
   return (
     <Column role="radiogroup" aria-label="Pay with">
-      {cards.map(card => {
-        const chosen = card.id === chosenId;
+      {methods.map(method => {
+        const chosen = method.id === chosenId;
         return (
           <Tappable
-            key={card.id}
+            key={method.id}
             role="radio"
-            label={`${spokenCardName(card)}. ${describeCard(card)}`}
+            label={`${spokenMethodName(method)}. ${describeMethod(method)}`}
             aria-checked={chosen}
-            disabled={card.expired}
-            onPress={() => onChoose(card.id)}
+            disabled={method.expired}
+            onPress={() => onChoose(method.id)}
             style={[styles.choice, chosen && styles.chosen]}>
-            <CardSummary
-              card={card}
+            <MethodSummary
+              method={method}
               trailing={<Icon name={chosen ? 'radiobox-marked' : 'radiobox-blank'} color={link} />}
             />
           </Tappable>

@@ -13,37 +13,40 @@ import {usePaymentStyles} from '../payments/styles';
 import {CancelledWithMethod} from '../scheduled/CancelledWithMethod';
 import {useDeleteMethod, useMakeDefault} from './api';
 import {AuthorizeAgain} from './AuthorizeAgain';
-import {CardSummary, spokenCardName} from './CardSummary';
+import {MethodSummary, spokenMethodName} from './MethodSummary';
 
-export function SavedCard({card, hasOthers}: {card: PaymentMethod; hasOthers: boolean}) {
+export function SavedMethod({method, hasOthers}: {method: PaymentMethod; hasOthers: boolean}) {
   const styles = usePaymentStyles();
   const online = useOnline();
-  const makeDefault = useMakeDefault(card.type);
-  const paysAutopay = useHome().data?.autopay?.methodId === card.id;
-  const remove = useDeleteMethod(card.type);
-  const isBank = card.type === 'bank';
+  const makeDefault = useMakeDefault(method.type);
+  const paysAutopay = useHome().data?.autopay?.methodId === method.id;
+  const remove = useDeleteMethod(method.type);
+  const isBank = method.type === 'bank';
   const [confirming, setConfirming] = useState(false);
   return (
     <Card>
-      <CardSummary card={card} trailing={paysAutopay && <Badge label="AutoPay" tone="info" />} />
-      {card.disabled && <Copy kind="small">{card.disabled.reason}</Copy>}
+      <MethodSummary
+        method={method}
+        trailing={paysAutopay && <Badge label="AutoPay" tone="info" />}
+      />
+      {method.disabled && <Copy kind="small">{method.disabled.reason}</Copy>}
       <Failure error={makeDefault.error ?? remove.error} />
-      <Line wrap gap="xs" style={styles.cardActions}>
-        {card.disabled?.mayAuthorizeAgain && <AuthorizeAgain method={card} />}
-        {!card.isDefault && !card.expired && (
+      <Line wrap gap="xs" style={styles.methodActions}>
+        {method.disabled?.mayAuthorizeAgain && <AuthorizeAgain method={method} />}
+        {!method.isDefault && !method.expired && (
           <Button
             look="link"
             label="Make default"
-            spokenLabel={`Make default: ${spokenCardName(card)}`}
+            spokenLabel={`Make default: ${spokenMethodName(method)}`}
             disabled={!online}
             busy={makeDefault.isPending}
-            onPress={() => makeDefault.mutate(card.id)}
+            onPress={() => makeDefault.mutate(method.id)}
           />
         )}
         <Button
           look="destroyLink"
           label="Delete"
-          spokenLabel={`Delete ${spokenCardName(card)}`}
+          spokenLabel={`Delete ${spokenMethodName(method)}`}
           disabled={!online}
           onPress={() => setConfirming(true)}
         />
@@ -55,13 +58,13 @@ export function SavedCard({card, hasOthers}: {card: PaymentMethod; hasOthers: bo
             look: 'destroy',
             label: isBank ? 'Delete account' : 'Delete card',
             busy: remove.isPending,
-            onPress: () => remove.mutate(card.id, {onSettled: () => setConfirming(false)}),
+            onPress: () => remove.mutate(method.id, {onSettled: () => setConfirming(false)}),
           }}
           onCancel={() => setConfirming(false)}>
           <Copy>
-            {methodName(card)} will be removed from your account.
-            {card.isDefault && hasOthers ? ' The newest one left becomes the default.' : ''}
-            {isBank && !card.disabled
+            {methodName(method)} will be removed from your account.
+            {method.isDefault && hasOthers ? ' The newest one left becomes the default.' : ''}
+            {isBank && !method.disabled
               ? ' Payments that you have already made will still be debited.'
               : ''}
           </Copy>
@@ -72,7 +75,7 @@ export function SavedCard({card, hasOthers}: {card: PaymentMethod; hasOthers: bo
               message={`You would need to pay each bill yourself.${hasOthers ? ' To keep it on, change what it pays with first.' : ''}`}
             />
           )}
-          <CancelledWithMethod methodId={card.id} />
+          <CancelledWithMethod methodId={method.id} />
         </ConfirmSheet>
       )}
     </Card>

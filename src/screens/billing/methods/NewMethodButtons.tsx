@@ -7,7 +7,7 @@ import {ConfirmSheet} from '../../../components/frame/ConfirmSheet';
 import {useNav} from '../../../navigation/routes';
 import {useRoom} from './api';
 
-export function NewCardButton({disabled}: {disabled: boolean}) {
+export function NewMethodButtons({disabled}: {disabled: boolean}) {
   const navigation = useNav();
   const [asking, setAsking] = useState(false);
   const [wantsSaved, setWantsSaved] = useState(true);
