@@ -10,7 +10,12 @@ const LIKELY_NEXT: RouteName[] = ['Pay', 'Billing', 'Receipt', 'Usage'];
 /** Fetches the code and data that other screens will need, the likeliest first. */
 export function usePrefetching(): void {
   const client = useQueryClient();
-  const {isFetchedAfterMount, isSuccess, data} = useHome();
+  const {isFetchedAfterMount, isSuccess, data, refetch} = useHome();
+
+  // The domains wait for Home to load, and would miss a reply that came before the shell did.
+  useEffect(() => {
+    refetch({cancelRefetch: false});
+  }, [refetch]);
 
   const hasHome = data !== undefined;
   useEffect(() => {
