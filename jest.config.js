@@ -16,7 +16,7 @@ const onNode = (displayName, testMatch, globals = {}) => ({
   },
   // These ship only ES modules.
   transformIgnorePatterns: [
-    'node_modules/(?!.*(uuid|marked|stemmer|yaml|p-map|htmlparser2|domhandler|domutils|domelementtype|dom-serializer|entities)/)',
+    'node_modules/(?!.*(uuid|marked|stemmer|yaml|p-map|p-limit|yocto-queue|htmlparser2|domhandler|domutils|domelementtype|dom-serializer|entities)/)',
   ],
 });
 
