@@ -13,7 +13,7 @@ export const passwordField = z
   .max(512, 'That is longer than any password here.');
 
 const CODE_MESSAGE = 'Enter the code from the email.';
-export const codeField = z
+const codeField = z
   .string(CODE_MESSAGE)
   .overwrite(text => text.replace(/[\s-]/g, '').toUpperCase())
   .min(1, CODE_MESSAGE)

@@ -15,7 +15,6 @@ export const centerFactsSchema = placeSchema.extend({
 });
 
 export const centerSchema = centerFactsSchema.extend({id: z.string(), distanceMiles: z.number()});
-export type PaymentCenter = z.infer<typeof centerSchema>;
 
 const degrees = (limit: number) => z.coerce.number().min(-limit).max(limit).optional();
 export const centerSearchSchema = z.object({

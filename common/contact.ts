@@ -20,7 +20,6 @@ export const textStatusSchema = z.object({
   textEnrolled: z.boolean(),
   textNumber: z.string().nullable(),
 });
-export type TextStatus = z.infer<typeof textStatusSchema>;
 
 export const MAX_COMMENT = 1000;
 const RATING_MESSAGE = 'Choose a rating from 1 to 5.';

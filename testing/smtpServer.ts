@@ -3,7 +3,7 @@ import {buffer} from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import {SMTPServer} from 'smtp-server';
 
-export const SMTP_PASSWORD = 'relay-secret';
+const SMTP_PASSWORD = 'relay-secret';
 
 /** Answers one step for this address: nothing to accept it, or a reply such as `450 Later`. */
 type Answer = (address: string) => string | void | Promise<string | void>;

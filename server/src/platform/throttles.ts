@@ -29,7 +29,7 @@ const GUESSES_AT_ONCE = 3;
 export const MAX_WAITING_GUESSES = 1000;
 
 /** A limit, and the thing that it counts against. An address also names what it is guessing at. */
-export type Counter = [limit: keyof typeof LIMITS, key: string, target?: string];
+type Counter = [limit: keyof typeof LIMITS, key: string, target?: string];
 
 export const guessAt = (target: string, ip: string): Counter[] => [
   ['address', ip, target],

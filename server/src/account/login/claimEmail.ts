@@ -5,7 +5,7 @@ import {lockAccount} from '../records/lock';
 import {findUserByEmail} from '../records/users';
 import {removeLogin} from './removeLogin';
 
-export function emailTaken(): Problem {
+function emailTaken(): Problem {
   const message = 'That email already has a login. Sign in with it, or use another email.';
   return new Problem(409, 'email_taken', message, {errors: [{field: 'email', message}]});
 }

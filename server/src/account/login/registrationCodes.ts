@@ -8,7 +8,7 @@ import {isHeldByClosedAccount} from './claimEmail';
 import {emailCode, findCode, sixDigits, wrongCode} from './codes';
 import {keyedHash} from './keyedHash';
 
-export interface Proof {
+interface Proof {
   subject: string;
   recipient: string;
 }

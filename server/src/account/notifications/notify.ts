@@ -36,7 +36,7 @@ const EMAILED_TYPES: Notice['type'][] = ['billing', 'due_date'];
 /** What is over a week old is history being loaded, and nobody is told of it. */
 export const isNews = (date: CalendarDate, today: CalendarDate) => daysBetween(date, today) <= 7;
 
-export interface AddressedNotice {
+interface AddressedNotice {
   account: AccountRow;
   notice: Notice;
 }

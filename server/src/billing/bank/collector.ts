@@ -1,6 +1,6 @@
 import {withAccount} from '../../account/records/lock';
 import type {Services} from '../../platform/services';
-import {findCard} from '../methods/wallet';
+import {findMethod} from '../methods/wallet';
 import type {Collector} from '../payments/collectors';
 import {readPayment} from '../payments/read';
 import {failedAs, isOnSameTerms} from '../payments/result';
@@ -23,7 +23,7 @@ const acceptDebit = (services: Services, {id, accountId}: PaymentRow) =>
     if (!services.bank || !isOnSameTerms(payment, account, now)) {
       return settle(locked, payment, failedAs('processor_unavailable', true, UNAVAILABLE));
     }
-    const method = await findCard(tx, accountId, payment.methodId);
+    const method = await findMethod(tx, accountId, payment.methodId);
     const from = (await bankAccountsOf(tx, accountId)).find(each => each.id === method?.id);
     if (!from || method?.disabledReason) {
       return settle(locked, payment, failedAs('declined', true, ACCOUNT_GONE));

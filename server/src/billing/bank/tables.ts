@@ -15,7 +15,7 @@ export interface BankAccountRow {
   forgetAt: number | null;
 }
 
-export interface AuthorizationRow {
+interface AuthorizationRow {
   id: string;
   accountId: string;
   bankAccountId: string;

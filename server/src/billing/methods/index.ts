@@ -8,16 +8,16 @@ import {route} from '../../platform/http/route';
 import type {Services} from '../../platform/services';
 import {formPages} from './formPages';
 import {checkForm, findForm, formPageUrl, oldCardForms, openCardForms, openForm} from './forms';
-import {presentCard} from './present';
+import {presentMethod} from './present';
 import type {CardFormRow} from './tables';
 import {cardExpiryReminders, removeRetiredCards} from './upkeep';
 import {
-  findCard,
+  findMethod,
   makeDefault,
-  requireSavedCard,
+  requireSavedMethod,
   requireUsable,
-  retireAllCards,
-  retireCard,
+  retireAllMethods,
+  retireMethod,
   savedMethods,
 } from './wallet';
 
@@ -27,8 +27,8 @@ async function presentForm(
   form: CardFormRow,
 ): Promise<CardForm> {
   const {id, status, methodId, failureReason} = form;
-  const card = methodId && (await findCard(services.db.read, form.accountId, methodId));
-  const method = card ? presentCard(card, caller.today) : null;
+  const card = methodId && (await findMethod(services.db.read, form.accountId, methodId));
+  const method = card ? presentMethod(card, caller.today) : null;
   return {id, url: formPageUrl(services, id), status, methodId, method, failureReason};
 }
 
@@ -65,7 +65,7 @@ export const cards: Feature = {
           method => !services.features.some(feature => feature.hidesMethod?.(services, method)),
         );
         saved.sort((a, b) => b.isDefault - a.isDefault);
-        return {items: saved.map(card => presentCard(card, caller.today))};
+        return {items: saved.map(card => presentMethod(card, caller.today))};
       },
     }),
     route({
@@ -74,9 +74,9 @@ export const cards: Feature = {
       access: 'subscriber',
       handle: ({caller, params}, services) =>
         withAccount(services, caller.account.id, async locked => {
-          const card = requireUsable(await requireSavedCard(locked, params.id), locked);
+          const card = requireUsable(await requireSavedMethod(locked, params.id), locked);
           await makeDefault(locked, card);
-          return presentCard({...card, isDefault: 1}, locked.today);
+          return presentMethod({...card, isDefault: 1}, locked.today);
         }),
     }),
     route({
@@ -85,11 +85,11 @@ export const cards: Feature = {
       access: 'subscriber',
       handle: ({caller, params}, services) =>
         withAccount(services, caller.account.id, async locked =>
-          retireCard(locked, await requireSavedCard(locked, params.id)),
+          retireMethod(locked, await requireSavedMethod(locked, params.id)),
         ),
     }),
     ...formPages,
   ],
   sweeps: {openCardForms, removeRetiredCards, cardExpiryReminders, oldCardForms},
-  on: {loginRemoved: retireAllCards},
+  on: {loginRemoved: retireAllMethods},
 };

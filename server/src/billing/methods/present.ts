@@ -1,9 +1,9 @@
 import type {PaymentMethod} from '#common/cards';
 import type {CalendarDate} from '#common/dates';
-import type {CardRow} from './tables';
+import type {MethodRow} from './tables';
 import {isUsable} from './wallet';
 
-export function presentCard(row: CardRow, today: CalendarDate): PaymentMethod {
+export function presentMethod(row: MethodRow, today: CalendarDate): PaymentMethod {
   const {id, accountId, type, providerCardId, brand, last4, expMonth, expYear} = row;
   return {
     id,

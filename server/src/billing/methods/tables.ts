@@ -2,7 +2,7 @@ import type {CardForm, PaymentMethod} from '#common/cards';
 import type {LockedAccount} from '../../account/records/lock';
 import type {Services} from '../../platform/services';
 
-export interface CardRow {
+export interface MethodRow {
   id: string;
   accountId: string;
   type: PaymentMethod['type'];
@@ -42,7 +42,7 @@ export interface CardFormRow {
 
 declare module '../../platform/db/tables' {
   interface Tables {
-    payment_methods: CardRow;
+    payment_methods: MethodRow;
     card_forms: CardFormRow;
   }
 }
@@ -52,11 +52,11 @@ declare module '../../platform/feature' {
     /** Whether a retired method must stay at the processor a while longer. */
     stillNeedsMethod?(locked: LockedAccount, methodId: string): Promise<boolean>;
     /** Whether a saved method is left out of the list, as of a type that is no longer offered. */
-    hidesMethod?(services: Services, method: CardRow): boolean;
+    hidesMethod?(services: Services, method: MethodRow): boolean;
   }
 
   interface Events {
     /** `fate` completes a sentence about it, such as "was deleted". */
-    methodRemoved(locked: LockedAccount, method: CardRow, fate: string): Promise<void>;
+    methodRemoved(locked: LockedAccount, method: MethodRow, fate: string): Promise<void>;
   }
 }

@@ -4,11 +4,11 @@ import {notify} from '../../account/notifications/notify';
 import {type LockedAccount, withAccount} from '../../account/records/lock';
 import {alertOperator} from '../../platform/alerts';
 import {sweepDueRows} from '../../platform/sweeps/sweep';
-import type {CardRow} from './tables';
-import {findCard, retireCard} from './wallet';
+import type {MethodRow} from './tables';
+import {findMethod, retireMethod} from './wallet';
 
 /** A pending payment may be sent again, and an open form may bring this very card back. */
-async function isStillNeeded(locked: LockedAccount, card: CardRow): Promise<boolean> {
+async function isStillNeeded(locked: LockedAccount, card: MethodRow): Promise<boolean> {
   const {tx, account} = locked;
   for (const feature of locked.features) {
     if (await feature.stillNeedsMethod?.(locked, card.id)) {
@@ -26,9 +26,9 @@ async function isStillNeeded(locked: LockedAccount, card: CardRow): Promise<bool
 }
 
 /** A card that the processor will not delete keeps its row, as the record of what is left there. */
-async function forgetCard(locked: LockedAccount, {id}: CardRow, refusal: string | null) {
+async function forgetCard(locked: LockedAccount, {id}: MethodRow, refusal: string | null) {
   const {tx, account} = locked;
-  if (await findCard(tx, account.id, id)) {
+  if (await findMethod(tx, account.id, id)) {
     return;
   }
   if (!refusal) {
@@ -48,9 +48,9 @@ export const removeRetiredCards = sweepDueRows({
   dueAt: 'removeAt',
   async work(services, card) {
     const removable = await withAccount(services, card.accountId, async locked => {
-      const usable = await findCard(locked.tx, card.accountId, card.id);
+      const usable = await findMethod(locked.tx, card.accountId, card.id);
       if (usable?.standing === 'once') {
-        await retireCard(locked, usable);
+        await retireMethod(locked, usable);
       }
       return usable?.standing !== 'saved' && !(await isStillNeeded(locked, card));
     });
@@ -68,7 +68,7 @@ export const cardExpiryReminders = sweepDueRows({
   work: (services, due) =>
     withAccount(services, due.accountId, async locked => {
       const {tx, account, now, today} = locked;
-      const card = await findCard(tx, account.id, due.id);
+      const card = await findMethod(tx, account.id, due.id);
       // The card may have been renewed, or have stopped being the default, since it fell due.
       if (!card?.isDefault || firstOfExpiryMonth(card) !== firstOfExpiryMonth(due)) {
         return;

@@ -15,7 +15,7 @@ import {raise} from '../../platform/feature';
 import {Problem} from '../../platform/http/problem';
 import {newId} from '../../platform/ids';
 import type {ProcessorCard} from '../processor/cardProcessor';
-import type {CardFormRow, CardRow} from './tables';
+import type {CardFormRow, MethodRow} from './tables';
 
 const SLOTS = Array.from({length: MAX_SAVED_CARDS}, (_, index) => index + 1);
 const UNUSED_CARD_LIFETIME = HOUR;
@@ -32,7 +32,7 @@ export const savedMethods = (db: Reader, accountId: string) =>
     .execute();
 
 /** A card of this account that has not been deleted or used up. */
-export const findCard = (db: Reader, accountId: string, id: string) =>
+export const findMethod = (db: Reader, accountId: string, id: string) =>
   db
     .selectFrom('payment_methods')
     .selectAll()
@@ -41,7 +41,7 @@ export const findCard = (db: Reader, accountId: string, id: string) =>
     .where('standing', '!=', 'retired')
     .executeTakeFirst();
 
-export function requireCard(card: CardRow | undefined): CardRow {
+export function requireMethod(card: MethodRow | undefined): MethodRow {
   if (!card) {
     throw new Problem(404, 'not_found', 'That card is no longer on your account.', {
       failureCode: 'card_gone',
@@ -50,15 +50,15 @@ export function requireCard(card: CardRow | undefined): CardRow {
   return card;
 }
 
-export async function requireSavedCard({tx, account}: LockedAccount, id: string) {
-  const card = await findCard(tx, account.id, id);
-  return requireCard(card?.standing === 'saved' ? card : undefined);
+export async function requireSavedMethod({tx, account}: LockedAccount, id: string) {
+  const card = await findMethod(tx, account.id, id);
+  return requireMethod(card?.standing === 'saved' ? card : undefined);
 }
 
-export const isUsable = (method: CardRow, today: CalendarDate) =>
+export const isUsable = (method: MethodRow, today: CalendarDate) =>
   !method.disabledReason && !isExpired(method, today);
 
-export function requireUsable(card: CardRow, {today}: LockedAccount): CardRow {
+export function requireUsable(card: MethodRow, {today}: LockedAccount): MethodRow {
   if (card.disabledReason) {
     throw new Problem(
       422,
@@ -76,7 +76,7 @@ export function requireUsable(card: CardRow, {today}: LockedAccount): CardRow {
   return card;
 }
 
-export async function makeDefault({tx, account}: LockedAccount, card: CardRow): Promise<void> {
+export async function makeDefault({tx, account}: LockedAccount, card: MethodRow): Promise<void> {
   const update = tx.updateTable('payment_methods');
   await update.set({isDefault: 0, remindAt: null}).where('accountId', '=', account.id).execute();
   const remindAt = methodExpiry(card)
@@ -86,7 +86,7 @@ export async function makeDefault({tx, account}: LockedAccount, card: CardRow): 
 }
 
 /** A saved method becomes the default unless another that can be paid with already is. */
-export async function offerAsDefault(locked: LockedAccount, method: CardRow): Promise<CardRow> {
+export async function offerAsDefault(locked: LockedAccount, method: MethodRow): Promise<MethodRow> {
   const usual = (await savedMethods(locked.tx, locked.account.id)).find(each => each.isDefault);
   if (usual && usual.id !== method.id && isUsable(usual, locked.today)) {
     return method;
@@ -97,9 +97,9 @@ export async function offerAsDefault(locked: LockedAccount, method: CardRow): Pr
 
 async function takeOutOfUse(
   locked: LockedAccount,
-  method: CardRow,
+  method: MethodRow,
   fate: string,
-  changes: Partial<CardRow>,
+  changes: Partial<MethodRow>,
 ): Promise<void> {
   const {tx, account, today} = locked;
   await raise('methodRemoved', locked, method, fate);
@@ -117,13 +117,13 @@ async function takeOutOfUse(
 }
 
 /** A sweep removes it at the processor once no payment needs it. */
-export const retireCard = (locked: LockedAccount, card: CardRow, fate = 'was deleted') =>
+export const retireMethod = (locked: LockedAccount, card: MethodRow, fate = 'was deleted') =>
   takeOutOfUse(locked, card, fate, {standing: 'retired', slot: null, removeAt: locked.now});
 
 /** It stays in the list, with the reason, until the subscriber deals with it. */
 export const disableMethod = (
   locked: LockedAccount,
-  method: CardRow,
+  method: MethodRow,
   {reason, mayAuthorizeAgain}: NonNullable<PaymentMethod['disabled']>,
 ) =>
   takeOutOfUse(locked, method, 'can no longer be used', {
@@ -135,7 +135,7 @@ async function placeFor(
   {tx, account, now, today}: LockedAccount,
   form: CardFormRow,
   taken: ProcessorCard,
-  known?: CardRow,
+  known?: MethodRow,
 ) {
   const nowhere = {standing: 'retired' as const, slot: null, removeAt: now};
   if (isExpired(taken, today)) {
@@ -164,7 +164,7 @@ export async function acceptCard(locked: LockedAccount, form: CardFormRow, taken
   if (known && isExpired(taken, locked.today)) {
     return known;
   }
-  const card: CardRow = {
+  const card: MethodRow = {
     id: known?.id ?? newId(),
     accountId: account.id,
     type: 'card',
@@ -183,7 +183,7 @@ export async function acceptCard(locked: LockedAccount, form: CardFormRow, taken
   return card.standing === 'saved' ? offerAsDefault(locked, card) : card;
 }
 
-export async function retireAllCards(locked: LockedAccount): Promise<void> {
+export async function retireAllMethods(locked: LockedAccount): Promise<void> {
   const {tx, account} = locked;
   const cards = await tx
     .selectFrom('payment_methods')
@@ -192,7 +192,7 @@ export async function retireAllCards(locked: LockedAccount): Promise<void> {
     .where('standing', '!=', 'retired')
     .execute();
   for (const card of cards) {
-    await retireCard(locked, {...card, isDefault: 0});
+    await retireMethod(locked, {...card, isDefault: 0});
   }
   // A form that is still open may yet take a card, which must not be saved for the next login.
   await tx.updateTable('card_forms').set({save: 0}).where('accountId', '=', account.id).execute();

@@ -4,7 +4,7 @@ import type {PaymentRequest} from '#common/payments';
 import type {LockedAccount} from '../../account/records/lock';
 import {requireActive} from '../../account/records/subscriber';
 import {Problem} from '../../platform/http/problem';
-import {findCard, requireCard, requireUsable, retireCard} from '../methods/wallet';
+import {findMethod, requireMethod, requireUsable, retireMethod} from '../methods/wallet';
 import {collectorOf} from './collectors';
 import {findPaymentBy, presentPayment} from './read';
 import type {PaymentRow} from './tables';
@@ -61,7 +61,7 @@ export async function beginPayment(
   origin: PaymentRow['origin'] = 'manual',
 ): Promise<PaymentRow> {
   const {tx, account, now} = requireActive(locked);
-  const card = requireCard(await findCard(tx, account.id, request.methodId));
+  const card = requireMethod(await findMethod(tx, account.id, request.methodId));
   const pending = await findPaymentBy(tx, 'pendingAccountId', account.id);
   if (pending) {
     throw new Problem(
@@ -95,7 +95,7 @@ export async function beginPayment(
   });
   await tx.insertInto('payments').values(payment).execute();
   if (card.standing === 'once') {
-    await retireCard(locked, card);
+    await retireMethod(locked, card);
   }
   return payment;
 }

@@ -4,7 +4,7 @@ import {withAccount} from '../../account/records/lock';
 import type {Subscriber} from '../../account/records/subscriber';
 import {busy} from '../../platform/http/problem';
 import type {Services} from '../../platform/services';
-import {findCard} from '../methods/wallet';
+import {findMethod} from '../methods/wallet';
 import {beginPayment, requireSameAttempt} from './begin';
 import {collectorOf, mayCollect, sendPayment} from './collectors';
 import {findPaymentByKey} from './read';
@@ -25,7 +25,7 @@ export async function pay(
   if (known) {
     return requireSameAttempt(known, request);
   }
-  const type = (await findCard(services.db.read, accountId, request.methodId))?.type ?? 'card';
+  const type = (await findMethod(services.db.read, accountId, request.methodId))?.type ?? 'card';
   const maySend = await mayCollect(services, type, 0, READ_BACK_WAIT);
   // Its first sending may have been charged, and then lost with a restored backup.
   if (!maySend && isRepeat) {

@@ -7,7 +7,7 @@ import type {LockedAccount} from '../../account/records/lock';
 import type {AccountRow} from '../../account/records/tables';
 import {dateAt} from '../../platform/time';
 import {findEntry, post} from '../books/ledger/post';
-import {findCard, retireCard} from '../methods/wallet';
+import {findMethod, retireMethod} from '../methods/wallet';
 import {announceResult} from './announce';
 import type {Result} from './result';
 import type {PaymentRow} from './tables';
@@ -103,9 +103,9 @@ async function markFailed(
 ) {
   const {tx, account, now} = locked;
   await withdrawCredit(locked, payment);
-  const card = failureCode === 'card_gone' && (await findCard(tx, account.id, payment.methodId));
+  const card = failureCode === 'card_gone' && (await findMethod(tx, account.id, payment.methodId));
   if (card) {
-    await retireCard(locked, card, 'is no longer on file');
+    await retireMethod(locked, card, 'is no longer on file');
   }
   const isUntold = payment.status === 'pending' && isPostponed({...payment, failureCode});
   return {

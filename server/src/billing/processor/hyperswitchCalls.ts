@@ -9,7 +9,7 @@ const READ_TRIES = 4;
 
 const errorSchema = z.object({error: z.object({code: z.string(), message: z.string().catch('')})});
 
-export class ProcessorRefusal extends Error {
+class ProcessorRefusal extends Error {
   constructor(
     readonly httpStatus: number,
     /** Empty unless Hyperswitch itself answered. A proxy's refusal proves little. */

@@ -14,7 +14,7 @@ export type RowOf<Shape extends Columns> = {
 } & {line: number};
 
 /** How databases write an empty cell. `Null` is also a surname, so it is not among them. */
-export const isNull = (cell: string) => /^(NULL|null|\(null\)|\\N|)$/.test(cell);
+const isNull = (cell: string) => /^(NULL|null|\(null\)|\\N|)$/.test(cell);
 
 /** `rule` is the admin route's own schema for the field. */
 export function required<Value>(reader: cells.CellReader, rule: z.ZodType<Value>) {

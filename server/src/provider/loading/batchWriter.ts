@@ -8,7 +8,7 @@ import type {Storage} from '../../platform/services';
 const PAUSE_MS = 4;
 
 /** Rows that share a transaction, in the order that they are written. */
-export type Batch = [kind: ImportKind, groups: Group[]][];
+type Batch = [kind: ImportKind, groups: Group[]][];
 
 class Rollback extends Error {}
 

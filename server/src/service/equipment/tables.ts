@@ -31,7 +31,7 @@ export interface RefreshRow extends Pick<Refresh, 'id' | 'deviceId' | 'status' |
 }
 
 /** The newest reading that the provider has sent for a device. */
-export interface SignalRow {
+interface SignalRow {
   deviceId: string;
   accountId: string;
   measuredAt: number;
@@ -40,7 +40,7 @@ export interface SignalRow {
 }
 
 /** A device's latest check. */
-export interface CheckRow {
+interface CheckRow {
   deviceId: string;
   accountId: string;
   checkedAt: number;

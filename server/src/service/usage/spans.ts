@@ -5,7 +5,7 @@ import type {Reader} from '../../platform/db/database';
 import {MAX_CYCLE_DAYS} from './cycleInput';
 import type {CycleRow, ReadingRow} from './tables';
 
-export interface Span {
+interface Span {
   accountId: string;
   from: CalendarDate;
   to: CalendarDate;

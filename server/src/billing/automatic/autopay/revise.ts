@@ -40,7 +40,7 @@ function billsToAnnounce(
   });
 }
 
-export interface Enrollment {
+interface Enrollment {
   books: Books;
   terms: Terms & {plannedThrough: number};
   /** The runs that are open, and those closed before their day. */

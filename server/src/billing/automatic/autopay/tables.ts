@@ -1,7 +1,7 @@
 import type {Run} from '../collecting/tables';
 
 /** Kept after it ends, as the record of what was agreed to. The account names the one in force. */
-export interface AuthorizationRow {
+interface AuthorizationRow {
   id: string;
   accountId: string;
   methodId: string;

@@ -8,7 +8,7 @@ import {Problem} from '../../../platform/http/problem';
 import {newId} from '../../../platform/ids';
 import {serviceTime} from '../../../platform/time';
 import {readBooks} from '../../books/ledger/readBooks';
-import {requireSavedCard, requireUsable} from '../../methods/wallet';
+import {requireSavedMethod, requireUsable} from '../../methods/wallet';
 import {firstCharge, readCollectible} from './collectible';
 import {planAutopay} from './plan';
 import {PAYS_ELSEWHERE, readAutopay} from './read';
@@ -22,7 +22,7 @@ export async function turnOnAutopay(locked: LockedAccount, request: AutopayReque
   if (account.autopayElsewhere) {
     throw new Problem(409, 'autopay_elsewhere', PAYS_ELSEWHERE);
   }
-  const card = requireUsable(await requireSavedCard(locked, methodId), locked);
+  const card = requireUsable(await requireSavedMethod(locked, methodId), locked);
   const before = await findTerms(tx, account);
   if (before?.methodId === methodId && before.maxCents === maxCents) {
     return readAutopay(tx, locked);

@@ -5,7 +5,7 @@ import type {AccountRow} from '../../../account/records/tables';
 import type {Services} from '../../../platform/services';
 import {sweepDueRows} from '../../../platform/sweeps/sweep';
 import {dateAt} from '../../../platform/time';
-import {findCard} from '../../methods/wallet';
+import {findMethod} from '../../methods/wallet';
 import {mayCollect, sendPayment} from '../../payments/collectors';
 import {readPayment} from '../../payments/read';
 import {isPostponed} from '../../payments/settle';
@@ -112,7 +112,7 @@ async function findDelay(
 ): Promise<Delay | null> {
   const {db, clock} = services;
   const mandate = await kind.mandateOf(db.read, account, run);
-  const method = mandate && (await findCard(db.read, account.id, mandate.methodId));
+  const method = mandate && (await findMethod(db.read, account.id, mandate.methodId));
   // A debit need not wait out the processor, once no card payment can be missing from the books.
   const goesWithout =
     method?.type === 'bank' && (await sinceLastRestore(services)).fullyChecked.has(kind);

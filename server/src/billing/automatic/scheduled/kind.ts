@@ -3,7 +3,7 @@ import {formatDay} from '#common/dates';
 import {MAX_WAITING} from '#common/scheduledPayments';
 import {notify} from '../../../account/notifications/notify';
 import {unconfirmedCents} from '../../../account/records/dues';
-import {findCard} from '../../methods/wallet';
+import {findMethod} from '../../methods/wallet';
 import {findAttempts} from '../collecting/attempts';
 import {recordEnding} from '../collecting/endings';
 import type {AutomaticKind} from '../collecting/kind';
@@ -27,7 +27,7 @@ export const scheduledKind: AutomaticKind<ScheduledRow> = {
     (await findAttempts(locked, 'scheduled', row.idempotencyKey)).made,
 
   async decide({tx, account, today}, row) {
-    const method = await findCard(tx, account.id, row.methodId);
+    const method = await findMethod(tx, account.id, row.methodId);
     const amountCents = Math.min(row.amountCents, account.balanceCents - unconfirmedCents(account));
     if (amountCents <= 0) {
       return account.balanceCents > 0 ? 'your balance is being checked' : 'nothing was owed';

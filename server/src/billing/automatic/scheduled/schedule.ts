@@ -14,7 +14,7 @@ import {requireActive} from '../../../account/records/subscriber';
 import {Problem} from '../../../platform/http/problem';
 import {newId} from '../../../platform/ids';
 import {serviceTime} from '../../../platform/time';
-import {requireSavedCard, requireUsable} from '../../methods/wallet';
+import {requireSavedMethod, requireUsable} from '../../methods/wallet';
 import {GRACE_DAYS} from '../collecting/collect';
 import {ENDINGS_NOTED} from './kind';
 import {scheduledName, scheduledOf} from './read';
@@ -74,7 +74,7 @@ export async function schedulePayment(
     const message = `Choose a day from ${formatDay(today)} to ${formatDay(lastDay)}.`;
     throw new Problem(422, 'date_out_of_range', message);
   }
-  const method = requireUsable(await requireSavedCard(locked, request.methodId), locked);
+  const method = requireUsable(await requireSavedMethod(locked, request.methodId), locked);
   if (isExpired(method, date)) {
     const message = `${methodName(method)} is only good through ${cardExpiry(method)}. Choose another card.`;
     throw new Problem(422, 'card_expired', message);

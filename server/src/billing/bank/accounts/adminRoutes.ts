@@ -5,7 +5,7 @@ import {byAccountNumber} from '../../../account/records/params';
 import {found} from '../../../platform/http/problem';
 import {route} from '../../../platform/http/route';
 import {serviceTime} from '../../../platform/time';
-import {retireCard} from '../../methods/wallet';
+import {retireMethod} from '../../methods/wallet';
 import {authorizationsOf} from './authorizations';
 import {bankAccountsOf, requireBankMethod} from './records';
 
@@ -52,7 +52,7 @@ const revocationRoute = route({
   params: byAccountNumber.extend({id: idField}),
   handle: ({params}, services) =>
     withAccountNumber(services, params.number, async locked =>
-      retireCard(locked, await requireBankMethod(locked, params.id)),
+      retireMethod(locked, await requireBankMethod(locked, params.id)),
     ),
 });
 

@@ -7,8 +7,8 @@ import type {Reader} from '../../../platform/db/database';
 import {newId} from '../../../platform/ids';
 import {sweepDueRows} from '../../../platform/sweeps/sweep';
 import {serviceTime} from '../../../platform/time';
-import type {CardRow} from '../../methods/tables';
-import {findCard, retireCard} from '../../methods/wallet';
+import type {MethodRow} from '../../methods/tables';
+import {findMethod, retireMethod} from '../../methods/wallet';
 import {holdWaitingEntries, updateEntry} from '../entries';
 
 /** Two years, one of which may be a leap year. */
@@ -23,11 +23,11 @@ export const authorizationsOf = (db: Reader, accountId: string) =>
     .orderBy('givenAt', 'desc')
     .execute();
 
-const setForgetAt = ({tx}: LockedAccount, {id}: CardRow, forgetAt: number | null) =>
+const setForgetAt = ({tx}: LockedAccount, {id}: MethodRow, forgetAt: number | null) =>
   tx.updateTable('bank_accounts').set({forgetAt}).where('id', '=', id).execute();
 
 /** Stores the words that were agreed to, and sends the subscriber their copy. */
-export async function recordAuthorization(locked: LockedAccount, method: CardRow): Promise<void> {
+export async function recordAuthorization(locked: LockedAccount, method: MethodRow): Promise<void> {
   const {tx, account, now} = locked;
   const id = newId();
   const wording = bankAuthorizationWording(method);
@@ -54,7 +54,7 @@ export async function recordAuthorization(locked: LockedAccount, method: CardRow
 }
 
 /** Payments already made still go. A prenote goes only if one of them waits for it. */
-export async function endAuthorization(locked: LockedAccount, method: CardRow): Promise<void> {
+export async function endAuthorization(locked: LockedAccount, method: MethodRow): Promise<void> {
   const {tx, account, now} = locked;
   if (method.type !== 'bank') {
     return;
@@ -81,9 +81,9 @@ export const endedBankAccounts = sweepDueRows({
   work: (services, {id, accountId}) =>
     withAccount(services, accountId, async locked => {
       const {tx} = locked;
-      const listed = await findCard(tx, accountId, id);
+      const listed = await findMethod(tx, accountId, id);
       if (listed?.disabledReason) {
-        await retireCard(locked, listed);
+        await retireMethod(locked, listed);
       } else if (listed) {
         return;
       }

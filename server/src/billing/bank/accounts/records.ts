@@ -2,7 +2,7 @@ import type {BankNumbers} from '#common/bank';
 import type {LockedAccount} from '../../../account/records/lock';
 import type {Reader} from '../../../platform/db/database';
 import {found} from '../../../platform/http/problem';
-import {findCard} from '../../methods/wallet';
+import {findMethod} from '../../methods/wallet';
 import type {BankSettings} from '../settings';
 import type {BankAccountRow, EntryRow} from '../tables';
 import {unsealNumber} from './sealing';
@@ -35,6 +35,6 @@ export async function bankAccountsBehind(
 }
 
 export async function requireBankMethod({tx, account}: LockedAccount, id: string) {
-  const method = await findCard(tx, account.id, id);
+  const method = await findMethod(tx, account.id, id);
   return found(method?.type === 'bank' ? method : null, 'bank account');
 }

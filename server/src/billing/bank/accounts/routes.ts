@@ -4,8 +4,8 @@ import type {Subscriber} from '../../../account/records/subscriber';
 import {Problem} from '../../../platform/http/problem';
 import {route} from '../../../platform/http/route';
 import type {Services} from '../../../platform/services';
-import {presentCard} from '../../methods/present';
-import type {CardRow} from '../../methods/tables';
+import {presentMethod} from '../../methods/present';
+import type {MethodRow} from '../../methods/tables';
 import type {BankSettings} from '../settings';
 import {requireBankMethod} from './records';
 import {authorizeAgain, saveBankAccount} from './save';
@@ -13,7 +13,7 @@ import {authorizeAgain, saveBankAccount} from './save';
 async function authorize(
   services: Services,
   {account}: Subscriber,
-  change: (locked: LockedAccount, bank: BankSettings) => Promise<CardRow>,
+  change: (locked: LockedAccount, bank: BankSettings) => Promise<MethodRow>,
 ) {
   const {bank, throttles} = services;
   if (!bank) {
@@ -21,7 +21,7 @@ async function authorize(
   }
   await throttles.count(['action', `bank-account:${account.id}`]);
   return withAccount(services, account.id, async locked =>
-    presentCard(await change(locked, bank), locked.today),
+    presentMethod(await change(locked, bank), locked.today),
   );
 }
 

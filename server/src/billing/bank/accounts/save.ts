@@ -8,8 +8,8 @@ import {MAX_SAVED_CARDS, NO_EXPIRY} from '#common/cards';
 import type {LockedAccount} from '../../../account/records/lock';
 import {invalidField, Problem} from '../../../platform/http/problem';
 import {newId} from '../../../platform/ids';
-import type {CardRow} from '../../methods/tables';
-import {offerAsDefault, requireUsable, retireCard, savedMethods} from '../../methods/wallet';
+import type {MethodRow} from '../../methods/tables';
+import {offerAsDefault, requireUsable, retireMethod, savedMethods} from '../../methods/wallet';
 import {queueEntry} from '../entries';
 import {referenceFor} from '../reference';
 import type {BankSettings} from '../settings';
@@ -20,7 +20,7 @@ import {sealNumber} from './sealing';
 const SLOTS = Array.from({length: MAX_BANK_ACCOUNTS}, (_, index) => MAX_SAVED_CARDS + index + 1);
 
 /** Puts back in use an account whose debit was stopped or disputed. Safe to repeat. */
-export async function authorizeAgain(locked: LockedAccount, method: CardRow): Promise<CardRow> {
+export async function authorizeAgain(locked: LockedAccount, method: MethodRow): Promise<MethodRow> {
   if (!method.mayAuthorizeAgain) {
     return requireUsable(method, locked);
   }
@@ -35,7 +35,7 @@ export async function saveBankAccount(
   locked: LockedAccount,
   bank: BankSettings,
   request: BankAccountRequest,
-): Promise<CardRow> {
+): Promise<MethodRow> {
   const {tx, account, now} = locked;
   const {routingNumber, accountNumber, accountType, holderName} = request;
   if (accountNumber === routingNumber) {
@@ -49,14 +49,14 @@ export async function saveBankAccount(
   }
   if (known) {
     // A frozen account may have been freed, which only a new prenote can show.
-    await retireCard(locked, known);
+    await retireMethod(locked, known);
   }
   const slot = known?.slot ?? SLOTS.find(each => !saved.some(method => method.slot === each));
   if (!slot) {
     throw new Problem(409, 'bank_account_limit', BANK_LIMIT_MESSAGE);
   }
   const id = newId();
-  const method: CardRow = {
+  const method: MethodRow = {
     id,
     accountId: account.id,
     type: 'bank',

@@ -3,7 +3,7 @@ import provider from '../../../../../provider.json';
 import type {BankSettings} from '../settings';
 import {controlTotals, type Entry, FILLER, RECORD_LENGTH, zeroFilled} from './layout';
 
-export interface DebitBatch {
+interface DebitBatch {
   description: string;
   descriptiveDate: CalendarDate;
   isRecurring: boolean;

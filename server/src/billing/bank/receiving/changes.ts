@@ -2,7 +2,7 @@ import {type BankNumbers, isRoutingNumber, shownOf} from '#common/bank';
 import {methodName} from '#common/cards';
 import {notify} from '../../../account/notifications/notify';
 import type {LockedAccount} from '../../../account/records/lock';
-import {findCard} from '../../methods/wallet';
+import {findMethod} from '../../methods/wallet';
 import {bankAccountsBehind} from '../accounts/records';
 import {sealNumber, unsealNumber} from '../accounts/sealing';
 import {entriesOf, updateEntry} from '../entries';
@@ -54,7 +54,7 @@ async function saveNumbers(
     .set({routingNumber, accountType, sealedNumber: sealNumber(bank, id, accountNumber)})
     .where('id', '=', id)
     .execute();
-  const method = await findCard(tx, account.id, id);
+  const method = await findMethod(tx, account.id, id);
   if (method) {
     const shown = shownOf(numbers);
     await tx.updateTable('payment_methods').set(shown).where('id', '=', id).execute();

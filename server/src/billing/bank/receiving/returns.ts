@@ -2,7 +2,7 @@ import {methodName} from '#common/cards';
 import {formatMoney} from '#common/money';
 import {notify} from '../../../account/notifications/notify';
 import type {LockedAccount} from '../../../account/records/lock';
-import {disableMethod, findCard} from '../../methods/wallet';
+import {disableMethod, findMethod} from '../../methods/wallet';
 import {authorizationsOf} from '../accounts/authorizations';
 import {bankAccountsBehind} from '../accounts/records';
 import {holdWaitingEntries, updateEntry} from '../entries';
@@ -31,7 +31,7 @@ async function stopDebits(
   const reason = `Your bank refused a debit, because ${rule.cause}.`;
   let disabled;
   for (const id of ids) {
-    const method = await findCard(tx, account.id, id);
+    const method = await findMethod(tx, account.id, id);
     // An account that is closed stays so, whatever is said of an earlier debit.
     if (method && (!method.disabledReason || method.mayAuthorizeAgain)) {
       await disableMethod(locked, method, {reason, mayAuthorizeAgain});

@@ -17,7 +17,7 @@ import {discardDraft, listDrafts, publishDraft, writeDraft} from './folder';
 
 const LAST_TRACE = 9_999_999;
 
-export interface SentFile {
+interface SentFile {
   name: string;
   effectiveOn: CalendarDate;
   debits: number;

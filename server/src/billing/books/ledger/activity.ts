@@ -10,7 +10,7 @@ export function presentEntry(row: LedgerRow): ActivityEntry {
 }
 
 /** Newest first, each with the balance as it stood on its own date. */
-export function toActivity(entries: LedgerRow[]): ActivityEntry[] {
+function toActivity(entries: LedgerRow[]): ActivityEntry[] {
   let balanceCents = 0;
   return entries
     .map(entry => presentEntry({...entry, balanceCents: (balanceCents += entry.amountCents)}))

@@ -22,7 +22,7 @@ export type Posting = Pick<LedgerRow, 'reference' | 'kind' | 'description' | 'am
     >
   >;
 
-export interface StoredBooks {
+interface StoredBooks {
   ledger: LedgerRow[];
   statements: StatementRow[];
   counted: CountedRecord[];

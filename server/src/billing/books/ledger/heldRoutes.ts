@@ -9,7 +9,7 @@ import type {GaugeRule} from '../../../platform/metrics';
 import {changeBooks} from './post';
 import type {HeldRow} from './tables';
 
-export const heldRecordSchema = z.object({
+const heldRecordSchema = z.object({
   id: z.string(),
   accountNumber: z.string(),
   kind: z.string(),
@@ -19,9 +19,7 @@ export const heldRecordSchema = z.object({
   createdAt: z.string(),
 });
 
-export function presentHeld(
-  row: HeldRow & {accountNumber: string},
-): z.infer<typeof heldRecordSchema> {
+function presentHeld(row: HeldRow & {accountNumber: string}): z.infer<typeof heldRecordSchema> {
   const {id, accountNumber, kind, code, message} = row;
   return {
     id,

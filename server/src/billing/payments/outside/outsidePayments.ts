@@ -37,7 +37,7 @@ export const outsidePaymentSchema = z.object({
     .optional()
     .describe('Any exported ID of a payment made in the app, which is not counted again.'),
 });
-export type OutsidePayment = z.infer<typeof outsidePaymentSchema> & {reference: string};
+type OutsidePayment = z.infer<typeof outsidePaymentSchema> & {reference: string};
 
 const CHANNEL_NAMES = {
   payment_center: 'Payment at a payment center',

@@ -3,7 +3,7 @@ import {type Check, type Device, DEVICE_NAMES, isUnderWay} from '#common/equipme
 import type {Outage} from '#common/outages';
 import type {RefreshRow} from '../tables';
 
-export interface Evidence extends Pick<Check, 'signal' | 'outages' | 'online' | 'cablesChecked'> {
+interface Evidence extends Pick<Check, 'signal' | 'outages' | 'online' | 'cablesChecked'> {
   type: Device['type'];
   mainService: Service | undefined;
   /** It answers, but has not finished joining the network. */
