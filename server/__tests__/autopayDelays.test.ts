@@ -1,5 +1,6 @@
 import {HOUR, MINUTE} from '#common/dates';
 import {collectAcrossOutage} from '../../bench/faults/autopayOutage';
+import {takeDump} from '../../testing/dump';
 import {importer} from '../../testing/imports';
 import {autopayTools, MARCH, MARCH_FIRST, MORNING} from './support/autopay';
 import {paymentTools} from './support/payments';
@@ -13,7 +14,7 @@ const setLoads = (changes: object) =>
   stack.services.db.write(tx => tx.updateTable('nightly_load').set(changes).execute());
 
 beforeEach(() => stack.setTime(MARCH_FIRST));
-afterEach(() => setLoads({succeededAt: null, succeededBeforeAt: null}));
+afterEach(() => setLoads({succeededAt: null, succeededBeforeAt: null, restoredAt: null}));
 
 test.each(['down', 'wrong_key'] as const)(
   '40 charges that fall due while the processor is "%s" are each collected once',
@@ -108,6 +109,44 @@ describe("where loads come nightly and last night's is missing", () => {
     const person = await waiting();
     await sweepAt('2027-03-15T18:00:00-07:00');
     expect(await person.taken()).toEqual([12000]);
+  });
+});
+
+describe('after a restore', () => {
+  async function restoring(work: () => Promise<void>) {
+    const putBack = await takeDump(stack.services.db);
+    await work();
+    await putBack(stack.services.db);
+    await stack.restart();
+    await later(MINUTE);
+    await later(MINUTE);
+  }
+
+  test('in the evening, it still waits for the nights that were lost', async () => {
+    const [person, neighbor] = [await enrolled(), await enrolled()];
+    await setLoads({
+      succeededBeforeAt: Date.parse('2027-03-13T10:00Z'),
+      succeededAt: Date.parse('2027-03-14T10:00Z'),
+    });
+    await restoring(async () => {
+      await stack.setTime(MORNING);
+      await world.admin.put(`${person.path}/outside-payments/A`, {
+        amountCents: 12000,
+        paidOn: '2027-03-14',
+      });
+      await sweepAt('2027-03-15T20:00:00-07:00');
+    });
+    expect([await person.taken(), await neighbor.taken()]).toEqual([[], [12000]]);
+  });
+
+  test('a charge is not taken for that of an earlier day which was skipped', async () => {
+    const person = await enrolled({maxCents: 10000});
+    await person.bill(9000, {periodStart: '2027-03-01', dueDate: '2027-03-18'});
+    await restoring(async () => {
+      await sweepAt(MORNING);
+      await sweepAt('2027-03-18T16:00:00Z');
+    });
+    expect(await person.taken()).toEqual([9000]);
   });
 });
 

@@ -2,6 +2,7 @@
 import type {LockedAccount} from '../../account/records/lock';
 import {alertOperator} from '../../platform/alerts';
 import {dateAt} from '../../platform/time';
+import {noteRestore} from '../books/ledger/nightlyLoad';
 import type {ChargeLabel, ProcessorRecord, StoredCharge} from '../processor/cardProcessor';
 import {newPaymentRow} from './begin';
 import {absorbEchoes} from './outside/outsidePayments';
@@ -73,6 +74,7 @@ export async function recoverPayment(
     .insertInto('payments')
     .values({...payment, pendingAccountId: result ? null : account.id})
     .execute();
+  await noteRestore(locked);
   await alertOperator(locked, {
     kind: 'payments_recovered',
     key: dateAt(now, 'UTC'),

@@ -3,6 +3,7 @@ import {formatDay} from '#common/dates';
 import {formatMoney} from '#common/money';
 import {notify} from '../../../account/notifications/notify';
 import {instantOf} from '../../../platform/time';
+import {isPostponed} from '../../payments/settle';
 import type {AutomaticKind} from '../collecting/kind';
 import {statementDues} from './collectible';
 import {replanAutopay} from './plan';
@@ -16,22 +17,31 @@ export const autopayKind: AutomaticKind<RunRow> = {
   whenClosed: {lateFrom: null, reconsiderAt: null},
   replan: replanAutopay,
 
-  /** The AutoPay payments since a run's day began that belong to no other run. */
-  attemptsAt({tx, account}, run) {
-    const claimed = tx
+  /** The AutoPay payments that no other run has, from this run's day until the next run's. */
+  async attemptsAt({tx, account}, run) {
+    const others = await tx
       .selectFrom('autopay_runs')
-      .select('paymentId')
+      .select(['dueDate', 'paymentId', 'runAt'])
       .where('accountId', '=', account.id)
       .where('id', '!=', run.id)
-      .where('paymentId', 'is not', null);
-    return tx
+      .orderBy('dueDate')
+      .execute();
+    const next = others.find(
+      other => other.dueDate > run.dueDate && other.runAt && !other.paymentId,
+    );
+    const since = await tx
       .selectFrom('payments')
       .selectAll()
       .where('accountId', '=', account.id)
       .where('createdAt', '>=', instantOf(run.dueDate, 0, account.timeZone))
       .where('origin', '=', 'autopay')
-      .where('id', 'not in', claimed)
       .execute();
+    const until = next ? instantOf(next.dueDate, 0, account.timeZone) : Infinity;
+    return since.filter(
+      payment =>
+        (payment.createdAt < until || isPostponed(payment)) &&
+        !others.some(other => other.paymentId === payment.id),
+    );
   },
 
   async decide({tx, account, today}, run, settings) {

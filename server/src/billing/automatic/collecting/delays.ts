@@ -17,7 +17,7 @@ const LONGEST_NIGHTLY_GAP = 4 * DAY;
 const LONGEST_SILENCE = 45 * DAY;
 
 async function awaitsNightlyLoad(db: Reader, {timeZone, reviewAt}: AccountRow, now: number) {
-  const {isRunning, succeededAt, succeededBeforeAt} = await readNightlyLoad(db, now);
+  const {isRunning, succeededAt, succeededBeforeAt, restoredAt} = await readNightlyLoad(db, now);
   if (isRunning || reviewAt !== null) {
     return true;
   }
@@ -28,7 +28,7 @@ async function awaitsNightlyLoad(db: Reader, {timeZone, reviewAt}: AccountRow, n
     succeededAt - (succeededBeforeAt ?? 0) < LONGEST_NIGHTLY_GAP &&
     now - succeededAt < LONGEST_SILENCE &&
     succeededAt < eveningOf(-1) &&
-    now < eveningOf(0)
+    now < Math.max(eveningOf(0), (restoredAt ?? 0) + DAY)
   );
 }
 

@@ -4,6 +4,7 @@ import type {Payment} from '#common/payments';
 import type {LockedAccount} from '../../../account/records/lock';
 import {alertOperator} from '../../../platform/alerts';
 import {dateAt, instantOf} from '../../../platform/time';
+import {noteRestore} from '../../books/ledger/nightlyLoad';
 import {newPaymentRow} from '../../payments/begin';
 import {absorbEchoes} from '../../payments/outside/outsidePayments';
 import {findPaymentBy, readPayment} from '../../payments/read';
@@ -66,6 +67,7 @@ async function rebuildPayment(
   }
   await absorbEchoes(locked, payment);
   await settle(locked, payment, {status: 'completed', certain: true}, {isRecovered: true});
+  await noteRestore(locked);
   await alertOperator(locked, {
     kind: 'bank_payments_recovered',
     key: dateAt(now, 'UTC'),

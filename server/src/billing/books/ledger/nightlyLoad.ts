@@ -1,5 +1,6 @@
 import {HOUR} from '#common/dates';
 import type {Reader} from '../../../platform/db/database';
+import type {Work} from '../../../platform/services';
 
 /** How long notices wait for a file that is unfinished or cannot be read. */
 const WAIT_FOR_FILES = 6 * HOUR;
@@ -19,6 +20,8 @@ declare module '../../../platform/db/tables' {
       nightBeganAt: number | null;
       /** Since when loads have had to leave a whole file out. */
       incompleteSince: number | null;
+      /** When a lost payment last showed this database to be a restored copy. */
+      restoredAt: number | null;
     };
   }
 }
@@ -31,3 +34,7 @@ export async function readNightlyLoad(db: Reader, now: number) {
     awaitsFiles: now < (state.incompleteSince ?? -Infinity) + WAIT_FOR_FILES,
   };
 }
+
+/** The nights since the backup are lost with it, and automatic payments must wait for them. */
+export const noteRestore = ({tx, now}: Work) =>
+  tx.updateTable('nightly_load').set({restoredAt: now}).execute();
