@@ -86,7 +86,7 @@ test('what a colour says is also said in words or by a mark', async ({app, world
   await app.tap(/^Billing/);
   await app.sees(/^Overdue$/);
   await app.menu('Usage');
-  await app.sees('Getting close to your allowance');
+  await app.sees('Most of your allowance used');
   await app.sees('950 GB, 95%');
 
   await app.menu('Help');

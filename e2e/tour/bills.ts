@@ -20,6 +20,11 @@ export const bills: Visits = {
 
   async BillingYear(app, look) {
     await arrive(app, '/year', 'By month');
+    // Last year has the fuller chart, unless all of the demo's bills fall in this one.
+    for (const lastYear of (await app.page.getByRole('radio').all()).slice(1, 2)) {
+      await lastYear.click();
+      await app.sees(`In ${await lastYear.getAttribute('aria-label')}`);
+    }
     await look('year');
     await app
       .button(/\. Billed \$/)

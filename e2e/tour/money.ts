@@ -27,9 +27,12 @@ export const money: Visits = {
     await look('scheduled-none');
     await app.tap('Go to Pay');
     await app.page.getByRole('radio', {name: 'Later'}).click();
-    await app.tap('Next month');
-    await app.page.getByRole('radio', {name: /day, /, disabled: false}).last().click();
+    const days = app.page.getByRole('radio', {name: /day, /, disabled: false});
+    await days.first().click();
     await look('pay-calendar');
+    await app.tap('Next month');
+    await days.last().click();
+    await look('pay-calendar-late');
     await app.button(/^Choose \w+ \d/).click();
     await look('pay-later');
     await app.tap('Review payment');
@@ -125,7 +128,7 @@ export const money: Visits = {
     await app.tap('Back');
     await look('payment-methods-empty');
     await app.tap(/^AutoPay/);
-    await app.sees('needs a saved card');
+    await app.sees('needs a way to pay');
     await look('autopay-no-card');
     await app.menu('Pay');
     await app.sees('no saved cards');

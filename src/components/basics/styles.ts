@@ -28,7 +28,7 @@ export const useBasicStyles = themedStyles(palette => ({
     borderWidth: 2,
   },
   compactButton: {flexDirection: 'column', paddingVertical: 0},
-  sharing: {flexGrow: 1, minWidth: '40%', maxWidth: '100%'},
+  sharing: {flexGrow: 1, minWidth: '40%', maxWidth: '100%', paddingHorizontal: space.sm},
   map: {
     height: 200,
     borderRadius: radius.card,

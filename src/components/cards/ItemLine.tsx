@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import type {ViewProps} from 'react-native';
 import {useRoomForText} from '../../theme/textSize';
 import {Column, Line} from '../basics/Layout';
+import {useCardStyles} from './styles';
 
 const ROOM_FOR_ONE_LINE = 270;
 
@@ -15,6 +16,7 @@ interface ItemLineProps extends ViewProps {
 
 /** Words between an icon and what follows them. Large text gets the whole width to itself. */
 export function ItemLine({icon, aside, mark, children, ...view}: ItemLineProps) {
+  const styles = useCardStyles();
   if (useRoomForText() >= ROOM_FOR_ONE_LINE) {
     return (
       <Line {...view}>
@@ -23,6 +25,16 @@ export function ItemLine({icon, aside, mark, children, ...view}: ItemLineProps) 
           {children}
         </Column>
         {aside}
+        {mark}
+      </Line>
+    );
+  }
+  if (!icon && !aside) {
+    return (
+      <Line wrap gap="xs" {...view} style={[styles.markAtEnd, view.style]}>
+        <Column gap="none" style={styles.rowLabel}>
+          {children}
+        </Column>
         {mark}
       </Line>
     );

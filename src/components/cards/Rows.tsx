@@ -21,6 +21,8 @@ export function Rows({children}: {children: ReactNode}) {
 
 /** With less room than this beside it, the value drops under its label. */
 const NARROWEST_LABEL = 96;
+/** A label of up to this many letters needs only its own width. */
+const SHORT_LABEL = 10;
 
 interface RowProps {
   label: string;
@@ -36,7 +38,7 @@ export function Row({label, value, note, ink = 'muted'}: RowProps) {
   return (
     <View accessible style={styles.row}>
       <Line wrap gap="sm">
-        <Copy ink={ink} style={[styles.rowLabel, {flexBasis}]}>
+        <Copy ink={ink} style={[styles.rowLabel, label.length > SHORT_LABEL && {flexBasis}]}>
           {label}
         </Copy>
         <Copy kind="strong" style={styles.rowValue}>

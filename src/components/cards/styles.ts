@@ -21,6 +21,7 @@ export const useCardStyles = themedStyles(palette => ({
   row: {minHeight: TARGET, justifyContent: 'center', paddingVertical: space.sm},
   hairline: {borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: palette.track},
   rowLabel: {flexGrow: 1, flexShrink: 1},
+  markAtEnd: {justifyContent: 'flex-end'},
   rowValue: {flexShrink: 1, marginLeft: 'auto', textAlign: 'right'},
   total: {padding: space.md, borderRadius: radius.control, backgroundColor: palette.inset},
   callout: {padding: space.lg, gap: space.md, borderRadius: radius.card, borderWidth: 1},

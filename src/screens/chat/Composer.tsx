@@ -8,6 +8,7 @@ import {Button} from '../../components/basics/Button';
 import {Column, Line} from '../../components/basics/Layout';
 import {Field} from '../../components/forms/Field';
 import {reportError} from '../../device/crashReports';
+import {LimitedText} from '../../theme/textSize';
 import {useChatStyles} from './styles';
 
 const DRAFT = 'chatDraft';
@@ -61,7 +62,9 @@ function MessageBox({draft, context = '', onSend}: ComposerProps & {draft: strin
             onSubmitEditing={() => send()}
           />
         </Column>
-        <Button label="Send" onPress={send} />
+        <LimitedText>
+          <Button label="Send" onPress={send} />
+        </LimitedText>
       </Line>
       {ownWords !== text.trim() && (
         <Button

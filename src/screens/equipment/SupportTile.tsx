@@ -6,7 +6,7 @@ export function SupportTile() {
   return (
     <Tile
       title="Support"
-      summary="Check or refresh equipment, read guides"
+      summary="Check equipment, read guides"
       icon="lifebuoy"
       fill="sky"
       gradient="support"

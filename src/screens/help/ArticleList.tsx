@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import type {Service} from '#common/accounts';
+import {type Service, serviceSchema} from '#common/accounts';
 import {asksQuestions, splitGuide} from '#common/guideSteps';
 import type {Article} from '#common/help';
 import {countOf} from '#common/words';
@@ -11,6 +11,7 @@ const LOOKS = {
   internet: {icon: 'wifi', fill: 'brand'},
   tv: {icon: 'television', fill: 'violet'},
   phone: {icon: 'phone', fill: 'confirm'},
+  every: {icon: 'book-open-variant', fill: 'slate'},
 } as const;
 const CHARACTERS_A_MINUTE = 1200;
 const MORE_AT_ONCE = 30;
@@ -38,9 +39,10 @@ export function ArticleRow({
   snippet?: string;
 }) {
   const navigation = useNav();
+  const isForEveryService = serviceSchema.options.every(each => isUnder(article, each));
   return (
     <OptionRow
-      {...LOOKS[service ?? article.service]}
+      {...LOOKS[isForEveryService ? 'every' : (service ?? article.service)]}
       label={article.title}
       detail={snippet || describeLength(article)}
       onPress={() => navigation.navigate('Guide', {articleId: article.id})}

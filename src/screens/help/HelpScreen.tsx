@@ -97,7 +97,7 @@ export function HelpScreen({navigation}: RouteProps<'Help'>) {
       actions={[
         {
           label: 'Equipment',
-          icon: 'restart',
+          icon: 'router-wireless',
           onPress: () => navigation.navigate('Equipment', undefined, {pop: true}),
         },
       ]}>

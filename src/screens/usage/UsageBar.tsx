@@ -3,7 +3,7 @@ import {PillBar} from '../../components/basics/PillBar';
 
 export const LEVELS = {
   normal: {fill: 'general', ink: 'heading', words: 'Within your allowance'},
-  amber: {fill: 'amber', ink: 'warning', words: 'Getting close to your allowance'},
+  amber: {fill: 'amber', ink: 'warning', words: 'Most of your allowance used'},
   red: {fill: 'destroy', ink: 'bad', words: 'At or near your allowance'},
 } as const;
 

@@ -18,7 +18,7 @@ const KINDS: [ActivityFilter['kind'], string][] = [
   [undefined, 'All'],
   ['bills', 'Bills'],
   ['payments', 'Payments'],
-  ['adjustments', 'Credits and fees'],
+  ['adjustments', 'Other'],
 ];
 
 interface EntriesProps {

@@ -63,7 +63,7 @@ function Settings({autopay, methods}: {autopay: Autopay; methods: PaymentMethod[
         <>
           <EmptyView
             icon="autorenew"
-            title="AutoPay needs a saved card"
+            title="AutoPay needs a way to pay"
             message="Add one, and then turn AutoPay on here."
           />
           <AddMethodButtons />

@@ -7,11 +7,13 @@ import {ConfirmSheet} from '../../../components/frame/ConfirmSheet';
 import {useNav} from '../../../navigation/routes';
 import {useRoom} from './api';
 
-export function NewMethodButtons({disabled}: {disabled: boolean}) {
+/** They are quiet links when there is already something to pay with. */
+export function NewMethodButtons({disabled, quiet}: {disabled: boolean; quiet: boolean}) {
   const navigation = useNav();
   const [asking, setAsking] = useState(false);
   const [wantsSaved, setWantsSaved] = useState(true);
   const {hasRoomForCard: hasRoom, hasRoomForBank, offersBank} = useRoom();
+  const look = quiet ? 'link' : 'outline';
   const save = wantsSaved && hasRoom;
 
   function enterCard() {
@@ -24,7 +26,7 @@ export function NewMethodButtons({disabled}: {disabled: boolean}) {
       <ButtonRow
         buttons={[
           {
-            look: 'outline',
+            look,
             icon: 'plus',
             label: offersBank && hasRoomForBank ? 'New card' : 'Use a new card',
             spokenLabel: 'Use a new card',
@@ -33,7 +35,7 @@ export function NewMethodButtons({disabled}: {disabled: boolean}) {
           },
           offersBank &&
             hasRoomForBank && {
-              look: 'outline',
+              look,
               icon: 'plus',
               label: 'Bank account',
               spokenLabel: 'Use a bank account',

@@ -106,7 +106,7 @@ export function PayForm({home, saved, entered}: PayFormProps) {
       ) : (
         <Copy>You have no saved cards.</Copy>
       )}
-      <NewMethodButtons disabled={!canPay} />
+      <NewMethodButtons disabled={!canPay} quiet={Boolean(chosen)} />
       {obstacle && !scheduling && <Callout tone="warning" title={obstacle} announce />}
       <Button
         look="confirm"

@@ -7,6 +7,7 @@ import {UNSAVED} from '../../../api/queryCache';
 import {Callout} from '../../../components/cards/Callout';
 import {ConfirmSheet} from '../../../components/frame/ConfirmSheet';
 import {ErrorView, LoadingView} from '../../../components/states/StateViews';
+import {owedParts} from '../owed';
 import {lateness} from './wording';
 
 /** Most payments are made today, so the calendar's code loads only when it is wanted. */
@@ -45,7 +46,7 @@ export function DaySheet({home, date, onClose}: DaySheetProps) {
       {code.data && (
         <code.data.Calendar
           days={Array.from({length: MAX_DAYS_AHEAD}, (_, index) => addDays(home.today, index + 1))}
-          dueDates={home.billing.due.map(due => due.date)}
+          dueDates={owedParts(home).map(due => due.date)}
           chosen={chosen}
           onChoose={choose}
         />

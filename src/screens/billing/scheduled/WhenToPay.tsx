@@ -4,6 +4,7 @@ import type {CalendarDate} from '#common/dates';
 import type {Home} from '#common/home';
 import {Button} from '../../../components/basics/Button';
 import {Copy} from '../../../components/basics/Copy';
+import {Line} from '../../../components/basics/Layout';
 import {Callout} from '../../../components/cards/Callout';
 import {Pills} from '../../../components/forms/Pills';
 import {DaySheet} from './DaySheet';
@@ -34,15 +35,15 @@ export function WhenToPay({home, date, onChange}: WhenToPayProps) {
 
   return (
     <>
-      <Copy kind="label" style={styles.when}>
-        When
-      </Copy>
-      <Pills
-        label="When to pay"
-        options={OPTIONS}
-        value={Boolean(date)}
-        onChange={isLater => (isLater ? openCalendar() : onChange(undefined))}
-      />
+      <Line wrap gap="sm" style={styles.when}>
+        <Copy kind="label">When</Copy>
+        <Pills
+          label="When to pay"
+          options={OPTIONS}
+          value={Boolean(date)}
+          onChange={isLater => (isLater ? openCalendar() : onChange(undefined))}
+        />
+      </Line>
       {date && (
         <Button
           look="outline"
