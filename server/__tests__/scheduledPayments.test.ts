@@ -174,6 +174,20 @@ test.each([
   expect(await person.told()).not.toMatch(/did not|was not/);
 });
 
+test('a late one takes no more than was owed on its own day', async () => {
+  const person = await planner();
+  await person.schedule();
+  await person.pay(9000, person.methodId);
+  await stack.setTime('2027-03-17T17:00:00Z');
+  await person.bill(8000, {
+    periodStart: '2027-04-01',
+    issuedOn: '2027-03-17',
+    dueDate: '2027-04-15',
+  });
+  await sweepAt('2027-03-17T18:00:00Z');
+  expect(await person.paid()).toEqual(['manual 9000', 'scheduled 3000']);
+});
+
 test('after 7 days it is given up, and the subscriber is told', async () => {
   const person = await planner();
   await person.schedule();

@@ -1,8 +1,11 @@
 import {reasonNotToCharge} from '#common/autopay';
-import {formatDay} from '#common/dates';
+import {addDays, formatDay} from '#common/dates';
 import {MAX_WAITING} from '#common/scheduledPayments';
 import {notify} from '../../../account/notifications/notify';
 import {unconfirmedCents} from '../../../account/records/dues';
+import type {LockedAccount} from '../../../account/records/lock';
+import {instantOf} from '../../../platform/time';
+import {totalOf} from '../../books/ledger/entries';
 import {findMethod} from '../../methods/wallet';
 import {findAttempts} from '../collecting/attempts';
 import {recordEnding} from '../collecting/endings';
@@ -15,6 +18,22 @@ import type {ScheduledRow} from './tables';
 export const ENDINGS_NOTED = 50;
 const TAIL_LENGTH = 8;
 
+/** What the balance has grown by since the payment's day, which a delay must not add to it. */
+async function chargedSince({tx, account, today}: LockedAccount, {dueDate}: ScheduledRow) {
+  if (today === dueDate) {
+    return 0;
+  }
+  const entries = await tx
+    .selectFrom('ledger')
+    .select('amountCents')
+    .where('accountId', '=', account.id)
+    .where('kind', 'not in', ['payment', 'outside_payment'])
+    .where('date', '>=', dueDate)
+    .where('postedAt', '>=', instantOf(addDays(dueDate, 1), 0, account.timeZone))
+    .execute();
+  return Math.max(0, totalOf(entries));
+}
+
 export const scheduledKind: AutomaticKind<ScheduledRow> = {
   origin: 'scheduled',
   table: 'scheduled_payments',
@@ -26,11 +45,13 @@ export const scheduledKind: AutomaticKind<ScheduledRow> = {
   attemptsAt: async (locked, row) =>
     (await findAttempts(locked, 'scheduled', row.idempotencyKey)).made,
 
-  async decide({tx, account, today}, row) {
+  async decide(locked, row) {
+    const {tx, account, today} = locked;
     const method = await findMethod(tx, account.id, row.methodId);
-    const amountCents = Math.min(row.amountCents, account.balanceCents - unconfirmedCents(account));
+    const owedCents = account.balanceCents - (await chargedSince(locked, row));
+    const amountCents = Math.min(row.amountCents, owedCents - unconfirmedCents(account));
     if (amountCents <= 0) {
-      return account.balanceCents > 0 ? 'your balance is being checked' : 'nothing was owed';
+      return owedCents > 0 ? 'your balance is being checked' : 'nothing was owed';
     }
     if (account.status !== 'active') {
       return `your account is ${account.status}`;
