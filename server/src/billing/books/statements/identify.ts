@@ -69,6 +69,32 @@ export function identifyStatement(books: Books, record: StatementRecord, totalCe
   return same;
 }
 
+/**
+ * A bill may be re-issued twice. While the one in the middle is missing, the first and the last
+ * would both count.
+ */
+export function requireNoGap(books: Books, arriving: StatementRow): void {
+  const mayReplace = (later: StatementRow, earlier: StatementRow) => {
+    const root = withOriginals(books, later).at(-1)!;
+    return earlier.postedOn <= root.postedOn ? root.replaces : null;
+  };
+  for (const other of arriving.withdrawn ? [] : books.statements.values()) {
+    const isRival = other.id !== arriving.id && !other.withdrawn && overlap(other, arriving);
+    const missing = isRival && (mayReplace(arriving, other) ?? mayReplace(other, arriving));
+    if (missing) {
+      throw mayBeCounted(
+        'missing_original',
+        `This overlaps ${describeStatement(other)}, and one may stand in for the other by way of invoice ${missing}, which is not here. Send that invoice too.`,
+        {
+          other: other.invoiceNumber ?? other.periodStart,
+          field: 'replaces',
+          lowersBalance: arriving.replaces !== null,
+        },
+      );
+    }
+  }
+}
+
 export function markWithdrawn(books: Books): void {
   const replaced = new Set([...books.statements.values()].flatMap(each => each.replaces ?? []));
   for (const statement of books.statements.values()) {

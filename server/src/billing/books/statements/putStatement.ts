@@ -7,9 +7,15 @@ import {newId} from '../../../platform/ids';
 import type {Books} from '../ledger/books';
 import {totalOf} from '../ledger/entries';
 import {type RecordKind, Unsettled} from '../ledger/held';
-import {linesOf, type StatementRow, type Version} from '../ledger/statementRow';
+import {linesOf, type StatementRow, type Version, versionsOf} from '../ledger/statementRow';
 import {requireLinesCertain} from './billedAdjustments';
-import {findInvoice, identifyStatement, markWithdrawn, withOriginals} from './identify';
+import {
+  findInvoice,
+  identifyStatement,
+  markWithdrawn,
+  requireNoGap,
+  withOriginals,
+} from './identify';
 import {isCorrection} from './isCorrection';
 import type {StatementRecord} from './statementInput';
 import {placeVersion, revisionOf} from './versions';
@@ -171,13 +177,18 @@ function putStatement(books: Books, record: StatementRecord): string {
       books.statements.set(statement.id, statement);
       withOriginals(books, statement);
       markWithdrawn(books);
+      if (!stored) {
+        requireNoGap(books, books.statements.get(statement.id)!);
+      }
       requireLinesCertain(books, statement.id);
     } catch (error) {
       books.statements.delete(statement.id);
       before.forEach(row => books.statements.set(row.id, row));
       throw error;
     }
-    dropOvertakenCopies(books, record);
+    if (versionsOf(statement).at(-1)!.revisedAt === version.revisedAt) {
+      dropOvertakenCopies(books, record);
+    }
   }
   return statement.id;
 }
