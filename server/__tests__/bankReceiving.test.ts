@@ -46,6 +46,7 @@ test('a return is reversed once, however late, and says why', async () => {
 
 test.each(['before', 'after'])("the operator's reversal %s the return counts once", async order => {
   const {person, payment, debit} = await debited();
+  await stack.setTime(march(10));
   const steps = [
     () =>
       world.admin.put(`${person.path}/reversals/NSF-1`, {
@@ -59,6 +60,15 @@ test.each(['before', 'after'])("the operator's reversal %s the return counts onc
     await step();
   }
   expect(await person.balance()).toBe(12000);
+});
+
+test('a payment that has not been debited cannot be called returned', async () => {
+  const {person, payment} = await debited();
+  const reversal = {payment: payment.id, amountCents: 12000, reason: 'returned'};
+  await expect(world.admin.put(`${person.path}/reversals/NSF-1`, reversal)).rejects.toThrow(
+    'not been debited yet',
+  );
+  expect(await person.balance()).toBe(0);
 });
 
 test('the return of a payment that was partly refunded takes what is left, and is listed', async () => {

@@ -40,6 +40,16 @@ describe('an adjustment that a bill repeats', () => {
     expect(await person.balance()).toBe(23998);
   });
 
+  test('counts once when only one of the two has a date', async () => {
+    const [first, second] = [await household(null), await household(null)];
+    const {lineItems} = aprilWith({label: 'Technician visit'});
+    await first.adjustment('A1', {...VISIT, postedOn: undefined});
+    await first.statement(monthly(4, 0, {lineItems, issuedOn: '2027-04-09'}));
+    await second.statement(monthly(3, 0, {lineItems, issuedOn: undefined, dueDate: '2027-04-20'}));
+    await second.adjustment('A1', {...VISIT, postedOn: '2027-04-07'});
+    expect([await first.balance(), await second.balance()]).toEqual([17999, 17999]);
+  });
+
   test('matches one line at most, and only on the first regular bill after it', async () => {
     const person = await household();
     await person.adjustment('old', {...VISIT, postedOn: '2027-02-12'});
@@ -139,6 +149,26 @@ describe('invoices', () => {
     });
     expect((await person.notices())[0].body).toContain('replaces the one for $120.00');
   });
+
+  test.each(['132', '312'])(
+    'a second re-issue waits for the first, in the order %s',
+    async order => {
+      const person = await household();
+      const rows = {
+        1: '120.00,Internet,120.00,',
+        2: '110.00,Internet,110.00,1',
+        3: '90.00,Internet,90.00,2',
+      };
+      const load = (number: string) =>
+        person.file('statements', `${HEADER},replaces`, [`${number},${APRIL},${rows[number]}`]);
+      await load(order[0]);
+      await load(order[1]);
+      expect(await person.held()).toMatchObject([{code: 'missing_original'}]);
+      expect(await person.statements()).toHaveLength(1);
+      await load(order[2]);
+      expect([await person.balance(), await person.held()]).toEqual([9000, []]);
+    },
+  );
 
   test('an overlap with nothing to tell the two apart is refused; a shared last day is none', async () => {
     const person = await household();
@@ -358,6 +388,42 @@ describe("the billing system's own figure", () => {
     expect(await person.alerts()).toMatchObject([{kind: 'out_of_step'}]);
     await person.payment('P1', {amountCents: 12000, paidOn: '2027-03-18'});
     expect([await person.outOfStep(), (await person.billing()).balanceCheck]).toEqual([0, null]);
+  });
+
+  test('clears when the missing payment follows a bill that has no issue date', async () => {
+    const person = await household(null);
+    await person.statement(monthly(2, 12000));
+    await person.statement(
+      monthly(3, 8000, {amountDueCents: 8000, issuedOn: undefined, dueDate: '2027-04-30'}),
+    );
+    expect(await person.outOfStep()).toBe(12000);
+    await person.payment('P1', {amountCents: 12000, paidOn: '2027-04-07'});
+    expect(await person.outOfStep()).toBe(0);
+  });
+
+  test('counts both invoices of one day', async () => {
+    const person = await household();
+    await person.statement(monthly(4, 12000, {invoiceNumber: '1', amountDueCents: 17000}));
+    await person.statement(monthly(4, 5000, {invoiceNumber: '2', amountDueCents: 17000}));
+    expect(await person.outOfStep()).toBe(0);
+  });
+
+  test.each([
+    'Past due balance late charge',
+    'Late payment charge applied',
+    'Unpaid balance penalty',
+    'Prior month balance correction',
+  ])('is not read from the line "%s", which is a charge', async label => {
+    const person = await household();
+    await person.statement(aprilWith({label}));
+    expect(await person.balance()).toBe(17999);
+  });
+
+  test('is not guessed from a line that may be a payment or an installment', async () => {
+    const person = await household();
+    const refusal = await person.statement(aprilWith({label: 'Payment 3/24'}));
+    expect(JSON.stringify(refusal)).toContain('reads as a payment');
+    expect(await person.balance()).toBe(0);
   });
 
   test('is not met by a later payment of the same amount, but is by a record that has no date', async () => {

@@ -24,3 +24,33 @@ test('a fee counts from the bill that prints it, so an earlier payment goes to r
   await sweepAt('2027-04-15T16:00:00Z');
   expect([await person.taken(), await person.balance()]).toEqual([[12000, 14000], 11000]);
 });
+
+test('paying just what was returned leaves the next charge as announced', async () => {
+  await stack.setTime(MARCH_FIRST);
+  const person = await enrolled();
+  await sweepAt(MORNING);
+  await refund((await person.get('/v1/payments')).items[0], 12000);
+  await sweepAt('2027-03-16T18:00:00Z');
+  await stack.setTime('2027-04-01T18:00:00Z');
+  await person.bill(8000, APRIL);
+  await stack.setTime('2027-04-02T18:00:00Z');
+  await person.pay(12000, person.methodId);
+  await sweepAt('2027-04-15T16:00:00Z');
+  expect([await person.taken(), await person.balance()]).toEqual([[12000, 8000], 0]);
+});
+
+test('the refund of a credit does not keep AutoPay from the next bill', async () => {
+  await stack.setTime(MARCH_FIRST);
+  const person = await enrolled();
+  await sweepAt(MORNING);
+  await world.admin.put(`${person.path}/outside-payments/TWICE`, {
+    amountCents: 12000,
+    paidOn: '2027-03-15',
+    channel: 'mail',
+  });
+  await refund((await person.get('/v1/payments')).items[0], 12000);
+  await sweepAt('2027-04-01T18:00:00Z');
+  await person.bill(9000, APRIL);
+  await sweepAt('2027-04-15T16:00:00Z');
+  expect([await person.taken(), await person.balance()]).toEqual([[12000, 9000], 0]);
+});

@@ -105,7 +105,7 @@ export function scheduleBills(runs: RunRow[], bills: Due[], given: Circumstances
   const promised = runs.filter(run => !run.reconsiderAt);
   const told =
     promised.find(run => bills.some(due => formerNames(run, due, dues).length > 0)) ??
-    promised.find(run => run.dueDate === dueDate);
+    promised.find(run => run.dueDate === dueDate || run.lateFrom === dueDate);
   const covered = told && withNoticeTo(told.noticeEndsOn);
   return covered && covered.run.announcedCents <= told.announcedCents
     ? covered

@@ -4,7 +4,7 @@ import {BEFORE_ANY_PERIOD, type Due, soonestDueDate} from '../../../account/reco
 import {compareText, groupBy} from '../../../platform/collections';
 import {newestFirst} from './bills';
 import {Debts} from './debts';
-import {isMoveToBill, totalOf} from './entries';
+import {ACTIVITY_KINDS, isMoveToBill, totalOf} from './entries';
 import type {StatementRow} from './statementRow';
 import type {LedgerRow} from './tables';
 
@@ -99,8 +99,9 @@ function neverPaidCents(dues: Due[], statementId: string | null, returnedCents: 
 }
 
 /**
- * A credit settles returned money first. A payment settles it last, so that paying by hand always
- * lowers what AutoPay takes. A correction lowers its own statement, and the rest is a credit.
+ * A credit settles returned money first, and so does a payment of just that amount. Any other
+ * payment settles it last, and so lowers what AutoPay takes. A correction lowers its own
+ * statement, and the rest is a credit.
  */
 function changeInReturned(entry: LedgerRow, debts: Debts, returnedCents: number): number {
   const {kind, amountCents, statementId, reason} = entry;
@@ -110,7 +111,8 @@ function changeInReturned(entry: LedgerRow, debts: Debts, returnedCents: number)
   if (kind === 'correction' && returnedCents > 0) {
     return Math.min(0, amountCents + neverPaidCents(debts.unpaid(), statementId, returnedCents));
   }
-  return kind === 'adjustment' ? Math.min(0, amountCents) : 0;
+  const makesItGood = ACTIVITY_KINDS[kind] === 'payments' && amountCents === -returnedCents;
+  return kind === 'adjustment' || makesItGood ? Math.min(0, amountCents) : 0;
 }
 
 /** Replays entries by their dates into what is unpaid, soonest first, and how much of it was returned. */

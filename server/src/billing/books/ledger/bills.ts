@@ -3,6 +3,7 @@ import {daysBetween, formatPeriod} from '#common/dates';
 import {formatMoney} from '#common/money';
 import {statementMonth} from '#common/statements';
 import {compareText} from '../../../platform/collections';
+import {dateAt} from '../../../platform/time';
 import type {Books} from './books';
 import {isMoveToBill} from './entries';
 import type {StatementRow} from './statementRow';
@@ -60,10 +61,26 @@ const arrivalOf = ({ledger}: Books, bill: StatementRow) =>
     ? 0
     : (ledger.find(entry => entry.statementId === bill.id)?.position ?? ledger.length + 1);
 
-/** A bill with no issue date is taken to follow all that had arrived before it. */
+/** The last day on which a bill can have been issued. */
+export function issuedBy({ledger, account, now}: Books, bill: StatementRow): string {
+  if (bill.issuedOn || bill.inOpening) {
+    return bill.postedOn;
+  }
+  const own = ledger.find(entry => entry.statementId === bill.id);
+  return dateAt(own?.postedAt ?? now, account.timeZone);
+}
+
+export function arrivedBefore(books: Books, bill: StatementRow): (entry: Dated) => boolean {
+  const arrival = arrivalOf(books, bill);
+  return ({date, position}) => position < arrival && date <= bill.dueDate;
+}
+
+/** A bill with no issue date is taken to follow all that arrived, or is dated, before it came. */
 export function madeBefore(books: Books, bill: StatementRow): (entry: Dated) => boolean {
   const arrival = bill.issuedOn ? 0 : arrivalOf(books, bill);
-  return ({date, position}) => date < bill.postedOn || (position < arrival && date <= bill.dueDate);
+  const lastDay = issuedBy(books, bill);
+  return ({date, position}) =>
+    date < bill.postedOn || ((position < arrival || date < lastDay) && date <= bill.dueDate);
 }
 
 /** The entries that make up the balance which this bill starts from. */

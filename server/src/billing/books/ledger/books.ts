@@ -125,10 +125,11 @@ export class Books {
 
   /** How much of the balance is money that was paid and then returned. */
   returnedCents(): number {
-    // A payment was not meant for a bill that arrived after it, whatever that bill's date.
+    // Neither a payment nor a refund was meant for a bill that arrived after it, whatever its date.
     const atMostCents = this.ledger.reduce((cents, {kind, amountCents, balanceCents}) => {
       const reversedCents = cents + (kind === 'reversal' ? Math.max(0, amountCents) : 0);
-      return kind === 'payment' ? Math.max(0, Math.min(cents, balanceCents)) : reversedCents;
+      const isMoney = kind === 'payment' || kind === 'reversal';
+      return isMoney ? Math.max(0, Math.min(reversedCents, balanceCents)) : cents;
     }, 0);
     return (
       atMostCents && Math.min(atMostCents, allocate(this.entries, this.statements).returnedCents)

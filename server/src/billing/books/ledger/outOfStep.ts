@@ -2,7 +2,7 @@ import {daysBetween, formatDate} from '#common/dates';
 import {formatMoney} from '#common/money';
 import type {AccountRow} from '../../../account/records/tables';
 import type {Alert} from '../../../platform/alerts';
-import {carriedInto, describeStatement, inIssueOrder} from './bills';
+import {carriedInto, describeStatement, inIssueOrder, issuedBy} from './bills';
 import type {Books} from './books';
 import {isMoveToBill, totalOf} from './entries';
 import type {StatementRow} from './statementRow';
@@ -34,9 +34,10 @@ export function compareWithBill(books: Books, bill: StatementRow | undefined): n
         daysBetween(entry.date, bill!.postedOn) <= (entry.paymentId ? TRANSIT_DAYS : 0);
       return isClose && entry.kind !== 'opening' && !isMoveToBill(entry) ? -entry.amountCents : 0;
     }
-    return entry.isUndated && (!statement || inIssueOrder(statement, bill!) < 0)
-      ? entry.amountCents
-      : 0;
+    const mayBeEarlier =
+      (entry.isUndated && (!statement || inIssueOrder(statement, bill!) < 0)) ||
+      (!entry.paymentId && entry.date <= issuedBy(books, bill!));
+    return mayBeEarlier ? entry.amountCents : 0;
   }
 
   let possible = [difference];

@@ -2,7 +2,13 @@
 import {formatMoney} from '#common/money';
 import type {LineItem} from '#common/statements';
 import {compareText, groupBy} from '../../../platform/collections';
-import {describeStatement, inIssueOrder, isRegular, madeBefore} from '../ledger/bills';
+import {
+  arrivedBefore,
+  describeStatement,
+  inIssueOrder,
+  isRegular,
+  madeBefore,
+} from '../ledger/bills';
 import type {Books} from '../ledger/books';
 import {isMoveToBill} from '../ledger/entries';
 import {rankStatements} from '../ledger/figures';
@@ -16,7 +22,8 @@ import {withOriginals} from './identify';
 export type Adjustment = Pick<
   LedgerRow,
   'reference' | 'description' | 'amountCents' | 'date' | 'position' | 'predatesMatching'
->;
+> &
+  Partial<Pick<LedgerRow, 'isUndated'>>;
 
 interface BillLine {
   statement: StatementRow;
@@ -48,8 +55,12 @@ function billLinesOf(books: Books): BillLine[] {
   let isOnEarlierBill: BillLine['covers'] = () => false;
   return bills.flatMap(({statement, original}) => {
     const [isBefore, isTooOld] = [madeBefore(books, original), isOnEarlierBill];
+    const cameFirst = arrivedBefore(books, original);
     const covers = (adjustment: Adjustment) =>
-      (isBefore(adjustment) || adjustment.date === original.issuedOn) && !isTooOld(adjustment);
+      (isBefore(adjustment) ||
+        adjustment.date === original.issuedOn ||
+        (adjustment.isUndated === 1 && cameFirst(adjustment))) &&
+      !isTooOld(adjustment);
     isOnEarlierBill = isRegular(statement) ? isBefore : isTooOld;
     return linesOf(statement).map(item => ({statement, item, covers}));
   });

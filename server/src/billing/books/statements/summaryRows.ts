@@ -22,12 +22,16 @@ const WORDINGS: [SummaryRole, RegExp][] = [
   ['subtotal', /^(sub ?total|total (new |current )?charges)$/],
 ];
 
+/** These make a line new money, whatever balance or payment it is about. */
+const CHARGE_WORDS = /\b(charge|surcharge|penalty|adjustment|correction|installment)\b/;
+
 export function summaryRoleOf(label: string): SummaryRole | null {
   const wording = label
     .toLowerCase()
     .replace(/[^a-z\d]+/g, ' ')
     .trim();
-  return WORDINGS.find(([, pattern]) => pattern.test(wording))?.[0] ?? null;
+  const role = WORDINGS.find(([, pattern]) => pattern.test(wording))?.[0];
+  return role && !CHARGE_WORDS.test(wording) ? role : null;
 }
 
 interface Row {
@@ -51,6 +55,13 @@ export function amountDueIn(
   chargesCents: number,
   given?: number | null,
 ): number | undefined {
+  const isDoubtful = ({role, amountCents}: Row) => role === 'payment' && amountCents > 0;
+  if (rows.some(isDoubtful) && !rows.some(row => row.role === 'previous')) {
+    throw invalidField(
+      'lineItems',
+      'A line reads as a payment, but is positive and has no previous balance to pay. Make it negative, or put "charge" or "installment" in its label.',
+    );
+  }
   const broughtForward = broughtForwardCents(rows);
   const stated = rows.find(
     ({role, amountCents}) =>

@@ -11,6 +11,7 @@ export type AppPayment = Pick<
   | 'confirmationId'
   | 'providerPaymentId'
   | 'createdAt'
+  | 'debitOn'
 >;
 
 const NAMES_A_QUERY = 500;
@@ -45,6 +46,7 @@ export async function readAppPayments(db: Reader, accountIds: string[], names: s
       'confirmationId',
       'providerPaymentId',
       'createdAt',
+      'debitOn',
     ]);
   const own = await select.where('accountId', 'in', ['', ...accountIds]).execute();
   const byName = new Map<string, AppPayment>();

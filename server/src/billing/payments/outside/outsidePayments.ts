@@ -70,18 +70,27 @@ function entryOfEcho(books: Books, payment: AppPayment, posting: Posting): Ledge
 }
 
 function requireNoLookalike(
-  {account}: Books,
+  books: Books,
   appPayments: AppPayments,
   {amountCents, paidOn, reference}: OutsidePayment,
 ) {
+  const {account} = books;
   const dateOf = (payment: AppPayment) => dateAt(payment.createdAt, account.timeZone);
+  // Its money also moves on the day of its debit, and on the day that a dispute is won.
+  const daysOf = (payment: AppPayment) => [
+    dateOf(payment),
+    ...(payment.debitOn ? [payment.debitOn] : []),
+    ...books
+      .reversalsOf(`payment:${payment.confirmationId}`)
+      .flatMap(entry => (entry.amountCents < 0 ? entry.date : [])),
+  ];
   const lookalike = appPayments
     .of(account.id)
     .find(
       each =>
         each.amountCents === amountCents &&
         each.status !== 'failed' &&
-        Math.abs(daysBetween(dateOf(each), paidOn)) <= SAME_MONEY_DAYS,
+        daysOf(each).some(day => Math.abs(daysBetween(day, paidOn)) <= SAME_MONEY_DAYS),
     );
   if (lookalike) {
     throw mayBeCounted(

@@ -134,8 +134,12 @@ function countReversal(books: Books, appPayments: AppPayments, reversal: Reversa
     return twin;
   }
   requireCertain(books, paid, reversal);
-  if (appPayments.named(paid.paymentId ?? '')?.status === 'failed') {
+  const appPayment = appPayments.named(paid.paymentId ?? '');
+  if (appPayment?.status === 'failed') {
     throw invalidField('payment', 'That payment failed, and its credit is already withdrawn.');
+  }
+  if (reason === 'returned' && books.today < (appPayment?.debitOn ?? '')) {
+    throw invalidField('reason', 'That payment has not been debited yet, so it was not returned.');
   }
   // One that arrives already undone takes nothing, whatever else has been reversed since.
   if (amountCents > (reversal.isUndone ? paid.cents : paid.leftCents)) {
