@@ -78,6 +78,14 @@ test('the saved balance shows before the navigator, which then moves nothing', a
   expect(await page.evaluate('framesWithoutBalance')).toBe(0);
 });
 
+test("other screens' data is fetched though Home's came first", async ({app, world, page}) => {
+  const release = await returnWithoutShell({app, world, page});
+  await page.waitForFunction(() =>
+    performance.getEntriesByType('resource').some(({name}) => name.endsWith('/v1/home')),
+  );
+  await Promise.all([page.waitForRequest(/v1\/activity/), release()]);
+});
+
 for (const [button, words] of [
   ['Pay', 'Pay with'],
   ['Menu', 'Sign out'],
