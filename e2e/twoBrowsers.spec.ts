@@ -108,7 +108,8 @@ test('the chosen card is deleted in the other: it says so, and the list reloads'
   await otherApp.sees('1 of 3 cards saved');
   await app.tap('Pay $120.00');
   await app.sees('no longer on your account');
-  await expect(app.page.getByRole('radio')).toHaveText([/Mastercard/]);
+  const methods = app.page.getByRole('radiogroup', {name: 'Pay with'}).getByRole('radio');
+  await expect(methods).toHaveText([/Mastercard/]);
   await app.tap('Review payment');
   await app.tap('Pay $120.00');
   await app.sees('Payment received');
