@@ -309,3 +309,16 @@ test('the command sums up, and exits with 1 on a fault or an empty folder', asyn
     stdout: expect.stringContaining('Loaded 1 row from 1 file. 1 account left out.'),
   });
 });
+
+test('a rejected account cannot be mended over a later night', async () => {
+  await stack.setTime('2027-06-01T08:00:00Z');
+  const numbers = newNumbers(1);
+  const night = newFolder({'accounts.csv': accounts(numbers).replace('53703', 'none')});
+  const [{rejectsFile}] = (await night.load({skipFaulty: true})).files;
+  await stack.advance(DAY);
+  await newFolder({'accounts.csv': accounts(numbers).replace('active', 'closed')}).load();
+  writeFileSync(rejectsFile, accounts(numbers));
+  const {files} = await night.load({}, 'rejects');
+  expect(files[0].faults[0].message).toContain('A later night has loaded');
+  expect(await stored(numbers[0])).toMatchObject({status: 'closed'});
+});

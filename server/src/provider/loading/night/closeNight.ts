@@ -1,5 +1,4 @@
 // What a load leaves behind: rejects, notices, alerts, and the record of what it loaded.
-import {HOUR} from '#common/dates';
 import {countOf} from '#common/words';
 import {markMoneyLeftOut} from '../../../billing/books/ledger/missingMoney';
 import {readNightlyLoad} from '../../../billing/books/ledger/nightlyLoad';
@@ -8,12 +7,10 @@ import {alertDaily, alertOperator} from '../../../platform/alerts';
 import type {Storage, Work} from '../../../platform/services';
 import {hasChanged} from './folder';
 import {rememberLoaded} from './loadedFiles';
-import type {Night} from './night';
+import {NIGHT, type Night} from './night';
 import {isRejectsFile, writeRejects} from './rejects';
 import {filesThatAre, type LoadReport, type NightFile} from './report';
 
-/** Good loads that are closer together than this belong to one night. */
-const NIGHT = 12 * HOUR;
 const NAMES_IN_ALERT = 5;
 
 async function recordGoodLoad({tx, now}: Work): Promise<void> {

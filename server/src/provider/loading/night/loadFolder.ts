@@ -1,4 +1,5 @@
 import {realpath} from 'node:fs/promises';
+import {readNightlyLoad} from '../../../billing/books/ledger/nightlyLoad';
 import {openSpool} from '../../../platform/csv/spool';
 import {gather} from '../../../platform/feature';
 import type {Storage} from '../../../platform/services';
@@ -91,6 +92,7 @@ export async function loadFolder(storage: Storage, given: string, options: LoadO
       spool: openSpool(),
       leftOut,
       missingMoney: new Set(),
+      lastNightBeganAt: (await readNightlyLoad(storage.db.read, storage.clock())).nightBeganAt ?? 0,
       dryRun,
       invoicesInFiles: foundPdfs.length > 0 ? new Set() : undefined,
       progress,

@@ -1,8 +1,12 @@
+import {HOUR} from '#common/dates';
 import type {Spool} from '../../../platform/csv/spool';
 import type {Progress} from '../progress';
 import {isMoneyKind, type LeftOut} from './leftOut';
 import type {MappedKind} from './mapping';
 import type {NightFile} from './report';
+
+/** Good loads that are closer together than this belong to one night. */
+export const NIGHT = 12 * HOUR;
 
 /** One file's rows of one kind. */
 export type Feed = MappedKind & {file: NightFile};
@@ -16,6 +20,7 @@ export interface Night {
   missingMoney: Set<string>;
   /** When there are PDFs: the invoices that the night's rows name, by `invoiceKey`. */
   invoicesInFiles?: Set<string>;
+  lastNightBeganAt: number;
   dryRun: boolean;
   progress: Progress;
 }

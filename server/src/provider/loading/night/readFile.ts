@@ -5,11 +5,27 @@ import {fileTooLarge, MAX_FILE_BYTES} from '../../../platform/csv/records';
 import {requireFewRows} from '../../../platform/csv/spool';
 import {hasChanged} from './folder';
 import {invoiceKey} from './matchPdfs';
-import {type Feed, type Night, rejectRows} from './night';
+import {type Feed, NIGHT, type Night, rejectRows} from './night';
+import {rejectedAt, sourceName} from './rejects';
 import {addFaults, newFileReport, type NightFile} from './report';
 
+/** Their rows carry no date, so the last to load wins. */
+const UNDATED_KINDS = ['accounts', 'devices'];
+
+function requireNotOvertaken({lastNightBeganAt}: Night, {name, rule}: NightFile): void {
+  const isUndated = rule.parts.some(part => UNDATED_KINDS.includes(part.kindName));
+  if (isUndated && lastNightBeganAt - rejectedAt(name) >= NIGHT) {
+    refuseFile(
+      1,
+      `A later night has loaded since these rows were left out, and they would overwrite it. Delete this file, or rename it ${sourceName(name)} if they still hold.`,
+    );
+  }
+}
+
 /** Spools a file's sound rows, and returns the others. */
-async function spoolRows({spool, progress, invoicesInFiles}: Night, file: NightFile) {
+async function spoolRows(night: Night, file: NightFile) {
+  const {spool, progress, invoicesInFiles} = night;
+  requireNotOvertaken(night, file);
   if (file.stats.size > MAX_FILE_BYTES) {
     refuseFile(1, fileTooLarge().message);
   }

@@ -4,6 +4,7 @@ import {mkdir} from 'node:fs/promises';
 import path from 'node:path';
 import {createInterface} from 'node:readline';
 import {pipeline} from 'node:stream/promises';
+import {parseISO} from 'date-fns';
 import {findHeader} from '../../../platform/csv/header';
 import type {Layout} from '../../../platform/csv/layout';
 import {forEachRecord, textOf} from '../../../platform/csv/records';
@@ -14,6 +15,10 @@ export const REJECTS_FOLDER = 'rejects';
 export const sourceName = (name: string) => name.replace(/\.rejects-\d{8}T\d{9}/, '');
 
 export const isRejectsFile = (name: string) => sourceName(name) !== name;
+
+/** NaN for any other file. */
+export const rejectedAt = (name: string) =>
+  parseISO(`${/\.rejects-(\d{8}T\d{6})/.exec(name)?.[1]}Z`).getTime();
 
 /** The time keeps one night's rejects from overwriting another's. */
 function rejectsName(name: string, now: number): string {
