@@ -17,14 +17,14 @@ beforeEach(() => stack.setTime(MARCH_FIRST));
 afterEach(() => setLoads({succeededAt: null, succeededBeforeAt: null, restoredAt: null}));
 
 test.each(['down', 'wrong_key'] as const)(
-  '40 charges that fall due while the processor is "%s" are each collected once',
+  '100 charges that fall due while the processor is "%s" are each collected once',
   async outage => {
     const result = await collectAcrossOutage({
       database: globalThis.TEST_DATABASE,
-      accounts: 40,
+      accounts: 100,
       outage,
     });
-    expect(result).toMatchObject({charged: 40, paidUp: 40, toldOfFailure: 0, alerts: 1});
+    expect(result).toMatchObject({charged: 100, paidUp: 100, toldOfFailure: 0, alerts: 1});
     expect(result.heldUp).toBeGreaterThan(0);
   },
   120_000,

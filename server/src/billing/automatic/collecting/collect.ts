@@ -16,7 +16,7 @@ import {isBehindAnother, reasonToWait} from './delays';
 import {asRuns, type AutomaticKind} from './kind';
 import {checkMandateOnce, sinceLastRestore} from './restores';
 import type {Delay, Run} from './tables';
-import {CALLS_AT_ONCE, processorTurns} from './turns';
+import {CALLS_AT_ONCE, inDatabaseTurn, processorTurns} from './turns';
 
 /** Counted from the announced day. Any later, and the charge would come as a surprise. */
 export const GRACE_DAYS = 7;
@@ -29,6 +29,9 @@ const RUNS_AT_ONCE = CALLS_AT_ONCE + 8;
 const closed = ({whenClosed}: AutomaticKind) => ({...whenClosed, runAt: null, waitingFor: null});
 
 const isPastGrace = (run: Run, today: CalendarDate) => daysBetween(run.dueDate, today) > GRACE_DAYS;
+
+const accountOf = ({db}: Services, {accountId}: Run) =>
+  db.read.selectFrom('accounts').selectAll().where('id', '=', accountId).executeTakeFirstOrThrow();
 
 /** Charges, skips or puts off a run that is due. Its payment commits with the run's link to it. */
 async function collect(
@@ -104,30 +107,42 @@ async function followAttempt(
 }
 
 /** Asked outside the account's lock, since it may call the processor. */
-async function findDelay(
-  services: Services,
-  kind: AutomaticKind,
-  account: AccountRow,
-  run: Run,
-): Promise<Delay | null> {
-  const {db, clock} = services;
-  const mandate = await kind.mandateOf(db.read, account, run);
-  const method = mandate && (await findMethod(db.read, account.id, mandate.methodId));
-  // A debit need not wait out the processor, once no card payment can be missing from the books.
-  const goesWithout =
-    method?.type === 'bank' && (await sinceLastRestore(services)).fullyChecked.has(kind);
-  if (!(await mayCollect(services, goesWithout ? 'bank' : 'card', PROCESSOR_REST))) {
-    return 'processor';
-  }
+async function isProcessorReady(services: Services, kind: AutomaticKind, run: Run) {
+  const {read} = services.db;
+  const {mandate, isUp} = await inDatabaseTurn(services, async () => {
+    const found = await kind.mandateOf(read, await accountOf(services, run), run);
+    const method = found && (await findMethod(read, run.accountId, found.methodId));
+    // A debit need not wait out the processor, once no card payment can be missing from the books.
+    const goesWithout =
+      method?.type === 'bank' && (await sinceLastRestore(services)).fullyChecked.has(kind);
+    const type = goesWithout ? 'bank' : 'card';
+    return {mandate: found, isUp: await mayCollect(services, type, PROCESSOR_REST)};
+  });
   try {
-    await (mandate && checkMandateOnce(services, kind, mandate));
+    await (isUp && mandate && checkMandateOnce(services, kind, mandate));
+    return isUp;
   } catch (error) {
     await reportTrouble(services, error);
-    return 'processor';
+    return false;
   }
+}
+
+async function findDelay(services: Services, account: AccountRow, run: Run) {
   return (await isBehindAnother(services, account, run))
     ? 'payment'
-    : reasonToWait(db.read, account, clock());
+    : reasonToWait(services.db.read, account, services.clock());
+}
+
+async function begin(services: Services, kind: AutomaticKind, run: Run, isReady: boolean) {
+  const account = await accountOf(services, run);
+  const waitingFor: Delay | null = isReady ? await findDelay(services, account, run) : 'processor';
+  const today = dateAt(services.clock(), account.timeZone);
+  if (waitingFor && waitingFor === run.waitingFor && !isPastGrace(run, today)) {
+    return;
+  }
+  return withAccount(services, account.id, locked =>
+    collect(services, kind, locked, {...run, waitingFor}),
+  );
 }
 
 export const dueCharges = (kind: AutomaticKind) =>
@@ -137,27 +152,19 @@ export const dueCharges = (kind: AutomaticKind) =>
     concurrency: RUNS_AT_ONCE,
     leaseMs: RETRY_DELAY,
     async work(services, run) {
-      const {db, clock} = services;
+      const follow = (payment: PaymentRow) => followAttempt(services, kind, run, payment);
       if (run.paymentId) {
-        return followAttempt(services, kind, run, await readPayment(db.read, run.paymentId));
+        return follow(await readPayment(services.db.read, run.paymentId));
       }
-      const account = await db.read
-        .selectFrom('accounts')
-        .selectAll()
-        .where('id', '=', run.accountId)
-        .executeTakeFirstOrThrow();
-      const waitingFor = await findDelay(services, kind, account, run);
-      const today = dateAt(clock(), account.timeZone);
-      if (waitingFor && waitingFor === run.waitingFor && !isPastGrace(run, today)) {
-        return;
-      }
-      const begun = await withAccount(services, account.id, locked =>
-        collect(services, kind, locked, {...run, waitingFor}),
-      );
+      const isReady = await isProcessorReady(services, kind, run);
+      const begun = await inDatabaseTurn(services, () => begin(services, kind, run, isReady));
       if (begun) {
         const send = () => sendPayment(services, begun);
-        const sent = await (begun.methodType === 'card' ? processorTurns(services)(send) : send());
-        await followAttempt(services, kind, run, sent);
+        await follow(
+          await (begun.methodType === 'card'
+            ? processorTurns(services)(send)
+            : inDatabaseTurn(services, send)),
+        );
       }
     },
   });

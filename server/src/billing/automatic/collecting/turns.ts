@@ -1,7 +1,14 @@
+import {setImmediate} from 'node:timers/promises';
 import pLimit from 'p-limit';
-import {perServer} from '../../../platform/services';
+import {perServer, type Services} from '../../../platform/services';
 
 export const CALLS_AT_ONCE = 64;
 
 /** Every kind of automatic payment waits its turn at the processor in this one line. */
 export const processorTurns = perServer(() => pLimit(CALLS_AT_ONCE));
+
+const databaseTurns = perServer(() => pLimit(2));
+
+/** Many runs may wait on the processor, but few use the database, which leaves it to those paying by hand. */
+export const inDatabaseTurn = <Result>(services: Services, job: () => Promise<Result>) =>
+  databaseTurns(services)(() => setImmediate().then(job));
