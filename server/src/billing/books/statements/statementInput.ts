@@ -3,7 +3,7 @@ import type {CalendarDate} from '#common/dates';
 import {centsField, dateField, instantField, line} from '#common/fields';
 import {lineItemSchema, taxSchema} from '#common/statements';
 import {totalOf} from '../ledger/entries';
-import {amountDueIn, summaryRoleOf} from './summaryRows';
+import {amountDueIn, requireNoInstallment, summaryRoleOf} from './summaryRows';
 
 export const MAX_LINE_ITEMS = 500;
 export const TOO_MANY_LINES = `Use at most ${MAX_LINE_ITEMS} lines.`;
@@ -46,8 +46,10 @@ export type StatementRecord = StatementInput & {periodStart: CalendarDate};
 export function withoutSummaryRows(input: StatementRecord): StatementRecord {
   const rows = input.lineItems.map(({label, amountCents}) => ({
     role: summaryRoleOf(label),
+    label,
     amountCents,
   }));
+  requireNoInstallment(rows);
   const lineItems = input.lineItems.filter((_, at) => !rows[at]!.role);
   const amountDueCents = amountDueIn(
     rows,

@@ -39,6 +39,17 @@ interface Row {
   amountCents: number;
 }
 
+/** "Payment 3/24" is either a payment of March 24 or the third of 24 installments. */
+export function requireNoInstallment(rows: (Row & {label: string})[]): void {
+  const doubtful = rows.find(row => row.amountCents > 0 && /^payment[\W\d]+$/i.test(row.label));
+  if (doubtful && !rows.some(row => row.role === 'previous')) {
+    throw invalidField(
+      'lineItems',
+      `"${doubtful.label}" reads as a payment, but has no previous balance to pay. Make it negative, or put "installment" in its label.`,
+    );
+  }
+}
+
 /** The previous balance less payments, or null when the bill has neither row. Payments come in either sign. */
 export function broughtForwardCents(rows: Row[]): number | null {
   const carried = rows.filter(row => row.role === 'previous' || row.role === 'payment');
@@ -55,13 +66,6 @@ export function amountDueIn(
   chargesCents: number,
   given?: number | null,
 ): number | undefined {
-  const isDoubtful = ({role, amountCents}: Row) => role === 'payment' && amountCents > 0;
-  if (rows.some(isDoubtful) && !rows.some(row => row.role === 'previous')) {
-    throw invalidField(
-      'lineItems',
-      'A line reads as a payment, but is positive and has no previous balance to pay. Make it negative, or put "charge" or "installment" in its label.',
-    );
-  }
   const broughtForward = broughtForwardCents(rows);
   const stated = rows.find(
     ({role, amountCents}) =>
