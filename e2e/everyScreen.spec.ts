@@ -16,11 +16,15 @@ for (const [route, visit] of Object.entries(tour)) {
     app,
     page,
   }) => {
-    const titles: string[] = [];
+    const {title} = (await readRouteTable())[route];
+    let hasArrived = false;
     await visit(app, async state => {
-      titles.push(await page.title());
+      if (!hasArrived) {
+        // The saved Home shows before the navigator, which names the page, has loaded.
+        await expect(page).toHaveTitle(`${title} · ${provider.name}`);
+        hasArrived = true;
+      }
       await test.step(state, () => inspect(app));
     });
-    expect(titles[0]).toBe(`${(await readRouteTable())[route].title} · ${provider.name}`);
   });
 }
