@@ -1,7 +1,7 @@
 import type {Domain} from '../../navigation/domain';
 import {activityQuery, statementsQuery} from './api';
 import {BillingTile} from './BillingTile';
-import {methodsQuery} from './methods/api';
+import {methodsQuery} from './methods/methodsQuery';
 import {methodScreens} from './methods/screens';
 import {recentPaymentsQuery} from './payments/api';
 import {PaymentWatcher} from './payments/PaymentWatcher';

@@ -1,7 +1,7 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import type {AutopayRequest} from '#common/autopay';
 import {api} from '../../../api/client';
-import {methodsQuery} from '../methods/api';
+import {methodsQuery} from '../methods/methodsQuery';
 import {reloadMoney} from '../payments/api';
 
 export const useAutopay = () =>

@@ -1,10 +1,4 @@
-import {
-  queryOptions,
-  skipToken,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import {skipToken, useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useId} from 'react';
 import {type BankAccountRequest, MAX_BANK_ACCOUNTS} from '#common/bank';
 import {MAX_SAVED_CARDS, METHOD_LABELS, type MethodType} from '#common/cards';
@@ -13,11 +7,7 @@ import {api} from '../../../api/client';
 import {UNSAVED} from '../../../api/queryCache';
 import {announce} from '../../../components/basics/screenReader';
 import {reloadMoney} from '../payments/api';
-
-export const methodsQuery = queryOptions({
-  queryKey: ['cards'],
-  queryFn: async () => (await api('GET /v1/payment-methods')).items,
-});
+import {methodsQuery} from './methodsQuery';
 
 export const useMethods = () => useQuery(methodsQuery);
 

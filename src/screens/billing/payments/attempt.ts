@@ -13,7 +13,7 @@ import {api} from '../../../api/client';
 import {UNSAVED} from '../../../api/queryCache';
 import {useUserStorage} from '../../../api/UserScope';
 import {isRefusal, problemOf} from '../../../device/errors';
-import {methodsQuery} from '../methods/api';
+import {methodsQuery} from '../methods/methodsQuery';
 import {listPayments, noteBalance, notePayment, reloadMoney} from './api';
 
 const ATTEMPT = 'paymentAttempt';

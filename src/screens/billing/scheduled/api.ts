@@ -1,7 +1,7 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {inRunningOrder, type ScheduleRequest, type WaitingPayment} from '#common/scheduledPayments';
 import {api} from '../../../api/client';
-import {methodsQuery} from '../methods/api';
+import {methodsQuery} from '../methods/methodsQuery';
 import {amendHome, reloadMoney} from '../payments/api';
 
 /** `change` answers with a payment and whether it now waits. Home shows that even if it cannot reload. */
