@@ -1,5 +1,13 @@
 import type {Migration} from '../platform/db/schemaBuilder';
 
+interface Chat {
+  id: string;
+  status: string;
+  ticket: string | null;
+  seenSequence: number | null;
+  lastSequence: number;
+}
+
 export const followUps: Migration = async ({db, addTable, addColumn, addIndex}) => {
   await addColumn('chats', 'ticket', 'id?');
   await addColumn('chats', 'seenSequence', 'int?');
@@ -9,6 +17,7 @@ export const followUps: Migration = async ({db, addTable, addColumn, addIndex}) 
     await addIndex('chats', [column]);
   }
   await db
+    .withTables<{chats: Chat}>()
     .updateTable('chats')
     .set(eb => ({ticket: eb.ref('id'), seenSequence: eb.ref('lastSequence')}))
     .where('status', '!=', 'ended')

@@ -105,6 +105,7 @@ export const services: Migration = async ({db, addTable, addColumn}) => {
     {primary: ['chatId', 'sequence'], unique: [['chatId', 'sender', 'id']]},
   );
   await addTable('agent_presence', {id: 'int', seenAt: 'instant'}, {primary: ['id']});
-  await db.deleteFrom('agent_presence').execute();
-  await db.insertInto('agent_presence').values({id: 1, seenAt: 0}).execute();
+  const presence = db.withTables<{agent_presence: {id: number; seenAt: number}}>();
+  await presence.deleteFrom('agent_presence').execute();
+  await presence.insertInto('agent_presence').values({id: 1, seenAt: 0}).execute();
 };
