@@ -6,7 +6,7 @@ import {findUserOfAccount} from '../records/users';
 import {endCodesOfLogin} from './codes';
 
 const DELETED =
-  'As you asked, your login, saved cards, chats and preferences are deleted. AutoPay in the app will make no more payments. Your service and any balance are unchanged, and we keep the billing records that the law requires.';
+  'As you asked, your login, payment methods, chats and preferences are deleted. AutoPay in the app will make no more payments. Your service and any balance are unchanged, and we keep the billing records that the law requires.';
 
 const DELETION_DONE: Letter = {
   title: 'Your data deletion is complete',
@@ -15,7 +15,7 @@ const DELETION_DONE: Letter = {
   link: {screen: 'Home'},
 };
 
-/** Removes the login, its cards, chats and preferences. Billing records stay. */
+/** Removes the login, its payment methods, chats and preferences. Billing records stay. */
 export async function removeLogin(locked: LockedAccount): Promise<void> {
   const {tx, account} = locked;
   const user = await findUserOfAccount(tx, account.id);
