@@ -1,6 +1,7 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
 import {scratchDatabase} from '../../testing/database';
 import {client, sender} from '../../testing/http';
-import {startDemo} from '../src/cli/demo';
 import {DEMO_PASSWORD} from '../src/sandbox/demo/households';
 import {cli} from './support/cli';
 import {withStack} from './support/stack';
@@ -46,16 +47,22 @@ test('verify passes sound books and names the account of unsound ones', async ()
 test('the demo has $120.00 due on 12 statements, and keeps its data between runs', async () => {
   const scratch = await scratchDatabase('sqlite');
   async function visit(email: string, work: (api: any) => Promise<void>) {
-    const demo = await startDemo({PORT: '0', DATA_DIR: scratch.settings.DATA_DIR});
+    const demo = spawn(process.execPath, ['-r', 'tsx/cjs', 'server/src/cli/main.ts', 'demo'], {
+      env: {PATH: process.env.PATH, PORT: '0', DATA_DIR: scratch.settings.DATA_DIR},
+      stdio: ['ignore', 'pipe', 'inherit'],
+    });
+    const exited = once(demo, 'exit');
     try {
-      const {body} = await sender(demo.server.url)('POST', '/v1/sessions', {
-        email,
-        password: DEMO_PASSWORD,
-      });
-      expect(demo.description).toContain(email);
-      await work(client(sender(demo.server.url, body.accessToken)));
+      let printed = '';
+      while (!printed.includes(email)) {
+        printed += await once(demo.stdout, 'data');
+      }
+      const [url] = /http:\/\/[\w.]+:\d+/.exec(printed)!;
+      const {body} = await sender(url)('POST', '/v1/sessions', {email, password: DEMO_PASSWORD});
+      await work(client(sender(url, body.accessToken)));
     } finally {
-      await demo.stop();
+      demo.kill();
+      await exited;
     }
   }
   const balance = async api => (await api.get('/v1/home')).account.balanceCents;
@@ -77,4 +84,4 @@ test('the demo has $120.00 due on 12 statements, and keeps its data between runs
     expect((await api.get('/v1/home')).billing.pastDueCents).toBeGreaterThan(0),
   );
   await scratch.drop();
-});
+}, 180_000);
