@@ -178,3 +178,12 @@ test.each([
   await morningOf(day);
   expect(await person.balance()).toBe(0);
 });
+
+test("the last charge's amount needs notice again when another charge comes between", async () => {
+  const person = await enrolled();
+  await sweepAt(MORNING);
+  await person.bill(4000, {periodStart: '2027-01-01', dueDate: '2027-04-13'});
+  await morningOf('04-12');
+  await person.bill(12000, APRIL);
+  expect(await person.told()).toContain('charge $120.00 to Visa •••• 4242 on Apr 22.');
+});

@@ -64,17 +64,17 @@ export function reviseRuns({books, terms, stored, chargingCents, lastCents, seen
   const bills = billsToAnnounce(before, collectible, news, terms, books);
 
   let runs = before;
+  // With another charge to come first, the last one will no longer be the last.
+  const needsNoNotice = (dueDate: CalendarDate, amountCents: number) =>
+    dueDate === seenDate ||
+    (amountCents === lastCents &&
+      runs.every(run => run.dueDate >= dueDate || run.announcedCents === lastCents));
   const announced = new Set<string>();
   for (const date of new Set(bills.map(due => due.dueDate))) {
     const {others, run} = scheduleBills(
       runs,
       bills.filter(due => due.dueDate === date),
-      {
-        ...collectible,
-        account,
-        today,
-        needsNoNotice: (dueDate, amountCents) => dueDate === seenDate || amountCents === lastCents,
-      },
+      {...collectible, account, today, needsNoNotice},
     );
     if (run.announcedCents > 0 && !spentDays.includes(run.dueDate)) {
       runs = [...others, run];
