@@ -207,6 +207,19 @@ describe('invoices', () => {
     ]);
   });
 
+  test('a re-issue for a few days fewer stays the main one', async () => {
+    const person = await household();
+    await person.statement(monthly(4, 12000, {invoiceNumber: '1'}));
+    await person.statement(monthly(4, 5000, {invoiceNumber: '2'}));
+    await person.statement({
+      ...reissue,
+      periodEnd: '2027-04-28',
+      invoiceNumber: '3',
+      replaces: '1',
+    });
+    expect((await person.billing()).latest.totalCents).toBe(10800);
+  });
+
   test('one with no number is not taken for a correction of either of two invoices', async () => {
     const person = await household();
     await person.statement(monthly(4, 12000, {invoiceNumber: '1'}));

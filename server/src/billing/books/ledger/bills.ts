@@ -23,9 +23,12 @@ const holds = (a: Period, b: Period) =>
 export const overlap = (a: Period, b: Period) =>
   (a.periodStart < b.periodEnd && b.periodStart < a.periodEnd) || holds(a, b) || holds(b, a);
 
+const isMonthLong = (period: Period) => lengthOf(period) >= MIN_REGULAR_DAYS;
+
 const mainFirst = (a: StatementRow, b: StatementRow) =>
-  lengthOf(b) - lengthOf(a) ||
+  Number(isMonthLong(b)) - Number(isMonthLong(a)) ||
   b.totalCents - a.totalCents ||
+  lengthOf(b) - lengthOf(a) ||
   compareText(a.invoiceNumber ?? '', b.invoiceNumber ?? '');
 
 export const newestFirst = (a: StatementRow, b: StatementRow) =>
@@ -37,14 +40,14 @@ export const inIssueOrder = (a: StatementRow, b: StatementRow) =>
   compareText(a.periodStart, b.periodStart) ||
   mainFirst(a, b);
 
-/** Of invoices for one stretch of time, the longest and then the largest is the main one. */
+/** Of invoices for one stretch of time, the main one is the largest that covers about a month. */
 export const isBesideAnother = (statement: StatementRow, others: StatementRow[]) =>
   others.some(
     other => other !== statement && overlap(other, statement) && mainFirst(other, statement) < 0,
   );
 
 export const isRegular = (statement: StatementRow) =>
-  !statement.withdrawn && !statement.isSupplement && lengthOf(statement) >= MIN_REGULAR_DAYS;
+  !statement.withdrawn && !statement.isSupplement && isMonthLong(statement);
 
 export const titleOf = (statement: Period) => `${statementMonth(statement, 'MMMM yyyy')} statement`;
 
