@@ -178,3 +178,16 @@ test('it waits while a payment that may have paid the bill is held', async () =>
   await later(MINUTE);
   expect(await person.taken()).toEqual([2000]);
 });
+
+test('it waits while a held bill says that the last one is paid', async () => {
+  const person = await enrolled();
+  const fee = {description: 'Technician visit', amountCents: 6000, postedOn: '2027-03-01'};
+  await world.admin.put(`${person.path}/adjustments/A`, fee);
+  await stack.setTime('2027-03-14T18:00:00Z');
+  await importer(stack).load(
+    'statements',
+    `account_number,issued_on,period_start,period_end,due_date,total,amount_due,label,amount\n${person.accountNumber},2027-03-14,2027-03-10,2027-04-09,2027-04-05,60.00,60.00,Other,60.00\n`,
+  );
+  await sweepAt(MORNING);
+  expect([await person.taken(), await person.balance()]).toEqual([[], 18000]);
+});

@@ -25,6 +25,8 @@ export interface RecordKind<Item = never, Result = unknown> {
   keyOf(record: Item): string;
   /** Changes nothing if it throws. */
   count(books: Books, record: Item): Result;
+  /** Whatever it is held for, automatic payments then wait for it. */
+  showsLessOwed?(books: Books, record: Item): boolean;
 }
 
 export const heldKey = <Item>(kind: RecordKind<Item>, record: Item) =>
@@ -63,7 +65,7 @@ export function countOrHold<Item, Result>(
         record,
         code: error.code,
         message: error.message,
-        lowersBalance: Number(error.lowersBalance),
+        lowersBalance: Number(error.lowersBalance || Boolean(kind.showsLessOwed?.(books, item))),
         status: 'held',
         createdAt: books.now,
       });

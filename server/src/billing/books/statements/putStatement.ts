@@ -1,5 +1,5 @@
 import {addDays, type CalendarDate, formatDate} from '#common/dates';
-import {formatMoney} from '#common/money';
+import {formatMoney, sumCents} from '#common/money';
 import {type LineItem, lineItemSchema} from '#common/statements';
 import {differs} from '../../../platform/collections';
 import {invalidField, Problem} from '../../../platform/http/problem';
@@ -193,12 +193,22 @@ function putStatement(books: Books, record: StatementRecord): string {
   return statement.id;
 }
 
+/** Whether it starts from less than our bills leave unpaid, as when a payment is missing here. */
+function startsLower({statements}: Books, record: StatementRecord): boolean {
+  const {amountDueCents = Infinity, lineItems, taxCents} = record;
+  const unpaidCents = sumCents([...statements.values()], each =>
+    each.periodEnd <= record.periodStart ? each.remainingCents : 0,
+  );
+  return unpaidCents > 0 && amountDueCents - totalOf(lineItems) - taxCents < unpaidCents;
+}
+
 /** Issues, re-issues or corrects a statement. Counting it gives its ID. */
 export const statementRecords: RecordKind<StatementRecord, string> = {
   name: 'statement',
   keyOf: record =>
     `${record.invoiceNumber ?? ''}:${record.periodStart}:${totalOf(record.lineItems) + record.taxCents}`,
   count: putStatement,
+  showsLessOwed: startsLower,
 };
 
 export const voidRecords: RecordKind<{invoiceNumber: string; revisedAt?: string | null}, void> = {
