@@ -42,7 +42,7 @@ module.exports = [
   // Some of its plugins were written for the rule API of ESLint 9.
   ...fixupConfigRules(reactNative),
   {
-    files: ['**/*.{js,ts,tsx,mts}'],
+    files: ['**/*.{js,jsx,mjs,ts,tsx,mts}'],
     languageOptions: {parser, globals: globals.node},
     plugins: {import: importX},
     settings: {
