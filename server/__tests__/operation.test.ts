@@ -89,11 +89,12 @@ test('an import that is killed midway completes when run again', async () => {
   writeFileSync(file, rows('reference,paid_on,amount', 'P1,2026-12-01,10'));
   const before = await count('ledger');
   const importing = runCli(['import', 'payments', file], stack.environment);
+  const exited = once(importing, 'exit');
   while ((await count('ledger')) === before) {
     await sleep(2);
   }
   importing.kill('SIGKILL');
-  await once(importing, 'exit');
+  await exited;
   expect(cli(['import', 'payments', file], stack.environment).stdout).toBe(
     'Imported 400 rows of payments.\n',
   );
