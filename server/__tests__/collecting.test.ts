@@ -136,7 +136,7 @@ test('but after a restore they wait for it, since it knows of lost payments and 
   ]);
 });
 
-test('a slow processor has 64 calls in flight, across both kinds, and one for each charge', async () => {
+test('a slow processor has 61 calls in flight, across both kinds, and one for each charge', async () => {
   const people = await times(80, async at => {
     const person = await planner();
     await (at % 2 ? person.enrol() : person.schedule());
@@ -152,7 +152,7 @@ test('a slow processor has 64 calls in flight, across both kinds, and one for ea
   const released = new Promise(resolve => (release = resolve));
   const charges = jest.spyOn(processor, 'charge').mockImplementation(async request => {
     calls.most = Math.max(calls.most, ++calls.inFlight);
-    if (calls.inFlight === 64) {
+    if (calls.inFlight === 61) {
       setTimeout(release, 300);
     }
     await released;
@@ -164,7 +164,7 @@ test('a slow processor has 64 calls in flight, across both kinds, and one for ea
   others.forEach(spy => spy.mockClear());
   await Promise.all([stack.sweep('scheduledCharges'), stack.sweep('autopayCharges')]);
   expect([calls.most, ...[charges, ...others].map(spy => spy.mock.calls.length)]).toEqual([
-    64, 80, 0, 0,
+    61, 80, 0, 0,
   ]);
   expect(await Promise.all(people.map(person => person.balance()))).toEqual(Array(80).fill(0));
 }, 300_000);

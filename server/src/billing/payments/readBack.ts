@@ -13,6 +13,8 @@ import {watchCharge} from './watchList';
 const READ_INTERVAL = 30 * SECOND;
 /** Allows for the processor's clock, and for records that it was still writing. */
 const OVERLAP = 5 * MINUTE;
+/** For when nothing was restored. With the longer one, reading could not keep up with AutoPay. */
+const ROUTINE_OVERLAP = MINUTE;
 const FRESH_FOR = 5 * MINUTE;
 
 /** Takes in each charge since an instant that we lack, or hold with another result. */
@@ -38,15 +40,21 @@ async function compareCharges(services: ProcessorServices, since: number) {
 
 /**
  * Reads what the processor has made since the last reading, or within `lookBack` if that is
- * longer. Returns the instant read through.
+ * longer. Returns the instant read through, which is the next call's `lastReadThrough`.
  */
-export async function readBack(services: ProcessorServices, lookBack = 0): Promise<number> {
+export async function readBack(
+  services: ProcessorServices,
+  lookBack = 0,
+  lastReadThrough = Infinity,
+): Promise<number> {
   const {db, processor, clock} = services;
   const startedAt = clock();
   const state = await readProcessorState(db.read);
-  const resumeFrom = (readThrough: number) =>
-    Math.max(0, Math.min(readThrough, startedAt - lookBack) - OVERLAP);
-  await compareCharges(services, resumeFrom(state.readThrough));
+  const resumeFrom = (readThrough: number, overlap = OVERLAP) =>
+    Math.max(0, Math.min(readThrough, startedAt - lookBack) - overlap);
+  const isRoutine = state.readThrough >= lastReadThrough;
+  const since = resumeFrom(state.readThrough, isRoutine ? ROUTINE_OVERLAP : OVERLAP);
+  await compareCharges(services, since);
   const reversed = await processor.listReversedCharges(resumeFrom(state.reversalsReadThrough));
   await db.write(async tx => {
     for (const id of reversed) {
@@ -56,7 +64,7 @@ export async function readBack(services: ProcessorServices, lookBack = 0): Promi
       .updateTable('processor_state')
       .set({readThrough: startedAt, reversalsReadThrough: startedAt, downSince: null})
       // Not if a backup was restored under us meanwhile.
-      .where('readThrough', '>=', resumeFrom(state.readThrough))
+      .where('readThrough', '>=', since)
       .execute();
   });
   return startedAt;
@@ -67,7 +75,8 @@ const reader = perServer(services => {
   const progress = {readThrough: Infinity, failedAt: -Infinity};
   async function readOnce() {
     try {
-      Object.assign(progress, {readThrough: await readBack(services), failedAt: -Infinity});
+      const readThrough = await readBack(services, 0, progress.readThrough);
+      Object.assign(progress, {readThrough, failedAt: -Infinity});
       return true;
     } catch (err) {
       progress.failedAt = services.clock();

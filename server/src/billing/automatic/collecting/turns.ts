@@ -2,7 +2,8 @@ import {setImmediate} from 'node:timers/promises';
 import pLimit from 'p-limit';
 import {perServer, type Services} from '../../../platform/services';
 
-export const CALLS_AT_ONCE = 64;
+/** Of the 64 that the processor is asked to allow. The rest are for reading back and paying by hand. */
+export const CALLS_AT_ONCE = 61;
 
 /** Every kind of automatic payment waits its turn at the processor in this one line. */
 export const processorTurns = perServer(() => pLimit(CALLS_AT_ONCE));
