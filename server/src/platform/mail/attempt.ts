@@ -5,7 +5,7 @@ import type {Services} from '../services';
 import {type Failure, judgeFailure} from './failures';
 import type {EmailRow} from './queue';
 
-export type Outcome = 'sent' | 'expired' | Failure;
+export type Outcome = 'sent' | 'expired' | 'untried' | Failure;
 
 const ALERTS: Partial<Record<Failure, string>> = {
   mail_blocked: 'Mail is not leaving, and is being retried. Check SMTP_URL and your sending limit.',

@@ -30,16 +30,25 @@ const extendLease = ({tx, now}: Work) => tx.updateTable('emails').set({sendAt: n
 
 /** Returns those that no other process took first. */
 export async function lease(work: Work, emails: EmailRow[]): Promise<EmailRow[]> {
-  const leased: EmailRow[] = [];
-  for (const email of emails) {
-    const {numUpdatedRows} = await extendLease(work)
-      .where('id', '=', email.id)
-      .where('sendAt', '=', email.sendAt)
-      .executeTakeFirst();
-    if (numUpdatedRows) {
-      leased.push(email);
-    }
-  }
+  const ids = ['', ...emails.map(email => email.id)];
+  // Changes nothing, but locks the rows.
+  await work.tx
+    .updateTable('emails')
+    .set(eb => ({createdAt: eb.ref('createdAt')}))
+    .where('id', 'in', ids)
+    .execute();
+  const current = await work.tx
+    .selectFrom('emails')
+    .select(['id', 'sendAt'])
+    .where('id', 'in', ids)
+    .execute();
+  const leased = emails.filter(({id, sendAt}) =>
+    current.some(row => row.id === id && row.sendAt === sendAt),
+  );
+  await renewLeases(
+    work,
+    leased.map(email => email.id),
+  );
   return leased;
 }
 
@@ -63,11 +72,16 @@ export async function recordOutcomes(
     if (outcome === 'mailbox_refused') {
       await onRefusal(work, email);
     }
-    if (FINAL.includes(outcome)) {
-      await tx.deleteFrom('emails').where('id', '=', email.id).execute();
-    } else {
-      const sendAt = backOff(now, email.createdAt, 5 * SECOND, 30 * MINUTE);
+    if (!FINAL.includes(outcome)) {
+      const sendAt =
+        outcome === 'untried'
+          ? email.sendAt
+          : backOff(now, email.createdAt, 5 * SECOND, 30 * MINUTE);
       await tx.updateTable('emails').set({sendAt}).where('id', '=', email.id).execute();
     }
+  }
+  const finished = tried.flatMap(({email, outcome}) => (FINAL.includes(outcome) ? email.id : []));
+  if (finished.length > 0) {
+    await tx.deleteFrom('emails').where('id', 'in', finished).execute();
   }
 }

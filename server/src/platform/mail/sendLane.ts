@@ -1,4 +1,5 @@
 import {setImmediate} from 'node:timers/promises';
+import pLimit from 'p-limit';
 import {SECOND} from '#common/dates';
 import {perServer} from '../services';
 import type {Sweep} from '../sweeps/sweep';
@@ -17,10 +18,12 @@ import {CONNECTIONS} from './transport';
 /** A blocked lane waits this long, or a wrong password would be tried once for every mail. */
 const REST: Record<Lane, number> = {urgent: 5 * SECOND, bulk: 15 * SECOND};
 const SHUTDOWN_GRACE = 10 * SECOND;
+/** Bulk mail is leased ahead, so that no connection waits for the database. */
+const HELD: Record<Lane, number> = {urgent: CONNECTIONS.urgent, bulk: 4 * CONNECTIONS.bulk};
 
 /**
- * Sends a lane's due mail. Only what is on a connection is leased, and its lease is renewed for
- * as long as the server takes. Meanwhile the other connections go on taking new mail.
+ * Sends a lane's due mail. Each lease is renewed for as long as the server takes.
+ * Meanwhile the other connections go on taking new mail.
  */
 export function sendLane(lane: Lane, onRefusal: RefusalHandler): Sweep {
   const stateOf = perServer(() => ({blockedAt: 0}));
@@ -33,13 +36,19 @@ export function sendLane(lane: Lane, onRefusal: RefusalHandler): Sweep {
     let wake = () => {};
     let giveUpAt = Infinity;
 
+    const onConnection = pLimit(CONNECTIONS[lane]);
+    const mayStart = () => !stopping.aborted && Math.abs(clock() - state.blockedAt) >= REST[lane];
+
     async function send(email: EmailRow) {
       const giveUp = new AbortController();
       held.set(email.id, giveUp);
-      const outcome = await attempt(services, email, giveUp);
-      if (outcome === 'mail_blocked') {
-        state.blockedAt = clock();
-      }
+      const outcome = await onConnection(async () => {
+        const result = mayStart() ? await attempt(services, email, giveUp) : 'untried';
+        if (result === 'mail_blocked') {
+          state.blockedAt = clock();
+        }
+        return result;
+      });
       attempted.push({email, outcome});
       wake();
     }
@@ -47,9 +56,8 @@ export function sendLane(lane: Lane, onRefusal: RefusalHandler): Sweep {
     /** Records, renews and leases in one transaction. Says whether any work may be left. */
     async function recordAndLease(): Promise<boolean> {
       const finished = [...attempted];
-      const mayStart = !stopping.aborted && Math.abs(clock() - state.blockedAt) >= REST[lane];
-      const room = CONNECTIONS[lane] - held.size + finished.length;
-      const due = mayStart ? await findDue(services, lane, room) : [];
+      const room = HELD[lane] - held.size + finished.length;
+      const due = mayStart() ? await findDue(services, lane, room) : [];
       if (due.length + held.size === 0) {
         return false;
       }
@@ -57,7 +65,7 @@ export function sendLane(lane: Lane, onRefusal: RefusalHandler): Sweep {
         const work = {tx, now: clock(), features: services.features};
         await renewLeases(work, [...held.keys()]);
         await recordOutcomes(work, finished, onRefusal);
-        return lease(work, due);
+        return due.length > 0 ? lease(work, due) : [];
       });
       attempted.splice(0, finished.length).forEach(({email}) => held.delete(email.id));
       leased.forEach(send);
