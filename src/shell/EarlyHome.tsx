@@ -11,20 +11,15 @@ import {HomeScreen} from '../screens/home/HomeScreen';
 const PLACE = {isCurrent: false};
 const ROUTE = {key: 'Home', name: 'Home'} as const;
 
-/** Home only ever leads onward, and a tap is kept until the navigator can follow it. */
-const navigation = {
-  navigate: (screen: string, params?: Record<string, string>) => awaitLink({screen, params}),
-} as RouteProps<'Home'>['navigation'];
-
 interface EarlyHomeProps {
   /** The balance has been painted, or there is none to paint. */
   onDone(): void;
-  onTouch(): void;
+  onTouchChange(isTouched: boolean): void;
   onMenu(): void;
 }
 
 /** The saved Home, until the navigator draws it again with the other domains' tiles below. */
-export function EarlyHome({onDone, onTouch, onMenu}: EarlyHomeProps) {
+export function EarlyHome({onDone, onTouchChange, onMenu}: EarlyHomeProps) {
   const isSaved = useHome().data !== undefined;
   const isShown = !useAccountBlock() && isSaved && (openedPath ?? '/') === '/';
 
@@ -38,13 +33,26 @@ export function EarlyHome({onDone, onTouch, onMenu}: EarlyHomeProps) {
   }, [isShown]);
 
   function noteTouch() {
-    onTouch();
+    onTouchChange(true);
     return false;
   }
 
+  function openMenu() {
+    onMenu();
+    onTouchChange(false);
+  }
+
+  // Home only ever leads onward, and a tap is kept until the navigator can follow it.
+  const navigation = {
+    navigate(screen: string, params?: Record<string, string>) {
+      awaitLink({screen, params});
+      onTouchChange(false);
+    },
+  } as RouteProps<'Home'>['navigation'];
+
   return isShown ? (
     <View style={styles.fill} onStartShouldSetResponderCapture={noteTouch}>
-      <OpenMenu value={onMenu}>
+      <OpenMenu value={openMenu}>
         <Navigation value={navigation}>
           <ScreenPlace value={PLACE}>
             <HomeScreen navigation={navigation} route={ROUTE} />

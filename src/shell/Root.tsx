@@ -1,11 +1,11 @@
-import {type ComponentType, useEffect, useRef, useState} from 'react';
+import {type ComponentType, useEffect, useState} from 'react';
 import {useSession} from '../api/session';
 import {UserScope} from '../api/UserScope';
 import {EarlyHome} from './EarlyHome';
 import type {ShellProps} from './Shell';
 
-/** The shell draws Home afresh, which would lose a tap that has begun. */
-const TAP_MS = 250;
+/** The shell draws Home afresh, which would lose a tap that has begun. So it waits this long for one. */
+const LONGEST_TAP_MS = 1000;
 
 let loaded: {Shell: ComponentType<ShellProps>} | undefined;
 
@@ -15,29 +15,31 @@ function Launch(props: ShellProps) {
   const [isDue, setDue] = useState(props.session.status === 'guest');
   const [menuAsked, setMenuAsked] = useState(false);
   const [failure, setFailure] = useState<unknown>();
-  const tap = useRef<Promise<void>>(undefined);
+  const [isTouched, setTouched] = useState(false);
 
   useEffect(() => {
-    async function load() {
-      loaded = await import('./Shell');
-      await tap.current;
-      setCode(loaded);
-    }
     if (isDue && !code) {
-      load().catch(setFailure);
+      import('./Shell').then(shell => setCode((loaded = shell)), setFailure);
     }
   }, [isDue, code]);
+
+  useEffect(() => {
+    if (isTouched) {
+      const timer = setTimeout(() => setTouched(false), LONGEST_TAP_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [isTouched]);
 
   if (failure) {
     throw failure;
   }
-  if (code) {
+  if (code && !isTouched) {
     return <code.Shell {...props} startsWithMenu={menuAsked} />;
   }
   return props.session.status === 'member' ? (
     <EarlyHome
       onDone={() => setDue(true)}
-      onTouch={() => (tap.current = new Promise(resolve => setTimeout(resolve, TAP_MS)))}
+      onTouchChange={setTouched}
       onMenu={() => setMenuAsked(true)}
     />
   ) : null;
