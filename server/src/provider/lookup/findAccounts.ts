@@ -17,13 +17,17 @@ function named(db: Reader, name: string) {
     .reduce(
       (query, other) =>
         query.where(eb =>
-          eb.exists(
+          // With `exists`, MariaDB would first list every account that has the word.
+          eb(
             eb
               .selectFrom('name_words as also')
               .select('also.word')
               .whereRef('also.accountId', '=', 'first.accountId')
               .where('also.word', '>=', other)
-              .where('also.word', '<', end(other)),
+              .where('also.word', '<', end(other))
+              .limit(1),
+            'is not',
+            null,
           ),
         ),
       db
