@@ -17,7 +17,9 @@ beforeEach(async () => {
 });
 afterEach(async () => {
   await stopAgent();
-  await stack.services.db.write(tx => tx.deleteFrom('refreshes').execute());
+  for (const table of ['refreshes', 'devices'] as const) {
+    await stack.services.db.write(tx => tx.deleteFrom(table).execute());
+  }
 });
 
 const configure = (credentials: object) =>
@@ -64,11 +66,18 @@ test.each([
   expect([await person.status(), await resetValue()]).toEqual(['done', 2]);
 });
 
-test('a wrong community gets no answer, and nothing is sent after 10 minutes', async () => {
-  const person = await refreshWith({SNMP_COMMUNITY: 'wrong'});
-  expect(await person.status()).toBe('pending');
+async function whileUnplugged<Result>(work: () => Promise<Result>) {
+  await stopAgent();
+  const silent = await silentAgent(port);
+  return work().finally(async () => {
+    await silent.close();
+    stopAgent = await startSnmpd(port);
+  });
+}
+
+test('nothing is sent to a modem that first answers after 10 minutes', async () => {
+  const person = await whileUnplugged(() => refreshWith({SNMP_COMMUNITY: 'write'}));
   await stack.advance(10 * MINUTE);
-  await configure({SNMP_COMMUNITY: 'write'});
   await probeNow();
   expect([(await person.modem()).lastRefresh.failure, await resetValue()]).toEqual([
     'unreachable',
@@ -76,15 +85,33 @@ test('a wrong community gets no answer, and nothing is sent after 10 minutes', a
   ]);
 });
 
-test('a modem that stayed silent for the whole refresh is not left looking online', async () => {
-  const person = await refreshWith({SNMP_COMMUNITY: 'wrong'});
-  await stack.advance(10 * MINUTE);
-  await stack.sweep('overdueRefreshes');
-  await stack.sweep('rechecks');
-  expect(await person.modem()).toMatchObject({
-    lastRefresh: {failure: 'unreachable', helped: null},
-    lastCheck: {online: false, advice: 'check_power'},
-  });
+test('a modem that stayed silent for the whole refresh is not left looking online', () =>
+  whileUnplugged(async () => {
+    const person = await refreshWith({SNMP_COMMUNITY: 'write'});
+    await stack.advance(10 * MINUTE);
+    await stack.sweep('overdueRefreshes');
+    await stack.sweep('rechecks');
+    expect(await person.modem()).toMatchObject({
+      lastRefresh: {failure: 'unreachable', helped: null},
+      lastCheck: {online: false, advice: 'check_power'},
+    });
+  }));
+
+test('silence is held against a modem only while others answer', async () => {
+  await configure({SNMP_COMMUNITY: 'write', SNMP_RANGES: '127.0.0.0/29'});
+  const silent = [await silentAgent(port, '127.0.0.2'), await silentAgent(port, '127.0.0.3')];
+  await modemOwner(world, {managementAddress: '127.0.0.1'});
+  await modemOwner(world, {managementAddress: '127.0.0.2'});
+  const person = await modemOwner(world, {managementAddress: '127.0.0.3'});
+  const alerts = async () => (await world.admin.get('/alerts?kind=snmp_unreachable')).items;
+  const alone = [await person.check(), await alerts()];
+  const withAll = [await whileUnplugged(() => person.check()), await alerts()];
+  await Promise.all(silent.map(agent => agent.close()));
+  expect(alone).toMatchObject([{online: false, advice: 'check_power'}, []]);
+  expect(withAll).toMatchObject([
+    {online: true, advice: 'contact', message: expect.stringContaining('on our side')},
+    [{message: expect.stringContaining('127.0.0.3')}],
+  ]);
 });
 
 test('a modem that refuses the reset fails at once, and stays online', async () => {
@@ -101,31 +128,29 @@ test.each([
     'an unknown user',
     {SNMP_USER: 'nobody', SNMP_AUTH_KEY: 'auth-secret', SNMP_PRIV_KEY: 'priv-secret'},
   ],
+  ['a wrong community', {SNMP_COMMUNITY: 'wrong-secret'}],
+  [
+    'a wrong privacy key',
+    {SNMP_USER: 'operator', SNMP_AUTH_KEY: 'auth-secret', SNMP_PRIV_KEY: 'wrong-secret'},
+  ],
   ['no privacy key', {SNMP_USER: 'operator', SNMP_AUTH_KEY: 'auth-secret'}],
-])(
-  'v3 with %s fails at once, alerts the operator and does not blame the modem',
-  async (_, credentials) => {
-    await stack.services.db.write(tx => tx.deleteFrom('alerts').execute());
-    const person = await refreshWith(credentials);
-    expect(await person.modem()).toMatchObject({online: true, lastRefresh: {failure: 'our_fault'}});
-    expect((await person.notices())[0].body).toContain('on our side');
-    expect(await person.check()).toMatchObject({
-      online: true,
-      signal: 'unknown',
-      message: expect.stringContaining('on our side'),
-    });
-    const {items} = await world.admin.get('/alerts?kind=snmp_denied');
-    expect(items).toMatchObject([{message: expect.not.stringContaining('secret')}]);
-    expect(await resetValue()).toBe(2);
-  },
-);
+])('%s fails at once, alerts the operator and does not blame the modem', async (_, credentials) => {
+  await stack.services.db.write(tx => tx.deleteFrom('alerts').execute());
+  const person = await refreshWith(credentials);
+  expect(await person.modem()).toMatchObject({online: true, lastRefresh: {failure: 'our_fault'}});
+  expect((await person.notices())[0].body).toContain('on our side');
+  expect(await person.check()).toMatchObject({
+    online: true,
+    signal: 'unknown',
+    message: expect.stringContaining('on our side'),
+  });
+  const {items} = await world.admin.get('/alerts?kind=snmp_denied');
+  expect(items).toMatchObject([{message: expect.not.stringContaining('secret')}]);
+  expect(await resetValue()).toBe(2);
+});
 
 test('a silent modem stays queued, and is restarted when it answers', async () => {
-  await stopAgent();
-  const silent = await silentAgent(port);
-  const person = await refreshWith({SNMP_COMMUNITY: 'write'});
-  await silent.close();
-  stopAgent = await startSnmpd(port);
+  const person = await whileUnplugged(() => refreshWith({SNMP_COMMUNITY: 'write'}));
   expect(await person.status()).toBe('pending');
   await probeNow();
   expect([await person.status(), await resetValue()]).toEqual(['rebooting', 1]);

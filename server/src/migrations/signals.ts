@@ -23,4 +23,5 @@ export const signals: Migration = async ({addTable, addColumn, addIndex}) => {
   await addColumn('refreshes', 'recheckAt', 'instant?');
   await addColumn('refreshes', 'helped', 'int?');
   await addIndex('refreshes', ['recheckAt']);
+  await addIndex('devices', ['online', 'managementAddress']);
 };

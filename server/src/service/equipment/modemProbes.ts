@@ -2,10 +2,10 @@ import {HOUR, MINUTE, SECOND} from '#common/dates';
 import type {Services} from '../../platform/services';
 import {backOff, sweepDueRows} from '../../platform/sweeps/sweep';
 import {setOnline} from './devices';
-import {orderReset, readUptimeMs} from './modem/snmp';
+import {greetModem, orderReset, readUptimeMs} from './modem/snmp';
 import {findRefresh} from './readRefreshes';
 import {advance} from './refreshes';
-import {mayManage} from './settings';
+import {addressOf} from './settings';
 import type {RefreshRow} from './tables';
 
 const WATCH_PERIOD = HOUR;
@@ -28,10 +28,10 @@ async function turnedAway(services: Services, row: RefreshRow, answer: 'refused'
   await markOnline(services, row);
 }
 
-async function probe(services: Services, id: string, address: string): Promise<void> {
-  const {settings, db, clock} = services;
+async function probe(services: Services, {id, status}: RefreshRow, address: string): Promise<void> {
+  const {db, clock} = services;
   const askedAt = clock();
-  const uptimeMs = mayManage(settings, address) ? await readUptimeMs(services, address) : 'silent';
+  const uptimeMs = await (status === 'pending' ? greetModem : readUptimeMs)(services, address);
   const row = uptimeMs === 'silent' ? undefined : await findRefresh(db.read, id);
   if (uptimeMs === 'silent' || !row) {
     return;
@@ -62,8 +62,12 @@ export const modemProbes = sweepDueRows({
   dueAt: 'probeAt',
   concurrency: 48,
   leaseMs: MINUTE,
-  async work(services, {id, managementAddress, requestedAt}) {
-    await probe(services, id, managementAddress ?? '');
+  async work(services, row) {
+    const {id, requestedAt} = row;
+    const address = addressOf(services.settings, row);
+    if (address) {
+      await probe(services, row, address);
+    }
     const now = services.clock();
     const probeAt =
       now < requestedAt + WATCH_PERIOD ? backOff(now, requestedAt, 10 * SECOND, 30 * SECOND) : null;

@@ -55,8 +55,8 @@ export async function concludeCheck(
   const previous = await findCheck(tx, deviceId);
   const cablesCheckedAt = told.cablesChecked ? now : (previous?.cablesCheckedAt ?? null);
 
-  const online = answer ? answer !== 'silent' : device.online === 1;
-  // An answer is proof. Silence is not, since a wrong community looks the same.
+  const online = answer && answer !== 'cut_off' ? answer !== 'silent' : device.online === 1;
+  // An answer is proof. Silence is not stored, since nothing would see the modem return.
   if (online && !device.online && !isUnderWay(refresh)) {
     await setOnline(tx, deviceId, true);
     device.online = 1;
@@ -80,7 +80,7 @@ export async function concludeCheck(
       type: device.type,
       mainService: carried[0],
       isStuck: modem?.operational === false,
-      isDenied: answer === 'denied',
+      isOurFault: answer === 'denied' || answer === 'cut_off',
       isReadSinceCables: modem !== null || Number(measuredAt) > Number(cablesCheckedAt) - JUST_NOW,
       refresh: refresh && countsAsTried(refresh.requestedAt) ? asOf(refresh, now) : undefined,
     }),

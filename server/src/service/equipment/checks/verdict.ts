@@ -8,8 +8,8 @@ interface Evidence extends Pick<Check, 'signal' | 'outages' | 'online' | 'cables
   mainService: Service | undefined;
   /** It answers, but has not finished joining the network. */
   isStuck: boolean;
-  /** It refused this server's credentials. */
-  isDenied: boolean;
+  /** It refused this server's credentials, or no modem answers this server. */
+  isOurFault: boolean;
   /** The signal was read after the cables were checked. */
   isReadSinceCables: boolean;
   /** The latest refresh, while it counts as tried. */
@@ -97,15 +97,15 @@ const stuck: Rule = ({isStuck, refresh}, device) =>
 const otherOutage: Rule = ({outages: [outage]}, device) =>
   outage && waitFor(outage, `Your ${device} is online.`);
 
-const unread: Rule = ({signal, isDenied, refresh}, device) => {
+const unread: Rule = ({signal, isOurFault, refresh}, device) => {
   if (signal !== 'unknown') {
     return false;
   }
-  if (isDenied) {
+  if (isOurFault) {
     return say(
       'contact',
       'We could not finish the check',
-      `Your ${device} answers, but a fault on our side kept us from reading its signal. Our staff have been alerted.`,
+      `A fault on our side kept us from reading your ${device}’s signal. Our staff have been alerted.`,
     );
   }
   const title = `Your ${device} is online`;

@@ -6,7 +6,8 @@ import type {Services} from '../../../platform/services';
 import type {Clock} from '../../../platform/time';
 import {isPossible, type Levels, MAX_CHANNELS} from '../checks/grading';
 import type {ByInterface, Counters} from './counters';
-import {isDeclined, uptimeMsOf, withModem} from './snmp';
+import {isCutOff} from './cutOff';
+import {greetModem, isDeclined, uptimeMsOf, withModem} from './snmp';
 
 const DOCS_IF = '1.3.6.1.2.1.10.127.1';
 const DOCS_IF3 = '1.3.6.1.4.1.4491.2.1.20.1';
@@ -24,6 +25,7 @@ const COLUMNS = {
 
 const OPERATIONAL = 12;
 const BETWEEN_COUNTS = SECOND;
+const SILENT_AFTER = 4 * SECOND;
 const READING_DEADLINE = 6 * SECOND;
 
 export interface ModemReading {
@@ -34,8 +36,8 @@ export interface ModemReading {
   counts: [Counters, Counters];
 }
 
-/** `unreadable` answered at first, and then did not finish. */
-export type ModemAnswer = ModemReading | 'silent' | 'denied' | 'unreadable';
+/** `unreadable` answered at first, and then did not finish. With `cut_off`, no modem answers us. */
+export type ModemAnswer = ModemReading | 'silent' | 'denied' | 'unreadable' | 'cut_off';
 
 /** A 64-bit counter comes as bytes. Its low half shows an hour's growth as well as the whole. */
 const numberIn = ({type, value}: snmp.Varbind) =>
@@ -122,11 +124,16 @@ async function readLine(session: snmp.Session, clock: Clock): Promise<ModemReadi
 }
 
 /** It only reads, so a lost packet is asked for again. */
-export const readModem = (services: Services, address: string): Promise<ModemAnswer> =>
-  withModem(services, address, {tries: 2}, async session => {
-    await uptimeMsOf(session);
-    return Promise.race([
-      readLine(session, services.clock).catch(() => 'unreadable' as const),
-      sleep(READING_DEADLINE, 'unreadable' as const, {ref: false}),
-    ]);
-  });
+export async function readModem(services: Services, address: string): Promise<ModemAnswer> {
+  const greeting = await greetModem(services, address, SILENT_AFTER);
+  if (typeof greeting === 'string') {
+    return greeting === 'silent' && (await isCutOff(services)) ? 'cut_off' : greeting;
+  }
+  const reading = await withModem(services, address, {tries: 2}, session =>
+    Promise.race([
+      readLine(session, services.clock),
+      sleep(READING_DEADLINE, 'silent' as const, {ref: false}),
+    ]),
+  );
+  return reading === 'silent' ? 'unreadable' : reading;
+}
