@@ -33,7 +33,7 @@ export const billingYearSchema = totalsSchema.extend({
   recordsBeginAfter: z
     .string()
     .nullable()
-    .describe('The date of the opening balance, if some of this year is within it.'),
+    .describe('The last day that is left out for want of whole records, if any of this year is.'),
 });
 export type BillingYear = z.infer<typeof billingYearSchema>;
 
@@ -42,4 +42,4 @@ export const nameOfMonth = ({month}: YearMonth, pattern = 'MMMM') =>
 
 export const describeMissingRecords = ({recordsBeginAfter}: BillingYear) =>
   recordsBeginAfter &&
-  `Payments and credits up to ${formatDate(recordsBeginAfter)} are not counted here, and bills from before then may be missing.`;
+  `This counts bills and payments after ${formatDate(recordsBeginAfter)}. For earlier ones, contact us.`;

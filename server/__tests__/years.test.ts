@@ -164,6 +164,42 @@ test('an adjustment that the next year bills as a line counts once, and history 
   expect((await person.send('GET', '/v1/years/27')).status).toBe(400);
 });
 
+test('history counts only from where its bills and payments add up to the opening balance', async () => {
+  const person = await household({asOf: '2027-03-05', balanceCents: 7300, dueDate: '2027-03-20'});
+  const year = () => person.get('/v1/years/2027');
+  const fee = {label: 'Late fee', amountCents: 500, reference: 'J1'};
+  await person.statement(monthly(1, 7100));
+  await person.statement(monthly(2, 0, {lineItems: [{label: 'Internet', amountCents: 7200}, fee]}));
+  await person.statement(monthly(3, 7300));
+  await person.payment('P3', {amountCents: 7300, paidOn: '2027-03-18', channel: 'mail'});
+  expect(await year()).toMatchObject({
+    billedCents: 7300,
+    paidCents: 7300,
+    recordsBeginAfter: '2027-02-28',
+  });
+
+  await person.statement(monthly(1, 7000, {revisedAt: '2027-04-02'}));
+  expect(await year()).toMatchObject({billedCents: 7200, paidCents: 7300});
+
+  await person.payment('P2', {amountCents: 7400, paidOn: '2027-02-18'});
+  await person.adjustment('J2', {amountCents: -300, description: 'Credit', postedOn: '2027-02-09'});
+  expect(await year()).toMatchObject({paidCents: 14700, recordsBeginAfter: '2027-01-31'});
+
+  await person.adjustment('J1', {amountCents: 500, description: 'Fee', postedOn: '2027-01-25'});
+  await person.payment('P0', {amountCents: 7100, paidOn: '2027-01-18'});
+  await person.reversal('R0', {
+    payment: 'P0',
+    amountCents: 7100,
+    reason: 'returned',
+    reversedOn: '2027-01-22',
+  });
+  await person.payment('P1', {amountCents: 7100, paidOn: '2027-01-27'});
+  expect([await year(), await person.balance()]).toMatchObject([
+    {billedCents: 21700, paidCents: 21800, recordsBeginAfter: null},
+    -100,
+  ]);
+});
+
 test('in the CSV, a formula stays text and a negative amount stays a number', async () => {
   const person = await household();
   await person.adjustment('J1', {amountCents: -500, description: '=1+1'});
