@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {accountNumberField} from '#common/fields';
 import {wordsOfName} from '../../account/records/nameIndex';
 import type {AccountRow} from '../../account/records/tables';
@@ -6,37 +7,44 @@ import type {Reader} from '../../platform/db/database';
 
 export const MAX_FOUND = 50;
 const MAX_WORDS = 6;
+/** Counting stops here, so that a common name costs no more among more accounts. */
+const COMMON_FROM = 200;
+
+const startingWith = (db: Reader, start: string) =>
+  db.selectFrom('name_words').where('word', '>=', start).where('word', '<', `${start}\u{10FFFF}`);
+
+/** Among words that are all common, the longest is taken to be the rarest. */
+async function rarestFirst(db: Reader, words: string[]): Promise<string[]> {
+  const counted = await Promise.all(
+    words.map(async word => ({
+      word,
+      count: (await startingWith(db, word).select('word').limit(COMMON_FROM).execute()).length,
+    })),
+  );
+  return counted
+    .sort((a, b) => a.count - b.count || b.word.length - a.word.length)
+    .map(({word}) => word);
+}
 
 /** Those with a word that starts with each word given. */
-function named(db: Reader, name: string) {
-  const [longest = '~', ...others] = wordsOfName(name)
-    .sort((a, b) => b.length - a.length)
-    .slice(0, MAX_WORDS);
-  const end = (word: string) => `${word}\u{10FFFF}`;
+async function named(db: Reader, name: string) {
+  const [rarest = '~', ...others] = await rarestFirst(db, wordsOfName(name).slice(0, MAX_WORDS));
   return others
     .reduce(
       (query, other) =>
-        query.where(eb =>
-          // With `exists`, MariaDB would first list every account that has the word.
-          eb(
-            eb
-              .selectFrom('name_words as also')
-              .select('also.word')
-              .whereRef('also.accountId', '=', 'first.accountId')
-              .where('also.word', '>=', other)
-              .where('also.word', '<', end(other))
-              .limit(1),
-            'is not',
-            null,
-          ),
+        // With `exists`, MariaDB would first list every account that has the word.
+        query.where(
+          startingWith(db, other)
+            .select('word')
+            .where('accountId', '=', sql.ref<string>('candidates.accountId'))
+            .limit(1),
+          'is not',
+          null,
         ),
-      db
-        .selectFrom('name_words as first')
-        .select('first.accountId')
-        .where('first.word', '>=', longest)
-        .where('first.word', '<', end(longest)),
+      db.selectFrom(startingWith(db, rarest).select('accountId').as('candidates')).selectAll(),
     )
-    .limit(MAX_FOUND);
+    .limit(MAX_FOUND)
+    .execute();
 }
 
 async function idsMatching(db: Reader, query: string): Promise<{accountId: string}[]> {
@@ -53,7 +61,7 @@ async function idsMatching(db: Reader, query: string): Promise<{accountId: strin
     ...(await accounts
       .where('accountNumber', '=', accountNumberField.safeParse(query).data ?? '')
       .execute()),
-    ...(payment ? [payment] : await named(db, query).execute()),
+    ...(payment ? [payment] : await named(db, query)),
   ];
 }
 
