@@ -1,5 +1,6 @@
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
+import {remembering} from './remembering';
 
 /** `2027-01-20`. Kept as text, since a Date would shift it by the phone's time zone. */
 export type CalendarDate = string;
@@ -12,18 +13,26 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-export function addDays(date: CalendarDate, days: number): CalendarDate {
-  return new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
-}
+const dayNumberOf = remembering((date: CalendarDate) => Date.parse(date) / DAY);
 
-export function daysBetween(from: CalendarDate, to: CalendarDate): number {
-  return (Date.parse(to) - Date.parse(from)) / DAY;
-}
+/** The date that is this many whole days after January 1, 1970. */
+export const dateOfDay = remembering((day: number): CalendarDate =>
+  new Date(day * DAY).toISOString().slice(0, 10),
+);
+
+export const addDays = (date: CalendarDate, days: number) =>
+  dateOfDay(Math.floor(dayNumberOf(date) + days));
+
+export const daysBetween = (from: CalendarDate, to: CalendarDate) =>
+  dayNumberOf(to) - dayNumberOf(from);
+
+const formatterOf = remembering((pattern: string) =>
+  remembering((date: CalendarDate) => format(parseISO(date), pattern)),
+);
 
 /** Formats the date part of a calendar date or service time with a date-fns pattern. */
-export function formatDate(date: CalendarDate | ServiceTime, pattern = 'MMM d, yyyy'): string {
-  return format(parseISO(date.slice(0, 10)), pattern);
-}
+export const formatDate = (date: CalendarDate | ServiceTime, pattern = 'MMM d, yyyy') =>
+  formatterOf(pattern)(date.slice(0, 10));
 
 export const formatDay = (date: CalendarDate | ServiceTime) => formatDate(date, 'MMM d');
 

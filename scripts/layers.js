@@ -53,7 +53,7 @@ function zonesOf([parent, order]) {
   );
 }
 
-const GENERAL = ['dates', 'fields', 'money', 'problem', 'scrub', 'words'];
+const GENERAL = ['dates', 'fields', 'money', 'problem', 'scrub', 'words', 'remembering'];
 
 exports.zones = [
   ...Object.entries(ORDER).flatMap(zonesOf),

@@ -1,8 +1,15 @@
-import {createHash, randomInt} from 'node:crypto';
-import {v7} from 'uuid';
+import {createHash, randomInt, randomUUID} from 'node:crypto';
+import {parse, v7} from 'uuid';
+
+let last = {msecs: 0, seq: 0};
 
 /** Time-ordered, so that new rows land together in an index and ties sort by creation. */
-export const newId = (): string => v7();
+export function newId(): string {
+  const msecs = Math.max(Date.now(), last.msecs);
+  last = {msecs, seq: msecs === last.msecs ? last.seq + 1 : randomInt(2 ** 31)};
+  // Node draws these random bytes in bulk. The library's own draw is ten times slower.
+  return v7({msecs, seq: last.seq, random: parse(randomUUID())});
+}
 
 /** Without 0, 1, I, L, O and U, which people misread or mishear. */
 const READABLE = '23456789ABCDEFGHJKMNPQRSTVWXYZ';

@@ -1,28 +1,24 @@
 import {TZDate, tzOffset} from '@date-fns/tz';
-import {type CalendarDate, MINUTE, type ServiceTime} from '#common/dates';
+import {type CalendarDate, dateOfDay, DAY, MINUTE, type ServiceTime} from '#common/dates';
+import {remembering} from '#common/remembering';
 
 /** Milliseconds since the epoch. The server's only source of time. */
 export type Clock = () => number;
 
 // Offsets change only on a quarter hour, and looking one up is slow enough to show on Home.
 const QUARTER_HOUR = 15 * MINUTE;
-const lastOffsets = new Map<string, {quarter: number; minutes: number}>();
+const offsetsIn = remembering((timeZone: string) =>
+  remembering((quarter: number) => tzOffset(timeZone, new Date(quarter * QUARTER_HOUR))),
+);
 
-export function offsetMinutes(instant: number, timeZone: string): number {
-  const quarter = Math.floor(instant / QUARTER_HOUR);
-  let known = lastOffsets.get(timeZone);
-  if (known?.quarter !== quarter) {
-    known = {quarter, minutes: tzOffset(timeZone, new Date(instant))};
-    lastOffsets.set(timeZone, known);
-  }
-  return known.minutes;
-}
+export const offsetMinutes = (instant: number, timeZone: string) =>
+  offsetsIn(timeZone)(Math.floor(instant / QUARTER_HOUR));
 
 const wallClock = (instant: number, timeZone: string) =>
   new Date(instant + offsetMinutes(instant, timeZone) * MINUTE);
 
 export function dateAt(instant: number, timeZone: string): CalendarDate {
-  return wallClock(instant, timeZone).toISOString().slice(0, 10);
+  return dateOfDay(Math.floor(wallClock(instant, timeZone).getTime() / DAY));
 }
 
 export function hourAt(instant: number, timeZone: string): number {
@@ -36,23 +32,17 @@ export function serviceTime(instant: number, timeZone: string): ServiceTime {
   return `${wall}${offset < 0 ? '-' : '+'}${hoursAndMinutes}`;
 }
 
-const KEPT_INSTANTS = 5000;
-const instants = new Map<string, number>();
+const instantsIn = remembering((timeZone: string) =>
+  remembering((hour: number) =>
+    remembering((date: CalendarDate) => {
+      const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
+      return new TZDate(year, month - 1, day, hour, timeZone).getTime();
+    }),
+  ),
+);
 
-/** Remembered, since a batch of accounts asks for the same few and each is slow to find. */
-export function instantOf(date: CalendarDate, hour: number, timeZone: string): number {
-  const key = `${date} ${hour} ${timeZone}`;
-  let instant = instants.get(key);
-  if (instant === undefined) {
-    const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
-    instant = new TZDate(year, month - 1, day, hour, timeZone).getTime();
-    if (instants.size === KEPT_INSTANTS) {
-      instants.clear();
-    }
-    instants.set(key, instant);
-  }
-  return instant;
-}
+export const instantOf = (date: CalendarDate, hour: number, timeZone: string) =>
+  instantsIn(timeZone)(hour)(date);
 
 /** An ISO time that has no offset is the wall clock in this zone. */
 export function withOffset(time: string, timeZone: string): ServiceTime {
