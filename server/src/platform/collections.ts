@@ -13,6 +13,22 @@ export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) =>
   return groups;
 }
 
-/** Whether setting these fields would change the row. */
+/** Those of the fields that would change the row, or undefined if none would. */
+export function changedFields<Row extends object>(row: Row | undefined, fields: Partial<Row>) {
+  let changes: Partial<Row> | undefined;
+  for (const field in fields) {
+    if (row?.[field] !== fields[field]) {
+      (changes ??= {} as Partial<Row>)[field] = fields[field];
+    }
+  }
+  return changes;
+}
+
 export const differs = <Row extends object>(row: Row | undefined, fields: Partial<Row>) =>
-  (Object.keys(fields) as (keyof Row)[]).some(field => row?.[field] !== fields[field]);
+  changedFields(row, fields) !== undefined;
+
+export function* inChunks<Item>(items: Item[], size: number) {
+  for (let at = 0; at < items.length; at += size) {
+    yield items.slice(at, at + size);
+  }
+}

@@ -1,6 +1,6 @@
 import * as cells from '../../platform/csv/cells';
 import {optional, orStored, required, type RowOf} from '../../platform/csv/columns';
-import {type Findings, importKind} from '../../platform/csv/kind';
+import {type ImportContext, importKind} from '../../platform/csv/kind';
 import type {Group} from '../../platform/csv/spool';
 import type {Reader} from '../../platform/db/database';
 import {invalidField} from '../../platform/http/problem';
@@ -35,18 +35,18 @@ async function readChanges(
   db: Reader,
   groups: Group<RowOf<typeof columns>>[],
   accounts: AccountRow[],
-  findings: Findings,
+  {findings, hasRowsFor}: ImportContext,
 ) {
   const known = new Map(accounts.map(account => [account.accountNumber, account]));
   const longer = groups.flatMap(({key}) => (known.has(key) ? [] : withLeadingZeros(key)));
-  const twins = new Set([
-    ...(await findAccountsByNumber(db, ['', ...longer])).map(each => each.accountNumber),
-    ...groups.map(group => group.key),
-  ]);
+  const twins = new Set(
+    (await findAccountsByNumber(db, ['', ...longer])).map(each => each.accountNumber),
+  );
   const changes: AccountChange[] = [];
   for (const {key, rows} of groups) {
     const stored = known.get(key);
-    const twin = !stored && withLeadingZeros(key).find(number => twins.has(number));
+    const twin =
+      !stored && withLeadingZeros(key).find(number => twins.has(number) || hasRowsFor(number));
     for (const row of findings.distinct(rows)) {
       const {name, status, line1, city, state, zip, services, phone} = row;
       await findings.attempt(row, async () => {
@@ -73,7 +73,8 @@ async function readChanges(
 export const accountsImport = importKind({
   columns,
   batchRows: 256,
-  async check(groups, {db, findings}) {
+  async check(groups, context) {
+    const {db} = context;
     await readChanges(
       db,
       groups,
@@ -81,7 +82,7 @@ export const accountsImport = importKind({
         db,
         groups.map(group => group.key),
       ),
-      findings,
+      context,
     );
   },
   async write(groups, work) {
@@ -97,7 +98,7 @@ export const accountsImport = importKind({
       work.tx,
       groups,
       [...locks.values()].map(locked => locked.account),
-      work.findings,
+      work,
     );
     await saveAccounts(
       work,

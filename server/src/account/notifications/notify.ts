@@ -1,7 +1,10 @@
+import {sql} from 'kysely';
 import {type CalendarDate, daysBetween} from '#common/dates';
 import {formatBalance} from '#common/money';
 import {isWanted, type NoticeLink, type Notification} from '#common/notifications';
+import {inChunks} from '../../platform/collections';
 import {insertRows} from '../../platform/db/bulkWrites';
+import type {Tx} from '../../platform/db/database';
 import {newId} from '../../platform/ids';
 import {type Email, queueEmails} from '../../platform/mail/queue';
 import type {Work} from '../../platform/services';
@@ -41,6 +44,23 @@ interface AddressedNotice {
   notice: Notice;
 }
 
+const KEYS_A_QUERY = 500;
+
+/** Asks by pairs, since a list of users and a list of keys would try every key on every user. */
+async function findSent(tx: Tx, wanted: [userId: string, key: string][]): Promise<Set<string>> {
+  const sent = new Set<string>();
+  for (const some of inChunks(wanted, KEYS_A_QUERY)) {
+    const pairs = sql.join(some.map(([userId, key]) => sql`(${userId}, ${key})`));
+    const earlier = await tx
+      .selectFrom('notifications')
+      .select(['userId', 'noticeKey'])
+      .where(sql<boolean>`(userId, noticeKey) in (${pairs})`)
+      .execute();
+    earlier.forEach(row => sent.add(row.userId + row.noticeKey));
+  }
+  return sent;
+}
+
 /** Puts notices in the inboxes of locked accounts, in the transaction that caused them. */
 export async function notifyAll(work: Work, notices: AddressedNotice[]): Promise<void> {
   const {tx, now} = work;
@@ -68,17 +88,10 @@ export async function notifyAll(work: Work, notices: AddressedNotice[]): Promise
   if (deliverable.length === 0) {
     return;
   }
-  const earlier = await tx
-    .selectFrom('notifications')
-    .select(['userId', 'noticeKey'])
-    .where(
-      'userId',
-      'in',
-      users.map(user => user.id),
-    )
-    .where('noticeKey', 'in', [...new Set(deliverable.map(({notice}) => notice.key))])
-    .execute();
-  const sent = new Set(earlier.map(row => row.userId + row.noticeKey));
+  const sent = await findSent(
+    tx,
+    deliverable.map(({account, notice}) => [userOf.get(account.id)!.id, notice.key]),
+  );
   const rows: NotificationRow[] = [];
   const emails: Email[] = [];
   for (const {account, notice} of deliverable) {

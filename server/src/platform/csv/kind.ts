@@ -90,7 +90,10 @@ export class Findings {
     fields: (keyof Row & string)[],
   ) {
     const differing = fields.find(
-      field => field !== 'line' && String(first[field]) !== String(row[field]),
+      field =>
+        field !== 'line' &&
+        first[field] !== row[field] &&
+        String(first[field]) !== String(row[field]),
     );
     if (differing) {
       this.fault(row, differing, `Line ${first.line} gives another value for the same record.`);
@@ -105,6 +108,8 @@ export interface ImportContext {
   now: number;
   settings: ImportSettings;
   findings: Findings;
+  /** Whether any batch has a group with this key. */
+  hasRowsFor(key: string): boolean;
 }
 
 export type WriteContext = ImportContext & WorkWithEvents;

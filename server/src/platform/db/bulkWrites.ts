@@ -1,4 +1,5 @@
 import {CompiledQuery} from 'kysely';
+import {groupBy} from '../collections';
 import type {Tx} from './database';
 import type {Tables} from './tables';
 
@@ -44,30 +45,41 @@ export function insertRows<Table extends keyof Tables>(
   rows: Tables[Table][],
 ) {
   const columns = Object.keys(rows[0] ?? {}) as (keyof Tables[Table] & string)[];
-  const values = rows.flatMap(row => columns.map(column => row[column] as Value));
+  const values: Value[] = [];
+  for (const row of rows) {
+    for (const column of columns) {
+      values.push(row[column] as Value);
+    }
+  }
   return writeValues(tx, 'insert', table, columns, values);
 }
 
 const MAX_ROWS_AN_UPDATE = 32;
 
-/** Sets the first row's columns on each of these rows, by ID, in few round trips. */
+/** These rows all have the same columns. */
+async function updateAlike(tx: Tx, table: string, rows: Record<string, Value>[]): Promise<void> {
+  const columns = Object.keys(rows[0]!).filter(column => column !== 'id');
+  for (let at = 0; at < rows.length;) {
+    const count = statementSize(rows.length - at, MAX_ROWS_AN_UPDATE);
+    const some = rows.slice(at, (at += count));
+    const values: unknown[] = [];
+    const settings = columns.map(column => {
+      some.forEach(row => values.push(row.id, row[column]));
+      return `\`${column}\` = case id${' when ? then ?'.repeat(count)} end`;
+    });
+    some.forEach(row => values.push(row.id));
+    const text = `update ${table} set ${settings} where id in (${some.map(() => '?')})`;
+    await tx.executeQuery(CompiledQuery.raw(text, values));
+  }
+}
+
+/** Sets the columns that each row has, by its ID, in few round trips. */
 export async function updateRows<Table extends keyof Tables>(
   tx: Tx,
   table: Table,
   rows: (Partial<Tables[Table]> & {id: string})[],
 ): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {}).filter(column => column !== 'id');
-  for (let at = 0; at < rows.length;) {
-    const count = statementSize(rows.length - at, MAX_ROWS_AN_UPDATE);
-    const some = rows.slice(at, (at += count)) as unknown as Record<string, Value>[];
-    const settings = columns.map(
-      column => `\`${column}\` = case id${' when ? then ?'.repeat(count)} end`,
-    );
-    await tx.executeQuery(
-      CompiledQuery.raw(`update ${table} set ${settings} where id in (${some.map(() => '?')})`, [
-        ...columns.flatMap(column => some.flatMap(row => [row.id, row[column]])),
-        ...some.map(row => row.id),
-      ]),
-    );
+  for (const alike of groupBy(rows, row => Object.keys(row).join()).values()) {
+    await updateAlike(tx, table, alike as unknown as Record<string, Value>[]);
   }
 }

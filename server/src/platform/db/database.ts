@@ -13,7 +13,10 @@ export type Reader = Pick<Kysely<Tables>, 'selectFrom'>;
 
 export type PreparedQuery<Row> = (values: Record<string, string | number>) => Promise<Row[]>;
 
-export interface Database extends Pick<Engine, 'createLimiter' | 'clearOldCounters' | 'close'> {
+export interface Database extends Pick<
+  Engine,
+  'bulk' | 'createLimiter' | 'clearOldCounters' | 'close'
+> {
   read: Reader;
   /**
    * The one way to write. A deadlock runs `work` again, so it must have no outside
@@ -65,6 +68,7 @@ export async function openDatabase(
           ),
         ) as Promise<Row[]>;
     },
+    bulk: engine.bulk,
     createLimiter: engine.createLimiter,
     clearOldCounters: engine.clearOldCounters,
     close: engine.close,

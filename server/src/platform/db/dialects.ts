@@ -21,6 +21,8 @@ import type {Tables} from './tables';
 export interface Engine {
   reader: Kysely<Tables>;
   transact<Result>(work: (tx: Transaction<Tables>) => Promise<Result>): Promise<Result>;
+  /** How many transactions a bulk job keeps under way, and how long it pauses after each. */
+  bulk: {lanes: number; pauseMs: number};
   /** Runs `work` while no other process migrates. */
   migrateAlone(work: (db: Kysely<Tables>) => Promise<void>): Promise<void>;
   /** Runs a query as a prepared statement, skipping the query builder. */
@@ -56,6 +58,7 @@ export const isRepeatedSchemaChange = (error: unknown) =>
   /^ER_(DUP_KEYNAME|DUP_FIELDNAME|CANT_DROP_FIELD_OR_KEY)$/.test(errorCode(error));
 
 const LOCK_WAIT_MS = 30_000;
+const LOCK_POLL_MS = 2;
 /** The limiter keeps the real time, so this is given `Date.now()` and not the server's clock. */
 const CLEAR_COUNTERS = 'delete from throttles where expire < ?';
 const CACHED_SQL_CHARACTERS = 200_000;
@@ -70,7 +73,7 @@ async function whenUnlocked<Result>(attempt: () => Result | Promise<Result>): Pr
       if (!isLockConflict(error) || performance.now() > deadline) {
         throw error;
       }
-      await sleep(1 + Math.random() * 3);
+      await sleep(LOCK_POLL_MS);
     }
   }
 }
@@ -164,6 +167,8 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
   return {
     reader: reader.db,
     transact,
+    // There is one writer, and those who wait for it look again within this long.
+    bulk: {lanes: 1, pauseMs: LOCK_POLL_MS + 1},
     // With statements of its own, since a kept one remembers its table's columns.
     migrateAlone: work => sqliteKysely(writing).db.transaction().execute(work),
     runPrepared: async (text, parameters) => reader.prepare(text).all(parameters),
@@ -201,6 +206,8 @@ export function openMysql(url: string): Engine {
   return {
     reader: db,
     transact: work => db.transaction().execute(work),
+    // One batch is worked out while the database writes others.
+    bulk: {lanes: 3, pauseMs: 0},
     migrateAlone: work =>
       db.connection().execute(async connection => {
         const lock = await sql<{held: number}>`select get_lock(${lockName}, 600) as held`.execute(

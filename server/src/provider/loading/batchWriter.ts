@@ -1,11 +1,9 @@
-import {setImmediate, setTimeout as sleep} from 'node:timers/promises';
-import {Findings, type ImportKind, type ImportSettings} from '../../platform/csv/kind';
+import {setImmediate} from 'node:timers/promises';
+import {Findings, type ImportContext, type ImportKind} from '../../platform/csv/kind';
 import type {Group} from '../../platform/csv/spool';
+import {pacedWriter} from '../../platform/db/batches';
 import type {Reader, Tx} from '../../platform/db/database';
 import type {Storage} from '../../platform/services';
-
-/** SQLite has one writer, and those who wait for it look again within this long. */
-const PAUSE_MS = 4;
 
 /** Rows that share a transaction, in the order that they are written. */
 type Batch = [kind: ImportKind, groups: Group[]][];
@@ -18,9 +16,12 @@ export const rowsIn = (batch: Batch) =>
 /** Gives what each kind in a batch came to. A batch with any fault is not kept. */
 export function batchWriter(
   {db, clock, features}: Storage,
-  shared: {settings: ImportSettings; isNightlyLoad?: boolean; isDryRun?: boolean},
+  shared: Pick<ImportContext, 'settings' | 'hasRowsFor'> & {
+    isNightlyLoad?: boolean;
+    isDryRun?: boolean;
+  },
 ) {
-  let pause: Promise<void> | undefined;
+  const transact = pacedWriter(db);
 
   const contextFor = (kind: ImportKind) => ({
     ...shared,
@@ -49,19 +50,15 @@ export function batchWriter(
       return [await checkOnly(batch[0]!, db.read)];
     }
     let found: Findings[] = [];
-    await pause;
-    await db
-      .write(async tx => {
-        found = [];
-        for (const each of batch) {
-          found.push(await (needsWrite(each) ? write : checkOnly)(each, tx));
-        }
-        if (stage === 'checking' || found.some(({faults}) => faults.length > 0)) {
-          throw new Rollback();
-        }
-      })
-      .catch(error => (error instanceof Rollback ? undefined : Promise.reject(error)));
-    pause = sleep(PAUSE_MS);
+    await transact(async tx => {
+      found = [];
+      for (const each of batch) {
+        found.push(await (needsWrite(each) ? write : checkOnly)(each, tx));
+      }
+      if (stage === 'checking' || found.some(({faults}) => faults.length > 0)) {
+        throw new Rollback();
+      }
+    }).catch(error => (error instanceof Rollback ? undefined : Promise.reject(error)));
     return found;
   };
 }

@@ -2,6 +2,7 @@ import {type Fault, FaultyFile, MAX_FAULTS} from '../../platform/csv/faults';
 import type {ImportKind, ImportSettings} from '../../platform/csv/kind';
 import {readSoundRows} from '../../platform/csv/readRows';
 import {openSpool} from '../../platform/csv/spool';
+import {forEachBatch} from '../../platform/db/batches';
 import type {Storage} from '../../platform/services';
 import {batchWriter, rowsIn} from './batchWriter';
 import {beginStage, type Progress, withProgress} from './progress';
@@ -21,21 +22,21 @@ export function runImport(
   {settings, dryRun = false, onProgress}: ImportOptions,
 ): Promise<ImportReport> {
   const spool = openSpool<ImportKind>();
-  const writeBatch = batchWriter(storage, {settings, isDryRun: dryRun});
+  const writeBatch = batchWriter(storage, {settings, isDryRun: dryRun, hasRowsFor: spool.has});
 
   async function pass(stage: 'checking' | 'writing', progress: Progress) {
     beginStage(progress, stage);
     const faults: Fault[] = [];
     const tally = emptyTally();
-    for (const [...batch] of spool.batches()) {
+    await forEachBatch(storage.db, spool.batches(), async ([...batch]) => {
       const findings = (await writeBatch(batch, stage))[0]!;
       faults.push(...findings.faults.slice(0, MAX_FAULTS));
-      if (faults.length >= (stage === 'writing' ? 1 : MAX_FAULTS)) {
-        break;
+      if (stage === 'writing' ? findings.faults.length > 0 : faults.length >= MAX_FAULTS) {
+        return 'stop';
       }
       addToTally(tally, findings);
       progress.rows += rowsIn(batch);
-    }
+    });
     if (faults.length > 0) {
       throw new FaultyFile(faults, stage === 'writing' ? progress.rows : 0);
     }

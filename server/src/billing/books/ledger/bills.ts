@@ -21,7 +21,9 @@ const holds = (a: Period, b: Period) =>
 
 /** Some billing systems start a period on the day that the last one ends, which is no overlap. */
 export const overlap = (a: Period, b: Period) =>
-  (a.periodStart < b.periodEnd && b.periodStart < a.periodEnd) || holds(a, b) || holds(b, a);
+  a.periodStart <= b.periodEnd &&
+  b.periodStart <= a.periodEnd &&
+  ((a.periodStart !== b.periodEnd && b.periodStart !== a.periodEnd) || holds(a, b) || holds(b, a));
 
 const isMonthLong = (period: Period) => lengthOf(period) >= MIN_REGULAR_DAYS;
 

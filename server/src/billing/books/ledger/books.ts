@@ -36,12 +36,13 @@ interface StoredBooks {
 export class Books {
   /** In the order posted, with struck entries. */
   readonly ledger: LedgerRow[] = [];
+  /** In the order that they were read, and then those that are new. */
   readonly statements: Map<string, StatementRow>;
   readonly counted: Map<string, CountedRecord>;
   readonly held: Map<string, HeldRow>;
   readonly notices: Notice[] = [];
   readonly today: CalendarDate;
-  private readonly byReference = new Map<string, LedgerRow>();
+  private byReference?: Map<string, LedgerRow>;
   private readonly byReversed = new Map<string, LedgerRow[]>();
   private shown?: LedgerRow[];
 
@@ -63,6 +64,7 @@ export class Books {
   }
 
   find(reference: string): LedgerRow | undefined {
+    this.byReference ??= new Map(this.ledger.map(entry => [entry.reference, entry]));
     return this.byReference.get(reference);
   }
 
@@ -118,7 +120,10 @@ export class Books {
   }
 
   changeStatement(statement: StatementRow, changes: Partial<StatementRow>): StatementRow {
-    const changed = differs(statement, changes) ? {...statement, ...changes} : statement;
+    if (!differs(statement, changes)) {
+      return statement;
+    }
+    const changed = {...statement, ...changes};
     this.statements.set(changed.id, changed);
     return changed;
   }
@@ -138,7 +143,7 @@ export class Books {
 
   private append(entry: LedgerRow): LedgerRow {
     this.ledger.push(entry);
-    this.byReference.set(entry.reference, entry);
+    this.byReference?.set(entry.reference, entry);
     if (entry.reverses) {
       this.byReversed.set(entry.reverses, [...this.reversalsOf(entry.reverses), entry]);
     }

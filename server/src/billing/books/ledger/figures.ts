@@ -45,7 +45,7 @@ export function deriveFigures(books: Books) {
     row => row.status === 'held' && row.lowersBalance,
   );
   const figures = {
-    openedOn: books.find('opening')?.date ?? null,
+    openedOn: books.ledger.find(entry => entry.kind === 'opening')?.date ?? null,
     balanceCents: totalOf(books.ledger),
     dues: JSON.stringify(dues),
     recentTotals: JSON.stringify(recentTotals),

@@ -1,8 +1,8 @@
-import {setTimeout as sleep} from 'node:timers/promises';
 import {notifyAll} from '../../../account/notifications/notify';
 import {lockAccounts} from '../../../account/records/lock';
 import type {AccountRow} from '../../../account/records/tables';
-import {compareText} from '../../../platform/collections';
+import {compareText, inChunks} from '../../../platform/collections';
+import {forEachBatch, pacedWriter} from '../../../platform/db/batches';
 import {updateRows} from '../../../platform/db/bulkWrites';
 import type {Reader} from '../../../platform/db/database';
 import type {Storage, Work, WorkWithEvents} from '../../../platform/services';
@@ -12,9 +12,8 @@ import {readNightlyLoad} from './nightlyLoad';
 import {readAllBooks} from './readBooks';
 import {saveBooks} from './saveBooks';
 
-const ACCOUNTS_AT_ONCE = 100;
-/** SQLite has one writer, and those who wait for it look again within this long. */
-const PAUSE_MS = 4;
+const ACCOUNTS_A_BATCH = 64;
+const FOUND_AT_ONCE = 12 * ACCOUNTS_A_BATCH;
 
 async function sendWaitingNotices(work: Work, accounts: AccountRow[]): Promise<void> {
   const byId = new Map(accounts.map(account => [account.id, account]));
@@ -40,7 +39,7 @@ const STEPS = [
         .innerJoin('accounts', 'accounts.id', 'accountId')
         .select('accountNumber')
         .orderBy('waiting_notices.id')
-        .limit(ACCOUNTS_AT_ONCE)
+        .limit(FOUND_AT_ONCE)
         .execute(),
     finish: sendWaitingNotices,
   },
@@ -50,7 +49,7 @@ const STEPS = [
         .selectFrom('accounts')
         .select('accountNumber')
         .where('reviewAt', '>=', 0)
-        .limit(ACCOUNTS_AT_ONCE)
+        .limit(FOUND_AT_ONCE)
         .execute(),
     finish: async (work: WorkWithEvents, accounts: AccountRow[]) =>
       saveBooks(work, await readAllBooks(work.tx, accounts, work.now)),
@@ -62,17 +61,19 @@ export async function finishNightlyWork(
   {db, clock, features}: Storage,
   stopping?: AbortSignal,
 ): Promise<void> {
+  const transact = pacedWriter(db);
   for (const {find, finish} of STEPS) {
     for (let rows; !stopping?.aborted && (rows = await find(db.read)).length > 0;) {
-      const numbers = rows.map(row => row.accountNumber);
-      await db.write(async tx => {
-        const work = {tx, now: clock(), features};
-        await finish(
-          work,
-          (await lockAccounts(work, numbers)).map(locked => locked.account),
-        );
-      });
-      await sleep(PAUSE_MS);
+      const found = [...new Set(rows.map(row => row.accountNumber))];
+      await forEachBatch(db, inChunks(found, ACCOUNTS_A_BATCH), numbers =>
+        transact(async tx => {
+          const work = {tx, now: clock(), features};
+          await finish(
+            work,
+            (await lockAccounts(work, numbers)).map(locked => locked.account),
+          );
+        }),
+      );
     }
   }
 }

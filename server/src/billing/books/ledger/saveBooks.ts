@@ -1,7 +1,7 @@
 import {notifyAll} from '../../../account/notifications/notify';
 import type {AccountRow} from '../../../account/records/tables';
 import {alertOperator} from '../../../platform/alerts';
-import {differs, groupBy} from '../../../platform/collections';
+import {changedFields} from '../../../platform/collections';
 import {insertRows, replaceRows, updateRows} from '../../../platform/db/bulkWrites';
 import type {Tx} from '../../../platform/db/database';
 import {raise} from '../../../platform/feature';
@@ -9,6 +9,7 @@ import type {Work, WorkWithEvents} from '../../../platform/services';
 import type {Books} from './books';
 import {deriveFigures} from './figures';
 import {outOfStepAlert} from './outOfStep';
+import type {StatementRow} from './statementRow';
 
 /** The rows that are not as they were read. */
 function changedRows<Row>(stored: Row[], current: Map<string, Row>): Row[] {
@@ -17,23 +18,21 @@ function changedRows<Row>(stored: Row[], current: Map<string, Row>): Row[] {
 }
 
 async function saveStatements(tx: Tx, all: Books[]): Promise<void> {
-  const stored = new Map(all.flatMap(books => books.stored.statements).map(row => [row.id, row]));
-  const changed = all.flatMap(books => changedRows(books.stored.statements, books.statements));
-  await insertRows(
-    tx,
-    'statements',
-    changed.filter(row => !stored.has(row.id)),
-  );
-  const edits = changed.flatMap(row => {
-    const before = stored.get(row.id);
-    const fields = Object.entries(row).filter(
-      ([field, value]) => before?.[field as 'id'] !== value,
-    );
-    return before && fields.length > 0 ? {...Object.fromEntries(fields), id: row.id} : [];
-  });
-  for (const alike of groupBy(edits, edit => Object.keys(edit).join()).values()) {
-    await updateRows(tx, 'statements', alike);
+  const added: StatementRow[] = [];
+  const edits: (Partial<StatementRow> & {id: string})[] = [];
+  for (const {stored, statements} of all) {
+    for (const row of changedRows(stored.statements, statements)) {
+      const before = stored.statements.find(each => each.id === row.id);
+      const changes = before && changedFields(before, row);
+      if (changes) {
+        edits.push({...changes, id: row.id});
+      } else if (!before) {
+        added.push(row);
+      }
+    }
   }
+  await insertRows(tx, 'statements', added);
+  await updateRows(tx, 'statements', edits);
 }
 
 const COUNTED_COLUMNS = [
@@ -70,8 +69,9 @@ export async function saveBooks(work: WorkWithEvents, all: Books[]): Promise<voi
     const {account} = books;
     const {figures, latestBill} = deriveFigures(books);
     const awaitsLoad = isNightlyLoad && (figures.outOfStepCents || account.reviewAt !== null);
-    const changes = {...figures, reviewAt: awaitsLoad ? (account.reviewAt ?? now) : null};
-    if (differs(account, changes)) {
+    const reviewAt = awaitsLoad ? (account.reviewAt ?? now) : null;
+    const changes = changedFields(account, {...figures, reviewAt});
+    if (changes) {
       accounts.push({id: account.id, ...changes});
       Object.assign(account, changes);
     }

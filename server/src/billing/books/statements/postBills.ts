@@ -116,16 +116,22 @@ const signatureOf = (entry: Wanted | LedgerRow) =>
   `${entry.kind} ${entry.statementId ?? `${entry.reverses} ${entry.dueDate}`} ${entry.date} ${entry.amountCents}`;
 
 function bringLedgerInLine(books: Books): void {
+  // A statement in force has entries that follow from its own row alone.
+  const unchanged = new Set(books.stored.statements);
+  const revisited = [...books.statements.values()].filter(
+    each => each.withdrawn || !unchanged.has(each),
+  );
+  const ids = new Set(revisited.map(each => each.id));
   const wanted = [
     ...[...matchAdjustments(books).billsOf].flatMap(([adjustment, bills]) =>
       movesOf(books, adjustment, bills),
     ),
-    ...[...books.statements.values()]
-      .sort(inIssueOrder)
-      .flatMap(statement => stepsOf(books, statement)),
+    ...revisited.sort(inIssueOrder).flatMap(statement => stepsOf(books, statement)),
   ].filter(({kind, date}) => date > (kind === 'statement' ? '' : (books.account.openedOn ?? '')));
   const posted = groupBy(
-    books.entries.filter(entry => entry.statementId || isMoveToBill(entry)),
+    books.entries.filter(entry =>
+      entry.statementId ? ids.has(entry.statementId) : isMoveToBill(entry),
+    ),
     signatureOf,
   );
   const missing = wanted.filter(entry => !posted.get(signatureOf(entry))?.shift());

@@ -24,20 +24,20 @@ function nextTurn(statement: StatementRow, {account, today}: AccountAt, isNew = 
 
 /** Only the newest bills speak for a promotion, since a later one may have extended or dropped it. */
 export function schedulePromotionNotices(books: Books): void {
-  const stored = new Map(books.stored.statements.map(row => [row.id, row]));
-  const all = () => [...books.statements.values()];
-  const isAsStored = ({id, lineItems, withdrawn}: StatementRow) =>
-    stored.get(id)?.lineItems === lineItems && stored.get(id)?.withdrawn === withdrawn;
-  const mayHavePromotion = (row: StatementRow) => row.lineItems.includes('"promotionEnds"');
-  if (all().every(isAsStored) || !all().some(mayHavePromotion)) {
+  const all = [...books.statements.values()];
+  const isAsStored = ({lineItems, withdrawn}: StatementRow, at: number) => {
+    const stored = books.stored.statements[at];
+    return stored?.lineItems === lineItems && stored.withdrawn === withdrawn;
+  };
+  if (all.every(isAsStored)) {
     return;
   }
-  const newest = rankStatements(books).find(isRegular);
-  for (const statement of all().filter(mayHavePromotion)) {
-    const isCurrent = !statement.withdrawn && statement.periodEnd > (newest?.periodStart ?? '');
-    books.changeStatement(statement, {
-      promotionNoticeAt: isCurrent ? nextTurn(statement, books, true) : null,
-    });
+  const newestStart = rankStatements(books).find(isRegular)?.periodStart ?? '';
+  for (const statement of books.statements.values()) {
+    const {withdrawn, periodEnd, lineItems} = statement;
+    const mayTell = !withdrawn && periodEnd > newestStart && lineItems.includes('promotionEnds');
+    const promotionNoticeAt = mayTell ? nextTurn(statement, books, true) : null;
+    books.changeStatement(statement, {promotionNoticeAt});
   }
 }
 

@@ -182,7 +182,7 @@ function putStatement(books: Books, record: StatementRecord): string {
       }
       requireLinesCertain(books, statement.id);
     } catch (error) {
-      books.statements.delete(statement.id);
+      books.statements.clear();
       before.forEach(row => books.statements.set(row.id, row));
       throw error;
     }

@@ -1,4 +1,5 @@
 import {formatMoney, sumCents} from '#common/money';
+import {remembering} from '#common/remembering';
 import {invalidField} from '../../../platform/http/problem';
 
 /** A row that sums up the account or the bill. The ledger carries these itself, so none is posted. */
@@ -25,14 +26,14 @@ const WORDINGS: [SummaryRole, RegExp][] = [
 /** These make a line new money, whatever balance or payment it is about. */
 const CHARGE_WORDS = /\b(charge|surcharge|penalty|adjustment|correction|installment)\b/;
 
-export function summaryRoleOf(label: string): SummaryRole | null {
+export const summaryRoleOf = remembering((label: string): SummaryRole | null => {
   const wording = label
     .toLowerCase()
     .replace(/[^a-z\d]+/g, ' ')
     .trim();
   const role = WORDINGS.find(([, pattern]) => pattern.test(wording))?.[0];
   return role && !CHARGE_WORDS.test(wording) ? role : null;
-}
+});
 
 interface Row {
   role: SummaryRole | null;

@@ -14,7 +14,7 @@ import {sortOutLoaded} from './loadedFiles';
 import {readMapping} from './mapping';
 import type {Night} from './night';
 import {passOver} from './passOver';
-import {readNightFile} from './readFile';
+import {readNightFiles} from './readFiles';
 import {filesThatAre, type LoadReport, type NightFile, type PdfReport} from './report';
 
 export interface LoadOptions extends ImportOptions {
@@ -30,9 +30,7 @@ const withFaults = (files: NightFile[]) => files.filter(({report}) => report.fau
 /** Returns how many rows were written. */
 async function loadRows(storage: Storage, night: Night, options: LoadOptions): Promise<number> {
   const {dryRun, skipFaulty} = options;
-  for (const file of filesThatAre(night.files, 'waiting')) {
-    await readNightFile(night, file);
-  }
+  await readNightFiles(night);
   if (skipFaulty && !dryRun) {
     return passOver(storage, night, 'writing', options);
   }

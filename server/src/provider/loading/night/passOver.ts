@@ -3,6 +3,7 @@
 import {markMoneyMended} from '../../../billing/books/ledger/missingMoney';
 import type {Findings} from '../../../platform/csv/kind';
 import type {Group} from '../../../platform/csv/spool';
+import {forEachBatch} from '../../../platform/db/batches';
 import type {Storage} from '../../../platform/services';
 import {batchWriter, rowsIn} from '../batchWriter';
 import {beginStage} from '../progress';
@@ -66,11 +67,16 @@ export async function passOver(
   stage: 'checking' | 'writing',
   {settings, skipFaulty, dryRun}: ImportOptions & {skipFaulty?: boolean},
 ) {
-  const writeBatch = batchWriter(storage, {settings, isNightlyLoad: true, isDryRun: dryRun});
+  const writeBatch = batchWriter(storage, {
+    settings,
+    isNightlyLoad: true,
+    isDryRun: dryRun,
+    hasRowsFor: night.spool.has,
+  });
   beginStage(night.progress, stage);
   night.files.forEach(({report}) => Object.assign(report, emptyTally()));
   let rowsPassed = 0;
-  for (const [...spooled] of night.spool.batches()) {
+  await forEachBatch(storage.db, night.spool.batches(), async ([...spooled]) => {
     let batch = inOrder(night, spooled);
     while ((batch = withoutLeftOut(night, batch)).length > 0) {
       const found = await writeBatch(batch, stage);
@@ -80,7 +86,7 @@ export async function passOver(
       }
       batch.forEach((each, index) => leaveOutFaulty(night, each, found[index]!));
       if (stage === 'writing' && !skipFaulty) {
-        return rowsPassed;
+        return 'stop';
       }
     }
     const mended = stage === 'checking' ? [] : mendedIn(batch);
@@ -89,6 +95,6 @@ export async function passOver(
     }
     rowsPassed += rowsIn(batch);
     night.progress.rows += rowsIn(spooled);
-  }
+  });
   return rowsPassed;
 }

@@ -2,12 +2,12 @@ import {createReadStream} from 'node:fs';
 import {FaultyFile, refuseFile} from '../../../platform/csv/faults';
 import {readRows} from '../../../platform/csv/readRows';
 import {fileTooLarge, MAX_FILE_BYTES} from '../../../platform/csv/records';
-import {requireFewRows} from '../../../platform/csv/spool';
+import type {Row} from '../../../platform/csv/rowReader';
 import {hasChanged} from './folder';
 import {invoiceKey} from './matchPdfs';
 import {type Feed, NIGHT, type Night, rejectRows} from './night';
 import {rejectedAt, sourceName} from './rejects';
-import {addFaults, newFileReport, type NightFile} from './report';
+import {addFaults, filesThatAre, newFileReport, type NightFile} from './report';
 
 /** Their rows carry no date, so the last to load wins. */
 const UNDATED_KINDS = ['accounts', 'devices'];
@@ -30,19 +30,14 @@ async function spoolRows(night: Night, file: NightFile) {
     refuseFile(1, fileTooLarge().message);
   }
   const layout = {...file.rule, parts: file.rule.parts.map((part): Feed => ({...part, file}))};
-  const faulty: {feed: Feed; line: number; key?: string}[] = [];
-  // Counted now, since the spool would find out only once other accounts had been written.
-  const counts = new Map<string, number>();
+  const faulty: {feed: Feed; row: Row; key?: string}[] = [];
   const read = await readRows(createReadStream(file.path), layout, ({part, row, faults}) => {
     const key = row[part.groupBy] as string;
     if (faults) {
       addFaults(file.report, faults);
-      faulty.push({feed: part, line: row.line, key});
+      faulty.push({feed: part, row, key});
       return;
     }
-    const count = (counts.get(key) ?? 0) + 1;
-    requireFewRows(key, count, row.line);
-    counts.set(key, count);
     spool.add(part, row);
     if (row.invoiceNumber) {
       invoicesInFiles?.add(invoiceKey(key, row.invoiceNumber as string));
@@ -53,14 +48,14 @@ async function spoolRows(night: Night, file: NightFile) {
   return faulty;
 }
 
-/** Reads one file into the night. It may turn out faulty as a whole, or not yet finished. */
-export async function readNightFile(night: Night, file: NightFile): Promise<void> {
-  const result = await spoolRows(night, file).catch((error: Error) => error);
+type Result = Awaited<ReturnType<typeof spoolRows>> | Error;
+
+async function judgeFile(night: Night, file: NightFile, result: Result): Promise<void> {
   if (await hasChanged(file)) {
     file.report = newFileReport(file.name, 'unfinished');
   } else if (Array.isArray(result)) {
-    for (const {feed, line, key} of result) {
-      rejectRows(night, feed, [{line}], key);
+    for (const {feed, row, key} of result) {
+      rejectRows(night, feed, [row], key);
       if (key) {
         night.leftOut.add(key, feed.kindName);
       }
@@ -70,5 +65,17 @@ export async function readNightFile(night: Night, file: NightFile): Promise<void
     addFaults(file.report, result.faults);
   } else {
     throw result;
+  }
+}
+
+/** Reads the waiting files into the night. Each may turn out faulty as a whole, or not yet finished. */
+export async function readNightFiles(night: Night): Promise<void> {
+  const results = new Map<NightFile, Result>();
+  for (const file of filesThatAre(night.files, 'waiting')) {
+    results.set(file, await spoolRows(night, file).catch((error: Error) => error));
+  }
+  night.spool.oversized().forEach(([feed, fault]) => results.set(feed.file, fault));
+  for (const [file, result] of results) {
+    await judgeFile(night, file, result);
   }
 }
