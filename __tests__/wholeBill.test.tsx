@@ -15,8 +15,9 @@ async function openBill(changes = {}) {
   return person;
 }
 
-async function restartOffline(saved: string) {
-  await waitFor(async () => expect(await phone.stored()).toContain(saved));
+async function restartOffline(query: string, saved: string) {
+  await phone.hasSaved('statements', 'Internet');
+  await phone.hasSaved(query, saved);
   await phone.setOnline(false);
   await phone.launch();
   await phone.menu('Billing');
@@ -51,7 +52,7 @@ test('a question whose reply is lost is sent once, and its answer shows on the b
   await phone.launch();
   await phone.menu('Billing');
   await phone.sees(/^You asked about Internet 500/);
-  await restartOffline('You are right.');
+  await restartOffline('billQuestions', 'You are right.');
   await phone.sees('You are right.');
 });
 
@@ -60,7 +61,7 @@ test('a PDF opens offline once seen, but not after a correction that the phone k
   await phone.tap('PDF');
   await phone.control('Share');
   expect([...files.keys()]).toEqual([expect.stringMatching(/\/statement-[\d-]+A-1\.pdf$/)]);
-  await restartOffline('Internet 500');
+  await restartOffline('statements', 'Internet 500');
   await phone.tap('PDF');
   await phone.control('Share');
 
@@ -70,7 +71,7 @@ test('a PDF opens offline once seen, but not after a correction that the phone k
     lineItems: [{label: 'Internet 300', amountCents: 5000}],
   });
   await phone.launch();
-  await restartOffline('Internet 300');
+  await restartOffline('statements', 'Internet 300');
   await phone.tap('PDF');
   await phone.sees('We will load the PDF when you are back online.');
   await phone.setOnline(true);
@@ -84,7 +85,7 @@ test('the year exports as CSV, and offline its chart still opens a bill', async 
   await waitFor(() =>
     expect(String([...files.values()])).toContain('statement,A1,65.00,0.00,0.00'),
   );
-  await restartOffline('recordsBeginAfter');
+  await restartOffline('activity', 'recordsBeginAfter');
   await phone.tap(/^Year at a glance/);
   await phone.tap(/Billed \$65\.00\. Paid \$0\.00$/);
   await phone.control('Billing');

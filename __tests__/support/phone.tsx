@@ -87,6 +87,13 @@ export const phone = {
     await phone.tap('Sign in');
     await phone.submitLogin(email);
   },
+  /** Waits until a restart would find these words in this query. The inbox may have them sooner. */
+  hasSaved: (query: string, words: string) =>
+    waitFor(async () => {
+      const key = (await AsyncStorage.getAllKeys()).find(each => each.endsWith('/queries'));
+      const {queries} = JSON.parse(await AsyncStorage.getItem(key)).clientState;
+      expect(JSON.stringify(queries.filter(each => each.queryKey[0] === query))).toContain(words);
+    }),
   /** All that the app has stored, as text. */
   stored: async () => JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys())),
 };

@@ -4,6 +4,8 @@ import {Linking} from 'react-native';
 import {listenForLinks} from './native/linking';
 
 configure({asyncUtilTimeout: 15_000});
+// These run on real timers against a real server, so CI gives a test a second try and logs its first.
+jest.retryTimes(process.env.CI ? 1 : 0, {logErrorsBeforeRetry: true});
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
