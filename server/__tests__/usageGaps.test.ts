@@ -45,6 +45,19 @@ test("today's part-day is marked, and is no whole day", async () => {
   expect(usage.forecast.likelyGb).toBeCloseTo(1200, 0);
 });
 
+test('a part-day stays one after later days have come, until it is sent again', async () => {
+  const person = await metered([...days(10, 40), 20]);
+  await stack.setTime('2027-04-12T12:00:00-07:00');
+  await person.read([40], '2027-04-11');
+  const usage = await person.usage();
+  expect(usage.days.filter(day => day.partial)).toMatchObject([{date: '2027-04-10'}]);
+  expect(usage.dailyAverageGb).toBe(40);
+  expect(usage.forecast.likelyGb).toBeCloseTo(1200, 0);
+
+  await person.read([20], '2027-04-10');
+  expect((await person.usage()).days.filter(day => day.partial)).toEqual([]);
+});
+
 test('a range too wide to help is still given, and marked', async () => {
   const {forecast} = await (await metered([...days(5, null), 1, 1, 30, 1, 2])).usage();
   expect(forecast.tooEarly).toBe(true);

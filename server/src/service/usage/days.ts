@@ -21,33 +21,43 @@ export const lastMinuteOf = (date: CalendarDate, timeZone: string) =>
   instantOf(date, 24, timeZone) - MINUTE;
 
 /** The share of a day that its reading leaves out. Half of today, when the meter does not say. */
-export function unmeasuredShare({today, timeZone, measuredThrough = 0}: Meter, date: CalendarDate) {
+function unmeasuredShare(meter: Meter, {date, cutOffAt}: Pick<ReadingRow, 'date' | 'cutOffAt'>) {
+  const {today, timeZone} = meter;
+  const lastMinute = lastMinuteOf(date, timeZone);
+  const reach = meter.measuredThrough ?? 0;
+  // Once the meter has moved on, a part-day stays one until its day is sent again.
+  const measuredThrough = reach > lastMinute + MINUTE ? (cutOffAt ?? reach) : reach;
   const start = instantOf(date, 0, timeZone);
   if (measuredThrough <= start) {
     return date === today ? 0.5 : 0;
   }
-  const lastMinute = lastMinuteOf(date, timeZone);
   return Math.max(0, (lastMinute - measuredThrough) / (lastMinute - start));
 }
+
+export type MeasuredDay = UsageDay & {unmeasured: number};
+
+export const presentDay = ({unmeasured: _, ...day}: MeasuredDay): UsageDay => day;
 
 /** Every day of the cycle so far. One without a reading is null, never zero. */
 export function daysOf(
   cycle: Pick<CycleRow, 'cycleStart' | 'cycleEnd'>,
   readings: Omit<ReadingRow, 'accountId'>[],
   meter: Meter,
-): UsageDay[] {
+): MeasuredDay[] {
   const {today} = meter;
   const byDate = new Map(readings.map(reading => [reading.date, reading]));
   const length = daysBetween(cycle.cycleStart, cycle.cycleEnd < today ? cycle.cycleEnd : today) + 1;
   const days = Array.from({length}, (_, index) => {
     const date = addDays(cycle.cycleStart, index);
-    const {hundredths = null, uploadHundredths = null} = byDate.get(date) ?? {};
+    const {hundredths = null, uploadHundredths = null, cutOffAt = null} = byDate.get(date) ?? {};
+    const unmeasured = hundredths === null ? 1 : unmeasuredShare(meter, {date, cutOffAt});
     return {
       date,
       gb: hundredths === null ? null : hundredths / 100,
       uploadGb: uploadHundredths === null ? null : uploadHundredths / 100,
-      partial: hundredths !== null && (date === today || unmeasuredShare(meter, date) > 0),
+      partial: hundredths !== null && (date === today || unmeasured > 0),
       heavy: false,
+      unmeasured,
     };
   });
   const amounts = wholeDaysOf(days).map(day => day.gb);

@@ -1,7 +1,7 @@
 import {addDays, daysBetween} from '#common/dates';
-import {type Forecast, type Usage, type UsageDay, wholeDaysOf} from '#common/usage';
+import {type Forecast, type Usage, wholeDaysOf} from '#common/usage';
 import type {OverageTerms} from './cycleInput';
-import {type Meter, unmeasuredShare} from './days';
+import type {MeasuredDay, Meter} from './days';
 import {forecastRest} from './forecast';
 import {sumOf} from './statistics';
 import {storedDaysOf} from './summary';
@@ -15,11 +15,10 @@ function roundBudget(gb: number): number {
 
 export function forecastCycle(
   [cycle, ...earlier]: [CycleRow, ...CycleRow[]],
-  days: UsageDay[],
-  meter: Meter,
+  days: MeasuredDay[],
+  {today}: Meter,
 ): Forecast | null {
-  const {today} = meter;
-  const unmeasured = days.map(({date, gb}) => (gb === null ? 1 : unmeasuredShare(meter, date)));
+  const unmeasured = days.map(day => day.unmeasured);
   const daysBehind = sumOf(unmeasured.slice(0, -1));
   const restOfToday = unmeasured.at(-1)!;
   const daysAhead = restOfToday + daysBetween(today, cycle.cycleEnd);

@@ -1,5 +1,7 @@
+import {HOUR} from '#common/dates';
 import {replaceRows} from '../../platform/db/bulkWrites';
 import type {Work} from '../../platform/services';
+import {instantOf} from '../../platform/time';
 import {covers, lastMinuteOf} from './days';
 import type {Holder} from './holders';
 import {type Report, toHundredths} from './readingsInput';
@@ -52,9 +54,21 @@ function uploadOf({gb, uploadGb}: Report['days'][number], before?: ReadingRow): 
   return uploadGb === null ? null : toHundredths(uploadGb);
 }
 
+/** Null for a whole day. With no time given, today's figure is as of its first arrival. */
+function cutOffOf({locked, measuredThrough}: Report, date: string, arrivedAt: number) {
+  if (!measuredThrough && date < locked.today) {
+    return null;
+  }
+  const {timeZone} = locked.account;
+  const reached = measuredThrough ? Date.parse(measuredThrough) : arrivedAt;
+  const isCutOff =
+    reached > instantOf(date, 0, timeZone) && reached < instantOf(date, 24, timeZone) - HOUR;
+  return isCutOff ? reached : null;
+}
+
 /** Stores sound readings, for any number of accounts that this transaction has locked. */
 export async function putReadings(work: Work, reports: Report[]): Promise<void> {
-  const {tx} = work;
+  const {tx, now} = work;
   if (reports.length === 0) {
     return;
   }
@@ -70,16 +84,19 @@ export async function putReadings(work: Work, reports: Report[]): Promise<void> 
   const cycles = await cyclesTouching(tx, spans);
   const values = [];
   const recounted = new Map<CycleRow, Holder>();
-  for (const {locked, days} of reports) {
+  for (const report of reports) {
+    const {locked, days} = report;
     const {id} = locked.account;
     const stored = new Map(readings.get(id)?.map(reading => [reading.date, reading]));
     for (const day of days) {
       const before = stored.get(day.date);
       const [hundredths, upload] = [toHundredths(day.gb), uploadOf(day, before)];
-      if (hundredths === before?.hundredths && upload === before.uploadHundredths) {
+      const same = hundredths === before?.hundredths ? before : undefined;
+      const cutOffAt = cutOffOf(report, day.date, same?.cutOffAt ?? now);
+      if (upload === same?.uploadHundredths && cutOffAt === same.cutOffAt) {
         continue;
       }
-      values.push(id, day.date, hundredths, upload);
+      values.push(id, day.date, hundredths, upload, cutOffAt);
       const cycle = cycles.get(id)?.find(each => covers(each, day.date));
       if (cycle) {
         if (before) {
@@ -93,7 +110,7 @@ export async function putReadings(work: Work, reports: Report[]): Promise<void> 
   await replaceRows(
     tx,
     'readings',
-    ['accountId', 'date', 'hundredths', 'uploadHundredths'],
+    ['accountId', 'date', 'hundredths', 'uploadHundredths', 'cutOffAt'],
     values,
   );
   await advanceMeters(work, reports, readings);

@@ -10,11 +10,11 @@ import type {Subscriber} from '../../account/records/subscriber';
 import type {Reader} from '../../platform/db/database';
 import {found} from '../../platform/http/problem';
 import {serviceTime} from '../../platform/time';
-import {covers, daysOf, type Meter} from './days';
+import {covers, daysOf, type Meter, presentDay} from './days';
 import {findInsights} from './insights';
 import {estimateOverage, forecastCycle} from './outlook';
 import {readingsWithin, spanOf} from './spans';
-import {type DaysSummary, meanOf, summarizeDays} from './statistics';
+import {meanOf, summarizeDays} from './statistics';
 import {storedDaysOf, summarizeCycle} from './summary';
 import type {CycleRow} from './tables';
 
@@ -59,21 +59,20 @@ async function cycleAYearBefore(db: Reader, cycle: CycleRow) {
   return rows.find(row => covers(row, date));
 }
 
-const dailyAverage = (days: DaysSummary) =>
-  days.count > 0 ? Math.round(meanOf(days) * 100) / 100 : null;
-
-const wholeDaysAverage = (days: UsageDay[]) =>
-  dailyAverage(summarizeDays(wholeDaysOf(days).map(day => day.gb)));
+function wholeDaysAverage(days: UsageDay[]): number | null {
+  const whole = summarizeDays(wholeDaysOf(days).map(day => day.gb));
+  return whole.count > 0 ? Math.round(meanOf(whole) * 100) / 100 : null;
+}
 
 /** A cycle's days, how it compares and what stands out in it. `earlier` is newest first. */
 async function examineCycle(db: Reader, cycle: CycleRow, earlier: CycleRow[], meter: Meter) {
   const {accountId, allowanceGb} = cycle;
   const [previous] = earlier;
-  const spans = [cycle, previous ?? cycle].map(each =>
+  const yearAgo = await cycleAYearBefore(db, cycle);
+  const spans = [cycle, previous ?? cycle, yearAgo ?? cycle].map(each =>
     spanOf(accountId, [each.cycleStart, each.cycleEnd]),
   );
   const readings = (await readingsWithin(db, spans)).get(accountId) ?? [];
-  const yearAgo = await cycleAYearBefore(db, cycle);
   const days = daysOf(cycle, readings, meter);
   const daysBefore = previous ? daysOf(previous, readings, meter) : [];
   return {
@@ -84,7 +83,10 @@ async function examineCycle(db: Reader, cycle: CycleRow, earlier: CycleRow[], me
       ? {...summarizeCycle(previous), dailyAverageGb: wholeDaysAverage(daysBefore)}
       : null,
     yearAgo: yearAgo
-      ? {...summarizeCycle(yearAgo), dailyAverageGb: dailyAverage(storedDaysOf(yearAgo))}
+      ? {
+          ...summarizeCycle(yearAgo),
+          dailyAverageGb: wholeDaysAverage(daysOf(yearAgo, readings, meter)),
+        }
       : null,
     insights: findInsights({
       allowanceGb,
@@ -138,6 +140,7 @@ export async function readUsage(db: Reader, caller: Subscriber): Promise<Usage> 
     forecast,
     overage: estimateOverage(current, forecast),
     ...findings,
+    days: findings.days.map(presentDay),
     ...history,
   };
 }
@@ -155,9 +158,11 @@ export async function readCycle(
   );
   const cycle = found(row?.cycleStart === cycleStart ? row : null, 'cycle');
   const meter = await readMeter(db, caller);
+  const findings = await examineCycle(db, cycle, earlier, meter);
   return {
     ...summarizeCycle(cycle),
     finished: cycle.cycleEnd < caller.today,
-    ...(await examineCycle(db, cycle, earlier, meter)),
+    ...findings,
+    days: findings.days.map(presentDay),
   };
 }

@@ -25,6 +25,8 @@ export interface ReadingRow {
   hundredths: number;
   /** The part of `hundredths` that was upload, where the provider says. */
   uploadHundredths: number | null;
+  /** When it was measured, if that was over an hour before its day's end. */
+  cutOffAt: number | null;
 }
 
 declare module '../../platform/db/tables' {
