@@ -319,6 +319,17 @@ describe('invoices', () => {
     expect(await person.statement(monthly(4, 7710))).toMatchObject({code: 'doubtful_revision'});
   });
 
+  test('a new due date with no revisedAt is doubtful after a dated revision', async () => {
+    const person = await household();
+    await person.statement(monthly(4, 12000));
+    await person.statement(monthly(4, 10800, {revisedAt: '2027-04-05'}));
+    const moved = monthly(4, 10800, {dueDate: '2027-04-27'});
+    expect(await person.statement(moved)).toMatchObject({code: 'doubtful_revision'});
+    expect(await person.statement({...moved, revisedAt: '2027-04-10'})).toMatchObject({
+      dueDate: '2027-04-27',
+    });
+  });
+
   test('a re-issue of a bill in the opening balance takes that bill out of it', async () => {
     const person = await household({
       asOf: '2027-04-02',

@@ -114,6 +114,15 @@ test('a reversal that comes before its payment waits for it', async () => {
   expect([await person.balance(), await person.held()]).toEqual([0, []]);
 });
 
+test('a bare negative row takes the reason that a later file gives it', async () => {
+  const person = await household();
+  await person.file('payments', PAYMENTS, ['P1,4/1/2027,120.00,mail', 'R1,4/9/2027,-120.00,']);
+  await person.file('reversals', REVERSALS, ['R1,P1,120.00,misapplied']);
+  await person.file('payments', PAYMENTS, ['R1,4/9/2027,-120.00,']);
+  expect(await person.balance()).toBe(0);
+  expect((await person.activity())[0].description).toContain('meant for another account');
+});
+
 test('a misapplied payment is taken off with no word of its being returned', async () => {
   const person = await household();
   await person.statement(monthly(4, 12000));

@@ -31,7 +31,7 @@ interface StoredBooks {
 
 /**
  * One account's money, in memory. The rules change it here, with no queries, so a route, a dry run
- * and a file of many accounts all run the same code. A changed row is replaced, never edited.
+ * and a file of many accounts all run the same code. A changed statement or record is replaced, never edited.
  */
 export class Books {
   /** In the order posted, with struck entries. */
@@ -40,6 +40,7 @@ export class Books {
   readonly statements: Map<string, StatementRow>;
   readonly counted: Map<string, CountedRecord>;
   readonly held: Map<string, HeldRow>;
+  readonly explained: LedgerRow[] = [];
   readonly notices: Notice[] = [];
   readonly today: CalendarDate;
   private byReference?: Map<string, LedgerRow>;
@@ -99,6 +100,11 @@ export class Books {
   strike(entry: LedgerRow): void {
     const {position: cancels, amountCents} = entry;
     this.post({...entry, reference: `struck:${cancels}`, amountCents: 0 - amountCents, cancels});
+  }
+
+  /** Gives a reversal that came with no reason the one that a later record states. */
+  explain(reversal: LedgerRow, {reason, description}: Pick<LedgerRow, 'reason' | 'description'>) {
+    this.explained.push(Object.assign(reversal, {reason, description}));
   }
 
   /** Remembers that another entry already counts this record. */

@@ -17,6 +17,19 @@ function changedRows<Row>(stored: Row[], current: Map<string, Row>): Row[] {
   return [...current.values()].filter(row => !unchanged.has(row));
 }
 
+async function saveLedger(tx: Tx, all: Books[]): Promise<void> {
+  const posted = all.flatMap(books => books.ledger.slice(books.stored.ledger.length));
+  await insertRows(tx, 'ledger', posted);
+  for (const {accountId, position, reason, description} of all.flatMap(books => books.explained)) {
+    await tx
+      .updateTable('ledger')
+      .set({reason, description})
+      .where('accountId', '=', accountId)
+      .where('position', '=', position)
+      .execute();
+  }
+}
+
 async function saveStatements(tx: Tx, all: Books[]): Promise<void> {
   const added: StatementRow[] = [];
   const edits: (Partial<StatementRow> & {id: string})[] = [];
@@ -80,11 +93,7 @@ export async function saveBooks(work: WorkWithEvents, all: Books[]): Promise<voi
     }
     await saveHeld(work, books);
   }
-  await insertRows(
-    tx,
-    'ledger',
-    all.flatMap(books => books.ledger.slice(books.stored.ledger.length)),
-  );
+  await saveLedger(tx, all);
   await saveStatements(tx, all);
   await replaceRows(
     tx,

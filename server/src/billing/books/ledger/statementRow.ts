@@ -55,10 +55,11 @@ export interface Revision {
   date: CalendarDate;
 }
 
-export type Version = Revision & {totalCents: number};
+/** Release 0.1.0 kept no earlier due dates. */
+export type Version = Revision & {totalCents: number; dueDate?: CalendarDate};
 
-export const versionsOf = ({versions, totalCents, postedOn}: StatementRow): Version[] =>
-  versions ? JSON.parse(versions) : [{totalCents, date: postedOn, revisedAt: null}];
+export const versionsOf = ({versions, totalCents, dueDate, postedOn}: StatementRow): Version[] =>
+  versions ? JSON.parse(versions) : [{totalCents, dueDate, date: postedOn, revisedAt: null}];
 
 export const linesOf = (statement: StatementRow): LineItem[] => JSON.parse(statement.lineItems);
 

@@ -2,7 +2,7 @@ import type {EntryKind} from '#common/activity';
 
 export type ReversalReason = 'refund' | 'chargeback' | 'returned' | 'misapplied';
 
-/** Rows are only ever added. */
+/** Rows are only ever added. A reversal may gain its reason later, and nothing else changes. */
 export interface LedgerRow {
   accountId: string;
   /** Counts from 1 within the account. */

@@ -166,7 +166,7 @@ function putStatement(books: Books, record: StatementRecord): string {
     );
   }
   const totalCents = totalOf(record.lineItems) + record.taxCents;
-  const version = {totalCents, ...revisionOf(books, record.revisedAt)};
+  const version = {totalCents, dueDate: record.dueDate, ...revisionOf(books, record.revisedAt)};
   const stored = identifyStatement(books, record, totalCents);
   const statement = stored
     ? {...stored, ...changesTo(books, stored, record, version)}

@@ -1,4 +1,4 @@
-import {DAY} from '#common/dates';
+import {DAY, formatDate} from '#common/dates';
 import {formatMoney} from '#common/money';
 import {invalidField} from '../../../platform/http/problem';
 import {dateAt, withOffset} from '../../../platform/time';
@@ -21,14 +21,18 @@ export function revisionOf({account, now, today}: Books, time?: string | null): 
   return {revisedAt, date: dateAt(Math.min(revisedAt, now), account.timeZone)};
 }
 
-const unknownOrder = (statement: StatementRow, {totalCents}: Version, why: string) =>
+const unknownOrder = (
+  statement: StatementRow,
+  {totalCents, dueDate = statement.dueDate}: Version,
+  why: string,
+) =>
   mayBeCounted(
     'doubtful_revision',
-    `This would change ${describeStatement(statement)} to ${formatMoney(totalCents)}, but ${why}, so it may be an older copy. If it is newer, give it a later revisedAt.`,
+    `This would change ${describeStatement(statement)} to ${formatMoney(totalCents)}, due ${formatDate(dueDate)}, but ${why}, so it may be an older copy. If it is newer, give it a later revisedAt.`,
     {
       other: statement.invoiceNumber ?? statement.periodStart,
       field: 'revisedAt',
-      lowersBalance: totalCents < statement.totalCents,
+      lowersBalance: totalCents < statement.totalCents || dueDate > statement.dueDate,
     },
   );
 
@@ -36,7 +40,7 @@ const unknownOrder = (statement: StatementRow, {totalCents}: Version, why: strin
 export function placeVersion(statement: StatementRow, arriving: Version) {
   const known = versionsOf(statement);
   const current = known.at(-1)!;
-  const {revisedAt, totalCents} = arriving;
+  const {revisedAt, totalCents, dueDate} = arriving;
   if (revisedAt !== null) {
     const twin = known.find(version => version.revisedAt === revisedAt);
     if (twin && twin.totalCents !== totalCents) {
@@ -48,11 +52,12 @@ export function placeVersion(statement: StatementRow, arriving: Version) {
       isInForce: newer < 0,
     };
   }
-  const isKnown = known.some(version => version.totalCents === totalCents);
+  const sameTotal = known.filter(version => version.totalCents === totalCents);
+  const isKnown = sameTotal.length > 0;
   if (current.revisedAt !== null) {
     // Where revisions are dated, a copy with no date is the one that was never revised.
     const lacksOriginal = known[0]!.revisedAt !== null && known[0]!.date > statement.postedOn;
-    if (!lacksOriginal && !isKnown) {
+    if (!lacksOriginal && !sameTotal.some(version => (version.dueDate ?? dueDate) === dueDate)) {
       throw unknownOrder(statement, arriving, 'it has no revisedAt');
     }
     return {versions: lacksOriginal ? [arriving, ...known] : known, isInForce: false};
@@ -60,5 +65,6 @@ export function placeVersion(statement: StatementRow, arriving: Version) {
   if (isKnown && totalCents !== current.totalCents) {
     throw unknownOrder(statement, arriving, 'it had that total before');
   }
-  return {versions: isKnown ? known : [...known, arriving], isInForce: true};
+  const versions = isKnown ? known.with(-1, {...current, dueDate}) : [...known, arriving];
+  return {versions, isInForce: true};
 }

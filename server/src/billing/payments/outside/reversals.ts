@@ -14,7 +14,7 @@ import {
   requireAfterOpening,
   requireNotFuture,
 } from '../../books/ledger/providerRecords';
-import type {LedgerRow} from '../../books/ledger/tables';
+import type {LedgerRow, ReversalReason} from '../../books/ledger/tables';
 import type {AppPayments} from './appPayments';
 import {paymentRecords, positiveCentsField} from './outsidePayments';
 import {
@@ -50,6 +50,9 @@ const REVERSAL_NAMES = {
   misapplied: 'Payment meant for another account',
 };
 
+const describeReversal = (paid: Paid, reason?: ReversalReason) =>
+  `${reason ? REVERSAL_NAMES[reason] : 'Payment reversed'} (paid ${formatDate(paid.date)})`;
+
 export function postReversal(
   books: Books,
   paid: Paid,
@@ -60,7 +63,7 @@ export function postReversal(
   const posting: Posting = {
     reference,
     kind: 'reversal',
-    description: `${reason ? REVERSAL_NAMES[reason] : 'Payment reversed'} (paid ${formatDate(paid.date)})`,
+    description: describeReversal(paid, reason),
     amountCents,
     date: reversedOn && reversedOn < paid.date ? paid.date : reversedOn,
     isUndated: reversedOn ? null : 1,
@@ -108,13 +111,23 @@ function countReversal(books: Books, appPayments: AppPayments, reversal: Reversa
   };
   const earlier = findReversal(books, reference);
   if (earlier) {
-    const isOwn = earlier.reference === reference && earlier.reason;
+    const isOwn = earlier.reference === reference;
     const reverses = named?.references.includes(earlier.reverses!) ? undefined : named?.reference;
-    return findRepeat(
+    findRepeat(
       books,
-      {...record, reference: earlier.reference, reverses, reason: isOwn ? reason : undefined},
+      {
+        ...record,
+        reference: earlier.reference,
+        reverses,
+        reason: isOwn && earlier.reason ? reason : undefined,
+      },
       ['amountCents', 'reverses', 'reason'],
-    )!;
+    );
+    if (isOwn && reason && !earlier.reason) {
+      const description = describeReversal(paidUnder(books, earlier.reverses!)!, reason);
+      books.explain(earlier, {reason, description});
+    }
+    return earlier;
   }
   requireNotFuture(books, 'reversedOn', 'A reversal', reversedOn);
   requireAfterOpening(books, record);
