@@ -43,8 +43,8 @@ const stored = (number: string) => findAccountByNumber(stack.services.db.read, n
 const balances = (numbers: string[]) =>
   Promise.all(numbers.map(async number => (await stored(number))?.balanceCents));
 const state = () => readNightlyLoad(stack.services.db.read, stack.services.clock());
-const waits = (number: string) =>
-  hasMoneyLeftOut(stack.services.db.read, number, stack.services.clock());
+const waits = async (number: string) =>
+  hasMoneyLeftOut(stack.services.db.read, await stored(number), stack.services.clock());
 const alerts = async (kind: string) =>
   (await everyRow(stack)).alerts.map(JSON.parse).filter(alert => alert.kind === kind);
 
@@ -194,6 +194,15 @@ describe('a night in which one account has a bad cell and another breaks a rule'
     expect(await state()).toMatchObject({succeededAt});
   });
 
+  test('AutoPay waits for a payment that was left out until it comes, by any way', async () => {
+    const {numbers, night} = faultyNight();
+    await night.load({skipFaulty: true});
+    await stack.advance(20 * DAY);
+    const body = {amountCents: 2000, paidOn: '2027-01-05', channel: 'mail'};
+    await world.admin.put(`/accounts/${numbers[0]}/outside-payments/P1`, body);
+    expect(await Promise.all(numbers.map(waits))).toEqual([false, false, true]);
+  });
+
   test('a fault mended in its own file frees that account in the others', async () => {
     const {numbers, files, night} = faultyNight();
     await night.load({skipFaulty: true});
@@ -201,7 +210,7 @@ describe('a night in which one account has a bad cell and another breaks a rule'
     expect((await night.load({skipFaulty: true})).accountsLeftOut).toBe(1);
     expect(await balances(numbers)).toEqual([10000, 10000, 0]);
     expect(await waits(numbers[2])).toBe(true);
-    await stack.advance(3 * DAY);
+    await stack.advance(35 * DAY);
     expect(await waits(numbers[2])).toBe(false);
   });
 });

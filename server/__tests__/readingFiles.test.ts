@@ -117,3 +117,19 @@ test('rows that are written one by one stop at 500 for an account', async () => 
   );
   expect(faults).toMatchObject([{line: 502, message: expect.stringContaining('over 500 rows')}]);
 });
+
+describe('on April 4, a file whose only date is 3/4/2027', () => {
+  beforeEach(() => stack.setTime('2027-04-04T18:00:00Z'));
+
+  test('is refused, since it may well mean yesterday', async () => {
+    const message = expect.stringMatching(/Mar 4, 2027 or Apr 3, 2027/);
+    expect(await pay('#,A,3/4/2027,19.99\n')).toMatchObject({
+      faults: [{line: 2, column: 'paid_on', message}],
+      paidCents: 0,
+    });
+  });
+
+  test.each(['3/20/2027', '3/5/2027'])('loads beside one of %s, which settles it', async other => {
+    expect((await pay(`#,A,3/4/2027,19.99\n#,B,${other},120.00\n`)).paidCents).toBe(13999);
+  });
+});

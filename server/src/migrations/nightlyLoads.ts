@@ -22,8 +22,8 @@ export const nightlyLoads: Migration = async ({db, addTable}) => {
     {primary: ['pathHash']},
   );
   await addTable(
-    'left_out_accounts',
-    {accountNumber: 'word', leftOutAt: 'instant'},
-    {primary: ['accountNumber']},
+    'left_out_money',
+    {accountNumber: 'word', reference: 'key', leftOutAt: 'instant'},
+    {primary: ['accountNumber', 'reference']},
   );
 };

@@ -1,4 +1,5 @@
 import {controlTotals} from './controlTotals';
+import {watchDateOrder} from './dayFirst';
 import {type Fault, FaultyFile, MAX_FAULTS, refuseFile} from './faults';
 import {findHeader} from './header';
 import type {Layout, Part} from './layout';
@@ -30,6 +31,7 @@ export async function readRows<Each extends Part>(
     const header = findHeader(head, layout);
     const {read, placed} = rowReader(layout, header);
     const totals = controlTotals(placed);
+    const dateOrder = watchDateOrder(layout.dateOrder ? [] : placed);
     const repeatsHeader = (cells: string[]) =>
       placed.every(({index}) => cells[index] === header.cells[index]);
     let records = 0;
@@ -53,7 +55,10 @@ export async function readRows<Each extends Part>(
       rows += 1;
       last = {cells, line, faults: readings[0]?.faults};
       totals.add(cells);
-      readings.forEach(take);
+      for (const reading of readings) {
+        dateOrder.add(cells, reading);
+        take(reading);
+      }
     });
 
     if (last && endsMidLine()) {
@@ -63,7 +68,7 @@ export async function readRows<Each extends Part>(
         refuseFile(last.line, `${message} The file seems cut short here.`, column);
       }
     }
-    return {rows, ignoredColumns: header.ignored};
+    return {rows, ignoredColumns: header.ignored, dayFirst: dateOrder.result()};
   } finally {
     await pieces.return();
   }

@@ -7,6 +7,7 @@ import type {Storage} from '../../platform/services';
 import {batchWriter, rowsIn} from './batchWriter';
 import {beginStage, type Progress, withProgress} from './progress';
 import {addToTally, emptyTally, type ImportReport} from './report';
+import {requireMonthFirst} from './requireMonthFirst';
 
 export interface ImportOptions {
   settings: ImportSettings;
@@ -44,10 +45,11 @@ export function runImport(
   }
 
   return withProgress(onProgress, async progress => {
-    const read = await readSoundRows(source, kind, row => {
+    const {dayFirst, ...read} = await readSoundRows(source, kind, row => {
       spool.add(kind, row);
       progress.rows += 1;
     });
+    await requireMonthFirst(storage, dayFirst);
     const checked = await pass('checking', progress);
     return {...read, ...(dryRun ? checked : await pass('writing', progress)), dryRun};
   }).finally(spool.close);

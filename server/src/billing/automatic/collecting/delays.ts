@@ -55,7 +55,7 @@ export async function reasonToWait(
   }
   if (
     account.heldCredits ||
-    (await hasMoneyLeftOut(db, account.accountNumber, now)) ||
+    (await hasMoneyLeftOut(db, account, now)) ||
     (await hasUncreditedCharge(db, account.id))
   ) {
     return 'held_records';

@@ -1,37 +1,59 @@
 // An account whose money rows were left out may have paid, so AutoPay waits for them to be mended.
 import {DAY} from '#common/dates';
+import type {AccountRow} from '../../../account/records/tables';
 import {replaceRows} from '../../../platform/db/bulkWrites';
 import type {Reader, Tx} from '../../../platform/db/database';
 import type {Work} from '../../../platform/services';
+import {readBooks} from './readBooks';
 
 /** A row may be dropped, or sent again by another way, so the wait has to end by itself. */
 const WAIT = 3 * DAY;
+/** For a payment or credit that is known to be missing: past the charge for the bill in hand. */
+const WAIT_FOR_CREDIT = 35 * DAY;
+
+export interface LeftOutMoney {
+  accountNumber: string;
+  /** What the ledger will call a payment or credit. Empty for any other row. */
+  reference: string;
+}
 
 declare module '../../../platform/db/tables' {
   interface Tables {
-    left_out_accounts: {accountNumber: string; leftOutAt: number};
+    left_out_money: LeftOutMoney & {leftOutAt: number};
   }
 }
 
-export async function withMoneyLeftOut(db: Reader, numbers: string[], now: number) {
-  const marks = await db
-    .selectFrom('left_out_accounts')
+const marksSince = (db: Reader, numbers: string[], since: number) =>
+  db
+    .selectFrom('left_out_money')
     .selectAll()
     .where('accountNumber', 'in', numbers)
+    .where('leftOutAt', '>', since)
     .execute();
-  return new Set(marks.filter(mark => now - mark.leftOutAt < WAIT).map(mark => mark.accountNumber));
+
+export const withMoneyLeftOut = async (db: Reader, numbers: string[], now: number) =>
+  new Set((await marksSince(db, numbers, now - WAIT)).map(mark => mark.accountNumber));
+
+export async function hasMoneyLeftOut(db: Reader, account: AccountRow, now: number) {
+  const marks = await marksSince(db, [account.accountNumber], now - WAIT_FOR_CREDIT);
+  if (marks.length === 0) {
+    return false;
+  }
+  const books = await readBooks(db, {account, now});
+  return marks.some(
+    ({reference, leftOutAt}) =>
+      now - leftOutAt < WAIT ||
+      (reference !== '' && !books.find(reference) && !books.counted.has(reference)),
+  );
 }
 
-export const hasMoneyLeftOut = async (db: Reader, accountNumber: string, now: number) =>
-  (await withMoneyLeftOut(db, [accountNumber], now)).size > 0;
-
-export const markMoneyLeftOut = ({tx, now}: Work, numbers: string[]) =>
+export const markMoneyLeftOut = ({tx, now}: Work, marks: LeftOutMoney[]) =>
   replaceRows(
     tx,
-    'left_out_accounts',
-    ['accountNumber', 'leftOutAt'],
-    numbers.flatMap(number => [number, now]),
+    'left_out_money',
+    ['accountNumber', 'reference', 'leftOutAt'],
+    marks.flatMap(({accountNumber, reference}) => [accountNumber, reference, now]),
   );
 
 export const markMoneyMended = (tx: Tx, numbers: string[]) =>
-  tx.deleteFrom('left_out_accounts').where('accountNumber', 'in', numbers).execute();
+  tx.deleteFrom('left_out_money').where('accountNumber', 'in', numbers).execute();

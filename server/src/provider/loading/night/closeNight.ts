@@ -1,12 +1,12 @@
 // What a load leaves behind: rejects, notices, alerts, and the record of what it loaded.
 import {countOf} from '#common/words';
-import {markMoneyLeftOut} from '../../../billing/books/ledger/missingMoney';
 import {readNightlyLoad} from '../../../billing/books/ledger/nightlyLoad';
 import {finishNightlyWork} from '../../../billing/books/ledger/review';
 import {alertDaily, alertOperator} from '../../../platform/alerts';
 import type {Storage, Work} from '../../../platform/services';
 import {hasChanged} from './folder';
 import {rememberLoaded} from './loadedFiles';
+import {markMissingMoney} from './missingCredits';
 import {NIGHT, type Night} from './night';
 import {isRejectsFile, writeRejects} from './rejects';
 import {filesThatAre, type LoadReport, type NightFile} from './report';
@@ -82,7 +82,7 @@ export async function closeNight(storage: Storage, night: Night, report: LoadRep
   }
   if (withRejects.length > 0) {
     await db.write(async tx => {
-      await markMoneyLeftOut({tx, now: clock()}, [...night.missingMoney]);
+      await markMissingMoney({tx, now: clock()}, night.missingMoney);
       await alertOfRejects({tx, now: clock()}, withRejects);
     });
   }

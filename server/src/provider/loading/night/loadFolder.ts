@@ -30,7 +30,7 @@ const withFaults = (files: NightFile[]) => files.filter(({report}) => report.fau
 /** Returns how many rows were written. */
 async function loadRows(storage: Storage, night: Night, options: LoadOptions): Promise<number> {
   const {dryRun, skipFaulty} = options;
-  await readNightFiles(night);
+  await readNightFiles(storage, night);
   if (skipFaulty && !dryRun) {
     return passOver(storage, night, 'writing', options);
   }
@@ -89,7 +89,7 @@ export async function loadFolder(storage: Storage, given: string, options: LoadO
       files,
       spool: openSpool(),
       leftOut,
-      missingMoney: new Set(),
+      missingMoney: new Map(),
       lastNightBeganAt: (await readNightlyLoad(storage.db.read, storage.clock())).nightBeganAt ?? 0,
       dryRun,
       invoicesInFiles: foundPdfs.length > 0 ? new Set() : undefined,

@@ -3,6 +3,8 @@ import {FaultyFile, refuseFile} from '../../../platform/csv/faults';
 import {readRows} from '../../../platform/csv/readRows';
 import {fileTooLarge, MAX_FILE_BYTES} from '../../../platform/csv/records';
 import type {Row} from '../../../platform/csv/rowReader';
+import type {Storage} from '../../../platform/services';
+import {requireMonthFirst} from '../requireMonthFirst';
 import {hasChanged} from './folder';
 import {invoiceKey} from './matchPdfs';
 import {type Feed, NIGHT, type Night, rejectRows} from './night';
@@ -23,7 +25,7 @@ function requireNotOvertaken({lastNightBeganAt}: Night, {name, rule}: NightFile)
 }
 
 /** Spools a file's sound rows, and returns the others. */
-async function spoolRows(night: Night, file: NightFile) {
+async function spoolRows(storage: Storage, night: Night, file: NightFile) {
   const {spool, progress, invoicesInFiles} = night;
   requireNotOvertaken(night, file);
   if (file.stats.size > MAX_FILE_BYTES) {
@@ -31,19 +33,24 @@ async function spoolRows(night: Night, file: NightFile) {
   }
   const layout = {...file.rule, parts: file.rule.parts.map((part): Feed => ({...part, file}))};
   const faulty: {feed: Feed; row: Row; key?: string}[] = [];
-  const read = await readRows(createReadStream(file.path), layout, ({part, row, faults}) => {
-    const key = row[part.groupBy] as string;
-    if (faults) {
-      addFaults(file.report, faults);
-      faulty.push({feed: part, row, key});
-      return;
-    }
-    spool.add(part, row);
-    if (row.invoiceNumber) {
-      invoicesInFiles?.add(invoiceKey(key, row.invoiceNumber as string));
-    }
-    progress.rows += 1;
-  });
+  const {dayFirst, ...read} = await readRows(
+    createReadStream(file.path),
+    layout,
+    ({part, row, faults}) => {
+      const key = row[part.groupBy] as string;
+      if (faults) {
+        addFaults(file.report, faults);
+        faulty.push({feed: part, row, key});
+        return;
+      }
+      spool.add(part, row);
+      if (row.invoiceNumber) {
+        invoicesInFiles?.add(invoiceKey(key, row.invoiceNumber as string));
+      }
+      progress.rows += 1;
+    },
+  );
+  await requireMonthFirst(storage, dayFirst);
   Object.assign(file.report, read);
   return faulty;
 }
@@ -69,10 +76,10 @@ async function judgeFile(night: Night, file: NightFile, result: Result): Promise
 }
 
 /** Reads the waiting files into the night. Each may turn out faulty as a whole, or not yet finished. */
-export async function readNightFiles(night: Night): Promise<void> {
+export async function readNightFiles(storage: Storage, night: Night): Promise<void> {
   const results = new Map<NightFile, Result>();
   for (const file of filesThatAre(night.files, 'waiting')) {
-    results.set(file, await spoolRows(night, file).catch((error: Error) => error));
+    results.set(file, await spoolRows(storage, night, file).catch((error: Error) => error));
   }
   night.spool.oversized().forEach(([feed, fault]) => results.set(feed.file, fault));
   for (const [file, result] of results) {
