@@ -3,7 +3,7 @@ import {readings} from './rewording';
 import {isIncidental, standsAlone, toPairs, toTerms, toWords} from './terms';
 
 const INCIDENTAL_WEIGHT = 0.4;
-const GUESS_WEIGHT = 0.7;
+const GUESS_WEIGHT = 0.5;
 
 export interface Query {
   /** In order, with any negation. */

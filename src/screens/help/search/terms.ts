@@ -1,6 +1,6 @@
 import {stemmer} from 'stemmer';
 import {KINDS} from './kinds';
-import {FILLER, INCIDENTAL, NEGATION, SYNONYMS} from './vocabulary';
+import {FILLER, INCIDENTAL, NEGATION, PASSED_OVER, SYNONYMS} from './vocabulary';
 
 const PAIR_REACH = 3;
 /** The stemmer would make these one with words that mean something else. */
@@ -17,6 +17,9 @@ const UNSTEMMED = new Set([
   'controller',
   'personal',
   'teams',
+  'evening',
+  'metered',
+  'remotely',
 ]);
 const MAX_CACHED_STEMS = 20_000;
 const stems = new Map<string, string>();
@@ -67,7 +70,8 @@ for (const [meaning, wordings] of Object.entries(SYNONYMS)) {
 }
 
 /** What is indexed and looked up: stems, with synonyms folded together and filler left out. */
-export function toTerms(words: string[]): string[] {
+export function toTerms(written: string[]): string[] {
+  const words = written.filter(word => !PASSED_OVER.has(word));
   const stemmed = words.map(stem);
   const terms: string[] = [];
   let next = 0;
@@ -81,7 +85,7 @@ export function toTerms(words: string[]): string[] {
     if (wording) {
       terms.push(wording.term);
       next = at + wording.stems.length;
-    } else if (!FILLER.has(words[at] ?? '')) {
+    } else if (!FILLER.has(words[at] ?? '') && current.length > 1) {
       terms.push(current);
     }
   });
