@@ -26,7 +26,7 @@ export type PaperlessEnding = z.infer<typeof endingSchema>;
 /** Why paper resumed, as the notice and the screen say it. */
 export const PAPERLESS_ENDINGS: Record<PaperlessEnding, string> = {
   subscriber: 'You turned off paperless billing.',
-  mail_refused: 'Paperless billing ended because your mailbox refused our email.',
+  mail_refused: 'Paperless billing ended because our email did not seem to reach you.',
   email_unconfirmed: 'Paperless billing ended because your email was no longer confirmed.',
   account_inactive: 'Paperless billing ended because your account was suspended or closed.',
   login_removed: 'Paperless billing ended when the earlier login was removed.',

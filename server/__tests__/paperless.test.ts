@@ -1,3 +1,4 @@
+import {DAY} from '#common/dates';
 import {PAPERLESS_CONSENT} from '#common/paperless';
 import {startSmtpServer} from '../../testing/smtpServer';
 import {PASSWORD} from '../../testing/world';
@@ -103,4 +104,42 @@ test('paper resumes when the mailbox refuses the bill, and not when another addr
     endedFor: 'mail_refused',
   });
   expect((await person.notices())[0].title).toBe('Your bills will come on paper');
+});
+
+const UNREACHED = {enrolled: false, reason: 'mail_refused'};
+
+test("paper resumes when a bill's mail expires unsent, and not when another notice's does", async () => {
+  const [billed, other] = [await household(), await household()];
+  await Promise.all([choose(billed, ON), choose(other, ON)]);
+  await billed.statement(monthly(4, 6500));
+  await stack.advance(3 * DAY);
+  await stack.sweep();
+  expect([(await exported(billed))[1], (await exported(other)).length]).toMatchObject([
+    UNREACHED,
+    1,
+  ]);
+});
+
+test('paper resumes when a bounce is reported later', async () => {
+  const person = await household();
+  await choose(person, ON);
+  for (const email of ['nobody@example.com', person.email.toUpperCase(), person.email]) {
+    await world.admin.post('/bounces', {email});
+  }
+  expect(await exported(person)).toMatchObject([{enrolled: true}, UNREACHED]);
+});
+
+test('with no such report, it resumes once a bill is 30 days overdue and its notice unread', async () => {
+  const people = [await household(), await household(), await household()];
+  const [silent, reader, payer] = people;
+  for (const person of people) {
+    await choose(person, ON);
+    await person.statement(monthly(4, 6500));
+  }
+  await reader.put('/v1/notifications/read', {through: (await reader.notices())[0].id});
+  await payer.pay(6500, await payer.addCard());
+  await stack.setTime('2027-06-10T12:00:00-07:00');
+  await Promise.all(people.map(person => person.statement(monthly(6, 6500))));
+  expect((await exported(silent))[1]).toMatchObject(UNREACHED);
+  expect([(await exported(reader)).length, (await exported(payer)).length]).toEqual([1, 1]);
 });

@@ -1,5 +1,6 @@
 import {MINUTE, SECOND} from '#common/dates';
 import type {Storage, Work, WorkWithEvents} from '../services';
+import {leaseRows} from '../sweeps/lease';
 import {backOff} from '../sweeps/sweep';
 import type {Outcome} from './attempt';
 import type {EmailRow, Lane} from './queue';
@@ -8,8 +9,14 @@ import type {EmailRow, Lane} from './queue';
 const LEASE = 2 * MINUTE;
 const FINAL: Outcome[] = ['sent', 'expired', 'mailbox_refused'];
 
-/** Runs in the transaction that drops a mail which its mailbox has refused for good. */
-export type RefusalHandler = (work: WorkWithEvents, email: EmailRow) => Promise<void>;
+export type Undelivered = Extract<Outcome, 'expired' | 'mailbox_refused'>;
+
+/** Runs in the transaction that drops a mail which will never arrive. */
+export type UndeliveredHandler = (
+  work: WorkWithEvents,
+  email: EmailRow,
+  outcome: Undelivered,
+) => Promise<void>;
 
 export interface Attempted {
   email: EmailRow;
@@ -26,37 +33,16 @@ export const findDue = ({db, clock}: Storage, lane: Lane, count: number) =>
     .limit(count)
     .execute();
 
-const extendLease = ({tx, now}: Work) => tx.updateTable('emails').set({sendAt: now + LEASE});
+export const lease = ({tx, now}: Work, emails: EmailRow[]) =>
+  leaseRows(tx, {table: 'emails', dueAt: 'sendAt'}, emails, now + LEASE);
 
-/** Returns those that no other process took first. */
-export async function lease(work: Work, emails: EmailRow[]): Promise<EmailRow[]> {
-  const ids = ['', ...emails.map(email => email.id)];
-  // Changes nothing, but locks the rows.
-  await work.tx
-    .updateTable('emails')
-    .set(eb => ({createdAt: eb.ref('createdAt')}))
-    .where('id', 'in', ids)
-    .execute();
-  const current = await work.tx
-    .selectFrom('emails')
-    .select(['id', 'sendAt'])
-    .where('id', 'in', ids)
-    .execute();
-  const leased = emails.filter(({id, sendAt}) =>
-    current.some(row => row.id === id && row.sendAt === sendAt),
-  );
-  await renewLeases(
-    work,
-    leased.map(email => email.id),
-  );
-  return leased;
-}
-
-export async function renewLeases(work: Work, ids: string[]): Promise<void> {
+export async function renewLeases({tx, now}: Work, ids: string[]): Promise<void> {
   if (ids.length > 0) {
-    await extendLease(work)
+    await tx
+      .updateTable('emails')
+      .set({sendAt: now + LEASE})
       .where('id', 'in', ids)
-      .where('sendAt', '<', work.now + LEASE - 10 * SECOND)
+      .where('sendAt', '<', now + LEASE - 10 * SECOND)
       .execute();
   }
 }
@@ -65,12 +51,12 @@ export async function renewLeases(work: Work, ids: string[]): Promise<void> {
 export async function recordOutcomes(
   work: WorkWithEvents,
   tried: Attempted[],
-  onRefusal: RefusalHandler,
+  onUndelivered: UndeliveredHandler,
 ) {
   const {tx, now} = work;
   for (const {email, outcome} of tried) {
-    if (outcome === 'mailbox_refused') {
-      await onRefusal(work, email);
+    if (outcome === 'mailbox_refused' || outcome === 'expired') {
+      await onUndelivered(work, email, outcome);
     }
     if (!FINAL.includes(outcome)) {
       const sendAt =

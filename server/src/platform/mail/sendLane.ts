@@ -9,7 +9,7 @@ import {
   findDue,
   lease,
   recordOutcomes,
-  type RefusalHandler,
+  type UndeliveredHandler,
   renewLeases,
 } from './leases';
 import type {EmailRow, Lane} from './queue';
@@ -25,7 +25,7 @@ const HELD: Record<Lane, number> = {urgent: CONNECTIONS.urgent, bulk: 4 * CONNEC
  * Sends a lane's due mail. Each lease is renewed for as long as the server takes.
  * Meanwhile the other connections go on taking new mail.
  */
-export function sendLane(lane: Lane, onRefusal: RefusalHandler): Sweep {
+export function sendLane(lane: Lane, onUndelivered: UndeliveredHandler): Sweep {
   const stateOf = perServer(() => ({blockedAt: 0}));
 
   return async (services, stopping) => {
@@ -64,7 +64,7 @@ export function sendLane(lane: Lane, onRefusal: RefusalHandler): Sweep {
       const leased = await db.write(async tx => {
         const work = {tx, now: clock(), features: services.features};
         await renewLeases(work, [...held.keys()]);
-        await recordOutcomes(work, finished, onRefusal);
+        await recordOutcomes(work, finished, onUndelivered);
         return due.length > 0 ? lease(work, due) : [];
       });
       attempted.splice(0, finished.length).forEach(({email}) => held.delete(email.id));

@@ -1,7 +1,8 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {DAY, MINUTE} from '#common/dates';
 import type {Tables} from '../db/tables';
-import {atMostEvery, type Sweep, type TableWithId} from './sweep';
+import type {TableWithId} from './lease';
+import {atMostEvery, type Sweep} from './sweep';
 
 const ROWS_AT_ONCE = 500;
 const PAUSE_MS = 10;

@@ -1,15 +1,13 @@
-import {type Selectable, sql} from 'kysely';
+import type {Selectable} from 'kysely';
 import pMap from 'p-map';
 import {SECOND} from '#common/dates';
 import type {Tables} from '../db/tables';
 import type {Services} from '../services';
+import {leaseRows, type TableWithId} from './lease';
+import {afterRequests} from './turns';
 
 /** Timed work. It may run twice, in several processes at once, and long after it was due. */
 export type Sweep = (services: Services, stopping: AbortSignal) => Promise<void>;
-
-export type TableWithId = {
-  [Name in keyof Tables]: Tables[Name] extends {id: string} ? Name : never;
-}[keyof Tables];
 
 interface DueRows<Table extends TableWithId> {
   table: Table;
@@ -33,29 +31,12 @@ export function sweepDueRows<Table extends TableWithId>(rule: DueRows<Table>): S
   const table = rule.table as 'emails';
   const dueAt = rule.dueAt as 'sendAt';
 
-  async function lease({db, clock}: Services, rows: Row[]): Promise<Row[]> {
-    return db.write(async tx => {
-      const leased: Row[] = [];
-      for (const row of rows) {
-        const result = await tx
-          .updateTable(table)
-          .set(dueAt, clock() + leaseMs)
-          .where('id', '=', row.id)
-          .where(dueAt, '=', sql.val(row[rule.dueAt as keyof Row] as number))
-          .executeTakeFirst();
-        if (result.numUpdatedRows > 0) {
-          leased.push(row);
-        }
-      }
-      return leased;
-    });
-  }
-
   /** A batch is leased only when work is ready for its first row, so no slow row holds up the rest. */
   async function* leasedRows(services: Services, stopping: AbortSignal) {
-    const startedAt = services.clock();
+    const {db, clock} = services;
+    const startedAt = clock();
     for (let isMore = true; isMore && !stopping.aborted;) {
-      const due = (await services.db.read
+      const due = (await db.read
         .selectFrom(table)
         .selectAll()
         .where(dueAt, '<=', startedAt)
@@ -63,14 +44,15 @@ export function sweepDueRows<Table extends TableWithId>(rule: DueRows<Table>): S
         .limit(batchSize)
         .execute()) as unknown as Row[];
       isMore = due.length === batchSize;
-      yield* due.length > 0 ? await lease(services, due) : [];
+      if (due.length > 0) {
+        yield* await db.write(tx => leaseRows(tx, rule, due, clock() + leaseMs));
+      }
     }
   }
 
   return async (services, stopping) => {
     const workOn = async (row: Row) => {
-      // SQLite answers without yielding, so a long sweep must let requests in.
-      await new Promise(setImmediate);
+      await afterRequests(services);
       await rule
         .work(services, row)
         .catch(err => services.log.warn({err, table, id: row.id}, 'timed work will be retried'));

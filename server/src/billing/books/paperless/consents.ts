@@ -102,7 +102,7 @@ export async function endPaperless(locked: LockedAccount, endedFor: PaperlessEnd
       title: 'Your bills will come on paper',
       body: PAPERLESS_ENDINGS[endedFor],
       link: {screen: 'Paperless'},
-      isMandatory: endedFor !== 'mail_refused',
+      isMandatory: true,
     });
   }
 }

@@ -6,6 +6,7 @@ import type {Feature} from '../../../platform/feature';
 import {route} from '../../../platform/http/route';
 import {serviceTime} from '../../../platform/time';
 import {endPaperless, listConsents, loginOf, readPaperless, startPaperless} from './consents';
+import {bounceRoute, endWhereBillsGoUnseen} from './unreached';
 
 const statusOf = ({endedFor}: {endedFor: string | null}) => (endedFor ? 'withdrawn' : 'given');
 
@@ -40,6 +41,7 @@ export const paperless: Feature = {
           return readPaperless(locked.tx, locked.account);
         }),
     }),
+    bounceRoute,
   ],
   exports: {
     paperless: exportKind({
@@ -63,7 +65,8 @@ export const paperless: Feature = {
   },
   on: {
     accountChanged: endIfBillsCannotBeRead,
-    mailboxRefused: locked => endPaperless(locked, 'mail_refused'),
+    booksChanged: endWhereBillsGoUnseen,
+    billsUndelivered: locked => endPaperless(locked, 'mail_refused'),
     loginRemoved: locked => endPaperless(locked, 'login_removed'),
   },
 };
