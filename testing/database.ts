@@ -24,7 +24,7 @@ export async function scratchDatabase(kind: DatabaseKind) {
     DATABASE_URL = new URL(`/${name}`, process.env.TEST_DATABASE_URL).href;
   }
   return {
-    settings: {DATA_DIR, DATABASE_URL},
+    settings: {DATA_DIR, DATABASE_URL, NOTES_DIR: path.join(DATA_DIR, 'unsent-notes')},
     async drop() {
       rmSync(DATA_DIR, {recursive: true, force: true});
       if (DATABASE_URL) {

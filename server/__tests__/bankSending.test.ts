@@ -2,9 +2,9 @@ import {randomUUID} from 'node:crypto';
 import {readdirSync, renameSync, rmSync, statSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {addBankAccount} from '../../testing/bank';
-import {takeDump} from '../../testing/dump';
 import {openStorage} from '../src/storage';
 import {MORNING} from './support/autopay';
+import {backUp} from './support/backUp';
 import {bankTools, march} from './support/bank';
 import {cli} from './support/cli';
 import {paymentTools} from './support/payments';
@@ -23,11 +23,6 @@ beforeEach(async () => {
   await tradeOn(29);
   await stack.setTime(march(1));
 });
-
-async function backUp() {
-  const putBack = await takeDump(stack.services.db);
-  return () => putBack(stack.services.db);
-}
 
 async function collectOnDueDate() {
   await stack.setTime(MORNING);
@@ -90,9 +85,10 @@ test('four runs at once send each entry once', async () => {
 });
 
 test.each([
-  ['with its draft written and nothing recorded', 1, false],
-  ['with its draft recorded', 1, true],
-  ['as its file gets its name', 2, false],
+  ['with its draft opened and nothing recorded', 3, false],
+  ['with its trace numbers taken', 3, true],
+  ['with its entries recorded', 4, true],
+  ['as its file gets its name', 5, false],
 ])('a run that dies %s loses and repeats nothing', async (_, fatalWrite, commits) => {
   const person = await validated();
   await person.pay(12000, person.methodId);
@@ -108,9 +104,30 @@ test.each([
   await expect(send({...stack.services, db: {...db, write}} as any)).rejects.toThrow('killed');
   await tradeOn(9);
   expect(person.entries().slice(1)).toMatchObject([
-    {amountCents: 12000, effectiveOn: fatalWrite === 2 ? '2027-03-09' : '2027-03-10'},
+    {amountCents: 12000, effectiveOn: fatalWrite === 5 ? '2027-03-09' : '2027-03-10'},
   ]);
   expect(readdirSync(outbox).filter(name => !name.endsWith('.ach'))).toEqual([]);
+});
+
+test('a backup taken while a file is being filled sends none of its entries again', async () => {
+  const person = await validated();
+  await person.pay(100, person.methodId);
+  // Another day's payment is another batch, which takes a transaction of its own.
+  await stack.setTime(march(9));
+  await person.pay(200, person.methodId);
+  const {db} = stack.services;
+  let writes = 0;
+  let restore;
+  async function write(work) {
+    if (++writes === 5) {
+      restore = await backUp(stack);
+    }
+    return db.write(work);
+  }
+  await send({...stack.services, db: {...db, write}} as any);
+  await restore();
+  await tradeOn(10);
+  expect([await person.balance(), person.debited()]).toEqual([11700, [100, 200]]);
 });
 
 test('after a restore, what went out is back in the books and does not go again', async () => {
@@ -120,7 +137,7 @@ test('after a restore, what went out is back in the books and does not go again'
   const unsaved = await holder();
   await stack.setTime(march(2));
   await waiting.pay(12000, waiting.methodId);
-  const restore = await backUp();
+  const restore = await backUp(stack);
   await unsaved.pay(
     12000,
     await addBankAccount(unsaved, '24682468', {holderName: unsaved.holderName}),
@@ -129,7 +146,7 @@ test('after a restore, what went out is back in the books and does not go again'
   await tradeOn(2);
   await tradeOn(8);
 
-  await restore();
+  await restore({restart: false});
   await stack.setTime(march(9));
   expect(await send()).toMatchObject({recovered: 5, files: []});
   for (const person of [waiting, lost, unsaved]) {
@@ -148,22 +165,27 @@ test('after a restore, what went out is back in the books and does not go again'
 });
 
 test.each([
-  ['sees the folder', true],
-  ['cannot see the folder', false],
-])('a restored server that %s has no bill debited twice', async (_, seesFolder) => {
+  ['sees the folder', true, false],
+  ["has only the processor's notes", false, true],
+  ['has neither', false, false],
+])('a restored server that %s has no bill debited twice', async (_, seesFolder, seesNotes) => {
   const [automatic, byHand, inPart] = [await validated(), await validated(), await validated()];
   for (const person of [automatic, byHand, inPart]) {
     await person.put('/v1/autopay', {methodId: person.methodId, consent: true});
   }
-  const restore = await backUp();
+  const restore = await backUp(stack);
   await byHand.pay(12000, byHand.methodId);
   await inPart.pay(5000, inPart.methodId);
   await collectOnDueDate();
   await trade();
 
-  await restore();
+  await restore({restart: false});
   renameSync(outbox, seesFolder ? outbox : `${outbox}-away`);
-  await collectOnDueDate();
+  if (!seesNotes) {
+    jest.spyOn(stack.services.processor, 'listNotes').mockResolvedValue({page: [], next: null});
+    jest.spyOn(stack.services.processor, 'readNotes').mockResolvedValue({});
+  }
+  await collectOnDueDate().finally(() => jest.restoreAllMocks());
   renameSync(seesFolder ? outbox : `${outbox}-away`, outbox);
   await tradeOn(16);
   expect([automatic, byHand, inPart].map(person => person.debited())).toEqual([
@@ -174,20 +196,20 @@ test.each([
   for (const person of [automatic, byHand, inPart]) {
     expect(await person.balance()).toBe(0);
   }
-  expect((await byHand.told()).includes('had already covered it')).toBe(!seesFolder);
+  expect((await byHand.told()).includes('had already covered it')).toBe(!seesFolder && !seesNotes);
 });
 
 test('AutoPay by card waits for a lost debit to come back, and its return finds it', async () => {
   const person = await validated();
   await person.put('/v1/autopay', {methodId: await person.addCard(), consent: true});
-  const restore = await backUp();
+  const restore = await backUp(stack);
   await person.pay(12000, person.methodId);
   await trade();
   const charges = await world.charges();
-  await restore();
+  await restore({restart: false});
   await collectOnDueDate();
   expect([await person.balance(), await world.charges()]).toEqual([0, charges]);
-  await restore();
+  await restore({restart: false});
   expect(await answer({...person.entries().at(-1), code: 'R01'})).toMatchObject({returns: 1});
   expect(await person.balance()).toBe(12000);
 });
@@ -197,21 +219,22 @@ test('a scheduled payment is debited once, through a processor outage and a rest
   const {methodId} = person;
   const request = {amountCents: 5000, methodId, date: '2027-03-15', idempotencyKey: randomUUID()};
   await person.post('/v1/scheduled-payments', request);
-  const restore = await backUp();
+  await stack.sweep();
+  const restore = await backUp(stack);
   await setOutage('down');
   await collectOnDueDate().finally(() => setOutage('none'));
   await trade();
   expect(person.entries().at(-1)).toMatchObject({amountCents: 5000, description: 'SCHEDULED'});
   await restore();
-  await stack.restart();
   await collectOnDueDate();
   await tradeOn(16);
   expect([await person.balance(), person.debited()]).toEqual([7000, [5000]]);
 });
 
-test('the command writes nothing beside a damaged file, or with another key', async () => {
+test('with no processor to ask, the command writes only into the whole folder, and with the right key', async () => {
   await holder();
-  const run = (changes = {}) => cli(['bank', 'send', outbox], {...stack.environment, ...changes});
+  const environment = {...stack.environment, PAYMENTS_URL: ''};
+  const run = (changes = {}) => cli(['bank', 'send', outbox], {...environment, ...changes});
   const damaged = path.join(outbox, 'damaged.ach');
   writeFileSync(damaged, 'half a file');
   expect(run()).toMatchObject({
@@ -224,6 +247,8 @@ test('the command writes nothing beside a damaged file, or with another key', as
     stderr: expect.stringContaining('cannot read 1 account number'),
   });
   expect(run()).toMatchObject({status: 0, stdout: expect.stringContaining('and 1 prenote')});
-  const elsewhere = cli(['bank', 'send', `${outbox}-other`], stack.environment);
-  expect(elsewhere.stderr).toContain('has none of the earlier files');
+  expect(cli(['bank', 'send', `${outbox}-other`], environment)).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('has none of the earlier files'),
+  });
 });

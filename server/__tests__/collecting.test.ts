@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {MINUTE} from '#common/dates';
 import {addBankAccount} from '../../testing/bank';
 import {autopayTools, DUE, MARCH_FIRST, MORNING} from './support/autopay';
+import {backUp} from './support/backUp';
 import {paymentTools} from './support/payments';
 import {schedulingTools} from './support/scheduling';
 import {times, withStack} from './support/stack';
@@ -10,7 +11,7 @@ import {times, withStack} from './support/stack';
 const {stack, world} = withStack();
 const {sweepAt} = autopayTools(stack, world);
 const {later, setOutage} = paymentTools(stack, world);
-const {planner, backUp} = schedulingTools(stack, world);
+const {planner} = schedulingTools(stack, world);
 
 beforeEach(() => sweepAt(MARCH_FIRST));
 afterEach(async () => {
@@ -73,7 +74,7 @@ test.each([
   const payments = await Promise.all(people.map(each => each.schedule({amountCents: 5000})));
   await both.enrol();
   await cancelled.schedule({amountCents: 700, date: '2027-03-20'});
-  const restore = await backUp();
+  const restore = await backUp(stack);
   await cancelled.cancel(payments[1]);
   await cardDeleted.delete(`/v1/payment-methods/${cardDeleted.methodId}`);
   await world.admin.put(`${skipped.path}/outside-payments/A`, {
@@ -99,7 +100,7 @@ test.each([
 test('a restored mandate is checked before its charge, even if no sweep has reached it', async () => {
   const person = await planner();
   const payment = await person.schedule();
-  const restore = await backUp();
+  const restore = await backUp(stack);
   await person.cancel(payment);
   await restore({restart: false});
   await stack.setTime(MORNING);
@@ -120,7 +121,7 @@ test('but after a restore they wait for it, since it knows of lost payments and 
   const [cancelled, turnedOff, paidByCard, unchanged] = people;
   const payment = await cancelled.schedule();
   await Promise.all([turnedOff.enrol(), paidByCard.schedule(), unchanged.schedule()]);
-  const restore = await backUp();
+  const restore = await backUp(stack);
   await Promise.all([cancelled.cancel(payment), turnedOff.delete('/v1/autopay')]);
   await paidByCard.pay(12000, await paidByCard.addCard());
   await setOutage('down');
@@ -136,7 +137,7 @@ test('but after a restore they wait for it, since it knows of lost payments and 
   ]);
 });
 
-test('a slow processor has 61 calls in flight, across both kinds, and one for each charge', async () => {
+test('a slow processor has 63 calls in flight, across both kinds, and one for each charge', async () => {
   const people = await times(80, async at => {
     const person = await planner();
     await (at % 2 ? person.enrol() : person.schedule());
@@ -152,7 +153,7 @@ test('a slow processor has 61 calls in flight, across both kinds, and one for ea
   const released = new Promise(resolve => (release = resolve));
   const charges = jest.spyOn(processor, 'charge').mockImplementation(async request => {
     calls.most = Math.max(calls.most, ++calls.inFlight);
-    if (calls.inFlight === 61) {
+    if (calls.inFlight === 63) {
       setTimeout(release, 300);
     }
     await released;
@@ -164,7 +165,7 @@ test('a slow processor has 61 calls in flight, across both kinds, and one for ea
   others.forEach(spy => spy.mockClear());
   await Promise.all([stack.sweep('scheduledCharges'), stack.sweep('autopayCharges')]);
   expect([calls.most, ...[charges, ...others].map(spy => spy.mock.calls.length)]).toEqual([
-    61, 80, 0, 0,
+    63, 80, 0, 0,
   ]);
   expect(await Promise.all(people.map(person => person.balance()))).toEqual(Array(80).fill(0));
 }, 300_000);

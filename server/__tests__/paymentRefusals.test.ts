@@ -1,4 +1,4 @@
-import {HOUR, MINUTE} from '#common/dates';
+import {DAY, HOUR, MINUTE} from '#common/dates';
 import {sender} from '../../testing/http';
 import {SECRETS} from '../../testing/secrets';
 import {CARDS} from '../../testing/world';
@@ -156,7 +156,7 @@ test('the card form loads only for the allowed host and port, and skips "Paid su
   });
 });
 
-test('when the processor will not delete cards, the operator is told once and it is not asked again', async () => {
+test('when the processor will not delete cards, the operator is told once and it is asked again only days later', async () => {
   await setOutage('no_card_removal');
   for (const person of [await world.debtor(), await world.debtor()]) {
     await person.delete(`/v1/payment-methods/${person.methodId}`);
@@ -169,4 +169,6 @@ test('when the processor will not delete cards, the operator is told once and it
     {message: expect.stringContaining('Deprecated route')},
   ]);
   expect(await world.sandbox.get('/control/cards')).toEqual(vault);
+  await later(DAY);
+  expect((await world.sandbox.get('/control/cards')).items).toHaveLength(vault.items.length - 2);
 });

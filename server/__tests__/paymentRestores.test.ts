@@ -1,9 +1,9 @@
 import {MINUTE} from '#common/dates';
-import {takeDump} from '../../testing/dump';
 import {CARDS} from '../../testing/world';
 import {customerIdOf} from '../src/billing/processor/customers';
 import {newProcessorId} from '../src/billing/processor/hyperswitch';
 import {autopayTools, MARCH, MARCH_FIRST, MORNING} from './support/autopay';
+import {backUp} from './support/backUp';
 import {paymentTools} from './support/payments';
 import {times, withStack} from './support/stack';
 
@@ -12,14 +12,6 @@ const {enrolled, sweepAt} = autopayTools(stack, world);
 const {later, refund, setOutage} = paymentTools(stack, world);
 
 beforeEach(() => sweepAt(MARCH_FIRST));
-
-async function backUp() {
-  const putBack = await takeDump(stack.services.db);
-  return async ({restart = true} = {}) => {
-    await putBack(stack.services.db);
-    await (restart && stack.restart());
-  };
-}
 
 test.each([
   ['at once', '2027-03-15T16:01:00Z', true],
@@ -31,7 +23,7 @@ test.each([
   async (_, time, restart) => {
     const [byHand, automatic, turnedOff, cardDeleted] = await times(4, () => enrolled());
     const declined = await enrolled({card: CARDS.declined});
-    const restore = await backUp();
+    const restore = await backUp(stack);
     const receipt = await byHand.pay(12000, await byHand.addCard(CARDS.amex, {save: false}));
     await refund(receipt, 500);
     await turnedOff.delete('/v1/autopay');
@@ -60,7 +52,7 @@ test.each([
 
 test('before any sweep, a stale screen is refused and a repeated key gets its first payment', async () => {
   const person = await world.debtor();
-  const restore = await backUp();
+  const restore = await backUp(stack);
   const first = await person.pay(12000, person.methodId);
   await restore();
   const request = {amountCents: 12000, methodId: person.methodId, seenBalanceCents: 12000};
@@ -77,7 +69,7 @@ test('before any sweep, a stale screen is refused and a repeated key gets its fi
 
 test('a key repeated while the processor is down still ends as the one payment that it first made', async () => {
   const person = await world.debtor();
-  const restore = await backUp();
+  const restore = await backUp(stack);
   const {idempotencyKey, confirmationId} = await person.pay(12000, person.methodId);
   await restore();
   await setOutage('down');
@@ -97,7 +89,7 @@ test('a key repeated while the processor is down still ends as the one payment t
 
 test('an automatic charge is not made twice even if the processor leaves it out of its list', async () => {
   const person = await enrolled();
-  const restore = await backUp();
+  const restore = await backUp(stack);
   await sweepAt(MORNING);
   const charges = await world.charges();
   await restore();
@@ -109,7 +101,7 @@ test('an automatic charge is not made twice even if the processor leaves it out 
 
 test('more lost payments than fill a page come back, and one already loaded from a file counts once', async () => {
   const person = await world.debtor();
-  const restore = await backUp();
+  const restore = await backUp(stack);
   const {confirmationId} = await person.pay(1000, person.methodId);
   for (let count = 0; count < 110; count += 1) {
     await person.pay(100, person.methodId);
@@ -124,7 +116,7 @@ test('more lost payments than fill a page come back, and one already loaded from
 });
 
 test('a payment whose account is newer than the backup waits for the account to be loaded again', async () => {
-  const restore = await backUp();
+  const restore = await backUp(stack);
   const person = await world.debtor();
   await person.pay(12000, person.methodId);
   await restore();
@@ -158,4 +150,17 @@ test("an earlier release's lost charge has no label: it is listed, and AutoPay w
   });
   await later(MINUTE);
   expect(await person.taken()).toEqual([7000]);
+});
+
+test('reading back finds a charge that the processor dates almost 5 minutes behind our clock', async () => {
+  const person = await world.debtor();
+  await sweepAt('2027-06-01T18:00:00Z');
+  await later(MINUTE);
+  await stack.advance(-4.9 * MINUTE);
+  // Nothing is read back between the copy and its return, so nothing shows that it was restored.
+  const restore = await backUp(stack);
+  await person.pay(12000, person.methodId);
+  await restore({restart: false});
+  await later(5.9 * MINUTE);
+  expect(await person.balance()).toBe(0);
 });

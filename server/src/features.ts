@@ -13,7 +13,7 @@ import {billingYears} from './billing/books/years';
 import {cards} from './billing/methods';
 import {payments} from './billing/payments';
 import {outsideMoney} from './billing/payments/outside';
-import {cardProcessor} from './billing/processor';
+import {accountNotes, cardProcessor} from './billing/processor';
 import {home} from './overview/home';
 import {profile} from './overview/profile';
 import {type Feature, gather} from './platform/feature';
@@ -49,6 +49,7 @@ const domains: Feature[] = [
   bank,
   scheduled,
   autopay,
+  accountNotes,
   notifications,
   usage,
   outages,

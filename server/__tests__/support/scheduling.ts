@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {takeDump} from '../../../testing/dump';
 import type {Stack} from '../../../testing/stack';
 import {CARDS, type World} from '../../../testing/world';
 import {DUE, MARCH} from './autopay';
@@ -37,13 +36,5 @@ export function schedulingTools(stack: Stack, world: World) {
     };
   }
 
-  async function backUp() {
-    const putBack = await takeDump(stack.services.db);
-    return async ({restart = true} = {}) => {
-      await putBack(stack.services.db);
-      await (restart && stack.restart());
-    };
-  }
-
-  return {planner, backUp};
+  return {planner};
 }

@@ -6,18 +6,16 @@ import {receiveFromBank} from '../billing/bank/receiving/receive';
 import {sendToBank} from '../billing/bank/sending/send';
 import {bankSettingsSchema} from '../billing/bank/settings';
 import {OperatorError, readSettings} from '../platform/settings';
+import {connectProcessor} from './connectProcessor';
 import {withStorage} from './withStorage';
 
 async function sendCommand(folder: string) {
   const bank = readSettings(bankSettingsSchema, process.env);
-  const {files, recovered, problems, unreadable, wasEmptied} = await withStorage(storage =>
-    sendToBank(storage, bank, folder),
+  const {PAYMENTS_URL, PAYMENTS_API_KEY} = process.env;
+  const processor = PAYMENTS_URL && PAYMENTS_API_KEY ? connectProcessor() : {};
+  const {files, recovered, problems, unreadable} = await withStorage(storage =>
+    sendToBank({...storage, ...processor}, bank, folder),
   );
-  if (wasEmptied) {
-    console.warn(
-      `${folder} has none of the earlier files. Keep them there: after a restore, only they stop a debit from going twice.`,
-    );
-  }
   if (recovered > 0) {
     console.log(
       `Entries in earlier files that this database had not recorded as sent: ${recovered}.`,

@@ -6,33 +6,26 @@ import {readBack} from '../billing/payments/readBack';
 import {reconcileCharge} from '../billing/payments/reconcileCharge';
 import {findUnlistedCharges} from '../billing/payments/unlisted';
 import {selectUnreconciled} from '../billing/payments/watchList';
-import {createHyperswitch} from '../billing/processor/hyperswitch';
 import {describeTrouble} from '../billing/processor/hyperswitchCalls';
-import {processorSettings} from '../billing/processor/settings';
-import {raise} from '../platform/feature';
-import {createLog} from '../platform/log';
-import {OperatorError, readSettings} from '../platform/settings';
+import {reviewFolder} from '../billing/processor/notes/folder';
+import {compareAllNotes} from '../billing/processor/notes/restores';
+import {OperatorError} from '../platform/settings';
+import {connectProcessor} from './connectProcessor';
 import {withStorage} from './withStorage';
 
-const processorSettingsSchema = z
-  .object(processorSettings)
-  .pick({PAYMENTS_URL: true, PAYMENTS_API_KEY: true});
+function cannotRead(error: unknown): never {
+  throw new OperatorError(`Cannot read from the processor. ${describeTrouble(error)}`);
+}
 
 export async function reconcileCommand(options: {days: string}) {
   const days = z.coerce.number().int().min(0).safeParse(options.days).data;
   if (days === undefined) {
     throw new OperatorError('--days must be a whole number.');
   }
-  // No webhook is read here, so its key is not asked for.
-  const processor = createHyperswitch({
-    ...readSettings(processorSettingsSchema, process.env),
-    PAYMENTS_WEBHOOK_KEY: '',
-  });
+  const processor = connectProcessor();
   await withStorage(async storage => {
-    const services = {...storage, processor, log: createLog('warn', process.stderr)};
-    await readBack(services, days * DAY).catch(error => {
-      throw new OperatorError(`Cannot read from the processor. ${describeTrouble(error)}`);
-    });
+    const services = {...storage, ...processor};
+    await readBack(services, days * DAY).catch(cannotRead);
     const {read} = storage.db;
     const open = await read
       .selectFrom('watched_charges')
@@ -50,7 +43,8 @@ export async function reconcileCommand(options: {days: string}) {
       id => reconcileCharge(services, id),
       {concurrency: 8},
     );
-    await raise('reconciled', services);
+    await reviewFolder(services);
+    await compareAllNotes(services).catch(cannotRead);
     const left = await selectUnreconciled(read).execute();
     left.forEach(({problem}) => console.log(problem));
     console.log(

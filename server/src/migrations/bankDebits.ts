@@ -62,7 +62,15 @@ export const bankDebits: Migration = async ({db, addColumn, addTable}) => {
   );
   await addTable(
     'bank_state',
-    {id: 'int', lockCount: 'bigint', lastTrace: 'int', folder: 'text?'},
+    {
+      id: 'int',
+      lockCount: 'bigint',
+      lastTrace: 'int',
+      folder: 'text?',
+      runId: 'id?',
+      unnotedFileAt: 'instant?',
+      lostFileAt: 'instant?',
+    },
     {primary: ['id']},
   );
   await sql`replace into bank_state (id, lockCount, lastTrace) values (1, 0, 0)`.execute(db);

@@ -1,15 +1,16 @@
 import {sql} from 'kysely';
 import type {Migration} from '../platform/db/schemaBuilder';
 
-/** AutoPay's endings move to a table that scheduled payments share, reported or not. */
-const sharedEndings: Migration = async ({db, addTable, dropIndex}) => {
+/** AutoPay's endings move to the table of all that is noted at the processor, reported or not. */
+const notedChanges: Migration = async ({db, addTable, dropIndex}) => {
   await addTable(
-    'mandate_endings',
+    'noted_changes',
     {
       id: 'id',
       accountId: 'id',
-      origin: 'word',
-      mandateId: 'id',
+      kind: 'word',
+      subjectId: 'id',
+      isEnding: 'int',
       createdAt: 'instant',
       reportAt: 'instant?',
     },
@@ -18,8 +19,8 @@ const sharedEndings: Migration = async ({db, addTable, dropIndex}) => {
   const tables = await db.introspection.getTables();
   const {columns} = tables.find(table => table.name === 'autopay_authorizations')!;
   if (columns.some(column => column.name === 'reportAt')) {
-    await sql`replace into mandate_endings
-      select id, accountId, 'autopay', id, endedAt, reportAt
+    await sql`replace into noted_changes
+      select id, accountId, 'autopay', id, 1, endedAt, reportAt
       from autopay_authorizations where endedAt is not null`.execute(db);
     await dropIndex('autopay_authorizations', ['reportAt']);
     await db.schema.alterTable('autopay_authorizations').dropColumn('reportAt').execute();
@@ -27,7 +28,7 @@ const sharedEndings: Migration = async ({db, addTable, dropIndex}) => {
 };
 
 export const scheduledPayments: Migration = async schema => {
-  await sharedEndings(schema);
+  await notedChanges(schema);
   await schema.addTable(
     'scheduled_payments',
     {

@@ -6,7 +6,9 @@ import {endAuthorization, endedBankAccounts} from './accounts/authorizations';
 import {bankRoutes} from './accounts/routes';
 import {bankCollector} from './collector';
 import {bankStaffLists, overdueDebits, overdueDebitsGauge} from './oversight';
-import {catchUpWithFolder} from './sending/catchUp';
+import {catchUpWithFolder} from './restores/catchUp';
+import {unnotedBankFile} from './restores/lostFiles';
+import {notedDebits} from './restores/notedDebits';
 import {offeredBank, optionalBankSettings} from './settings';
 import {findBankFaults} from './verify';
 
@@ -15,9 +17,11 @@ export const bank: Feature = {
   settings: optionalBankSettings,
   services: settings => ({bank: offeredBank(settings)}),
   collectors: {bank: bankCollector},
+  notedKinds: {debit: notedDebits},
   hidesMethod: (services, method) => method.type === 'bank' && !services.bank,
   sweeps: {
     bankFolder: atMostEvery(30 * SECOND, catchUpWithFolder),
+    unnotedBankFile,
     endedBankAccounts,
     overdueDebits,
   },

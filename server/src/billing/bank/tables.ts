@@ -38,6 +38,7 @@ export interface EntryRow {
   amountCents: number;
   state: 'waiting' | 'sent' | 'withdrawn';
   createdAt: number;
+  /** Null for one that was sent in a file that is lost. */
   fileName: string | null;
   traceNumber: string | null;
   effectiveOn: CalendarDate | null;
@@ -61,6 +62,12 @@ declare module '../../platform/db/tables' {
       lastTrace: number;
       /** Where `bank send` last wrote. */
       folder: string | null;
+      /** The run that started last, which alone may write. */
+      runId: string | null;
+      /** When the last file took its entries, until the processor has a note of it. */
+      unnotedFileAt: number | null;
+      /** When the last file that a restore lost, and the folder lacked too, took its entries. */
+      lostFileAt: number | null;
     };
   }
 }

@@ -7,6 +7,7 @@ import {dateAt} from '../../platform/time';
 import {recordProcessorReversal} from '../payments/outside/processorReversals';
 import {readPayment} from '../payments/read';
 import type {PaymentRow} from '../payments/tables';
+import {recordChange} from '../processor/notes/changes';
 import {updateEntry} from './entries';
 import type {EntryRow} from './tables';
 
@@ -63,6 +64,7 @@ export async function withdrawEntry(
   if (!entry.paymentId) {
     return;
   }
+  await recordChange(locked, 'debit', entry.paymentId);
   const name = `unsent-${entry.reference}-${leftCents}`;
   const returnReason = `${leftCents > 0 ? `${formatMoney(amountCents)} of it` : 'It'} will not be taken from your bank account. ${why}`;
   const {payment} = await takeBackCredit(locked, entry.paymentId, {

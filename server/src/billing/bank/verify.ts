@@ -27,6 +27,7 @@ export async function findBankFaults(db: Reader, books: Books): Promise<string[]
         books.reversalsOf(`payment:${confirmationId}`).length === 0 &&
         'was returned, but not reversed',
       entry?.state === 'waiting' &&
+        entry.bankAccountId &&
         !hasPrenote(entry.bankAccountId) &&
         'waits for a prenote that will never go',
     ];

@@ -1,6 +1,6 @@
 import {CARD_LIMIT_MESSAGE, cardExpiry, isExpired, MAX_SAVED_CARDS} from '#common/cards';
 import {DAY, MINUTE, SECOND} from '#common/dates';
-import {type LockedAccount, withAccount} from '../../account/records/lock';
+import type {LockedAccount} from '../../account/records/lock';
 import type {Reader} from '../../platform/db/database';
 import {Problem} from '../../platform/http/problem';
 import type {Services} from '../../platform/services';
@@ -8,6 +8,7 @@ import {atMostEvery, backOff, sweepDueRows} from '../../platform/sweeps/sweep';
 import type {ProcessorRecord} from '../processor/cardProcessor';
 import {customerIdOf, newOneTimeCustomerId} from '../processor/customers';
 import {newProcessorId} from '../processor/hyperswitch';
+import {withNotedAccount} from '../processor/notes/report';
 import {alertRefusal} from '../processor/state';
 import type {CardFormRow} from './tables';
 import {acceptCard, savedMethods} from './wallet';
@@ -97,7 +98,7 @@ export async function checkForm(services: Services, form: CardFormRow): Promise<
   if (!isOver(form, record, services.clock())) {
     return form;
   }
-  return withAccount(services, form.accountId, async locked => {
+  return withNotedAccount(services, form.accountId, async locked => {
     const current = await findForm(locked.tx, form.id);
     if (current?.status !== 'pending') {
       return current ?? form;

@@ -6,8 +6,10 @@ import type {Feature} from '../../platform/feature';
 import {found} from '../../platform/http/problem';
 import {route} from '../../platform/http/route';
 import type {Services} from '../../platform/services';
+import {withNotedAccount} from '../processor/notes/report';
 import {formPages} from './formPages';
 import {checkForm, findForm, formPageUrl, oldCardForms, openCardForms, openForm} from './forms';
+import {notedMethods} from './noted';
 import {presentMethod} from './present';
 import type {CardFormRow} from './tables';
 import {cardExpiryReminders, removeRetiredCards} from './upkeep';
@@ -84,12 +86,13 @@ export const cards: Feature = {
       summary: 'Delete a saved card or bank account',
       access: 'subscriber',
       handle: ({caller, params}, services) =>
-        withAccount(services, caller.account.id, async locked =>
+        withNotedAccount(services, caller.account.id, async locked =>
           retireMethod(locked, await requireSavedMethod(locked, params.id)),
         ),
     }),
     ...formPages,
   ],
   sweeps: {openCardForms, removeRetiredCards, cardExpiryReminders, oldCardForms},
+  notedKinds: {method: notedMethods},
   on: {loginRemoved: retireAllMethods},
 };

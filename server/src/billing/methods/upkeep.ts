@@ -1,9 +1,10 @@
-import {cardExpiry, methodName, firstOfExpiryMonth, isExpired} from '#common/cards';
+import {cardExpiry, firstOfExpiryMonth, isExpired, methodName} from '#common/cards';
+import {DAY} from '#common/dates';
 import {morningAfterNight} from '../../account/notifications/daytime';
 import {notify} from '../../account/notifications/notify';
 import {type LockedAccount, withAccount} from '../../account/records/lock';
 import {alertOperator} from '../../platform/alerts';
-import {sweepDueRows} from '../../platform/sweeps/sweep';
+import {backOff, sweepDueRows} from '../../platform/sweeps/sweep';
 import type {MethodRow} from './tables';
 import {findMethod, retireMethod} from './wallet';
 
@@ -25,9 +26,13 @@ async function isStillNeeded(locked: LockedAccount, card: MethodRow): Promise<bo
   return Boolean(form);
 }
 
-/** A card that the processor will not delete keeps its row, as the record of what is left there. */
-async function forgetCard(locked: LockedAccount, {id}: MethodRow, refusal: string | null) {
-  const {tx, account} = locked;
+/** A card that the processor will not delete keeps its row, and is tried again now and then. */
+async function forgetCard(
+  locked: LockedAccount,
+  {id, createdAt}: MethodRow,
+  refusal: string | null,
+) {
+  const {tx, account, now} = locked;
   if (await findMethod(tx, account.id, id)) {
     return;
   }
@@ -35,11 +40,12 @@ async function forgetCard(locked: LockedAccount, {id}: MethodRow, refusal: strin
     await tx.deleteFrom('payment_methods').where('id', '=', id).execute();
     return;
   }
-  await tx.updateTable('payment_methods').set({removeAt: null}).where('id', '=', id).execute();
+  const removeAt = backOff(now, createdAt, DAY, 30 * DAY);
+  await tx.updateTable('payment_methods').set({removeAt}).where('id', '=', id).execute();
   await alertOperator(locked, {
     kind: 'card_removal_refused',
     key: refusal.slice(0, 200),
-    message: `Cards that subscribers delete stay in the processor's vault, though they are never charged again. ${refusal}`,
+    message: `Cards that subscribers delete stay in the processor's vault until it lets them be removed. They are never charged again. ${refusal}`,
   });
 }
 

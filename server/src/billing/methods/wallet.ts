@@ -15,6 +15,7 @@ import {raise} from '../../platform/feature';
 import {Problem} from '../../platform/http/problem';
 import {newId} from '../../platform/ids';
 import type {ProcessorCard} from '../processor/cardProcessor';
+import {recordChange, recordEnding} from '../processor/notes/changes';
 import type {CardFormRow, MethodRow} from './tables';
 
 const SLOTS = Array.from({length: MAX_SAVED_CARDS}, (_, index) => index + 1);
@@ -117,8 +118,12 @@ async function takeOutOfUse(
 }
 
 /** A sweep removes it at the processor once no payment needs it. */
-export const retireMethod = (locked: LockedAccount, card: MethodRow, fate = 'was deleted') =>
-  takeOutOfUse(locked, card, fate, {standing: 'retired', slot: null, removeAt: locked.now});
+export async function retireMethod(locked: LockedAccount, card: MethodRow, fate = 'was deleted') {
+  await takeOutOfUse(locked, card, fate, {standing: 'retired', slot: null, removeAt: locked.now});
+  if (card.standing === 'saved') {
+    await recordEnding(locked, 'method', card.id);
+  }
+}
 
 /** It stays in the list, with the reason, until the subscriber deals with it. */
 export const disableMethod = (
@@ -131,9 +136,11 @@ export const disableMethod = (
     mayAuthorizeAgain: Number(mayAuthorizeAgain),
   });
 
+type FormTerms = Pick<CardFormRow, 'save' | 'customerId'>;
+
 async function placeFor(
   {tx, account, now, today}: LockedAccount,
-  form: CardFormRow,
+  form: FormTerms,
   taken: ProcessorCard,
   known?: MethodRow,
 ) {
@@ -153,7 +160,12 @@ async function placeFor(
  * Stores the card that a form took. A new one comes back `retired` when it has expired or there
  * was no room for it. A past expiry never changes a card that we have.
  */
-export async function acceptCard(locked: LockedAccount, form: CardFormRow, taken: ProcessorCard) {
+export async function acceptCard(
+  locked: LockedAccount,
+  form: FormTerms,
+  taken: ProcessorCard,
+  idBeforeRestore?: string,
+) {
   const {tx, account, now} = locked;
   const known = await tx
     .selectFrom('payment_methods')
@@ -165,7 +177,7 @@ export async function acceptCard(locked: LockedAccount, form: CardFormRow, taken
     return known;
   }
   const card: MethodRow = {
-    id: known?.id ?? newId(),
+    id: known?.standing === 'saved' ? known.id : (idBeforeRestore ?? known?.id ?? newId()),
     accountId: account.id,
     type: 'card',
     customerId: form.customerId,
@@ -178,9 +190,13 @@ export async function acceptCard(locked: LockedAccount, form: CardFormRow, taken
     ...(await placeFor(locked, form, taken, known)),
   };
   await (known
-    ? tx.updateTable('payment_methods').set(card).where('id', '=', card.id).execute()
+    ? tx.updateTable('payment_methods').set(card).where('id', '=', known.id).execute()
     : tx.insertInto('payment_methods').values(card).execute());
-  return card.standing === 'saved' ? offerAsDefault(locked, card) : card;
+  if (card.standing !== 'saved') {
+    return card;
+  }
+  await recordChange(locked, 'method', card.id);
+  return offerAsDefault(locked, card);
 }
 
 export async function retireAllMethods(locked: LockedAccount): Promise<void> {

@@ -1,10 +1,13 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import type {MethodType} from '#common/cards';
-import {SECOND} from '#common/dates';
+import {MINUTE, SECOND} from '#common/dates';
+import type {LockedAccount} from '../../account/records/lock';
 import type {AccountRow} from '../../account/records/tables';
 import {gather} from '../../platform/feature';
 import type {Services, Storage} from '../../platform/services';
-import {sweepDueRows} from '../../platform/sweeps/sweep';
+import type {Sweep} from '../../platform/sweeps/sweep';
+import {reviewFolder} from '../processor/notes/folder';
+import {compareAllNotes, sinceLastRestore} from '../processor/notes/restores';
 import type {PaymentRow} from './tables';
 
 export type PaymentIds = Pick<PaymentRow, 'id' | 'confirmationId' | 'providerPaymentId'>;
@@ -19,10 +22,8 @@ export interface Collector {
   /** What the subscriber reads when it cannot. */
   unavailableReason: string;
   identify(account: AccountRow, idempotencyKey: string): PaymentIds;
-  /** Sends a payment that was just begun. Without a clear result, it stays pending. */
-  send(services: Services, payment: PaymentRow): Promise<PaymentRow>;
-  /** Looks again at one whose `checkAt` has come. */
-  follow(services: Services, payment: PaymentRow): Promise<unknown>;
+  /** Settles a payment in the transaction that began it. Without this, it goes to the processor. */
+  accept?(locked: LockedAccount, payment: PaymentRow): Promise<PaymentRow>;
 }
 
 declare module '../../platform/feature' {
@@ -56,14 +57,19 @@ export async function mayCollect(
   return isReady[type] ?? false;
 }
 
-export const sendPayment = (services: Services, payment: PaymentRow) =>
-  collectorOf(services, payment.methodType).send(services, payment);
+/** A payment that comes back still pending is for `sendCharge`, once it has committed. */
+export const acceptPayment = async (locked: LockedAccount, begun: PaymentRow) =>
+  collectorOf(locked, begun.methodType).accept?.(locked, begun) ?? begun;
 
-export const unsettledPayments = sweepDueRows({
-  table: 'payments',
-  dueAt: 'checkAt',
-  concurrency: 16,
-  async work(services, payment) {
-    await collectorOf(services, payment.methodType).follow(services, payment);
-  },
-});
+/** The app should show what a restore undid, so this does not wait for each account's next payment. */
+export const restoredNotes: Sweep = async (services, stopping) => {
+  const progress = await sinceLastRestore(services);
+  // Lost payments come first, so that no AutoPay that comes back announces a bill that is paid.
+  const isToRead = progress.offset !== null && (await mayCollect(services, 'card', MINUTE));
+  await reviewFolder(services);
+  if (isToRead) {
+    await compareAllNotes(services, progress, stopping).catch(err =>
+      services.log.warn({err}, "the processor's customers could not be listed"),
+    );
+  }
+};

@@ -1,9 +1,11 @@
 // Brings a card payment in line with the processor, whether a reply, a webhook or the sweep asks.
+import pLimit from 'p-limit';
 import {HOUR, MINUTE, SECOND} from '#common/dates';
 import type {Reader} from '../../platform/db/database';
 import {newId, randomCode} from '../../platform/ids';
-import type {Services} from '../../platform/services';
-import {backOff} from '../../platform/sweeps/sweep';
+import {perServer, type Services} from '../../platform/services';
+import {backOff, sweepDueRows} from '../../platform/sweeps/sweep';
+import {inDatabaseTurn} from '../../platform/sweeps/turns';
 import {
   type ChargeLabel,
   chargeLabelSchema,
@@ -11,7 +13,7 @@ import {
   type ProcessorServices,
 } from '../processor/cardProcessor';
 import {processorIdFor} from '../processor/hyperswitch';
-import {describeTrouble} from '../processor/hyperswitchCalls';
+import {CALLS_AT_ONCE, describeTrouble} from '../processor/hyperswitchCalls';
 import {markProcessorDown} from '../processor/state';
 import {applyRecord} from './applyRecord';
 import {asConfirmationId, CONFIRMATION_LENGTH} from './begin';
@@ -42,21 +44,30 @@ async function labelOf(db: Reader, payment: PaymentRow): Promise<ChargeLabel> {
   return chargeLabelSchema.parse({...payment, ...owner, paymentId: payment.id});
 }
 
+/** One call's place stays free, so that reading back and paying by hand never queue behind a crowd. */
+export const AUTOMATIC_CALLS = CALLS_AT_ONCE - 1;
+
+const automaticCalls = perServer(() => pLimit(AUTOMATIC_CALLS));
+
 /** Sends the charge. An error or a timeout settles nothing, and leaves the payment pending. */
-async function sendCharge(services: ProcessorServices, payment: PaymentRow): Promise<PaymentRow> {
+export async function sendCharge(services: Services, payment: PaymentRow): Promise<PaymentRow> {
   const {processor, db, log, clock} = services;
   const label = await labelOf(db.read, payment);
+  const isAutomatic = payment.origin !== 'manual';
+  const charge = () => processor.charge({...payment, label});
   try {
-    const record = await processor.charge({...payment, label}).catch(err => {
+    const record = await (isAutomatic ? automaticCalls(services)(charge) : charge()).catch(err => {
       log.warn({err, paymentId: payment.id}, 'a charge had no clear reply');
       return null;
     });
-    if (record?.state === 'unsent') {
+    if (!record) {
+      return (await retrievePayment(services, payment)).payment;
+    }
+    if (record.state === 'unsent') {
       await markProcessorDown(services, record.cause);
     }
-    return record
-      ? await applyRecord(services, payment, record, clock())
-      : (await retrievePayment(services, payment)).payment;
+    const apply = () => applyRecord(services, payment, record, clock());
+    return await (isAutomatic ? inDatabaseTurn(services, apply) : apply());
   } catch (err) {
     log.warn({err, paymentId: payment.id}, 'a payment stays pending');
     await markProcessorDown(services, describeTrouble(err));
@@ -144,6 +155,11 @@ export const cardCollector: Collector = {
     confirmationId: asConfirmationId(randomCode(CONFIRMATION_LENGTH)),
     providerPaymentId: processorIdFor(`${account.id} ${idempotencyKey}`),
   }),
-  send: sendCharge,
-  follow: followCharge,
 };
+
+export const unsettledPayments = sweepDueRows({
+  table: 'payments',
+  dueAt: 'checkAt',
+  concurrency: 16,
+  work: followCharge,
+});

@@ -1,8 +1,8 @@
 import type {Feature} from '../../platform/feature';
 import {serviceTime} from '../../platform/time';
-import {unsettledPayments} from './collectors';
+import {restoredNotes} from './collectors';
 import {paymentsExport} from './export';
-import {cardCollector} from './follow';
+import {cardCollector, unsettledPayments} from './follow';
 import {paymentGauges} from './gauges';
 import {failedPaymentSection, pendingPaymentSection} from './homeSection';
 import {operatorRoutes} from './operatorRoutes';
@@ -15,7 +15,7 @@ import {webhookRoute} from './webhook';
 
 export const payments: Feature = {
   routes: [...subscriberRoutes, ...operatorRoutes, webhookRoute],
-  sweeps: {unsettledPayments, processorReadBack, watchedCharges},
+  sweeps: {unsettledPayments, processorReadBack, watchedCharges, restoredNotes},
   collectors: {card: cardCollector},
   gauges: paymentGauges,
   exports: {payments: paymentsExport},

@@ -1,3 +1,4 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {SECOND} from '#common/dates';
 import type {PaymentRequest} from '#common/payments';
 import {withAccount} from '../../account/records/lock';
@@ -5,14 +6,29 @@ import type {Subscriber} from '../../account/records/subscriber';
 import {busy} from '../../platform/http/problem';
 import type {Services} from '../../platform/services';
 import {findMethod} from '../methods/wallet';
+import {secureChanges} from '../processor/notes/report';
+import {compareNotes, isCompared} from '../processor/notes/restores';
 import {beginPayment, requireSameAttempt} from './begin';
-import {collectorOf, mayCollect, sendPayment} from './collectors';
+import {acceptPayment, collectorOf, mayCollect} from './collectors';
+import {sendCharge} from './follow';
 import {findPaymentByKey} from './read';
 import {failedAs} from './result';
 import {settle} from './settle';
 import type {PaymentRow} from './tables';
 
 const READ_BACK_WAIT = 4 * SECOND;
+
+/** A bank payment that a restore lost may have paid this bill. An outage does not stop a new one. */
+async function takeInOwnNotes(services: Services, accountId: string): Promise<void> {
+  if (!(await isCompared(services, accountId))) {
+    await Promise.race([
+      compareNotes(services, accountId).catch(err =>
+        services.log.warn({err}, "an account's notes could not be read"),
+      ),
+      sleep(READ_BACK_WAIT, null, {ref: false}),
+    ]);
+  }
+}
 
 /** A known key is answered before any other check, so a retry always learns its result. */
 export async function pay(
@@ -26,7 +42,10 @@ export async function pay(
     return requireSameAttempt(known, request);
   }
   const type = (await findMethod(services.db.read, accountId, request.methodId))?.type ?? 'card';
-  const maySend = await mayCollect(services, type, 0, READ_BACK_WAIT);
+  const [maySend] = await Promise.all([
+    mayCollect(services, type, 0, READ_BACK_WAIT),
+    takeInOwnNotes(services, accountId),
+  ]);
   // Its first sending may have been charged, and then lost with a restored backup.
   if (!maySend && isRepeat) {
     throw busy('We cannot check on that payment yet.');
@@ -40,10 +59,14 @@ export async function pay(
     const {unavailableReason} = collectorOf(services, type);
     return {
       payment: maySend
-        ? begun
+        ? await acceptPayment(locked, begun)
         : await settle(locked, begun, failedAs('processor_unavailable', true, unavailableReason)),
       isToSend: maySend,
     };
   });
-  return isToSend ? sendPayment(services, payment) : payment;
+  if (isToSend && payment.status === 'pending') {
+    return sendCharge(services, payment);
+  }
+  await (isToSend && secureChanges(services, accountId));
+  return payment;
 }

@@ -11,16 +11,27 @@ import {reconcileCharge} from './reconcileCharge';
 import {watchCharge} from './watchList';
 
 const READ_INTERVAL = 30 * SECOND;
-/** Allows for the processor's clock, and for records that it was still writing. */
-const OVERLAP = 5 * MINUTE;
-/** For when nothing was restored. With the longer one, reading could not keep up with AutoPay. */
-const ROUTINE_OVERLAP = MINUTE;
+/** How far the processor's clock may be behind ours. */
+const CLOCK_ALLOWANCE = 5 * MINUTE;
+/** How long it may take to list a charge that it has dated. */
+const WRITING_ALLOWANCE = MINUTE;
 const FRESH_FOR = 5 * MINUTE;
 
-/** Takes in each charge since an instant that we lack, or hold with another result. */
+interface Reading {
+  readThrough: number;
+  /** What the processor's own clock is known to have reached by then, from its newest charge. */
+  processorTime: number;
+}
+
+const NO_READING: Reading = {readThrough: Infinity, processorTime: 0};
+
+/** Takes in each charge since an instant that we lack, or hold with another result. Gives the newest one's time. */
 async function compareCharges(services: ProcessorServices, since: number) {
   const differing: string[] = [];
+  const credibleUntil = services.clock() + CLOCK_ALLOWANCE;
+  let newest = 0;
   for await (const page of services.processor.listCharges(since)) {
+    newest = Math.max(newest, ...page.map(each => each.createdAt).filter(at => at < credibleUntil));
     const charges = page.filter(charge => isAppCustomer(charge.customerId));
     const ids = charges.map(charge => charge.id);
     const payments = await services.db.read
@@ -36,26 +47,36 @@ async function compareCharges(services: ProcessorServices, since: number) {
     );
   }
   await pMap(differing.reverse(), id => reconcileCharge(services, id), {concurrency: 8});
+  return newest;
 }
 
 /**
  * Reads what the processor has made since the last reading, or within `lookBack` if that is
- * longer. Returns the instant read through, which is the next call's `lastReadThrough`.
+ * longer. What it returns is the next call's `last`.
  */
 export async function readBack(
   services: ProcessorServices,
   lookBack = 0,
-  lastReadThrough = Infinity,
-): Promise<number> {
+  last = NO_READING,
+): Promise<Reading> {
   const {db, processor, clock} = services;
   const startedAt = clock();
   const state = await readProcessorState(db.read);
-  const resumeFrom = (readThrough: number, overlap = OVERLAP) =>
-    Math.max(0, Math.min(readThrough, startedAt - lookBack) - overlap);
-  const isRoutine = state.readThrough >= lastReadThrough;
-  const since = resumeFrom(state.readThrough, isRoutine ? ROUTINE_OVERLAP : OVERLAP);
-  await compareCharges(services, since);
-  const reversed = await processor.listReversedCharges(resumeFrom(state.reversalsReadThrough));
+  // Going back the whole allowance every time, reading could not keep up with a morning's AutoPay.
+  function resumeFrom(readThrough: number, processorTime = 0) {
+    const ours = Math.min(readThrough, startedAt - lookBack);
+    const theirs = Math.max(ours - CLOCK_ALLOWANCE, Math.min(ours, processorTime));
+    return Math.max(0, theirs - WRITING_ALLOWANCE);
+  }
+  const isRoutine = state.readThrough >= last.readThrough;
+  const since = resumeFrom(state.readThrough, isRoutine ? last.processorTime : 0);
+  const lists = [
+    compareCharges(services, since),
+    processor.listReversedCharges(resumeFrom(state.reversalsReadThrough)),
+  ] as const;
+  // Neither is left running when the other fails.
+  await Promise.allSettled(lists);
+  const [processorTime, reversed] = await Promise.all(lists);
   await db.write(async tx => {
     for (const id of reversed) {
       await watchCharge({tx, now: startedAt}, id);
@@ -67,16 +88,15 @@ export async function readBack(
       .where('readThrough', '>=', since)
       .execute();
   });
-  return startedAt;
+  return {readThrough: startedAt, processorTime};
 }
 
 const reader = perServer(services => {
   let underWay: Promise<boolean> | undefined;
-  const progress = {readThrough: Infinity, failedAt: -Infinity};
+  const progress = {...NO_READING, failedAt: -Infinity};
   async function readOnce() {
     try {
-      const readThrough = await readBack(services, 0, progress.readThrough);
-      Object.assign(progress, {readThrough, failedAt: -Infinity});
+      Object.assign(progress, await readBack(services, 0, progress), {failedAt: -Infinity});
       return true;
     } catch (err) {
       progress.failedAt = services.clock();

@@ -2,12 +2,11 @@ import {HOUR, SECOND} from '#common/dates';
 import {formatMoney} from '#common/money';
 import {findAccountByNumber, type LockedAccount, withAccount} from '../../account/records/lock';
 import {alertOperator} from '../../platform/alerts';
-import type {Reader} from '../../platform/db/database';
 import {backOff, sweepDueRows} from '../../platform/sweeps/sweep';
 import {dateAt} from '../../platform/time';
 import {findEntry} from '../books/ledger/post';
 import type {ProcessorServices, StoredCharge} from '../processor/cardProcessor';
-import {accountIdOfCustomer} from '../processor/customers';
+import {accountIdOfCustomer, findAccountById} from '../processor/customers';
 import {readProcessorState} from '../processor/state';
 import {applyRecord} from './applyRecord';
 import {recordProcessorReversal} from './outside/processorReversals';
@@ -24,9 +23,6 @@ interface Finding {
   /** A refund or a dispute is still to be decided. */
   isOpen?: boolean;
 }
-
-const findAccountById = (db: Reader, id: string) =>
-  db.selectFrom('accounts').selectAll().where('id', '=', id).executeTakeFirst();
 
 /** Earlier releases put no label on a charge, and asked the operator to load it after a restore. */
 async function checkUnlabelled(

@@ -5,8 +5,10 @@ import {statementMonth} from '#common/statements';
 import {duesOf} from '../../account/records/dues';
 import type {LockedAccount} from '../../account/records/lock';
 import type {AccountRow} from '../../account/records/tables';
+import {compareText} from '../../platform/collections';
 import {dateAt} from '../../platform/time';
-import {findEntry, post} from '../books/ledger/post';
+import type {Books} from '../books/ledger/books';
+import {changeBooks, findEntry, post} from '../books/ledger/post';
 import {findMethod, retireMethod} from '../methods/wallet';
 import {announceResult} from './announce';
 import type {Result} from './result';
@@ -28,15 +30,12 @@ function duesCoveredBy(account: AccountRow, amountCents: number) {
 }
 
 /** Names what a payment covers, such as `November and December statements`. */
-async function describeCoverage({tx, account}: LockedAccount, amountCents: number) {
-  const {covered, left} = duesCoveredBy(account, amountCents);
+function describeCoverage(books: Books, amountCents: number) {
+  const {covered, left} = duesCoveredBy(books.account, amountCents);
   const ids = covered.flatMap(due => due.statementId ?? []);
-  const statements = await tx
-    .selectFrom('statements')
-    .select(['periodStart', 'periodEnd'])
-    .where('id', 'in', ['', ...ids])
-    .orderBy('periodStart')
-    .execute();
+  const statements = [...new Set(ids)]
+    .flatMap(id => books.statements.get(id) ?? [])
+    .sort((a, b) => compareText(a.periodStart, b.periodStart));
   const months = new Intl.ListFormat('en-US').format(statements.map(each => statementMonth(each)));
   return [
     statements.length > 0 && `${months} statement${statements.length > 1 ? 's' : ''}`,
@@ -49,17 +48,19 @@ async function describeCoverage({tx, account}: LockedAccount, amountCents: numbe
 
 async function credit(locked: LockedAccount, payment: PaymentRow, date: CalendarDate) {
   const {tx, account} = locked;
-  const appliedTo = await describeCoverage(locked, keptCents(payment));
   const reference = entryReference(payment);
-  const entry = await post(locked, {
-    // An earlier credit, set by the operator, may have been withdrawn.
-    reference: (await findEntry(locked, reference)) ? `${reference}:again` : reference,
-    kind: 'payment',
-    description: describePayment(payment.origin, payment),
-    amountCents: -keptCents(payment),
-    date,
-    paymentId: payment.id,
-  });
+  const {appliedTo, entry} = await changeBooks(locked, books => ({
+    appliedTo: describeCoverage(books, keptCents(payment)),
+    entry: books.post({
+      // An earlier credit, set by the operator, may have been withdrawn.
+      reference: books.find(reference) ? `${reference}:again` : reference,
+      kind: 'payment',
+      description: describePayment(payment.origin, payment),
+      amountCents: -keptCents(payment),
+      date,
+      paymentId: payment.id,
+    }),
+  }));
   // Home forgets the failures whose bills are now paid, even if one is later reopened.
   await tx
     .updateTable('payments')

@@ -6,6 +6,7 @@ import type {Reader} from '../../platform/db/database';
 import {PAGE_SIZE} from '../../platform/http/params';
 import {found, Problem} from '../../platform/http/problem';
 import {Content, route} from '../../platform/http/route';
+import {aheadOfSweeps} from '../../platform/sweeps/turns';
 import {pay} from './pay';
 import {findPaymentBy, formsOfKey, presentPayment} from './read';
 
@@ -25,7 +26,10 @@ export const subscriberRoutes = [
     // An account that is not active is refused further in, after a known key is answered.
     access: 'anySubscriber',
     handle: async ({caller, body}, services) =>
-      presentPayment(await pay(services, caller, body), caller.account.timeZone),
+      presentPayment(
+        await aheadOfSweeps(services, pay(services, caller, body)),
+        caller.account.timeZone,
+      ),
   }),
   route({
     ...appRoute('GET /v1/payments'),

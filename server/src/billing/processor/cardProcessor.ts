@@ -76,6 +76,9 @@ export interface StoredCharge extends Charge {
 /** `charge` is there when the processor has a record of it. */
 export type ProcessorRecord = ProcessorOutcome & {charge?: StoredCharge};
 
+/** What we keep on a customer's record, where it outlives a restored backup. */
+export type Notes = Record<string, unknown>;
+
 /** Any method may throw, and a throw says nothing about whether money moved. */
 export interface CardProcessor {
   /** Returns the address of a form, which must be shown in a frame. */
@@ -93,26 +96,19 @@ export interface CardProcessor {
   /** Pages of the charges made since an instant, newest first. */
   listCharges(
     since: number,
-  ): AsyncIterable<{id: string; customerId: string; hasSucceeded: boolean}[]>;
+  ): AsyncIterable<{id: string; customerId: string; createdAt: number; hasSucceeded: boolean}[]>;
   /** The charges that have had a refund or a dispute opened since an instant. */
   listReversedCharges(since: number): Promise<string[]>;
-  /** Gives the processor's reason if it never will, and otherwise null. */
+  /** Gives the processor's reason if it refuses, and otherwise null. */
   removeCard(providerCardId: string): Promise<string | null>;
-  /** For an account that never opened a card form. Safe to repeat. */
-  addCustomer(customerId: string): Promise<void>;
-  /** Notes that we keep on a customer's record, where they outlive a restored backup. */
-  readNotes(customerId: string): Promise<Record<string, unknown>>;
-  writeNotes(customerId: string, notes: Record<string, unknown>): Promise<void>;
+  readNotes(customerId: string): Promise<Notes>;
+  /** Replaces them all, with up to 50 of 500 characters each. It adds the customer if need be. */
+  writeNotes(customerId: string, notes: Notes): Promise<void>;
+  /** One page of every customer's notes, and where the next begins. */
+  listNotes(offset: number): Promise<{page: Notes[]; next: number | null}>;
   /** Null when the signature is wrong; otherwise the ID that the event is about, if any. */
   readWebhook(body: Buffer, signature: string): {id: string | null; isReversal: boolean} | null;
 }
 
 /** All that following a payment needs. `reconcile` runs with this much. */
-export type ProcessorServices = Storage & Pick<Services, 'log' | 'processor'>;
-
-declare module '../../platform/feature' {
-  interface Events {
-    /** The `reconcile` command has brought payments in line. No transaction is open. */
-    reconciled(services: ProcessorServices): Promise<void>;
-  }
-}
+export type ProcessorServices = Storage & Pick<Services, 'log' | 'processor' | 'notesFolder'>;

@@ -12,7 +12,7 @@ import {
   type ProcessorSettings,
   wasNeverTaken,
 } from './hyperswitchCalls';
-import {listCharges, listReversedCharges} from './hyperswitchLists';
+import {customerNotesSchema, listCharges, listNotes, listReversedCharges} from './hyperswitchLists';
 import {paymentResponseSchema, toRecord} from './hyperswitchRecord';
 
 /** Hyperswitch takes a caller's own ID of exactly 30 characters. */
@@ -29,7 +29,6 @@ const eventSchema = z.object({
   event_type: z.string().default(''),
   content: z.object({object: z.object({payment_id: z.string()})}),
 });
-const customerSchema = z.object({metadata: z.record(z.string(), z.unknown()).nullish()});
 
 export function createHyperswitch(settings: ProcessorSettings): CardProcessor {
   const {call, read} = hyperswitchCalls(settings);
@@ -48,7 +47,7 @@ export function createHyperswitch(settings: ProcessorSettings): CardProcessor {
   };
 
   const readNotes: CardProcessor['readNotes'] = async customerId =>
-    customerSchema.parse(await read('GET', `/customers/${customerId}`)).metadata ?? {};
+    customerNotesSchema.parse(await read('GET', `/customers/${customerId}`));
 
   /** Says what a refused charge came to, where that is certain. */
   async function explainRefusal(charge: Charge, error: unknown): Promise<ProcessorRecord> {
@@ -135,13 +134,16 @@ export function createHyperswitch(settings: ProcessorSettings): CardProcessor {
             : Promise.reject(error);
         },
       ),
-    async addCustomer(customerId) {
-      await call('POST', '/customers', {customer_id: customerId});
-    },
     readNotes,
     async writeNotes(customerId, metadata) {
-      await call('POST', `/customers/${customerId}`, {metadata});
+      const update = () => call('POST', `/customers/${customerId}`, {metadata});
+      await update().catch(error =>
+        isMissing(error, 'Customer')
+          ? call('POST', '/customers', {customer_id: customerId}).then(update)
+          : Promise.reject(error),
+      );
     },
+    listNotes: offset => listNotes(read, offset),
     readWebhook(body, signature) {
       const expected = createHmac('sha512', settings.PAYMENTS_WEBHOOK_KEY)
         .update(body)

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import {z} from 'zod';
 import type {Settings} from '../../platform/settings';
 
@@ -6,6 +7,8 @@ export type ProcessorSettings = Pick<Settings, keyof Settings & `PAYMENTS_${stri
 // Two calls in a row still fit inside the app's own 20-second wait for a payment.
 const TIMEOUT_MS = 8000;
 const READ_TRIES = 4;
+/** What the processor is asked to allow each process. Any more wait here, and are not turned away. */
+export const CALLS_AT_ONCE = 64;
 
 const errorSchema = z.object({error: z.object({code: z.string(), message: z.string().catch('')})});
 
@@ -45,13 +48,15 @@ export const describeTrouble = (error: unknown) =>
   `${(error as Error).message} ${networkCode(error)}`.trim();
 
 export function hyperswitchCalls(settings: ProcessorSettings) {
-  async function call(method: string, path: string, body?: object): Promise<unknown> {
+  const inTurn = pLimit(CALLS_AT_ONCE);
+
+  async function send(signal: AbortSignal, method: string, path: string, body?: object) {
     const response = await fetch(settings.PAYMENTS_URL + path, {
       method,
       headers: {'api-key': settings.PAYMENTS_API_KEY, 'content-type': 'application/json'},
       body: body && JSON.stringify(body),
       redirect: 'error',
-      signal: AbortSignal.timeout(TIMEOUT_MS),
+      signal,
     });
     const reply: unknown = await response.json().catch(() => null);
     if (!response.ok) {
@@ -60,6 +65,9 @@ export function hyperswitchCalls(settings: ProcessorSettings) {
     }
     return reply;
   }
+
+  const call = (method: string, path: string, body?: object) =>
+    inTurn(send, AbortSignal.timeout(TIMEOUT_MS), method, path, body);
 
   /** For a call that changes nothing, so that one dropped connection does not undo a long listing. */
   async function read(...request: Parameters<typeof call>): Promise<unknown> {

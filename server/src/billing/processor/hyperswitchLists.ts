@@ -3,6 +3,8 @@ import type {Call} from './hyperswitchCalls';
 import {instant} from './hyperswitchReversals';
 
 const LIMIT = 100;
+/** Customers are listed by age, and those of one instant may change places between two pages. */
+const CUSTOMERS_READ_TWICE = 10;
 
 const entrySchema = z.object({payment_id: z.string()});
 const chargesSchema = z.object({
@@ -16,6 +18,10 @@ const chargesSchema = z.object({
   ),
 });
 const refundsSchema = z.object({data: z.array(entrySchema)});
+
+export const customerNotesSchema = z
+  .object({metadata: z.record(z.string(), z.unknown()).nullish().catch(null)})
+  .transform(customer => customer.metadata ?? {});
 
 const iso = (time: number) => new Date(time).toISOString();
 
@@ -31,6 +37,7 @@ export async function* listCharges(read: Call, since: number) {
       .map(entry => ({
         id: entry.payment_id,
         customerId: entry.customer_id ?? '',
+        createdAt: entry.created,
         hasSucceeded: entry.status === 'succeeded',
       }));
     if (data.length < LIMIT) {
@@ -61,12 +68,20 @@ export async function listReversedCharges(read: Call, since: number): Promise<st
       );
 
   const ids = new Set<string>();
-  for (const readPage of [refunds, disputes]) {
+  async function readAll(readPage: typeof refunds) {
     for (let offset = 0, hasMore = true; hasMore; offset += LIMIT) {
       const entries = await readPage(offset);
       entries.forEach(entry => ids.add(entry.payment_id));
       hasMore = entries.length === LIMIT;
     }
   }
+  await Promise.all([readAll(refunds), readAll(disputes)]);
   return [...ids];
+}
+
+export async function listNotes(read: Call, offset: number) {
+  const page = z
+    .array(customerNotesSchema)
+    .parse(await read('GET', `/customers/list?limit=${LIMIT}&offset=${offset}`));
+  return {page, next: page.length < LIMIT ? null : offset + LIMIT - CUSTOMERS_READ_TWICE};
 }

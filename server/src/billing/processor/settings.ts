@@ -6,6 +6,7 @@ export const processorSettings = {
   PAYMENTS_API_KEY: requiredSetting,
   PAYMENTS_WEBHOOK_KEY: requiredSetting,
   PAYMENTS_PROFILE_ID: z.string().optional(),
+  NOTES_DIR: z.string().default('unsent-notes'),
 };
 
 declare module '../../platform/settings' {

@@ -5,10 +5,11 @@ import {Problem} from '../../../platform/http/problem';
 import {route} from '../../../platform/http/route';
 import type {Services} from '../../../platform/services';
 import type {Sweep} from '../../../platform/sweeps/sweep';
+import {withNotedAccount} from '../../processor/notes/report';
 import {collecting} from '../collecting';
-import {reportEndingsNow} from '../collecting/endings';
 import {autopaySection} from './homeSection';
 import {autopayKind} from './kind';
+import {notedAutopay} from './noted';
 import {lateChargesRoute} from './operatorViews';
 import {planForChangedBooks, ruledOutCharges} from './plan';
 import {readAutopay} from './read';
@@ -55,24 +56,23 @@ export const autopay = collecting(autopayKind, {
       access: 'subscriber',
       async handle({caller: {account}, body}, services) {
         await requireOffered(services).throttles.count(['action', `autopay:${account.id}`]);
-        return withAccount(services, account.id, locked => turnOnAutopay(locked, body));
+        return withNotedAccount(services, account.id, locked => turnOnAutopay(locked, body));
       },
     }),
     route({
       ...appRoute('DELETE /v1/autopay'),
       summary: 'Turn AutoPay off',
       access: 'anySubscriber',
-      async handle({caller: {account}}, services) {
-        await withAccount(services, account.id, locked =>
+      handle: ({caller: {account}}, services) =>
+        withNotedAccount(services, account.id, locked =>
           turnOffAutopay(locked, 'You turned it off.'),
-        );
-        await reportEndingsNow(services, account.id);
-      },
+        ),
     }),
     lateChargesRoute,
   ],
   sweeps: {withdrawnAutopay, ruledOutCharges},
   settings: autopaySettings,
+  notedKinds: {autopay: notedAutopay},
   homeSections: {autopay: autopaySection},
   dueReminderSentence: autopayNote,
   staffLists: {

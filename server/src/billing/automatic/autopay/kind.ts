@@ -1,4 +1,3 @@
-import type {NotNull} from 'kysely';
 import {formatDay} from '#common/dates';
 import {formatMoney} from '#common/money';
 import {notify} from '../../../account/notifications/notify';
@@ -9,7 +8,6 @@ import {statementDues} from './collectible';
 import {replanAutopay} from './plan';
 import type {RunRow} from './tables';
 import {findTerms, reasonToSkip} from './terms';
-import {turnOffAutopay} from './turnOff';
 
 export const autopayKind: AutomaticKind<RunRow> = {
   origin: 'autopay',
@@ -74,23 +72,12 @@ export const autopayKind: AutomaticKind<RunRow> = {
     }
   },
 
-  mandateOf: findTerms,
-  mandatesInForce: db =>
+  methodOf: (db, {accountId}) =>
     db
       .selectFrom('accounts')
-      .select(['autopayId as id', 'accounts.id as accountId'])
-      .where('autopayId', '>', '')
-      .$narrowType<{id: NotNull}>()
-      .execute(),
-  // One is in force at a time and IDs sort by time, so the last that ended stands for them all.
-  withEnding: (note, id) => (id > note ? id : note),
-
-  async endRestored(locked, id) {
-    if (locked.account.autopayId === id) {
-      await turnOffAutopay(
-        locked,
-        'It was turned off or changed earlier, and we have since had to restore our records. Turn it on again if you want it.',
-      );
-    }
-  },
+      .innerJoin('autopay_authorizations as given', 'given.id', 'accounts.autopayId')
+      .innerJoin('payment_methods', 'payment_methods.id', 'given.methodId')
+      .select('type')
+      .where('accounts.id', '=', accountId)
+      .executeTakeFirst(),
 };

@@ -1,6 +1,6 @@
 import {notify} from '../../../account/notifications/notify';
 import type {LockedAccount} from '../../../account/records/lock';
-import {recordEnding} from '../collecting/endings';
+import {recordEnding} from '../../processor/notes/changes';
 
 /** Ends the authorization in force, and puts this one, or none, in its place. */
 export async function replaceAuthorization(locked: LockedAccount, autopayId: string | null) {

@@ -2,6 +2,7 @@
 import {v5} from 'uuid';
 import type {LockedAccount} from '../../../account/records/lock';
 import {beginPayment} from '../../payments/begin';
+import {acceptPayment} from '../../payments/collectors';
 import {findPaymentByKey} from '../../payments/read';
 import type {PaymentRow} from '../../payments/tables';
 import type {Charge} from './kind';
@@ -27,5 +28,6 @@ export async function beginAttempt(
   {collects, ...request}: Charge,
 ): Promise<PaymentRow> {
   const {nextKey} = await findAttempts(locked, origin, collects);
-  return beginPayment(locked, {...request, idempotencyKey: nextKey}, origin);
+  const begun = await beginPayment(locked, {...request, idempotencyKey: nextKey}, origin);
+  return acceptPayment(locked, begun);
 }

@@ -1,47 +1,61 @@
 // Takes a run from its hour to its result: waiting, charging, trying again and giving up.
 import {type CalendarDate, daysBetween, HOUR, SECOND} from '#common/dates';
-import {type LockedAccount, withAccount} from '../../../account/records/lock';
-import type {AccountRow} from '../../../account/records/tables';
+import {type AccountAt, type LockedAccount, withAccount} from '../../../account/records/lock';
+import type {Reader, Tx} from '../../../platform/db/database';
 import type {Services} from '../../../platform/services';
 import {sweepDueRows} from '../../../platform/sweeps/sweep';
+import {inDatabaseTurn} from '../../../platform/sweeps/turns';
 import {dateAt} from '../../../platform/time';
-import {findMethod} from '../../methods/wallet';
-import {mayCollect, sendPayment} from '../../payments/collectors';
+import {mayCollect} from '../../payments/collectors';
+import {AUTOMATIC_CALLS, sendCharge} from '../../payments/follow';
 import {readPayment} from '../../payments/read';
 import {isPostponed} from '../../payments/settle';
 import type {PaymentRow} from '../../payments/tables';
+import {findAccountById} from '../../processor/customers';
+import {compareNotes, isCompared} from '../../processor/notes/restores';
 import {reportTrouble} from '../../processor/state';
 import {beginAttempt} from './attempts';
-import {isBehindAnother, reasonToWait} from './delays';
-import {asRuns, type AutomaticKind} from './kind';
-import {checkMandateOnce, sinceLastRestore} from './restores';
+import {reasonToWait} from './delays';
+import {asRuns, type AutomaticKind, automaticKinds} from './kind';
 import type {Delay, Run} from './tables';
-import {CALLS_AT_ONCE, inDatabaseTurn, processorTurns} from './turns';
 
 /** Counted from the announced day. Any later, and the charge would come as a surprise. */
 export const GRACE_DAYS = 7;
 const RETRY_DELAY = 30 * SECOND;
 const LONGEST_RETRY_DELAY = 2 * HOUR;
 const PROCESSOR_REST = 10 * SECOND;
-/** A few more than can call at once, so that the database's share leaves no call's place empty. */
-const RUNS_AT_ONCE = CALLS_AT_ONCE + 8;
+/** More than can call at once, so that the database's share leaves no call's place empty. */
+const RUNS_AT_ONCE = AUTOMATIC_CALLS + 32;
 
 const closed = ({whenClosed}: AutomaticKind) => ({...whenClosed, runAt: null, waitingFor: null});
 
 const isPastGrace = (run: Run, today: CalendarDate) => daysBetween(run.dueDate, today) > GRACE_DAYS;
 
-const accountOf = ({db}: Services, {accountId}: Run) =>
-  db.read.selectFrom('accounts').selectAll().where('id', '=', accountId).executeTakeFirstOrThrow();
+async function findDelay(
+  db: Reader,
+  {account, now, today, features}: AccountAt & Pick<Services, 'features'>,
+  run: Run,
+): Promise<Delay | null> {
+  for (const kind of automaticKinds(features)) {
+    const first = await kind.firstInLine?.(db, account.id, today);
+    if (first && first.id !== run.id) {
+      return 'payment';
+    }
+  }
+  return reasonToWait(db, account, now);
+}
 
 /** Charges, skips or puts off a run that is due. Its payment commits with the run's link to it. */
 async function collect(
   {settings}: Services,
   kind: AutomaticKind,
   locked: LockedAccount,
-  {id, waitingFor: knownDelay}: Run,
+  due: Run,
+  isReady: boolean,
 ): Promise<PaymentRow | undefined> {
-  const {tx, account, now, today} = locked;
-  const waitingFor = knownDelay ?? (await reasonToWait(tx, account, now));
+  const {tx, now, today} = locked;
+  const {id} = due;
+  const waitingFor = isReady ? await findDelay(tx, locked, due) : 'processor';
   if (!waitingFor) {
     await kind.replan?.(locked);
   }
@@ -76,7 +90,11 @@ async function collect(
     return skip(decision);
   }
   const payment = await beginAttempt(locked, kind.origin, decision);
-  await update({paymentId: payment.id, waitingFor: null});
+  await update({
+    paymentId: payment.id,
+    waitingFor: null,
+    ...(payment.status === 'completed' && closed(kind)),
+  });
   return payment;
 }
 
@@ -90,59 +108,54 @@ async function followAttempt(
   if (payment.status === 'pending') {
     return;
   }
-  await withAccount(services, run.accountId, async locked => {
-    const update = asRuns(locked.tx)
+  const update = (tx: Tx, changes: Partial<Run>) =>
+    asRuns(tx)
       .updateTable(kind.table)
+      .set(changes)
       .where('id', '=', run.id)
-      .where('paymentId', '=', payment.id);
-    if (!isPostponed(payment)) {
-      await update.set(closed(kind)).execute();
-      return;
-    }
+      .where('paymentId', '=', payment.id)
+      .execute();
+  if (!isPostponed(payment)) {
+    await services.db.write(tx => update(tx, closed(kind)));
+    return;
+  }
+  await withAccount(services, run.accountId, async locked => {
     const attempts = (await kind.attemptsAt(locked, run)).length;
     const runAt = locked.now + Math.min(RETRY_DELAY * 2 ** (attempts - 1), LONGEST_RETRY_DELAY);
-    await update.set({paymentId: null, waitingFor: 'processor', runAt}).execute();
+    await update(locked.tx, {paymentId: null, waitingFor: 'processor', runAt});
     await kind.replan?.(locked);
   });
 }
 
 /** Asked outside the account's lock, since it may call the processor. */
 async function isProcessorReady(services: Services, kind: AutomaticKind, run: Run) {
-  const {read} = services.db;
-  const {mandate, isUp} = await inDatabaseTurn(services, async () => {
-    const found = await kind.mandateOf(read, await accountOf(services, run), run);
-    const method = found && (await findMethod(read, run.accountId, found.methodId));
-    // A debit need not wait out the processor, once no card payment can be missing from the books.
-    const goesWithout =
-      method?.type === 'bank' && (await sinceLastRestore(services)).fullyChecked.has(kind);
-    const type = goesWithout ? 'bank' : 'card';
-    return {mandate: found, isUp: await mayCollect(services, type, PROCESSOR_REST)};
-  });
-  try {
-    await (isUp && mandate && checkMandateOnce(services, kind, mandate));
+  const {type = 'card'} = (await kind.methodOf(services.db.read, run)) ?? {};
+  const isUp = await mayCollect(services, type, PROCESSOR_REST);
+  if (!isUp || (await isCompared(services, run.accountId))) {
     return isUp;
-  } catch (error) {
-    await reportTrouble(services, error);
+  }
+  // A debit needs the processor too, while a card payment or a cancellation may be missing.
+  if (!(await mayCollect(services, 'card', PROCESSOR_REST))) {
     return false;
   }
-}
-
-async function findDelay(services: Services, account: AccountRow, run: Run) {
-  return (await isBehindAnother(services, account, run))
-    ? 'payment'
-    : reasonToWait(services.db.read, account, services.clock());
-}
-
-async function begin(services: Services, kind: AutomaticKind, run: Run, isReady: boolean) {
-  const account = await accountOf(services, run);
-  const waitingFor: Delay | null = isReady ? await findDelay(services, account, run) : 'processor';
-  const today = dateAt(services.clock(), account.timeZone);
-  if (waitingFor && waitingFor === run.waitingFor && !isPastGrace(run, today)) {
-    return;
-  }
-  return withAccount(services, account.id, locked =>
-    collect(services, kind, locked, {...run, waitingFor}),
+  return compareNotes(services, run.accountId).then(
+    () => true,
+    error => reportTrouble(services, error).then(() => false),
   );
+}
+
+/** Spares a run that is held up a write each time that it is looked at. */
+async function isStillWaiting({db, clock, features}: Services, run: Run, isReady: boolean) {
+  const account = run.waitingFor && (await findAccountById(db.read, run.accountId));
+  if (!account) {
+    return false;
+  }
+  const now = clock();
+  const today = dateAt(now, account.timeZone);
+  const delay = isReady
+    ? await findDelay(db.read, {account, now, today, features}, run)
+    : 'processor';
+  return delay === run.waitingFor && !isPastGrace(run, today);
 }
 
 export const dueCharges = (kind: AutomaticKind) =>
@@ -157,14 +170,15 @@ export const dueCharges = (kind: AutomaticKind) =>
         return follow(await readPayment(services.db.read, run.paymentId));
       }
       const isReady = await isProcessorReady(services, kind, run);
-      const begun = await inDatabaseTurn(services, () => begin(services, kind, run, isReady));
-      if (begun) {
-        const send = () => sendPayment(services, begun);
-        await follow(
-          await (begun.methodType === 'card'
-            ? processorTurns(services)(send)
-            : inDatabaseTurn(services, send)),
-        );
+      const begun = await inDatabaseTurn(services, async () =>
+        (await isStillWaiting(services, run, isReady))
+          ? undefined
+          : withAccount(services, run.accountId, locked =>
+              collect(services, kind, locked, run, isReady),
+            ),
+      );
+      if (begun?.status === 'pending') {
+        await follow(await sendCharge(services, begun));
       }
     },
   });

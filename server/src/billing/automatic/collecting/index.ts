@@ -1,9 +1,7 @@
 import type {Feature} from '../../../platform/feature';
 import type {GaugeRule} from '../../../platform/metrics';
 import {dueCharges} from './collect';
-import {endedMandates} from './endings';
 import {asRuns, type AutomaticKind} from './kind';
-import {checkAllMandates, restoredMandates, sinceLastRestore} from './restores';
 
 const waitingCharges = ({table}: AutomaticKind): GaugeRule => ({
   help: 'Charges of this kind that are due and held up, by what they wait for.',
@@ -20,18 +18,9 @@ const waitingCharges = ({table}: AutomaticKind): GaugeRule => ({
 });
 
 /** A feature with all that makes its runs be charged, once each. */
-export const collecting = (kind: AutomaticKind, own: Omit<Feature, 'start'>): Feature => ({
+export const collecting = (kind: AutomaticKind, own: Feature): Feature => ({
   ...own,
   automaticKind: kind,
-  sweeps: {
-    ...own.sweeps,
-    [`${kind.origin}Restores`]: restoredMandates(kind),
-    [`${kind.origin}Charges`]: dueCharges(kind),
-    endedMandates,
-  },
+  sweeps: {...own.sweeps, [`${kind.origin}Charges`]: dueCharges(kind)},
   gauges: {...own.gauges, [`${kind.origin}_waiting`]: waitingCharges(kind)},
-  on: {...own.on, reconciled: services => checkAllMandates(services, kind)},
-  async start(services) {
-    await sinceLastRestore(services);
-  },
 });

@@ -1,19 +1,13 @@
 import type {Kysely} from 'kysely';
+import type {MethodType} from '#common/cards';
 import type {CalendarDate} from '#common/dates';
 import type {LockedAccount} from '../../../account/records/lock';
-import type {AccountRow} from '../../../account/records/tables';
 import type {Reader} from '../../../platform/db/database';
 import type {Tables} from '../../../platform/db/tables';
 import type {Feature} from '../../../platform/feature';
 import type {Settings} from '../../../platform/settings';
 import type {PaymentRow} from '../../payments/tables';
 import type {Origin, Run} from './tables';
-
-/** A subscriber's leave to charge: an AutoPay authorization, or a scheduled payment. */
-export interface Mandate {
-  id: string;
-  accountId: string;
-}
 
 export interface Charge extends Pick<PaymentRow, 'amountCents' | 'methodId'> {
   /** Names what is collected, in words that would be the same after a restore and a fresh load. */
@@ -35,17 +29,7 @@ export interface AutomaticKind<Row extends Run = Run> {
   /** What to charge now, or why not, in words that read on from "because". */
   decide(locked: LockedAccount, run: Row, settings: Settings): Promise<Charge | string>;
   tellSkipped(locked: LockedAccount, run: Row, reason: string): Promise<void>;
-
-  mandateOf(
-    db: Reader,
-    account: AccountRow,
-    run: Row,
-  ): Promise<(Mandate & {methodId: string}) | undefined>;
-  mandatesInForce(db: Reader): Promise<Mandate[]>;
-  /** The processor's note with this mandate's ending in it: the same note if it is there already. */
-  withEnding(note: string, mandateId: string): string;
-  /** Ends a mandate that a restored backup brought back to life. */
-  endRestored(locked: LockedAccount, mandateId: string): Promise<void>;
+  methodOf(db: Reader, run: Row): Promise<{type: MethodType} | undefined>;
 }
 
 declare module '../../../platform/feature' {

@@ -17,20 +17,3 @@ export interface Run {
   /** Null once it is closed, whatever came of it. */
   runAt: number | null;
 }
-
-/** Never deleted: a row that has gone is how a running server knows of a restore. */
-export interface EndingRow {
-  id: string;
-  accountId: string;
-  origin: Origin;
-  mandateId: string;
-  createdAt: number;
-  /** Set until the processor's customer record says so too. */
-  reportAt: number | null;
-}
-
-declare module '../../../platform/db/tables' {
-  interface Tables {
-    mandate_endings: EndingRow;
-  }
-}

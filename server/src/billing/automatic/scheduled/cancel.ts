@@ -1,7 +1,7 @@
 import {notify} from '../../../account/notifications/notify';
 import type {LockedAccount} from '../../../account/records/lock';
 import {found, Problem} from '../../../platform/http/problem';
-import {recordEnding} from '../collecting/endings';
+import {recordEnding} from '../../processor/notes/changes';
 import {scheduledName, scheduledOf, waitingPayments} from './read';
 import type {ScheduledRow} from './tables';
 

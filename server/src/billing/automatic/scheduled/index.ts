@@ -1,11 +1,11 @@
 import {appRoute} from '#common/appRoutes';
 import {methodName} from '#common/cards';
-import {withAccount} from '../../../account/records/lock';
 import {route} from '../../../platform/http/route';
+import {withNotedAccount} from '../../processor/notes/report';
 import {collecting} from '../collecting';
-import {reportEndingsNow} from '../collecting/endings';
 import {cancelOnRequest, cancelWaiting} from './cancel';
 import {scheduledKind} from './kind';
+import {notedScheduled} from './noted';
 import {
   presentScheduled,
   scheduledNote,
@@ -24,7 +24,7 @@ export const scheduled = collecting(scheduledKind, {
       access: 'anySubscriber',
       handle: async ({caller: {account}, body}, services) =>
         presentScheduled(
-          await withAccount(services, account.id, locked => schedulePayment(locked, body)),
+          await withNotedAccount(services, account.id, locked => schedulePayment(locked, body)),
           account,
         ),
     }),
@@ -42,12 +42,11 @@ export const scheduled = collecting(scheduledKind, {
       ...appRoute('DELETE /v1/scheduled-payments/:id'),
       summary: 'Cancel a payment that has not started',
       access: 'anySubscriber',
-      async handle({caller: {account}, params}, services) {
-        await withAccount(services, account.id, locked => cancelOnRequest(locked, params.id));
-        await reportEndingsNow(services, account.id);
-      },
+      handle: ({caller: {account}, params}, services) =>
+        withNotedAccount(services, account.id, locked => cancelOnRequest(locked, params.id)),
     }),
   ],
+  notedKinds: {scheduled: notedScheduled},
   homeSections: {scheduledPayments: scheduledSection},
   dueReminderSentence: scheduledNote,
   staffLists: {

@@ -1,22 +1,16 @@
 import {reasonNotToCharge} from '#common/autopay';
 import {addDays, formatDay} from '#common/dates';
-import {MAX_WAITING} from '#common/scheduledPayments';
 import {notify} from '../../../account/notifications/notify';
 import {unconfirmedCents} from '../../../account/records/dues';
 import type {LockedAccount} from '../../../account/records/lock';
 import {instantOf} from '../../../platform/time';
 import {totalOf} from '../../books/ledger/entries';
 import {findMethod} from '../../methods/wallet';
+import {recordEnding} from '../../processor/notes/changes';
 import {findAttempts} from '../collecting/attempts';
-import {recordEnding} from '../collecting/endings';
 import type {AutomaticKind} from '../collecting/kind';
-import {cancelWaiting} from './cancel';
 import {scheduledName, waitingPayments} from './read';
 import type {ScheduledRow} from './tables';
-
-/** The processor keeps 500 characters in a note, so each ID is cut to its random tail. */
-export const ENDINGS_NOTED = 50;
-const TAIL_LENGTH = 8;
 
 /** What the balance has grown by since the payment's day, which a delay must not add to it. */
 async function chargedSince({tx, account, today}: LockedAccount, {dueDate}: ScheduledRow) {
@@ -88,24 +82,5 @@ export const scheduledKind: AutomaticKind<ScheduledRow> = {
     });
   },
 
-  mandateOf: async (_db, _account, row) => row,
-  mandatesInForce: db =>
-    db
-      .selectFrom('scheduled_payments')
-      .select(['id', 'accountId'])
-      .where('runAt', '>', 0)
-      .execute(),
-
-  withEnding(note, id) {
-    const tails = new Set([...note.split(' ').filter(Boolean), id.slice(-TAIL_LENGTH)]);
-    // Those that were already waiting when one was scheduled may be cancelled after it, too.
-    return [...tails].slice(-(ENDINGS_NOTED + MAX_WAITING)).join(' ');
-  },
-
-  endRestored: (locked, id) =>
-    cancelWaiting(
-      locked,
-      row => row.id === id,
-      'It had been called off earlier, and we have since had to restore our records.',
-    ),
+  methodOf: (db, {accountId, methodId}) => findMethod(db, accountId, methodId),
 };

@@ -14,14 +14,18 @@ import {requireActive} from '../../../account/records/subscriber';
 import {Problem} from '../../../platform/http/problem';
 import {newId} from '../../../platform/ids';
 import {serviceTime} from '../../../platform/time';
+import type {MethodRow} from '../../methods/tables';
 import {requireSavedMethod, requireUsable} from '../../methods/wallet';
+import {recordChange} from '../../processor/notes/changes';
+import {ENDINGS_NOTED} from '../../processor/notes/kind';
 import {GRACE_DAYS} from '../collecting/collect';
-import {ENDINGS_NOTED} from './kind';
 import {scheduledName, scheduledOf} from './read';
 import type {ScheduledRow} from './tables';
 
 /** From the day that a payment is scheduled through the last day that it could run. */
 const LONGEST_LIFE = (MAX_DAYS_AHEAD + GRACE_DAYS + 1) * DAY;
+/** The notes must have room for each cancellation that still matters, with those of earlier payments. */
+const MOST_LATELY = ENDINGS_NOTED - MAX_WAITING;
 
 function requireSameRequest(earlier: ScheduledRow, request: ScheduleRequest): ScheduledRow {
   if (
@@ -45,14 +49,45 @@ async function requireRoom({tx, account, now}: LockedAccount): Promise<void> {
   if (recent.filter(row => row.runAt).length >= MAX_WAITING) {
     throw new Problem(409, 'scheduled_limit', WAITING_LIMIT_MESSAGE);
   }
-  // So that the processor's note has room for every cancellation that still matters.
-  if (recent.length >= ENDINGS_NOTED) {
+  if (recent.length >= MOST_LATELY) {
     throw new Problem(
       409,
       'scheduled_too_often',
-      `You have scheduled ${ENDINGS_NOTED} payments lately, which is the most that we allow. You can still pay today.`,
+      `You have scheduled ${MOST_LATELY} payments lately, which is the most that we allow. You can still pay today.`,
     );
   }
+}
+
+export type ScheduledFacts = Pick<
+  ScheduledRow,
+  'id' | 'createdAt' | 'idempotencyKey' | 'amountCents' | 'dueDate'
+>;
+
+export async function storeScheduled(
+  locked: LockedAccount,
+  method: MethodRow,
+  {id, createdAt, idempotencyKey, amountCents, dueDate}: ScheduledFacts,
+): Promise<ScheduledRow> {
+  const {tx, account} = locked;
+  const row: ScheduledRow = {
+    id,
+    accountId: account.id,
+    idempotencyKey,
+    amountCents,
+    dueDate,
+    methodId: method.id,
+    brand: method.brand,
+    last4: method.last4,
+    wording: schedulingWording(method, amountCents, dueDate),
+    createdAt,
+    endedAs: null,
+    waitingFor: null,
+    paymentId: null,
+    runAt: morningOf(dueDate, account.timeZone),
+  };
+  await tx.insertInto('scheduled_payments').values(row).execute();
+  await recordChange(locked, 'scheduled', id);
+  return row;
 }
 
 /** A known key is answered before any other check, so a retry always learns its result. */
@@ -61,7 +96,7 @@ export async function schedulePayment(
   request: ScheduleRequest,
 ): Promise<ScheduledRow> {
   const {tx, account, now, today} = locked;
-  const {date, ...facts} = request;
+  const {date} = request;
   const earlier = await scheduledOf(tx, account.id)
     .where('idempotencyKey', '=', request.idempotencyKey)
     .executeTakeFirst();
@@ -80,21 +115,12 @@ export async function schedulePayment(
     throw new Problem(422, 'card_expired', message);
   }
   await requireRoom(locked);
-  const row: ScheduledRow = {
-    ...facts,
+  const row = await storeScheduled(locked, method, {
+    ...request,
     id: newId(),
-    accountId: account.id,
-    dueDate: date,
-    brand: method.brand,
-    last4: method.last4,
-    wording: schedulingWording(method, request.amountCents, date),
     createdAt: now,
-    endedAs: null,
-    waitingFor: null,
-    paymentId: null,
-    runAt: morningOf(date, account.timeZone),
-  };
-  await tx.insertInto('scheduled_payments').values(row).execute();
+    dueDate: date,
+  });
   await notify(locked, {
     key: `scheduled:${row.id}`,
     type: 'billing',

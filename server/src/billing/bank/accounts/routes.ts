@@ -1,11 +1,12 @@
 import {appRoute} from '#common/appRoutes';
-import {type LockedAccount, withAccount} from '../../../account/records/lock';
+import type {LockedAccount} from '../../../account/records/lock';
 import type {Subscriber} from '../../../account/records/subscriber';
 import {Problem} from '../../../platform/http/problem';
 import {route} from '../../../platform/http/route';
 import type {Services} from '../../../platform/services';
 import {presentMethod} from '../../methods/present';
 import type {MethodRow} from '../../methods/tables';
+import {withNotedAccount} from '../../processor/notes/report';
 import type {BankSettings} from '../settings';
 import {requireBankMethod} from './records';
 import {authorizeAgain, saveBankAccount} from './save';
@@ -20,7 +21,7 @@ async function authorize(
     throw new Problem(404, 'bank_unavailable', 'Paying from a bank account is not offered.');
   }
   await throttles.count(['action', `bank-account:${account.id}`]);
-  return withAccount(services, account.id, async locked =>
+  return withNotedAccount(services, account.id, async locked =>
     presentMethod(await change(locked, bank), locked.today),
   );
 }

@@ -10,6 +10,7 @@ import {invalidField, Problem} from '../../../platform/http/problem';
 import {newId} from '../../../platform/ids';
 import type {MethodRow} from '../../methods/tables';
 import {offerAsDefault, requireUsable, retireMethod, savedMethods} from '../../methods/wallet';
+import {recordChange} from '../../processor/notes/changes';
 import {queueEntry} from '../entries';
 import {referenceFor} from '../reference';
 import type {BankSettings} from '../settings';
@@ -86,5 +87,6 @@ export async function saveBankAccount(
     amountCents: 0,
   });
   await recordAuthorization(locked, method);
+  await recordChange(locked, 'method', id);
   return offerAsDefault(locked, method);
 }

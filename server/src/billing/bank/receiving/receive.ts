@@ -5,7 +5,8 @@ import type {Storage, Work} from '../../../platform/services';
 import {findEntryByTrace} from '../entries';
 import {readNacha} from '../nacha/read';
 import {readReference} from '../reference';
-import {readRememberedFolder} from '../sending/catchUp';
+import {readRememberedFolder} from '../restores/catchUp';
+import {learnTrace} from '../restores/lostFiles';
 import type {BankSettings} from '../settings';
 import {applyChange} from './changes';
 import type {Answered, Outcome} from './outcome';
@@ -35,7 +36,9 @@ async function listed(
 async function takeAnswer(storage: Storage, bank: BankSettings, item: Answered): Promise<Outcome> {
   const {db, clock} = storage;
   const {kind, originalTrace} = item.answer;
-  const ours = await findEntryByTrace(db.read, originalTrace);
+  const ours =
+    (await findEntryByTrace(db.read, originalTrace)) ??
+    (await learnTrace(storage, item.reference, originalTrace));
   // Banks echo the identification number. Another of ours means that the trace was used twice.
   if (!ours || (readReference(item.reference) && item.reference !== ours.reference)) {
     const problem = 'matches no entry that was sent from here. Nothing was changed.';

@@ -10,7 +10,7 @@ import {debitCodeOf} from '../nacha/layout';
 import type {BankSettings} from '../settings';
 import type {EntryRow} from '../tables';
 
-/** It bounds how long a run holds the database. More go into a further file. */
+/** It bounds a run's memory. More go into a further file. */
 export const MAX_ENTRIES_A_FILE = 20_000;
 
 /** As the subscriber's bank statement has them. */
@@ -39,11 +39,7 @@ export const readDueEntries = (db: Reader, today: CalendarDate) =>
  * A batch for each origin and day of payment, which is how a file records both. An entry whose
  * number this key cannot read is left out.
  */
-export function intoBatches(
-  bank: BankSettings,
-  due: Awaited<ReturnType<typeof readDueEntries>>,
-  nextTrace: () => string,
-) {
+export function intoBatches(bank: BankSettings, due: Awaited<ReturnType<typeof readDueEntries>>) {
   const readable = due
     .sort((a, b) => a.createdAt - b.createdAt)
     .flatMap(entry => {
@@ -59,10 +55,11 @@ export function intoBatches(
     entries: alike.map(entry => ({
       ...entry,
       transactionCode: debitCodeOf(entry.accountType, entry.amountCents),
-      traceNumber: nextTrace(),
     })),
   }));
 }
+
+export type DueBatch = ReturnType<typeof intoBatches>[number];
 
 /** Records that entries are in a file, with what follows from its date. */
 export async function markSent(
@@ -97,6 +94,11 @@ export async function markSent(
 /** Puts the entries of drafts that never became files back to wait. Their traces stay used. */
 export async function recallDrafts(tx: Tx, names: string[]): Promise<void> {
   for (const name of names) {
+    if (
+      await tx.selectFrom('bank_files').select('name').where('name', '=', name).executeTakeFirst()
+    ) {
+      continue;
+    }
     const entries = await tx
       .selectFrom('bank_entries')
       .select(['id', 'bankAccountId', 'paymentId'])
@@ -119,6 +121,5 @@ export async function recallDrafts(tx: Tx, names: string[]): Promise<void> {
       'bank_accounts',
       entries.flatMap(entry => (entry.paymentId ? [] : {id: entry.bankAccountId, debitFrom: null})),
     );
-    await tx.deleteFrom('bank_files').where('name', '=', name).execute();
   }
 }

@@ -6,7 +6,7 @@ const draftPath = (folder: string, name: string) =>
   path.join(folder, `.${path.basename(name, '.ach')}.draft`);
 
 async function flush(target: string, text?: string): Promise<void> {
-  const handle = await open(target, text ? 'w' : 'r', 0o600);
+  const handle = await open(target, text === undefined ? 'r' : 'w', 0o600);
   try {
     await (text && handle.writeFile(text));
     await handle.sync();
@@ -41,4 +41,5 @@ export async function publishDraft(folder: string, name: string): Promise<void> 
   await flush(folder);
 }
 
-export const discardDraft = (folder: string, name: string) => rm(draftPath(folder, name));
+export const discardDraft = (folder: string, name: string) =>
+  rm(draftPath(folder, name), {force: true});

@@ -7,9 +7,9 @@ import type {Storage} from '../../../platform/services';
 import {findEntryByTrace} from '../entries';
 import {type ReadEntry, readNacha} from '../nacha/read';
 import {readReference} from '../reference';
+import {listFiles} from '../sending/folder';
 import type {BankSettings} from '../settings';
 import {lockBank} from '../state';
-import {listFiles} from './folder';
 import {originOf, recoverEntry} from './recover';
 
 /** The bank's own files may be kept in the same folder. */
