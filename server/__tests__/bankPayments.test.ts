@@ -104,7 +104,8 @@ test('the card processor has no say in a bank payment', async () => {
 
 test('a payment that is cut off leaves nothing behind, and its repeat is debited once', async () => {
   const person = await validated();
-  await person.cards();
+  // Signing in and reading back write too.
+  await Promise.all([person.cards(), stack.sweep()]);
   const {db} = stack.services;
   const {write} = db;
   const die = () => Promise.reject(new Error('killed'));
