@@ -1,5 +1,6 @@
 import type {AccountFacts} from '#common/auth';
 import type {Reader} from '../../platform/db/database';
+import {Problem} from '../../platform/http/problem';
 import {findAccountByNumber} from '../records/lock';
 
 /** The account that has all three of the facts printed on its bill. */
@@ -9,3 +10,5 @@ export async function findAccountByFacts(db: Reader, facts: AccountFacts) {
     ? account
     : undefined;
 }
+
+export const accountNotFound = () => new Problem(404, 'account_not_found', 'Account not found');

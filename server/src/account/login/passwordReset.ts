@@ -6,7 +6,7 @@ import type {Services} from '../../platform/services';
 import {withAccount} from '../records/lock';
 import type {UserRow} from '../records/loginTables';
 import {findUserByEmail, isEmailConfirmed} from '../records/users';
-import {findAccountByFacts} from './accountFacts';
+import {accountNotFound, findAccountByFacts} from './accountFacts';
 import {emailCode, findCode, resetSubject, spendCode, wrongCode} from './codes';
 import {setPassword, setProvedEmail} from './credentials';
 import {hashPassword, passwordMatches, passwordUnchanged, requireUncommon} from './passwords';
@@ -60,7 +60,7 @@ async function requireHolder({db, throttles}: Services, user: UserRow, input: Pa
       (await findAccountByFacts(db.read, {accountNumber, zip, phoneLast4}))?.id === user.accountId,
   );
   if (!isHolder) {
-    throw new Problem(404, 'account_not_found', 'Account not found');
+    throw accountNotFound();
   }
 }
 

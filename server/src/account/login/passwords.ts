@@ -25,10 +25,10 @@ function isCommon(password: string): boolean {
 // Keyboards differ in how they compose an accented letter.
 const normalize = (password: string) => password.normalize('NFKC');
 
-export function requireUncommon(password: string, field = 'password'): void {
+export function requireUncommon(password: string): void {
   if (isCommon(normalize(password))) {
     throw invalidField(
-      field,
+      'password',
       'That password is too common. Try a few unrelated words.',
       'password_too_common',
     );

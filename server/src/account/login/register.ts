@@ -8,7 +8,7 @@ import {guessAt} from '../../platform/throttles';
 import {withAccount} from '../records/lock';
 import type {AccountRow} from '../records/tables';
 import {findUserOfAccount} from '../records/users';
-import {findAccountByFacts} from './accountFacts';
+import {accountNotFound, findAccountByFacts} from './accountFacts';
 import {claimEmail} from './claimEmail';
 import {spendCode} from './codes';
 import {sendAddressCode} from './loginAddress';
@@ -78,7 +78,7 @@ export async function register(
     findAccountByFacts(db.read, input),
   );
   if (!matched) {
-    throw new Problem(404, 'account_not_found', 'Account not found');
+    throw accountNotFound();
   }
   return createLogin(services, matched, input, ip).catch(async refusal => {
     const user = await findUserOfAccount(db.read, matched.id);
