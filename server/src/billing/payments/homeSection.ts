@@ -11,11 +11,12 @@ export const pendingPaymentSection: HomeSection<Home['pendingPayment']> = {
 };
 
 export const failedPaymentSection: HomeSection<Home['failedPayment']> = {
-  column: sql`(select json_object('id', p.id, 'amountCents', p.amountCents, 'origin', p.origin,
+  // With the test in `where`, MySQL would read all of the payments of an account that has no failure.
+  column: sql`(select case when p.failedAt > 0 then json_object(
+      'id', p.id, 'amountCents', p.amountCents, 'origin', p.origin,
       'brand', p.brand, 'last4', p.last4, 'createdAt', p.createdAt, 'billDueDate', p.billDueDate,
-      'failureCode', p.failureCode, 'failureReason', p.failureReason)
-    from payments p where p.accountId = accounts.id and p.failedAt > 0
-    order by p.failedAt desc limit 1)`,
+      'failureCode', p.failureCode, 'failureReason', p.failureReason) end
+    from payments p where p.accountId = accounts.id order by p.failedAt desc limit 1)`,
   present(json, {account}) {
     if (!json) {
       return null;

@@ -10,10 +10,11 @@ export const autopaySection: HomeSection<Home['autopay']> = {
       'chargingCents', p.amountCents)
     from autopay_authorizations g
     join payment_methods c on c.id = g.methodId
-    left join autopay_runs r on r.accountId = g.accountId and r.runAt > 0 and r.amountCents > 0
-      and r.paymentId is null
+    left join autopay_runs r on r.id = (select n.id from autopay_runs n
+      where n.accountId = g.accountId and n.runAt > 0 and n.amountCents > 0 and n.paymentId is null
+      order by n.dueDate limit 1)
     left join payments p on p.pendingAccountId = g.accountId and p.origin = 'autopay'
-    where g.id = accounts.autopayId order by r.dueDate limit 1)`,
+    where g.id = accounts.autopayId)`,
   present(json, {account}, settings) {
     const row = json ? JSON.parse(json) : undefined;
     return settings.AUTOPAY === 'on'
