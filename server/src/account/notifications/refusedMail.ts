@@ -17,7 +17,7 @@ export async function takeRefusal(locked: LockedAccount, recipient: string): Pro
   await raise('billsUndelivered', locked);
 }
 
-export const onMailboxRefusal: UndeliveredHandler = async (work, email, outcome) => {
+export const onUndeliveredMail: UndeliveredHandler = async (work, email, outcome) => {
   const {accountId, recipient, path} = email;
   const isBill = linkAt(`/${path}`)?.screen === 'Statement';
   if (

@@ -1,14 +1,12 @@
 import {addDays, DAY} from '#common/dates';
 import type {AccountRow} from '../../../account/records/tables';
 import type {Reader} from '../../../platform/db/database';
-import type {Storage} from '../../../platform/services';
 import {dateAt, instantOf} from '../../../platform/time';
 import {hasMoneyLeftOut} from '../../books/ledger/missingMoney';
 import {readNightlyLoad} from '../../books/ledger/nightlyLoad';
 import {findPaymentBy} from '../../payments/read';
 import {hasUncreditedCharge} from '../../payments/watchList';
-import {automaticKinds} from './kind';
-import type {Delay, Run} from './tables';
+import type {Delay} from './tables';
 
 const EVENING_HOUR = 18;
 /** Loads that are further apart than a long weekend do not count as nightly. */
@@ -30,18 +28,6 @@ async function awaitsNightlyLoad(db: Reader, {timeZone, reviewAt}: AccountRow, n
     succeededAt < eveningOf(-1) &&
     now < Math.max(eveningOf(0), (restoredAt ?? 0) + DAY)
   );
-}
-
-export async function isBehindAnother(
-  {db, clock, features}: Storage,
-  account: AccountRow,
-  run: Run,
-): Promise<boolean> {
-  const today = dateAt(clock(), account.timeZone);
-  const firsts = await Promise.all(
-    automaticKinds(features).map(each => each.firstInLine?.(db.read, account.id, today)),
-  );
-  return firsts.some(first => first && first.id !== run.id);
 }
 
 /** What may yet lower the account's balance, so that its charge must wait. */
