@@ -1,30 +1,14 @@
 // Joins a part's columns to their places in one file, and to its codes, constants and signs.
 import {formatMoney} from '#common/money';
+import {remembering} from '#common/remembering';
 import {money, tidy} from './cells';
 import {columnName} from './columns';
 import {CellFault} from './faults';
 import {type Header, nameInFile, wrongEncoding} from './header';
 import type {Layout, Part} from './layout';
 
-const REMEMBERED_CELLS = 10_000;
-
-/** Dates and amounts repeat down a column, so each distinct cell is read once. */
-function remembering(read: (cell: string) => unknown) {
-  const known = new Map<string, unknown>();
-  return (slice: string): unknown => {
-    let value = known.get(slice);
-    if (value === undefined) {
-      // A copy, since a remembered slice would keep its whole piece of the file in memory.
-      const cell = Buffer.from(slice).toString();
-      value = read(cell);
-      if (known.size === REMEMBERED_CELLS) {
-        known.clear();
-      }
-      known.set(cell, value);
-    }
-    return value;
-  };
-}
+/** A remembered slice would keep its whole piece of the file in memory. */
+const copyOf = (slice: string) => Buffer.from(slice).toString();
 
 export const asCode = (cell: string) => tidy(cell).toLowerCase();
 
@@ -40,13 +24,14 @@ export function placeColumns(layout: Layout, part: Part, header: Header) {
     const codes = new Map(
       Object.entries(part.values?.[ours] ?? {}).map(([code, value]) => [asCode(code), value]),
     );
-    const read = remembering(cell => {
+    // Dates and amounts repeat down a column, so each distinct cell is read once.
+    const read = remembering((cell: string) => {
       if (cell.includes('\uFFFD')) {
         throw new CellFault(wrongEncoding(layout));
       }
       const meant = constant ?? (codes.size > 0 ? codes.get(asCode(cell)) : null) ?? tidy(cell);
       return column.read(part.negate?.includes(ours) ? negated(meant) : meant, style);
-    });
+    }, copyOf);
     const isRead = index >= 0 || constant !== undefined || column.isRequired;
     return isRead ? {key, name: name ?? ours, index, reader: column.reader, read} : [];
   });

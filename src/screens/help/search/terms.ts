@@ -1,4 +1,5 @@
 import {stemmer} from 'stemmer';
+import {remembering} from '#common/remembering';
 import {KINDS} from './kinds';
 import {FILLER, INCIDENTAL, NEGATION, PASSED_OVER, SYNONYMS} from './vocabulary';
 
@@ -21,20 +22,8 @@ const UNSTEMMED = new Set([
   'metered',
   'remotely',
 ]);
-const MAX_CACHED_STEMS = 20_000;
-const stems = new Map<string, string>();
 
-function stem(word: string): string {
-  let stemmed = stems.get(word);
-  if (stemmed === undefined) {
-    if (stems.size >= MAX_CACHED_STEMS) {
-      stems.clear();
-    }
-    stemmed = UNSTEMMED.has(word) ? word : stemmer(word);
-    stems.set(word, stemmed);
-  }
-  return stemmed;
-}
+const stem = remembering((word: string) => (UNSTEMMED.has(word) ? word : stemmer(word)));
 
 export function toWords(text: string): string[] {
   const plain = text
