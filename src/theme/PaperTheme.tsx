@@ -1,5 +1,5 @@
 import {type ReactNode, useMemo} from 'react';
-import {DefaultTheme, PaperProvider} from 'react-native-paper';
+import {DefaultTheme, ThemeProvider} from 'react-native-paper';
 import {usePalette} from './appearance';
 import type {Palette} from './tokens';
 
@@ -10,8 +10,9 @@ function paperTheme(palette: Palette) {
   return {...DefaultTheme, dark, colors: {...DefaultTheme.colors, ...colors}};
 }
 
+/** PaperProvider would add portals, which nothing uses, and a second copy of the icons. */
 export function PaperTheme({children}: {children: ReactNode}) {
   const palette = usePalette();
   const theme = useMemo(() => paperTheme(palette), [palette]);
-  return <PaperProvider theme={theme}>{children}</PaperProvider>;
+  return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
 }
