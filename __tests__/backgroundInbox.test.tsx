@@ -83,3 +83,20 @@ test('a session ended from another phone takes the reminders off a closed app', 
   await system.wakeClosed({taskId: 'fetch'});
   expect([tray.scheduled, system.schedule]).toEqual([[], undefined]);
 });
+
+test('a reminder stays true though its bill is paid while the app never runs', async () => {
+  await signedInDebtor();
+  const dated = {
+    title: 'Check your bill',
+    body: expect.stringMatching(/^As of \w+ \d+, \d+:\d\d [AP]M: \$120\.00 of your \w+ statement/),
+  };
+  await waitFor(() => expect(tray.scheduled).toMatchObject([dated, dated]));
+});
+
+test('an app that opens with no session takes the reminders off', async () => {
+  await signedInDebtor();
+  await cleanup();
+  keychain.clear();
+  await phone.launch();
+  await waitFor(() => expect([tray.scheduled, system.schedule]).toEqual([[], undefined]));
+});

@@ -52,6 +52,10 @@ async function returnWithoutShell({app, world, page}) {
   return release;
 }
 
+const untilShellCouldBeDrawn = page =>
+  page.evaluate(`import(document.querySelector('link[href*="/shell-"]').href)
+    .then(() => new Promise(idle => requestIdleCallback(() => idle())))`);
+
 test('the saved balance shows before the navigator, which then moves nothing', async ({
   app,
   world,
@@ -96,4 +100,46 @@ for (const [button, words] of [
     release();
     await app.sees(words);
   });
+
+  test(`a tap on ${button} that begins as the navigator arrives is followed`, async ({
+    app,
+    world,
+    page,
+  }) => {
+    const release = await returnWithoutShell({app, world, page});
+    await app.button(button).hover();
+    await page.mouse.down();
+    release();
+    await untilShellCouldBeDrawn(page);
+    await page.mouse.up();
+    await app.sees(words);
+  });
 }
+
+test('a touch that taps nothing holds the navigator back only until it ends', async ({
+  app,
+  world,
+  page,
+}) => {
+  const release = await returnWithoutShell({app, world, page});
+  await app.text('$120.00').hover();
+  await page.mouse.down();
+  release();
+  await untilShellCouldBeDrawn(page);
+  await expect(app.button(/^Billing/)).toHaveCount(0);
+  await page.mouse.up();
+  await expect(app.button(/^Billing/)).toBeVisible();
+});
+
+test('Pay can be tapped from the first frame that shows it', async ({app, world, page}) => {
+  await page.addInitScript(() =>
+    new MutationObserver(() => {
+      window.sawPayDisabled ||= Boolean(
+        document.querySelector('[aria-label=Pay][aria-disabled=true]'),
+      );
+    }).observe(document, {childList: true, subtree: true}),
+  );
+  const release = await returnWithoutShell({app, world, page});
+  expect(await page.evaluate('sawPayDisabled')).toBe(false);
+  release();
+});

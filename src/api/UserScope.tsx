@@ -1,4 +1,9 @@
-import {focusManager, QueryClientProvider, useIsRestoring} from '@tanstack/react-query';
+import {
+  focusManager,
+  type QueryClient,
+  QueryClientProvider,
+  useIsRestoring,
+} from '@tanstack/react-query';
 import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {createContext, type ReactNode, useContext, useEffect, useState} from 'react';
 import {AppState} from 'react-native';
@@ -14,8 +19,15 @@ function AfterRestoring({children}: {children: ReactNode}) {
   return useIsRestoring() ? null : children;
 }
 
+interface UserScopeProps {
+  userId?: string;
+  /** Reads more of what the phone keeps, before anything is drawn. */
+  onRestored(client: QueryClient, storage: Storage): Promise<void>;
+  children: ReactNode;
+}
+
 /** Gives one user, or a guest, a cache of their own. Mount it with a key for each. */
-export function UserScope({userId, children}: {userId?: string; children: ReactNode}) {
+export function UserScope({userId, onRestored, children}: UserScopeProps) {
   const [client] = useState(createQueryClient);
   const [storage] = useState(() => (userId ? storageOf(userId) : undefined));
   const [persistence] = useState(() => storage && persistenceIn(storage));
@@ -28,7 +40,10 @@ export function UserScope({userId, children}: {userId?: string; children: ReactN
   }, []);
 
   return storage && persistence ? (
-    <PersistQueryClientProvider client={client} persistOptions={persistence}>
+    <PersistQueryClientProvider
+      client={client}
+      persistOptions={persistence}
+      onSuccess={() => onRestored(client, storage)}>
       <UserStorage value={storage}>
         <AfterRestoring>{children}</AfterRestoring>
       </UserStorage>

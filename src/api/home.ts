@@ -5,7 +5,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import {useCallback, useSyncExternalStore} from 'react';
+import {useCallback, useState, useSyncExternalStore} from 'react';
 import type {AccountBlock} from '#common/accounts';
 import {MINUTE} from '#common/dates';
 import type {Home} from '#common/home';
@@ -42,6 +42,13 @@ export function useHome() {
     [daysOld],
   );
   return useQuery({...homeQuery, select});
+}
+
+/** Home once the server has sent it, and not as it was saved. Other requests wait for that. */
+export function useLoadedHome() {
+  const {data, isFetchedAfterMount, isStale, isSuccess} = useHome();
+  const [cameBeforeMount] = useState(!isStale);
+  return (cameBeforeMount || isFetchedAfterMount) && isSuccess ? data : undefined;
 }
 
 /** Set by any refusal for a suspended or closed account, and cleared when Home loads again. */

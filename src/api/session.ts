@@ -35,8 +35,6 @@ function subscribe(listener: () => void) {
 
 export const useSession = () => useSyncExternalStore(subscribe, () => state);
 
-export const isSignedIn = () => current !== null;
-
 export const signedInUser = () => current?.tokens.userId;
 
 onlineManager.subscribe(online => online && endAbandonedSessions());

@@ -12,6 +12,8 @@ export function awaitLink(link: NoticeLink | undefined): void {
   awaited = link && !follower?.(link) ? link : undefined;
 }
 
+export const awaitedScreen = () => awaited?.screen;
+
 export const retryAwaitedLink = () => awaitLink(awaited);
 
 export function followLinksWith(follow: Follower): () => void {

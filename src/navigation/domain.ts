@@ -27,7 +27,9 @@ export interface Domain {
   HomeTile?: ComponentType<{home: Home}>;
   /** Mounted for as long as a subscriber is signed in. */
   Background?: ComponentType;
-  /** Loads data beside Home's when nothing is saved yet, for a screen that is often opened next. */
+  /** Runs whenever nobody is signed in: a session can end before `Background` has mounted. */
+  onSignedOut?(): unknown;
+  /** For a screen that is often opened next: ahead of `prefetch`, and beside Home's first load. */
   prefetchFirst?(client: QueryClient): unknown;
   /** Loads data after Home has, so that the domain's screens open at once and offline. */
   prefetch?(client: QueryClient): unknown;

@@ -11,10 +11,12 @@ import {HomeScreen} from '../screens/home/HomeScreen';
 const PLACE = {isCurrent: false};
 const ROUTE = {key: 'Home', name: 'Home'} as const;
 
+export type Touch = 'none' | 'down' | 'lifted';
+
 interface EarlyHomeProps {
   /** The balance has been painted, or there is none to paint. */
   onDone(): void;
-  onTouchChange(isTouched: boolean): void;
+  onTouchChange(touch: Touch): void;
   onMenu(): void;
 }
 
@@ -32,26 +34,31 @@ export function EarlyHome({onDone, onTouchChange, onMenu}: EarlyHomeProps) {
     }
   }, [isShown]);
 
-  function noteTouch() {
-    onTouchChange(true);
-    return false;
-  }
+  const press = () => onTouchChange('down');
+  const lift = () => onTouchChange('lifted');
 
   function openMenu() {
     onMenu();
-    onTouchChange(false);
+    onTouchChange('none');
   }
 
   // Home only ever leads onward, and a tap is kept until the navigator can follow it.
   const navigation = {
     navigate(screen: string, params?: Record<string, string>) {
       awaitLink({screen, params});
-      onTouchChange(false);
+      onTouchChange('none');
     },
   } as RouteProps<'Home'>['navigation'];
 
   return isShown ? (
-    <View style={styles.fill} onStartShouldSetResponderCapture={noteTouch}>
+    <View
+      style={styles.fill}
+      onTouchStart={press}
+      onTouchEnd={lift}
+      onTouchCancel={lift}
+      onPointerDown={press}
+      onPointerUp={lift}
+      onPointerLeave={lift}>
       <OpenMenu value={openMenu}>
         <Navigation value={navigation}>
           <ScreenPlace value={PLACE}>

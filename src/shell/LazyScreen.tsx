@@ -20,6 +20,9 @@ export async function loadScreen(name: RouteName): Promise<void> {
   }
 }
 
+/** A failure is met again, and shown, when the screen is opened. */
+export const preloadScreen = (name: RouteName) => loadScreen(name).catch(() => {});
+
 /** Loads a screen's code on first use. Unlike `lazy`, it never suspends for code already here. */
 function useScreenCode(name: RouteName): AnyScreen | undefined {
   const [, rerender] = useReducer(count => count + 1, 0);

@@ -1,11 +1,13 @@
 import {type ReactNode, useCallback, useState} from 'react';
 import {useAccountBlock} from '../api/home';
 import {signOut} from '../api/session';
+import {Deferred} from '../components/basics/Deferred';
 import {OpenMenu} from '../components/frame/ActionBar';
 import {SideMenu} from '../components/frame/SideMenu';
+import {awaitedScreen} from '../navigation/awaitedLink';
 import {openLink} from '../navigation/navigationRef';
-import {domains, screenNames, screens} from './domains';
-import {usePrefetching} from './usePrefetching';
+import {BackgroundWork} from './BackgroundWork';
+import {screenNames, screens} from './domains';
 
 interface MemberShellProps {
   startsWithMenu?: boolean;
@@ -17,7 +19,6 @@ export function MemberShell({startsWithMenu, children}: MemberShellProps) {
   const [menuOpen, setMenuOpen] = useState(startsWithMenu);
   const openMenu = useCallback(() => setMenuOpen(true), []);
   const blocked = useAccountBlock() !== null;
-  usePrefetching();
 
   const destinations = screenNames.flatMap(screen => {
     const {title, menuIcon, openWhenBlocked} = screens[screen];
@@ -31,7 +32,9 @@ export function MemberShell({startsWithMenu, children}: MemberShellProps) {
   return (
     <OpenMenu value={openMenu}>
       {children}
-      {domains.map(({Background}, index) => Background && <Background key={index} />)}
+      <Deferred when={awaitedScreen() !== undefined}>
+        <BackgroundWork />
+      </Deferred>
       {menuOpen && (
         <SideMenu
           destinations={destinations}

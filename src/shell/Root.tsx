@@ -1,13 +1,20 @@
 import {type ComponentType, useEffect, useState} from 'react';
 import {useSession} from '../api/session';
 import {UserScope} from '../api/UserScope';
-import {EarlyHome} from './EarlyHome';
+import {restoreAttempt} from '../screens/billing/payments/attempt';
+import {EarlyHome, type Touch} from './EarlyHome';
 import type {ShellProps} from './Shell';
 
-/** The shell draws Home afresh, which would lose a tap that has begun. So it waits this long for one. */
-const LONGEST_TAP_MS = 1000;
+/** A browser reports a tap up to this long after the finger has lifted. */
+const CLICK_DELAY_MS = 350;
 
 let loaded: {Shell: ComponentType<ShellProps>} | undefined;
+
+async function loadShell() {
+  const shell = await import('./Shell');
+  await shell.preloadAwaitedScreen();
+  return (loaded = shell);
+}
 
 /** Paints the saved balance first, and then loads the shell. */
 function Launch(props: ShellProps) {
@@ -15,31 +22,32 @@ function Launch(props: ShellProps) {
   const [isDue, setDue] = useState(props.session.status === 'guest');
   const [menuAsked, setMenuAsked] = useState(false);
   const [failure, setFailure] = useState<unknown>();
-  const [isTouched, setTouched] = useState(false);
+  const [touch, setTouch] = useState<Touch>('none');
 
   useEffect(() => {
     if (isDue && !code) {
-      import('./Shell').then(shell => setCode((loaded = shell)), setFailure);
+      loadShell().then(setCode, setFailure);
     }
   }, [isDue, code]);
 
   useEffect(() => {
-    if (isTouched) {
-      const timer = setTimeout(() => setTouched(false), LONGEST_TAP_MS);
+    if (touch === 'lifted') {
+      const timer = setTimeout(() => setTouch('none'), CLICK_DELAY_MS);
       return () => clearTimeout(timer);
     }
-  }, [isTouched]);
+  }, [touch]);
 
   if (failure) {
     throw failure;
   }
-  if (code && !isTouched) {
+  // The shell draws Home afresh, which would lose a tap that has begun.
+  if (code && touch === 'none') {
     return <code.Shell {...props} startsWithMenu={menuAsked} />;
   }
   return props.session.status === 'member' ? (
     <EarlyHome
       onDone={() => setDue(true)}
-      onTouchChange={setTouched}
+      onTouchChange={setTouch}
       onMenu={() => setMenuAsked(true)}
     />
   ) : null;
@@ -53,7 +61,7 @@ export function Root() {
   }
   const userId = session.status === 'member' ? session.userId : undefined;
   return (
-    <UserScope key={userId ?? 'guest'} userId={userId}>
+    <UserScope key={userId ?? 'guest'} userId={userId} onRestored={restoreAttempt}>
       <Launch session={session} places={places} />
     </UserScope>
   );

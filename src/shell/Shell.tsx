@@ -1,10 +1,13 @@
 // All that loads after the saved balance is painted.
 import type {InitialState} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import type {SessionState} from '../api/session';
+import {awaitedScreen} from '../navigation/awaitedLink';
 import {Domains} from '../navigation/domain';
 import {PaperTheme} from '../theme/PaperTheme';
-import {domains} from './domains';
+import {domains, screenNames} from './domains';
+import {preloadScreen} from './LazyScreen';
 import {MemberShell} from './MemberShell';
 import {linkedPlace, Navigator} from './Navigator';
 
@@ -48,7 +51,18 @@ function Screens({session, places, startsWithMenu}: ShellProps) {
   );
 }
 
+/** With its code here, a screen that has been asked for is drawn as soon as the navigator is up. */
+export const preloadAwaitedScreen = () =>
+  Promise.all(screenNames.filter(name => name === awaitedScreen()).map(preloadScreen));
+
 export function Shell(props: ShellProps) {
+  const isGuest = props.session.status === 'guest';
+  useEffect(() => {
+    if (isGuest) {
+      domains.forEach(domain => domain.onSignedOut?.());
+    }
+  }, [isGuest]);
+
   return (
     <GestureHandlerRootView>
       <PaperTheme>

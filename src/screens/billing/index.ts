@@ -52,9 +52,7 @@ export const billing: Domain = {
     Promise.all([client.prefetchQuery(statementsQuery), client.prefetchQuery(methodsQuery)]),
   prefetch: client =>
     Promise.all([
-      client.prefetchQuery(statementsQuery),
       client.prefetchInfiniteQuery(activityQuery),
-      client.prefetchQuery(methodsQuery),
       client.prefetchQuery(recentPaymentsQuery),
     ]),
 };

@@ -2,7 +2,7 @@ import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {MINUTE} from '#common/dates';
 import type {Article, Library} from '#common/help';
 import {api} from '../../api/client';
-import {useHome} from '../../api/home';
+import {useLoadedHome} from '../../api/home';
 import {UNSAVED} from '../../api/queryCache';
 import {useUserStorage} from '../../api/UserScope';
 import type {Loadable} from '../../components/frame/DataScreen';
@@ -62,8 +62,7 @@ export function useLibrary(enabled = true): Loadable<Article[]> {
 
 /** Fetches the library once Home has loaded, ahead of the day when the Internet is down. */
 export function LibraryKeeper() {
-  const {isSuccess, isFetchedAfterMount} = useHome();
-  useLibrary(isSuccess && isFetchedAfterMount);
+  useLibrary(useLoadedHome() !== undefined);
   return null;
 }
 

@@ -1,25 +1,13 @@
-import {useDeferredValue} from 'react';
 import {Platform} from 'react-native';
-import type {Home} from '#common/home';
 import {maskAccountNumber} from '#common/words';
 import {useHome} from '../../api/home';
+import {Deferred} from '../../components/basics/Deferred';
 import {Tiles} from '../../components/cards/Tile';
 import {DataScreen} from '../../components/frame/DataScreen';
 import {useDomains} from '../../navigation/domain';
 import type {RouteProps} from '../../navigation/routes';
 import {BalanceCard} from '../billing/BalanceCard';
 import {Bell} from '../inbox/Bell';
-
-/** Drawn just after the balance, which is what most people came for. */
-function HomeTiles({home}: {home: Home}) {
-  const domains = useDomains();
-  const isDue = useDeferredValue(true, false);
-  return isDue ? (
-    <Tiles>
-      {domains.map(({HomeTile}, index) => HomeTile && <HomeTile key={index} home={home} />)}
-    </Tiles>
-  ) : null;
-}
 
 export function HomeScreen({navigation}: RouteProps<'Home'>) {
   const domains = useDomains();
@@ -45,7 +33,11 @@ export function HomeScreen({navigation}: RouteProps<'Home'>) {
           {domains.map(
             ({HomeBanner}, index) => HomeBanner && <HomeBanner key={index} home={home} />,
           )}
-          <HomeTiles home={home} />
+          <Deferred>
+            <Tiles>
+              {domains.map(({HomeTile}, index) => HomeTile && <HomeTile key={index} home={home} />)}
+            </Tiles>
+          </Deferred>
         </>
       )}
     </DataScreen>

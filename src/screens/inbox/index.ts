@@ -1,5 +1,6 @@
 import type {Domain} from '../../navigation/domain';
 import {inboxQuery} from './api';
+import {stopDelivering} from './push/delivery';
 import {NoticeKeeper} from './push/NoticeKeeper';
 
 declare module '../../navigation/routes' {
@@ -24,5 +25,6 @@ export const inbox: Domain = {
     },
   },
   Background: NoticeKeeper,
+  onSignedOut: stopDelivering,
   prefetch: client => client.prefetchInfiniteQuery(inboxQuery),
 };

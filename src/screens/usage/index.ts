@@ -25,5 +25,4 @@ export const usage: Domain = {
   },
   HomeTile: UsageTile,
   prefetchFirst: client => client.prefetchQuery(usageQuery),
-  prefetch: client => client.prefetchQuery(usageQuery),
 };

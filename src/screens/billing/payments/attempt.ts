@@ -2,6 +2,8 @@
 // so that no timeout or restart can lead to a second key for the same payment.
 import {
   onlineManager,
+  type QueryClient,
+  queryOptions,
   useIsMutating,
   useMutation,
   useQuery,
@@ -11,6 +13,7 @@ import {SECOND} from '#common/dates';
 import type {Payment, PaymentRequest} from '#common/payments';
 import {api} from '../../../api/client';
 import {UNSAVED} from '../../../api/queryCache';
+import type {Storage} from '../../../api/storage';
 import {useUserStorage} from '../../../api/UserScope';
 import {isRefusal, problemOf} from '../../../device/errors';
 import {methodsQuery} from '../methods/methodsQuery';
@@ -36,16 +39,23 @@ export function fallenBalanceIn(error: unknown): number | undefined {
   return problem?.code === 'balance_changed' ? (problem.balanceCents as number) : undefined;
 }
 
-export function useAttempt() {
-  const storage = useUserStorage();
-  const client = useQueryClient();
-  const {data: attempt} = useQuery({
+const attemptQuery = (storage: Storage) =>
+  queryOptions({
     queryKey: [ATTEMPT],
     queryFn: () => storage.read<Attempt>(ATTEMPT),
     networkMode: 'always',
     staleTime: Infinity,
     meta: UNSAVED,
   });
+
+/** Pay is disabled until this has been read, so a launch reads it before drawing the button. */
+export const restoreAttempt = (client: QueryClient, storage: Storage) =>
+  client.prefetchQuery(attemptQuery(storage));
+
+export function useAttempt() {
+  const storage = useUserStorage();
+  const client = useQueryClient();
+  const {data: attempt} = useQuery(attemptQuery(storage));
   const isSending = useIsMutating({mutationKey: SENDING}) > 0;
 
   async function keep(next: Attempt | null): Promise<void> {

@@ -1,7 +1,6 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useHome} from '../../../api/home';
-import {isSignedIn} from '../../../api/session';
 import {useUserStorage} from '../../../api/UserScope';
 import {openLink} from '../../../navigation/navigationRef';
 import {createLocalGateway} from './localGateway';
@@ -18,7 +17,7 @@ export function NoticeKeeper() {
     gateway.onMessage(openLink);
     gateway.register();
     return () => {
-      gateway.unregister({keepScheduled: isSignedIn()});
+      gateway.unregister();
     };
   }, [client, storage, hasHome]);
   return null;

@@ -5,6 +5,6 @@ export interface PushGateway {
   register(): Promise<void>;
   /** Hears of each notice that the subscriber opens. */
   onMessage(listener: (link: NoticeLink) => void): void;
-  /** Android tears the screens down when the app is closed, and reminders must outlive that. */
-  unregister(options?: {keepScheduled: boolean}): Promise<void>;
+  /** Leaves the reminders scheduled, since Android tears the screens down when the app is closed. */
+  unregister(): Promise<void>;
 }

@@ -9,6 +9,7 @@ import type {Storage} from '../../../api/storage';
 import {reportError} from '../../../device/crashReports';
 import {deviceNotices} from '../../../device/notices';
 import {wakeUps} from '../../../device/wakeUps';
+import {datedReminder} from './datedReminder';
 
 const DELIVERED = 'deliveredNotices';
 const REMEMBERED_REMINDERS = 20;
@@ -50,7 +51,9 @@ export async function deliver(storage: Storage, post: Post): Promise<boolean> {
   const lastLoadedAt = before.remindersLoadedAt ?? 0;
   if (post.remindersLoadedAt >= lastLoadedAt || lastLoadedAt > now) {
     const scheduled = await deviceNotices.schedule(
-      post.reminders.filter(({type, at}) => isWanted(prefs, type) && Date.parse(at) > now),
+      post.reminders
+        .filter(({type, at}) => isWanted(prefs, type) && Date.parse(at) > now)
+        .map(reminder => datedReminder(reminder, post.remindersLoadedAt)),
     );
     after.reminders = [...fired, ...scheduled];
     after.remindersLoadedAt = post.remindersLoadedAt;

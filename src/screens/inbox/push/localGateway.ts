@@ -6,7 +6,7 @@ import type {Storage} from '../../../api/storage';
 import {deviceNotices} from '../../../device/notices';
 import {wakeUps} from '../../../device/wakeUps';
 import {inboxQuery, prefsQuery, remindersQuery} from '../api';
-import {deliver, inTurn, stopDelivering} from './delivery';
+import {deliver, inTurn} from './delivery';
 import type {PushGateway} from './PushGateway';
 
 /** With no push service: shows each new inbox item once, and schedules reminders on the phone. */
@@ -46,11 +46,8 @@ export function createLocalGateway(client: QueryClient, storage: Storage): PushG
     onMessage(next) {
       listener = next;
     },
-    async unregister(options) {
+    async unregister() {
       stops.splice(0).forEach(stop => stop());
-      if (!options?.keepScheduled) {
-        await stopDelivering();
-      }
     },
   };
 }
