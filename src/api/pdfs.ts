@@ -13,7 +13,7 @@ interface DocumentSource<MediaType> {
   /** Changes with its figures, so that a kept copy never shows beside newer ones. */
   edition?: string;
 }
-export type PdfSource = DocumentSource<'application/pdf'>;
+type PdfSource = DocumentSource<'application/pdf'>;
 
 /** Downloads again each time, since a bill can be corrected. Offline, it gives the last download. */
 export async function fetchDocument<MediaType extends string>(

@@ -10,7 +10,7 @@ const folder = () => `${BlobUtil.fs.dirs.CacheDir}/documents`;
 
 let wipes = 0;
 
-export type Download = Omit<LocalFile, 'uri'> & {edition: string};
+type Download = Omit<LocalFile, 'uri'> & {edition: string};
 
 const placeOf = ({edition, filename}: Download) => `${folder()}/${edition}/${filename}`;
 

@@ -11,7 +11,7 @@ import {Column, Line} from '../basics/Layout';
 import {FieldError} from './FieldError';
 import {useFormStyles} from './styles';
 
-export interface FieldProps<Values extends FieldValues, Parsed> extends TextInputProps {
+interface FieldProps<Values extends FieldValues, Parsed> extends TextInputProps {
   control: Control<Values, unknown, Parsed>;
   name: FieldPath<Values>;
   label: string;

@@ -3,14 +3,14 @@ import {useController, useWatch} from 'react-hook-form';
 import {v4 as uuid} from 'uuid';
 import {type Feedback, feedbackSchema, MAX_COMMENT} from '#common/contact';
 import {characterCount} from '#common/words';
-import {useOnline} from '../../api/useOnline';
 import {Button} from '../../components/basics/Button';
 import {Copy} from '../../components/basics/Copy';
-import {Callout, Failure} from '../../components/cards/Callout';
+import {Callout} from '../../components/cards/Callout';
 import {FormCard} from '../../components/cards/Card';
 import {Field} from '../../components/forms/Field';
 import {FieldError} from '../../components/forms/FieldError';
 import {Pills} from '../../components/forms/Pills';
+import {Submit} from '../../components/forms/Submit';
 import {useServerForm} from '../../components/forms/useServerForm';
 import {Screen} from '../../components/frame/Screen';
 import type {RouteProps} from '../../navigation/routes';
@@ -26,7 +26,6 @@ const CATEGORIES: [Feedback['category'], string][] = [
 ];
 
 export function FeedbackScreen({navigation}: RouteProps<'Feedback'>) {
-  const online = useOnline();
   const [sent, setSent] = useState(false);
   const [idempotencyKey] = useState(() => uuid());
   const form = useServerForm(feedbackSchema, {rating: 0, category: 'app', comment: ''}, feedback =>
@@ -69,13 +68,7 @@ export function FeedbackScreen({navigation}: RouteProps<'Feedback'>) {
             autoCorrect
             autoCapitalize="sentences"
           />
-          <Failure error={form.failure} />
-          <Button
-            label="Send feedback"
-            busy={form.sending}
-            disabled={!online}
-            onPress={form.submit}
-          />
+          <Submit form={form} label="Send feedback" />
         </FormCard>
       )}
     </Screen>

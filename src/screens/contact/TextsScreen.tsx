@@ -8,13 +8,13 @@ import {Callout, Failure} from '../../components/cards/Callout';
 import {FormCard} from '../../components/cards/Card';
 import {Field} from '../../components/forms/Field';
 import {FieldError} from '../../components/forms/FieldError';
+import {Submit} from '../../components/forms/Submit';
 import {Toggle} from '../../components/forms/Toggle';
 import {useServerForm} from '../../components/forms/useServerForm';
 import {DataScreen} from '../../components/frame/DataScreen';
 import {useSetTexts, useTextStatus} from './api';
 
 function Enrol() {
-  const online = useOnline();
   const form = useServerForm(textEnrollmentSchema, {number: '', consent: false}, useSetTexts());
   const {field, fieldState} = useController({control: form.control, name: 'consent'});
   return (
@@ -33,8 +33,7 @@ function Enrol() {
         onChange={field.onChange}
       />
       <FieldError message={fieldState.error?.message} />
-      <Failure error={form.failure} />
-      <Button label="Enroll" busy={form.sending} disabled={!online} onPress={form.submit} />
+      <Submit form={form} label="Enroll" />
     </FormCard>
   );
 }

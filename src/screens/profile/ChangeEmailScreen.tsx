@@ -1,10 +1,8 @@
 import {useState} from 'react';
 import {type EmailChange, emailChangeSchema} from '#common/profile';
-import {useOnline} from '../../api/useOnline';
-import {Button} from '../../components/basics/Button';
-import {Failure} from '../../components/cards/Callout';
 import {FormCard} from '../../components/cards/Card';
 import {Field} from '../../components/forms/Field';
+import {Submit} from '../../components/forms/Submit';
 import {useServerForm} from '../../components/forms/useServerForm';
 import {Screen} from '../../components/frame/Screen';
 import type {RouteProps} from '../../navigation/routes';
@@ -13,7 +11,6 @@ import {requestEmailChange} from './api';
 import {EmailCodeForm} from './EmailCodeForm';
 
 export function ChangeEmailScreen({navigation}: RouteProps<'ChangeEmail'>) {
-  const online = useOnline();
   const [awaitingCode, setAwaitingCode] = useState<EmailChange>();
   const form = useServerForm(emailChangeSchema, {email: '', password: ''}, change =>
     requestEmailChange(change).then(() => setAwaitingCode(change)),
@@ -45,13 +42,7 @@ export function ChangeEmailScreen({navigation}: RouteProps<'ChangeEmail'>) {
             label="Password"
             onSubmitEditing={form.submit}
           />
-          <Failure error={form.failure} />
-          <Button
-            label="Email me a code"
-            busy={form.sending}
-            disabled={!online}
-            onPress={form.submit}
-          />
+          <Submit form={form} label="Email me a code" />
         </FormCard>
       )}
     </Screen>

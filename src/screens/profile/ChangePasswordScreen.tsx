@@ -1,17 +1,15 @@
 import {useState} from 'react';
 import {passwordChangeSchema} from '#common/profile';
-import {useOnline} from '../../api/useOnline';
-import {Button} from '../../components/basics/Button';
-import {Callout, Failure} from '../../components/cards/Callout';
+import {Callout} from '../../components/cards/Callout';
 import {FormCard} from '../../components/cards/Card';
 import {Field} from '../../components/forms/Field';
+import {Submit} from '../../components/forms/Submit';
 import {useServerForm} from '../../components/forms/useServerForm';
 import {Screen} from '../../components/frame/Screen';
 import {CURRENT_PASSWORD_FIELD, NEW_PASSWORD_FIELD} from '../access/fieldPresets';
 import {changePassword} from './api';
 
 export function ChangePasswordScreen() {
-  const online = useOnline();
   const [changed, setChanged] = useState(false);
   const form = useServerForm(passwordChangeSchema, {currentPassword: '', password: ''}, change =>
     changePassword(change).then(() => setChanged(true)),
@@ -41,13 +39,7 @@ export function ChangePasswordScreen() {
             label="New password"
             onSubmitEditing={form.submit}
           />
-          <Failure error={form.failure} />
-          <Button
-            label="Save password"
-            busy={form.sending}
-            disabled={!online}
-            onPress={form.submit}
-          />
+          <Submit form={form} label="Save password" />
         </FormCard>
       )}
     </Screen>

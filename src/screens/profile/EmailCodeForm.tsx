@@ -1,10 +1,9 @@
 import {codeSchema} from '#common/auth';
-import {useOnline} from '../../api/useOnline';
 import {Button} from '../../components/basics/Button';
 import {Copy} from '../../components/basics/Copy';
-import {Failure} from '../../components/cards/Callout';
 import {FormCard} from '../../components/cards/Card';
 import {Field} from '../../components/forms/Field';
+import {Submit} from '../../components/forms/Submit';
 import {useServerForm} from '../../components/forms/useServerForm';
 import {CODE_FIELD} from '../access/fieldPresets';
 import {ResendCode} from '../access/ResendCode';
@@ -23,7 +22,6 @@ export function EmailCodeForm({
   onWrongAddress,
   onConfirmed,
 }: EmailCodeFormProps) {
-  const online = useOnline();
   const confirmEmail = useConfirmEmail();
   const form = useServerForm(codeSchema, {code: ''}, ({code}) =>
     confirmEmail(code).then(onConfirmed),
@@ -40,8 +38,7 @@ export function EmailCodeForm({
         hint="A code lasts 10 minutes."
         onSubmitEditing={form.submit}
       />
-      <Failure error={form.failure} />
-      <Button label="Confirm email" busy={form.sending} disabled={!online} onPress={form.submit} />
+      <Submit form={form} label="Confirm email" />
       <ResendCode look="link" send={resend} />
       <Button look="link" label="Use a different email" onPress={onWrongAddress} />
     </FormCard>

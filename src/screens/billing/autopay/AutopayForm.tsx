@@ -5,12 +5,11 @@ import {authorizationWording, type Autopay} from '#common/autopay';
 import type {PaymentMethod} from '#common/cards';
 import {formatMoney} from '#common/money';
 import {typedPaymentField} from '#common/payments';
-import {useOnline} from '../../../api/useOnline';
 import {Button} from '../../../components/basics/Button';
 import {Copy, Heading} from '../../../components/basics/Copy';
-import {Failure} from '../../../components/cards/Callout';
 import {Card} from '../../../components/cards/Card';
 import {Field} from '../../../components/forms/Field';
+import {Submit} from '../../../components/forms/Submit';
 import {Toggle} from '../../../components/forms/Toggle';
 import {useServerForm} from '../../../components/forms/useServerForm';
 import {MethodChoices} from '../methods/MethodChoices';
@@ -31,7 +30,6 @@ interface AutopayFormProps {
 }
 
 export function AutopayForm({autopay, methods, onDone}: AutopayFormProps) {
-  const online = useOnline();
   const setAutopay = useSetAutopay();
   const [chosenId, choose] = useState(autopay.methodId);
   const usable = methods.filter(each => !each.expired);
@@ -81,13 +79,11 @@ export function AutopayForm({autopay, methods, onDone}: AutopayFormProps) {
           onChange={checked => setAgreedTo(checked ? offer : '')}
         />
       </Card>
-      <Failure error={form.failure} />
-      <Button
+      <Submit
+        form={form}
         look="confirm"
         label={isOn ? 'Save changes' : 'Turn on AutoPay'}
-        busy={form.sending}
-        disabled={!online || agreedTo !== offer}
-        onPress={form.submit}
+        disabled={agreedTo !== offer}
       />
       {isOn && <Button look="outline" label="Cancel" onPress={onDone} />}
     </>

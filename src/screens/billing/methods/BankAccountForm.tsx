@@ -7,13 +7,11 @@ import {
   bankAuthorizationWording,
   shownOf,
 } from '#common/bank';
-import {useOnline} from '../../../api/useOnline';
-import {Button} from '../../../components/basics/Button';
 import {Copy} from '../../../components/basics/Copy';
-import {Failure} from '../../../components/cards/Callout';
 import {Card, FormCard} from '../../../components/cards/Card';
 import {Field} from '../../../components/forms/Field';
 import {Pills} from '../../../components/forms/Pills';
+import {Submit} from '../../../components/forms/Submit';
 import {Toggle} from '../../../components/forms/Toggle';
 import {useServerForm} from '../../../components/forms/useServerForm';
 import {useSaveBankAccount} from './api';
@@ -40,7 +38,6 @@ const NUMBER_FIELD = {
 } as const;
 
 export function BankAccountForm({onSaved}: {onSaved(methodId: string): void}) {
-  const online = useOnline();
   const save = useSaveBankAccount();
   const [hasAgreed, setHasAgreed] = useState(false);
   const [savedId, setSavedId] = useState<string>();
@@ -117,13 +114,7 @@ export function BankAccountForm({onSaved}: {onSaved(methodId: string): void}) {
         </Copy>
         <Toggle role="checkbox" label="I agree" checked={hasAgreed} onChange={setHasAgreed} />
       </Card>
-      <Failure error={form.failure} />
-      <Button
-        label="Save bank account"
-        busy={form.sending}
-        disabled={!online || !hasAgreed}
-        onPress={form.submit}
-      />
+      <Submit form={form} label="Save bank account" disabled={!hasAgreed} />
       <UnsavedWarning isUnsaved={form.formState.isDirty && !savedId} />
     </>
   );

@@ -9,7 +9,7 @@ import {styles} from '../styles';
 import {QuestionNote} from './questions/QuestionNote';
 import {useBillStyles} from './styles';
 
-export interface Questioning {
+interface Questioning {
   questionsAbout(row: BillRow): BillQuestion[];
   onQuestion(row: BillRow): void;
 }

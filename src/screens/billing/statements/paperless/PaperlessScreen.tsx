@@ -14,6 +14,7 @@ import {announce} from '../../../../components/basics/screenReader';
 import {Callout, Failure} from '../../../../components/cards/Callout';
 import {FormCard} from '../../../../components/cards/Card';
 import {FieldError} from '../../../../components/forms/FieldError';
+import {Submit} from '../../../../components/forms/Submit';
 import {Toggle} from '../../../../components/forms/Toggle';
 import {useServerForm} from '../../../../components/forms/useServerForm';
 import {DataScreen} from '../../../../components/frame/DataScreen';
@@ -33,7 +34,6 @@ function ConfirmFirst({email}: Paperless) {
 }
 
 function TurnOn({email}: Paperless) {
-  const online = useOnline();
   const form = useServerForm(
     paperlessRequestSchema,
     {enrolled: true, consent: false},
@@ -50,8 +50,7 @@ function TurnOn({email}: Paperless) {
         onChange={field.onChange}
       />
       <FieldError message={fieldState.error?.message} />
-      <Failure error={form.failure} />
-      <Button label="Go paperless" busy={form.sending} disabled={!online} onPress={form.submit} />
+      <Submit form={form} label="Go paperless" />
     </FormCard>
   );
 }

@@ -7,13 +7,13 @@ import {MAX_QUESTION, questionRequestSchema} from '#common/billQuestions';
 import {formatMoney} from '#common/money';
 import {type Statement, statementMonth} from '#common/statements';
 import {characterCount} from '#common/words';
-import {useOnline} from '../../../../api/useOnline';
 import {Button} from '../../../../components/basics/Button';
 import {Copy} from '../../../../components/basics/Copy';
-import {Callout, Failure} from '../../../../components/cards/Callout';
+import {Callout} from '../../../../components/cards/Callout';
 import {FormCard} from '../../../../components/cards/Card';
 import {Row} from '../../../../components/cards/Rows';
 import {Field} from '../../../../components/forms/Field';
+import {Submit} from '../../../../components/forms/Submit';
 import {useServerForm} from '../../../../components/forms/useServerForm';
 import {ConfirmSheet} from '../../../../components/frame/ConfirmSheet';
 import {DataScreen} from '../../../../components/frame/DataScreen';
@@ -29,7 +29,6 @@ function QuestionForm({
   route: {params},
   navigation,
 }: RouteProps<'BillQuestion'> & {statement: Statement}) {
-  const online = useOnline();
   const ask = useAskQuestion();
   const [idempotencyKey] = useState(() => uuid());
   const isSent = useQuestions(statement.id).some(each => each.idempotencyKey === idempotencyKey);
@@ -93,8 +92,7 @@ function QuestionForm({
         }
         message={STILL_DUE}
       />
-      <Failure error={form.failure} />
-      <Button label="Send question" busy={form.sending} disabled={!online} onPress={form.submit} />
+      <Submit form={form} label="Send question" />
       {leaving && (
         <ConfirmSheet
           title="Discard your question?"
