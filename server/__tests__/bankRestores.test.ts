@@ -16,7 +16,8 @@ const {later, setOutage, alertsOf} = paymentTools(stack, world);
 
 afterEach(async () => {
   await setOutage('none');
-  // The next test turns the clock back to before it.
+  // The next test turns the clock back to before the lost file, so a newer one takes its place.
+  await validated();
   await stack.services.db.write(tx =>
     tx.updateTable('bank_state').set({lostFileAt: null}).execute(),
   );

@@ -169,3 +169,16 @@ test('a slow processor has 63 calls in flight, across both kinds, and one for ea
   ]);
   expect(await Promise.all(people.map(person => person.balance()))).toEqual(Array(80).fill(0));
 }, 300_000);
+
+test("one account's fault holds up no other that is collected with it", async () => {
+  const people = await times(4, () => planner());
+  await Promise.all(people.map(person => person.enrol()));
+  const setBills = (bills: string) =>
+    stack.services.db.write(tx =>
+      tx.updateTable('autopay_runs').set({bills}).where('accountId', '=', people[1].id).execute(),
+    );
+  await setBills('damaged');
+  await sweepAt(MORNING);
+  await setBills('[]');
+  expect(await Promise.all(people.map(person => person.balance()))).toEqual([0, 12000, 0, 0]);
+});

@@ -20,13 +20,15 @@ export const findEntryByTrace = (db: Reader, traceNumber: string) =>
     .where('traceNumber', '=', traceNumber)
     .executeTakeFirst();
 
-export async function queueEntry(
-  {tx, account, now}: LockedAccount,
+export const newEntry = (
+  {account, now}: LockedAccount,
   entry: Pick<EntryRow, 'bankAccountId' | 'paymentId' | 'reference' | 'amountCents'>,
   createdAt = now,
-) {
-  const row = {...entry, id: newId(), accountId: account.id, state: 'waiting' as const, createdAt};
-  await tx.insertInto('bank_entries').values(row).execute();
+) => ({...entry, id: newId(), accountId: account.id, state: 'waiting' as const, createdAt});
+
+export async function queueEntry(...facts: Parameters<typeof newEntry>) {
+  const row = newEntry(...facts);
+  await facts[0].tx.insertInto('bank_entries').values(row).execute();
   return row;
 }
 

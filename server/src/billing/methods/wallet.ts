@@ -42,6 +42,16 @@ export const findMethod = (db: Reader, accountId: string, id: string) =>
     .where('standing', '!=', 'retired')
     .executeTakeFirst();
 
+/** The same for many, by ID, where the IDs come from our own records. */
+export async function findMethods(db: Reader, ids: string[]): Promise<Map<string, MethodRow>> {
+  const query = db
+    .selectFrom('payment_methods')
+    .selectAll()
+    .where('id', 'in', ['', ...ids]);
+  const methods = await query.where('standing', '!=', 'retired').execute();
+  return new Map(methods.map(method => [method.id, method]));
+}
+
 export function requireMethod(card: MethodRow | undefined): MethodRow {
   if (!card) {
     throw new Problem(404, 'not_found', 'That card is no longer on your account.', {

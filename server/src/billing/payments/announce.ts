@@ -1,9 +1,10 @@
 import {methodName} from '#common/cards';
 import {formatMoney} from '#common/money';
 import {debitNote} from '#common/payments';
-import {notify} from '../../account/notifications/notify';
+import {type Notice, notifyAll} from '../../account/notifications/notify';
 import type {LockedAccount} from '../../account/records/lock';
 import {type Alert, alertOperator} from '../../platform/alerts';
+import type {Work} from '../../platform/services';
 import type {Result} from './result';
 import type {PaymentRow} from './tables';
 
@@ -54,22 +55,33 @@ function wordResult(payment: PaymentRow, result: Result) {
   };
 }
 
-/** `payment` is as it stood before this result. */
-export async function announceResult(
-  locked: LockedAccount,
-  payment: PaymentRow,
-  result: Result,
-): Promise<void> {
-  const isOverruled = payment.status !== 'pending';
-  await notify(locked, {
+export interface Settlement {
+  locked: LockedAccount;
+  /** As it stood under the lock, before this result. */
+  payment: PaymentRow;
+  result: Result;
+}
+
+const isOverruled = ({payment}: Settlement) => payment.status !== 'pending';
+
+function noticeOf(settlement: Settlement): Notice {
+  const {payment, result} = settlement;
+  return {
     ...wordResult(payment, result),
-    key: `payment:${payment.id}:${result.status}${isOverruled ? ':overruled' : ''}`,
+    key: `payment:${payment.id}:${result.status}${isOverruled(settlement) ? ':overruled' : ''}`,
     type: 'billing',
     statesBalance: true,
     isUrgent: payment.origin === 'manual',
     link: {screen: 'Receipt', params: {paymentId: payment.id}},
-  });
-  if (isOverruled) {
+  };
+}
+
+export async function announceResults(work: Work, settlements: Settlement[]): Promise<void> {
+  await notifyAll(
+    work,
+    settlements.map(each => ({account: each.locked.account, notice: noticeOf(each)})),
+  );
+  for (const {locked, payment, result} of settlements.filter(isOverruled)) {
     await alertAboutPayment(locked, payment, {
       kind: 'payment_overruled',
       message: `This payment was marked ${payment.status}, but has proved ${result.status}. The ledger now follows that.`,

@@ -1,11 +1,14 @@
 import {type LockedAccount, withAccount} from '../../account/records/lock';
+import {found} from '../../platform/http/problem';
+import type {WorkWithEvents} from '../../platform/services';
 import type {ProcessorRecord, ProcessorServices} from '../processor/cardProcessor';
 import {alertRefusal} from '../processor/state';
-import {alertAboutPayment} from './announce';
-import {readPayment} from './read';
+import {alertAboutPayment, type Settlement} from './announce';
+import {inSets, type WithLock} from './inSets';
+import {findPaymentsBy} from './read';
 import {adoptOriginal, originalFacts} from './recover';
 import {resultOf} from './result';
-import {settle} from './settle';
+import {settleAll} from './settle';
 import type {PaymentRow} from './tables';
 
 async function alertIfOperatorMustAct(
@@ -23,24 +26,49 @@ async function alertIfOperatorMustAct(
   }
 }
 
+interface Answer {
+  id: string;
+  accountId: string;
+  record: ProcessorRecord;
+  askedAt: number;
+}
+
+async function applyRecords(work: WorkWithEvents, answers: WithLock<Answer>[]) {
+  const ids = answers.map(answer => answer.id);
+  // Read again under the lock, since another process may just have sent or settled one.
+  const payments = new Map<string, PaymentRow>(
+    (await findPaymentsBy(work.tx, 'id', ids)).map(row => [row.id, row]),
+  );
+  const settlements: Settlement[] = [];
+  for (const {id, locked, record, askedAt} of answers) {
+    const payment = await adoptOriginal(locked, found(payments.get(id), 'payment'), record);
+    const result = resultOf(payment, record, askedAt);
+    payments.set(id, payment);
+    if (result) {
+      settlements.push({locked, payment, result});
+      await (payment.status === 'pending' && alertIfOperatorMustAct(locked, payment, record));
+    }
+  }
+  (await settleAll(work, settlements)).forEach(payment => payments.set(payment.id, payment));
+  return ids.map(id => payments.get(id)!);
+}
+
+/** As `applyRecord`, for the many replies that a morning's automatic charges get. */
+export const applyRecordInTurn = inSets(applyRecords);
+
 /** Settles a payment if the processor's record, asked for at `askedAt`, gives it a result. */
 export async function applyRecord(
   services: ProcessorServices,
   payment: PaymentRow,
   record: ProcessorRecord,
   askedAt: number,
-) {
-  const original = originalFacts(payment, record);
-  if (!original && !resultOf(payment, record, askedAt)) {
+): Promise<PaymentRow> {
+  if (!originalFacts(payment, record) && !resultOf(payment, record, askedAt)) {
     return payment;
   }
-  return withAccount(services, payment.accountId, async locked => {
-    // Judged again under the lock, since another process may just have sent or settled it.
-    const current = await adoptOriginal(locked, await readPayment(locked.tx, payment.id), record);
-    const result = resultOf(current, record, askedAt);
-    if (result && current.status === 'pending') {
-      await alertIfOperatorMustAct(locked, current, record);
-    }
-    return result ? settle(locked, current, result) : current;
-  });
+  const {id, accountId} = payment;
+  const [applied] = await withAccount(services, accountId, locked =>
+    applyRecords(locked, [{id, accountId, record, askedAt, locked}]),
+  );
+  return applied!;
 }

@@ -4,6 +4,7 @@ import type {PaymentRequest} from '#common/payments';
 import type {LockedAccount} from '../../account/records/lock';
 import {requireActive} from '../../account/records/subscriber';
 import {Problem} from '../../platform/http/problem';
+import type {MethodRow} from '../methods/tables';
 import {findMethod, requireMethod, requireUsable, retireMethod} from '../methods/wallet';
 import {collectorOf} from './collectors';
 import {findPaymentBy, presentPayment} from './read';
@@ -54,14 +55,36 @@ export function requireSameAttempt(earlier: PaymentRow, request: PaymentRequest)
   return earlier;
 }
 
-/** Records a pending payment with the processor's ID for it. The caller then sends it. */
+/** A pending payment with its IDs, yet to be stored. */
+export function paymentWith(
+  locked: LockedAccount,
+  method: MethodRow,
+  facts: Pick<PaymentRow, 'amountCents' | 'idempotencyKey' | 'origin'>,
+) {
+  const {account, now} = requireActive(locked);
+  requireUsable(method, locked);
+  return newPaymentRow({
+    ...facts,
+    ...collectorOf(locked, method.type).identify(account, facts.idempotencyKey),
+    accountId: account.id,
+    methodId: method.id,
+    methodType: method.type,
+    customerId: method.customerId,
+    providerCardId: method.providerCardId,
+    brand: method.brand,
+    last4: method.last4,
+    balanceBeforeCents: account.balanceCents,
+    createdAt: now,
+  });
+}
+
+/** Records a payment by hand as pending. The caller then sends it. */
 export async function beginPayment(
   locked: LockedAccount,
-  {seenBalanceCents, ...request}: PaymentRequest,
-  origin: PaymentRow['origin'] = 'manual',
+  {seenBalanceCents, methodId, amountCents, idempotencyKey}: PaymentRequest,
 ): Promise<PaymentRow> {
-  const {tx, account, now} = requireActive(locked);
-  const card = requireMethod(await findMethod(tx, account.id, request.methodId));
+  const {tx, account} = requireActive(locked);
+  const card = requireMethod(await findMethod(tx, account.id, methodId));
   const pending = await findPaymentBy(tx, 'pendingAccountId', account.id);
   if (pending) {
     throw new Problem(
@@ -79,20 +102,7 @@ export async function beginPayment(
       {balanceCents: account.balanceCents},
     );
   }
-  requireUsable(card, locked);
-  const payment = newPaymentRow({
-    ...request,
-    ...collectorOf(locked, card.type).identify(account, request.idempotencyKey),
-    accountId: account.id,
-    methodType: card.type,
-    customerId: card.customerId,
-    providerCardId: card.providerCardId,
-    brand: card.brand,
-    last4: card.last4,
-    origin,
-    balanceBeforeCents: account.balanceCents,
-    createdAt: now,
-  });
+  const payment = paymentWith(locked, card, {amountCents, idempotencyKey, origin: 'manual'});
   await tx.insertInto('payments').values(payment).execute();
   if (card.standing === 'once') {
     await retireMethod(locked, card);

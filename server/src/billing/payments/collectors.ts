@@ -3,14 +3,20 @@ import type {MethodType} from '#common/cards';
 import {MINUTE, SECOND} from '#common/dates';
 import type {LockedAccount} from '../../account/records/lock';
 import type {AccountRow} from '../../account/records/tables';
+import {groupBy} from '../../platform/collections';
 import {gather} from '../../platform/feature';
-import type {Services, Storage} from '../../platform/services';
+import type {Services, Storage, WorkWithEvents} from '../../platform/services';
 import type {Sweep} from '../../platform/sweeps/sweep';
 import {reviewFolder} from '../processor/notes/folder';
 import {compareAllNotes, sinceLastRestore} from '../processor/notes/restores';
 import type {PaymentRow} from './tables';
 
 export type PaymentIds = Pick<PaymentRow, 'id' | 'confirmationId' | 'providerPaymentId'>;
+
+export interface BegunPayment {
+  locked: LockedAccount;
+  payment: PaymentRow;
+}
 
 /** How money is taken from one type of payment method. */
 export interface Collector {
@@ -22,8 +28,8 @@ export interface Collector {
   /** What the subscriber reads when it cannot. */
   unavailableReason: string;
   identify(account: AccountRow, idempotencyKey: string): PaymentIds;
-  /** Settles a payment in the transaction that began it. Without this, it goes to the processor. */
-  accept?(locked: LockedAccount, payment: PaymentRow): Promise<PaymentRow>;
+  /** Settles payments in the transaction that began them. Without this, they go to the processor. */
+  accept?(work: WorkWithEvents, begun: BegunPayment[]): Promise<PaymentRow[]>;
 }
 
 declare module '../../platform/feature' {
@@ -57,9 +63,15 @@ export async function mayCollect(
   return isReady[type] ?? false;
 }
 
-/** A payment that comes back still pending is for `sendCharge`, once it has committed. */
-export const acceptPayment = async (locked: LockedAccount, begun: PaymentRow) =>
-  collectorOf(locked, begun.methodType).accept?.(locked, begun) ?? begun;
+/** Those that come back still pending are for `sendCharge`, once they have committed. */
+export async function acceptPayments(work: WorkWithEvents, begun: BegunPayment[]) {
+  const payments: PaymentRow[] = [];
+  for (const [type, alike] of groupBy(begun, each => each.payment.methodType)) {
+    const accepted = await collectorOf(work, type).accept?.(work, alike);
+    payments.push(...(accepted ?? alike.map(each => each.payment)));
+  }
+  return payments;
+}
 
 /** The app should show what a restore undid, so this does not wait for each account's next payment. */
 export const restoredNotes: Sweep = async (services, stopping) => {

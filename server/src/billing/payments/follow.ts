@@ -5,7 +5,6 @@ import type {Reader} from '../../platform/db/database';
 import {newId, randomCode} from '../../platform/ids';
 import {perServer, type Services} from '../../platform/services';
 import {backOff, sweepDueRows} from '../../platform/sweeps/sweep';
-import {inDatabaseTurn} from '../../platform/sweeps/turns';
 import {
   type ChargeLabel,
   chargeLabelSchema,
@@ -15,7 +14,7 @@ import {
 import {processorIdFor} from '../processor/hyperswitch';
 import {CALLS_AT_ONCE, describeTrouble} from '../processor/hyperswitchCalls';
 import {markProcessorDown} from '../processor/state';
-import {applyRecord} from './applyRecord';
+import {applyRecord, applyRecordInTurn} from './applyRecord';
 import {asConfirmationId, CONFIRMATION_LENGTH} from './begin';
 import {type Collector, mayCollect} from './collectors';
 import {catchUpWithProcessor} from './readBack';
@@ -66,8 +65,9 @@ export async function sendCharge(services: Services, payment: PaymentRow): Promi
     if (record.state === 'unsent') {
       await markProcessorDown(services, record.cause);
     }
-    const apply = () => applyRecord(services, payment, record, clock());
-    return await (isAutomatic ? inDatabaseTurn(services, apply) : apply());
+    return await (isAutomatic
+      ? applyRecordInTurn(services, {...payment, record, askedAt: clock()})
+      : applyRecord(services, payment, record, clock()));
   } catch (err) {
     log.warn({err, paymentId: payment.id}, 'a payment stays pending');
     await markProcessorDown(services, describeTrouble(err));

@@ -7,9 +7,9 @@ import {busy} from '../../platform/http/problem';
 import type {Services} from '../../platform/services';
 import {findMethod} from '../methods/wallet';
 import {secureChanges} from '../processor/notes/report';
-import {compareNotes, isCompared} from '../processor/notes/restores';
+import {compareNotes, isCompared, sinceLastRestore} from '../processor/notes/restores';
 import {beginPayment, requireSameAttempt} from './begin';
-import {acceptPayment, collectorOf, mayCollect} from './collectors';
+import {acceptPayments, collectorOf, mayCollect} from './collectors';
 import {sendCharge} from './follow';
 import {findPaymentByKey} from './read';
 import {failedAs} from './result';
@@ -20,7 +20,7 @@ const READ_BACK_WAIT = 4 * SECOND;
 
 /** A bank payment that a restore lost may have paid this bill. An outage does not stop a new one. */
 async function takeInOwnNotes(services: Services, accountId: string): Promise<void> {
-  if (!(await isCompared(services, accountId))) {
+  if (!isCompared(await sinceLastRestore(services), accountId)) {
     await Promise.race([
       compareNotes(services, accountId).catch(err =>
         services.log.warn({err}, "an account's notes could not be read"),
@@ -59,7 +59,7 @@ export async function pay(
     const {unavailableReason} = collectorOf(services, type);
     return {
       payment: maySend
-        ? await acceptPayment(locked, begun)
+        ? (await acceptPayments(locked, [{locked, payment: begun}]))[0]!
         : await settle(locked, begun, failedAs('processor_unavailable', true, unavailableReason)),
       isToSend: maySend,
     };

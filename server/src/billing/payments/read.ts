@@ -10,6 +10,9 @@ export const findPaymentBy = (
   value: string,
 ) => db.selectFrom('payments').selectAll().where(column, '=', value).executeTakeFirst();
 
+export const findPaymentsBy = (db: Reader, column: 'id' | 'pendingAccountId', values: string[]) =>
+  db.selectFrom('payments').selectAll().where(column, 'in', values).execute();
+
 export const readPayment = (db: Reader, id: string) =>
   db.selectFrom('payments').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 

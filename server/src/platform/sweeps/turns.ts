@@ -6,7 +6,7 @@ import {perServer, type Services} from '../services';
 const LONGEST_PAUSE_MS = 60;
 
 const lineOf = perServer(() => ({
-  databaseTurns: pLimit(2),
+  databaseTurns: pLimit(1),
   pause: Promise.resolve() as Promise<unknown>,
 }));
 
@@ -25,6 +25,6 @@ export async function afterRequests(services: Services): Promise<void> {
   await lineOf(services).pause;
 }
 
-/** Many rows may wait on the network, but few use the database, which leaves it to requests. */
+/** Many rows may wait on the network, but one job at a time uses the database, which leaves it to requests. */
 export const inDatabaseTurn = <Result>(services: Services, job: () => Promise<Result>) =>
   lineOf(services).databaseTurns(() => afterRequests(services).then(job));

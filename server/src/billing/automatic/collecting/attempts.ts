@@ -1,33 +1,75 @@
 // An attempt's key, and so its charge's ID, follow from what it collects and from its number.
 import {v5} from 'uuid';
 import type {LockedAccount} from '../../../account/records/lock';
-import {beginPayment} from '../../payments/begin';
-import {acceptPayment} from '../../payments/collectors';
-import {findPaymentByKey} from '../../payments/read';
+import {insertRows} from '../../../platform/db/bulkWrites';
+import type {Reader} from '../../../platform/db/database';
+import type {WorkWithEvents} from '../../../platform/services';
+import type {MethodRow} from '../../methods/tables';
+import {paymentWith} from '../../payments/begin';
+import {acceptPayments} from '../../payments/collectors';
+import {formsOfKey} from '../../payments/read';
 import type {PaymentRow} from '../../payments/tables';
 import type {Charge} from './kind';
 import type {Origin} from './tables';
 
 const KEY_NAMESPACE = '6f1c0a52-6c0e-4f0b-9d57-3b1f4f0c8e21';
 
-export async function findAttempts({tx, account}: LockedAccount, origin: Origin, collects: string) {
-  const made: PaymentRow[] = [];
-  for (;;) {
-    const nextKey = v5(`${account.id} ${origin} ${collects} ${made.length + 1}`, KEY_NAMESPACE);
-    const attempt = await findPaymentByKey(tx, account.id, nextKey);
-    if (!attempt) {
-      return {made, nextKey};
+/** For each of these, in order: the attempts that were made, and the key of the next. */
+export async function findAttempts(
+  db: Reader,
+  origin: Origin,
+  charges: {accountId: string; collects: string}[],
+) {
+  const all = charges.map(charge => ({...charge, made: [] as PaymentRow[], nextKey: ''}));
+  for (let open = all; open.length > 0;) {
+    for (const each of open) {
+      const name = `${each.accountId} ${origin} ${each.collects} ${each.made.length + 1}`;
+      each.nextKey = v5(name, KEY_NAMESPACE);
     }
-    made.push(attempt);
+    const payments = await db
+      .selectFrom('payments')
+      .selectAll()
+      .where(
+        'accountId',
+        'in',
+        open.map(each => each.accountId),
+      )
+      .where(
+        'idempotencyKey',
+        'in',
+        open.flatMap(each => formsOfKey(each.nextKey)),
+      )
+      .execute();
+    open = open.filter(({accountId, nextKey, made}) => {
+      const attempt = payments.find(
+        each => each.accountId === accountId && formsOfKey(nextKey).includes(each.idempotencyKey),
+      );
+      return attempt && made.push(attempt);
+    });
   }
+  return all;
 }
 
-export async function beginAttempt(
-  locked: LockedAccount,
-  origin: Origin,
-  {collects, ...request}: Charge,
-): Promise<PaymentRow> {
-  const {nextKey} = await findAttempts(locked, origin, collects);
-  const begun = await beginPayment(locked, {...request, idempotencyKey: nextKey}, origin);
-  return acceptPayment(locked, begun);
+export type NewAttempt = Charge & {locked: LockedAccount; method: MethodRow};
+
+export async function beginAttempts(work: WorkWithEvents, origin: Origin, attempts: NewAttempt[]) {
+  const earlier = await findAttempts(
+    work.tx,
+    origin,
+    attempts.map(({locked, collects}) => ({accountId: locked.account.id, collects})),
+  );
+  const begun = attempts.map(({locked, method, amountCents}, at) => ({
+    locked,
+    payment: paymentWith(locked, method, {
+      amountCents,
+      origin,
+      idempotencyKey: earlier[at]!.nextKey,
+    }),
+  }));
+  await insertRows(
+    work.tx,
+    'payments',
+    begun.map(each => each.payment),
+  );
+  return acceptPayments(work, begun);
 }

@@ -1,6 +1,6 @@
 import type {Feature} from '../../../platform/feature';
 import type {GaugeRule} from '../../../platform/metrics';
-import {dueCharges} from './collect';
+import {dueCharges} from './dueCharges';
 import {asRuns, type AutomaticKind} from './kind';
 
 const waitingCharges = ({table}: AutomaticKind): GaugeRule => ({

@@ -1,17 +1,32 @@
 import type {Kysely} from 'kysely';
-import type {MethodType} from '#common/cards';
-import type {CalendarDate} from '#common/dates';
-import type {LockedAccount} from '../../../account/records/lock';
+import type {AccountAt, LockedAccount} from '../../../account/records/lock';
+import type {AccountRow} from '../../../account/records/tables';
 import type {Reader} from '../../../platform/db/database';
 import type {Tables} from '../../../platform/db/tables';
 import type {Feature} from '../../../platform/feature';
+import type {Work} from '../../../platform/services';
 import type {Settings} from '../../../platform/settings';
+import type {MethodRow} from '../../methods/tables';
 import type {PaymentRow} from '../../payments/tables';
 import type {Origin, Run} from './tables';
 
-export interface Charge extends Pick<PaymentRow, 'amountCents' | 'methodId'> {
+export interface Charge {
   /** Names what is collected, in words that would be the same after a restore and a fresh load. */
   collects: string;
+  amountCents: number;
+}
+
+export interface DueRun<Row extends Run = Run> {
+  locked: LockedAccount;
+  run: Row;
+}
+
+export interface Examined {
+  /** The payments that have been made for it. */
+  attempts: PaymentRow[];
+  method?: MethodRow;
+  /** What to charge now, or why not, in words that read on from "because". */
+  decision: Charge | string;
 }
 
 /** What is particular to one kind of automatic payment. */
@@ -21,15 +36,13 @@ export interface AutomaticKind<Row extends Run = Run> {
   /** Its own columns to clear when a run closes. */
   whenClosed?: Partial<Row>;
 
-  /** The run that must be settled before any other of the account's, of whatever kind. */
-  firstInLine?(db: Reader, accountId: string, today: CalendarDate): Promise<Run | undefined>;
-  /** Brings the amounts of the account's runs up to date. */
-  replan?(locked: LockedAccount): Promise<void>;
-  attemptsAt(locked: LockedAccount, run: Row): Promise<PaymentRow[]>;
-  /** What to charge now, or why not, in words that read on from "because". */
-  decide(locked: LockedAccount, run: Row, settings: Settings): Promise<Charge | string>;
+  /** The runs that must be settled before any other of their account's, of whatever kind. */
+  firstInLine?(db: Reader, holders: AccountAt[]): Promise<Run[]>;
+  /** Brings the amounts of the accounts' runs up to date. */
+  replan?(work: Work, accounts: AccountRow[]): Promise<void>;
+  /** Only reads. It answers for each run, in order. */
+  examine(db: Reader, due: DueRun<Row>[], settings: Settings): Promise<Examined[]>;
   tellSkipped(locked: LockedAccount, run: Row, reason: string): Promise<void>;
-  methodOf(db: Reader, run: Row): Promise<{type: MethodType} | undefined>;
 }
 
 declare module '../../../platform/feature' {

@@ -5,10 +5,11 @@ import {unconfirmedCents} from '../../../account/records/dues';
 import type {LockedAccount} from '../../../account/records/lock';
 import {instantOf} from '../../../platform/time';
 import {totalOf} from '../../books/ledger/entries';
-import {findMethod} from '../../methods/wallet';
+import type {MethodRow} from '../../methods/tables';
+import {findMethods} from '../../methods/wallet';
 import {recordEnding} from '../../processor/notes/changes';
 import {findAttempts} from '../collecting/attempts';
-import type {AutomaticKind} from '../collecting/kind';
+import type {AutomaticKind, Examined} from '../collecting/kind';
 import {scheduledName, waitingPayments} from './read';
 import type {ScheduledRow} from './tables';
 
@@ -28,38 +29,60 @@ async function chargedSince({tx, account, today}: LockedAccount, {dueDate}: Sche
   return Math.max(0, totalOf(entries));
 }
 
+async function decide(locked: LockedAccount, row: ScheduledRow, method?: MethodRow) {
+  const {account, today} = locked;
+  const owedCents = account.balanceCents - (await chargedSince(locked, row));
+  const amountCents = Math.min(row.amountCents, owedCents - unconfirmedCents(account));
+  if (amountCents <= 0) {
+    return owedCents > 0 ? 'your balance is being checked' : 'nothing was owed';
+  }
+  if (account.status !== 'active') {
+    return `your account is ${account.status}`;
+  }
+  if (!method || method.disabledReason) {
+    return 'that payment method can no longer be used';
+  }
+  return (
+    reasonNotToCharge({amountCents, date: today}, method) || {
+      collects: row.idempotencyKey,
+      amountCents,
+    }
+  );
+}
+
 export const scheduledKind: AutomaticKind<ScheduledRow> = {
   origin: 'scheduled',
   table: 'scheduled_payments',
 
   // The subscriber chose these days and methods, so AutoPay takes only what they leave.
-  firstInLine: async (db, accountId, today) =>
-    (await waitingPayments(db, accountId)).find(row => row.dueDate <= today),
-
-  attemptsAt: async (locked, row) =>
-    (await findAttempts(locked, 'scheduled', row.idempotencyKey)).made,
-
-  async decide(locked, row) {
-    const {tx, account, today} = locked;
-    const method = await findMethod(tx, account.id, row.methodId);
-    const owedCents = account.balanceCents - (await chargedSince(locked, row));
-    const amountCents = Math.min(row.amountCents, owedCents - unconfirmedCents(account));
-    if (amountCents <= 0) {
-      return owedCents > 0 ? 'your balance is being checked' : 'nothing was owed';
-    }
-    if (account.status !== 'active') {
-      return `your account is ${account.status}`;
-    }
-    if (!method || method.disabledReason) {
-      return 'that payment method can no longer be used';
-    }
-    return (
-      reasonNotToCharge({amountCents, date: today}, method) || {
-        collects: row.idempotencyKey,
-        amountCents,
-        methodId: method.id,
-      }
+  async firstInLine(db, holders) {
+    const waiting = await waitingPayments(db, ...holders.map(({account}) => account.id));
+    return holders.flatMap(
+      ({account, today}) =>
+        waiting.find(row => row.accountId === account.id && row.dueDate <= today) ?? [],
     );
+  },
+
+  async examine(db, due) {
+    const methods = await findMethods(
+      db,
+      due.map(({run}) => run.methodId),
+    );
+    const attempts = await findAttempts(
+      db,
+      'scheduled',
+      due.map(({run}) => ({accountId: run.accountId, collects: run.idempotencyKey})),
+    );
+    const examined: Examined[] = [];
+    for (const [at, {locked, run}] of due.entries()) {
+      const method = methods.get(run.methodId);
+      examined.push({
+        attempts: attempts[at]!.made,
+        method,
+        decision: await decide(locked, run, method),
+      });
+    }
+    return examined;
   },
 
   async tellSkipped(locked, row, reason) {
@@ -81,6 +104,4 @@ export const scheduledKind: AutomaticKind<ScheduledRow> = {
       link: {screen: 'Billing'},
     });
   },
-
-  methodOf: (db, {accountId, methodId}) => findMethod(db, accountId, methodId),
 };

@@ -13,12 +13,12 @@ import type {Reader} from '../../../platform/db/database';
 import {serviceTime} from '../../../platform/time';
 import type {ScheduledRow} from './tables';
 
-export const scheduledOf = (db: Reader, accountId: string) =>
-  db.selectFrom('scheduled_payments').selectAll().where('accountId', '=', accountId);
+export const scheduledOf = (db: Reader, ...accountIds: string[]) =>
+  db.selectFrom('scheduled_payments').selectAll().where('accountId', 'in', accountIds);
 
 /** Those that can still be cancelled, in the order that they will run. */
-export const waitingPayments = (db: Reader, accountId: string) =>
-  scheduledOf(db, accountId)
+export const waitingPayments = (db: Reader, ...accountIds: string[]) =>
+  scheduledOf(db, ...accountIds)
     .where('runAt', '>', 0)
     .where('paymentId', 'is', null)
     .orderBy('dueDate')

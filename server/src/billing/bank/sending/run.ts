@@ -1,3 +1,4 @@
+import {pacedWriter} from '../../../platform/db/batches';
 import type {Tx} from '../../../platform/db/database';
 import {newId} from '../../../platform/ids';
 import type {Storage} from '../../../platform/services';
@@ -8,10 +9,11 @@ import {discardDraft, listDrafts} from './folder';
 /** Starts a `bank send`. It takes over from any run before it, whether that was killed or is going. */
 export async function takeOverSending({db}: Storage, folder: string) {
   const runId = newId();
+  const pacedWrite = pacedWriter(db);
 
   /** One transaction, which is left undone if a later run has taken over. */
   const write = <Result>(work: (tx: Tx, lastTrace: number) => Promise<Result>) =>
-    db.write(async tx => {
+    pacedWrite(async tx => {
       const state = await lockBank(tx);
       return state.runId === runId ? work(tx, state.lastTrace) : undefined;
     });

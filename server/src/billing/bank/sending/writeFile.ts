@@ -1,4 +1,3 @@
-import {setTimeout as sleep} from 'node:timers/promises';
 import type {CalendarDate} from '#common/dates';
 import {sumCents} from '#common/money';
 import {countRows} from '../../../platform/db/countRows';
@@ -16,9 +15,8 @@ import {discardDraft, publishDraft, writeDraft} from './folder';
 import type {SendingRun} from './run';
 
 const LAST_TRACE = 9_999_999;
-/** With a pause after each, since one long transaction would stall payments. */
+/** One long transaction would stall payments. */
 const ENTRIES_A_TRANSACTION = 128;
-const PAUSE_MS = 4;
 
 interface Draft {
   fileName: string;
@@ -76,7 +74,6 @@ async function claimBatches(run: SendingRun, bank: BankSettings, draft: Draft, d
       const claimed = (await run.write(tx => claimEntries(tx, bank, draft, some))) ?? [];
       draft.lastTrace += claimed.length;
       entries.push(...claimed);
-      await sleep(PAUSE_MS);
     }
     batches.push({...batch, entries});
   }

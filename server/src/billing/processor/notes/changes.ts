@@ -1,5 +1,6 @@
 import type {LockedAccount} from '../../../account/records/lock';
 import {compareText} from '../../../platform/collections';
+import {insertRows} from '../../../platform/db/bulkWrites';
 import type {Reader} from '../../../platform/db/database';
 import {newId} from '../../../platform/ids';
 
@@ -25,29 +26,26 @@ declare module '../../../platform/db/tables' {
 /** Marks that lost notes were taken in. Its subject is the change that they were written for. */
 export const TAKEN_IN = 'notes';
 
-/** Has the account's notes written again. */
-export async function recordChange(
-  {tx, account, now}: LockedAccount,
+/** Storing it has the account's notes written again. */
+export const newChange = (
+  {account, now}: LockedAccount,
   kind: string,
   subjectId: string,
-  isEnding = false,
-): Promise<void> {
-  await tx
-    .insertInto('noted_changes')
-    .values({
-      id: newId(),
-      accountId: account.id,
-      kind,
-      subjectId,
-      isEnding: Number(isEnding),
-      createdAt: now,
-      reportAt: now,
-    })
-    .execute();
-}
+): ChangeRow => ({
+  id: newId(),
+  accountId: account.id,
+  kind,
+  subjectId,
+  isEnding: 0,
+  createdAt: now,
+  reportAt: now,
+});
+
+export const recordChange = (locked: LockedAccount, kind: string, subjectId: string) =>
+  insertRows(locked.tx, 'noted_changes', [newChange(locked, kind, subjectId)]);
 
 export const recordEnding = (locked: LockedAccount, kind: string, subjectId: string) =>
-  recordChange(locked, kind, subjectId, true);
+  insertRows(locked.tx, 'noted_changes', [{...newChange(locked, kind, subjectId), isEnding: 1}]);
 
 /** Oldest first. */
 export async function changesOf(db: Reader, accountId: string): Promise<ChangeRow[]> {

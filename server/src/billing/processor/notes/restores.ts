@@ -36,10 +36,8 @@ export async function sinceLastRestore(services: Services): Promise<Progress> {
   return known.progress;
 }
 
-export async function isCompared(services: Services, accountId: string): Promise<boolean> {
-  const {offset, skipped} = await sinceLastRestore(services);
-  return offset === null && !skipped.has(accountId);
-}
+export const isCompared = ({offset, skipped}: Progress, accountId: string) =>
+  offset === null && !skipped.has(accountId);
 
 const hasSavedCard = async (db: Reader, accountId: string) =>
   undefined !==
