@@ -92,6 +92,10 @@ test('a payment that had not been sent comes back before a stale screen can repe
   });
   expect(repeat.body).toMatchObject({code: 'balance_changed', balanceCents: 0});
   expect(await person.get(`/v1/payments/${receipt.id}`)).toEqual(receipt);
+  // Only the processor can say that no lost file had it.
+  await setOutage('down');
+  await expect(send()).rejects.toThrow('No file was written');
+  await setOutage('none');
   await trade();
   expect(person.debited()).toEqual([12000]);
 });

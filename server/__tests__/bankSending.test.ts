@@ -249,6 +249,6 @@ test('with no processor to ask, the command writes only into the whole folder, a
   expect(run()).toMatchObject({status: 0, stdout: expect.stringContaining('and 1 prenote')});
   expect(cli(['bank', 'send', `${outbox}-other`], environment)).toMatchObject({
     status: 1,
-    stderr: expect.stringContaining('has none of the earlier files'),
+    stderr: expect.stringContaining('may lack earlier files'),
   });
 });

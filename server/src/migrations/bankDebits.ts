@@ -70,6 +70,7 @@ export const bankDebits: Migration = async ({db, addColumn, addTable}) => {
       runId: 'id?',
       unnotedFileAt: 'instant?',
       lostFileAt: 'instant?',
+      mayLackFiles: 'int?',
     },
     {primary: ['id']},
   );

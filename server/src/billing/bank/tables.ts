@@ -68,6 +68,8 @@ declare module '../../platform/db/tables' {
       unnotedFileAt: number | null;
       /** When the last file that a restore lost, and the folder lacked too, took its entries. */
       lostFileAt: number | null;
+      /** Set from when a debit comes back that no file had, until the processor has been asked. */
+      mayLackFiles: number | null;
     };
   }
 }

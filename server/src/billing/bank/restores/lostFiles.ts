@@ -28,7 +28,7 @@ export async function compareLastFile({db, clock, processor}: WithProcessor): Pr
       .readNotes(customerId)
       .catch(error => (isMissing(error, 'Customer') ? {} : Promise.reject(error))),
   );
-  const {lastTrace, unnotedFileAt} = await readBankState(db.read);
+  const {lastTrace, unnotedFileAt, mayLackFiles} = await readBankState(db.read);
   const files = await countRows(db.read.selectFrom('bank_files'));
   if (noted.files > files || noted.lastTrace > lastTrace) {
     await db.write(async tx => {
@@ -43,6 +43,9 @@ export async function compareLastFile({db, clock, processor}: WithProcessor): Pr
         },
       );
     });
+  }
+  if (mayLackFiles) {
+    await db.write(tx => tx.updateTable('bank_state').set({mayLackFiles: null}).execute());
   }
   if (unnotedFileAt) {
     if (lastTrace > noted.lastTrace) {

@@ -43,6 +43,7 @@ export const notedDebits: NotedKind<NotedDebit> = {
       const bankAccountId = method && !method.disabledReason ? method.id : '';
       const paymentId = await rebuildPayment(locked, {...facts, createdAt});
       await queueEntry(locked, {bankAccountId, paymentId, reference, amountCents}, createdAt);
+      await tx.updateTable('bank_state').set({mayLackFiles: 1}).execute();
       await withdrawOverpayment(locked, amountCents, payment => payment.createdAt > notedAt);
     }
     return true;

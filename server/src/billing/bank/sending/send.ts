@@ -7,6 +7,7 @@ import {bankDateAt} from '../bankingDays';
 import {readEarlierFiles} from '../restores/earlierFiles';
 import {compareLastFile, settleRestoredDebits} from '../restores/lostFiles';
 import type {BankSettings} from '../settings';
+import {readBankState} from '../state';
 import {intoBatches, MAX_ENTRIES_A_FILE, readDueEntries} from './due';
 import {takeOverSending} from './run';
 import {writeBankFile} from './writeFile';
@@ -25,9 +26,9 @@ export async function sendToBank(sender: Sender, bank: BankSettings, givenFolder
   await mkdir(folder, {recursive: true, mode: 0o700});
   const {wasEmptied, ...earlier} = await readEarlierFiles(sender, bank, folder);
   const trouble = await askProcessor(sender);
-  if (wasEmptied && trouble) {
+  if (trouble && (wasEmptied || (await readBankState(sender.db.read)).mayLackFiles)) {
     throw new OperatorError(
-      `${folder} has none of the earlier files, and the processor cannot say which was the last, so a debit could go twice. No file was written. ${trouble}`,
+      `${folder} may lack earlier files, and the processor cannot say which was the last, so a debit could go twice. No file was written. ${trouble}`,
     );
   }
   const run = await takeOverSending(sender, folder);

@@ -1,5 +1,6 @@
 import type {CalendarDate} from '#common/dates';
 import {sumCents} from '#common/money';
+import {inChunks} from '../../../platform/collections';
 import {countRows} from '../../../platform/db/countRows';
 import type {Tx} from '../../../platform/db/database';
 import type {Storage} from '../../../platform/services';
@@ -69,8 +70,7 @@ async function claimBatches(run: SendingRun, bank: BankSettings, draft: Draft, d
   const batches = [];
   for (const batch of due) {
     const entries = [];
-    for (let at = 0; at < batch.entries.length; at += ENTRIES_A_TRANSACTION) {
-      const some = batch.entries.slice(at, at + ENTRIES_A_TRANSACTION);
+    for (const some of inChunks(batch.entries, ENTRIES_A_TRANSACTION)) {
       const claimed = (await run.write(tx => claimEntries(tx, bank, draft, some))) ?? [];
       draft.lastTrace += claimed.length;
       entries.push(...claimed);
