@@ -4,7 +4,7 @@ import {appendFileSync, readFileSync, renameSync, utimesSync, writeFileSync} fro
 import {setTimeout as sleep} from 'node:timers/promises';
 import {DAY, HOUR, MINUTE} from '#common/dates';
 import {findAccountByNumber, findAccountsByNumber} from '../src/account/records/lock';
-import {hasMoneyLeftOut} from '../src/billing/books/ledger/missingMoney';
+import {awaitingMoney} from '../src/billing/books/ledger/missingMoney';
 import {readNightlyLoad} from '../src/billing/books/ledger/nightlyLoad';
 import {asOnlyLoad} from '../src/provider/loading/night/lease';
 import {cli} from './support/cli';
@@ -44,7 +44,8 @@ const balances = (numbers: string[]) =>
   Promise.all(numbers.map(async number => (await stored(number))?.balanceCents));
 const state = () => readNightlyLoad(stack.services.db.read, stack.services.clock());
 const waits = async (number: string) =>
-  hasMoneyLeftOut(stack.services.db.read, await stored(number), stack.services.clock());
+  (await awaitingMoney(stack.services.db.read, [await stored(number)], stack.services.clock()))
+    .length > 0;
 const alerts = async (kind: string) =>
   (await everyRow(stack)).alerts.map(JSON.parse).filter(alert => alert.kind === kind);
 

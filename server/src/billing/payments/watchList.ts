@@ -45,6 +45,11 @@ export const selectUnreconciled = (db: Reader) =>
     .orderBy('id')
     .$narrowType<{problem: NotNull}>();
 
-export const hasUncreditedCharge = async (db: Reader, accountId: string) =>
-  undefined !==
-  (await selectUnreconciled(db).where('uncreditedAccountId', '=', accountId).executeTakeFirst());
+/** Those of the accounts that may have paid more than their ledgers show. */
+export const withUncreditedCharge = async (db: Reader, accountIds: string[]) =>
+  (
+    await selectUnreconciled(db)
+      .select('uncreditedAccountId')
+      .where('uncreditedAccountId', 'in', accountIds)
+      .execute()
+  ).map(charge => charge.uncreditedAccountId);

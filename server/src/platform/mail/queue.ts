@@ -1,5 +1,6 @@
 import {DAY} from '#common/dates';
 import {insertRows} from '../db/bulkWrites';
+import {countRows} from '../db/countRows';
 import {newId} from '../ids';
 import type {Storage, Work} from '../services';
 
@@ -46,10 +47,4 @@ export const queueEmails = ({tx, now}: Work, emails: Email[]) =>
     })),
   );
 
-export async function countUnsent({db}: Storage): Promise<number> {
-  const {count} = await db.read
-    .selectFrom('emails')
-    .select(eb => eb.fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
-  return count;
-}
+export const countUnsent = ({db}: Storage) => countRows(db.read.selectFrom('emails'));

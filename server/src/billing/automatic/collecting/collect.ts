@@ -10,9 +10,9 @@ import type {WithLock} from '../../payments/inSets';
 import {isPostponed} from '../../payments/settle';
 import type {PaymentRow} from '../../payments/tables';
 import {beginAttempts, type NewAttempt} from './attempts';
-import {reasonToWait} from './delays';
-import {asRuns, type AutomaticKind, automaticKinds} from './kind';
-import type {Delay, Run} from './tables';
+import {findDelays} from './delays';
+import {asRuns, type AutomaticKind} from './kind';
+import type {Run} from './tables';
 
 /** Counted from the announced day. Any later, and the charge would come as a surprise. */
 export const GRACE_DAYS = 7;
@@ -27,21 +27,6 @@ export const closed = ({whenClosed}: AutomaticKind) => ({
 export interface ReadyRun extends Pick<Run, 'id' | 'accountId'> {
   /** The types of method that may be charged now. */
   types: MethodType[];
-}
-
-/** By the run's ID. */
-async function findDelays({tx, now, features}: WorkWithEvents, due: WithLock<ReadyRun>[]) {
-  const holders = due.map(each => each.locked);
-  const firsts: Run[] = [];
-  for (const kind of automaticKinds(features)) {
-    firsts.push(...((await kind.firstInLine?.(tx, holders)) ?? []));
-  }
-  const delays = new Map<string, Delay | null>();
-  for (const {id, accountId, locked} of due) {
-    const isBehind = firsts.some(first => first.accountId === accountId && first.id !== id);
-    delays.set(id, isBehind ? 'payment' : await reasonToWait(tx, locked.account, now));
-  }
-  return delays;
 }
 
 /** Those that are still open and have no attempt under way, as they now stand. */

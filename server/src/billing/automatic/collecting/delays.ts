@@ -1,12 +1,14 @@
 import {addDays, DAY} from '#common/dates';
 import type {AccountRow} from '../../../account/records/tables';
-import type {Reader} from '../../../platform/db/database';
+import type {WorkWithEvents} from '../../../platform/services';
 import {dateAt, instantOf} from '../../../platform/time';
-import {hasMoneyLeftOut} from '../../books/ledger/missingMoney';
+import {awaitingMoney} from '../../books/ledger/missingMoney';
 import {readNightlyLoad} from '../../books/ledger/nightlyLoad';
-import {findPaymentBy} from '../../payments/read';
-import {hasUncreditedCharge} from '../../payments/watchList';
-import type {Delay} from './tables';
+import type {WithLock} from '../../payments/inSets';
+import {findPaymentsBy} from '../../payments/read';
+import {withUncreditedCharge} from '../../payments/watchList';
+import {automaticKinds} from './kind';
+import type {Delay, Run} from './tables';
 
 const EVENING_HOUR = 18;
 /** Loads that are further apart than a long weekend do not count as nightly. */
@@ -14,8 +16,12 @@ const LONGEST_NIGHTLY_GAP = 4 * DAY;
 /** After this long without one, loads have stopped rather than slipped. */
 const LONGEST_SILENCE = 45 * DAY;
 
-async function awaitsNightlyLoad(db: Reader, {timeZone, reviewAt}: AccountRow, now: number) {
-  const {isRunning, succeededAt, succeededBeforeAt, restoredAt} = await readNightlyLoad(db, now);
+function awaitsNightlyLoad(
+  load: Awaited<ReturnType<typeof readNightlyLoad>>,
+  {timeZone, reviewAt}: AccountRow,
+  now: number,
+): boolean {
+  const {isRunning, succeededAt, succeededBeforeAt, restoredAt} = load;
   if (isRunning || reviewAt !== null) {
     return true;
   }
@@ -30,21 +36,30 @@ async function awaitsNightlyLoad(db: Reader, {timeZone, reviewAt}: AccountRow, n
   );
 }
 
-/** What may yet lower the account's balance, so that its charge must wait. */
-export async function reasonToWait(
-  db: Reader,
-  account: AccountRow,
-  now: number,
-): Promise<Delay | null> {
-  if (await findPaymentBy(db, 'pendingAccountId', account.id)) {
-    return 'payment';
+/** For each run, by its ID: what may yet lower its account's balance, so that it must wait. */
+export async function findDelays(
+  {tx, now, features}: WorkWithEvents,
+  due: WithLock<{id: string}>[],
+) {
+  const holders = due.map(each => each.locked);
+  const accounts = holders.map(holder => holder.account);
+  const ids = accounts.map(account => account.id);
+  const ahead: Pick<Run, 'id' | 'accountId'>[] = await findPaymentsBy(tx, 'pendingAccountId', ids);
+  for (const kind of automaticKinds(features)) {
+    ahead.push(...((await kind.firstInLine?.(tx, holders)) ?? []));
   }
-  if (
-    account.heldCredits ||
-    (await hasMoneyLeftOut(db, account, now)) ||
-    (await hasUncreditedCharge(db, account.id))
-  ) {
-    return 'held_records';
+  const leftOut = await awaitingMoney(tx, accounts, now);
+  const uncredited = await withUncreditedCharge(tx, ids);
+  const load = await readNightlyLoad(tx, now);
+
+  function delayOf(runId: string, account: AccountRow): Delay | null {
+    if (ahead.some(other => other.accountId === account.id && other.id !== runId)) {
+      return 'payment';
+    }
+    if (account.heldCredits || leftOut.includes(account) || uncredited.includes(account.id)) {
+      return 'held_records';
+    }
+    return awaitsNightlyLoad(load, account, now) ? 'nightly_load' : null;
   }
-  return (await awaitsNightlyLoad(db, account, now)) ? 'nightly_load' : null;
+  return new Map(due.map(({id, locked}) => [id, delayOf(id, locked.account)]));
 }

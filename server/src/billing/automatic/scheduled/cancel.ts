@@ -1,9 +1,30 @@
-import {notify} from '../../../account/notifications/notify';
+import {type Notice, notify} from '../../../account/notifications/notify';
 import type {LockedAccount} from '../../../account/records/lock';
 import {found, Problem} from '../../../platform/http/problem';
 import {recordEnding} from '../../processor/notes/changes';
 import {scheduledName, scheduledOf, waitingPayments} from './read';
 import type {ScheduledRow} from './tables';
+
+/** The subscriber may now pay another way, so no restore may make it after all. */
+export async function endUnpaid(
+  locked: LockedAccount,
+  {id}: ScheduledRow,
+  endedAs: NonNullable<ScheduledRow['endedAs']>,
+  notice: Omit<Notice, 'key' | 'type'>,
+): Promise<void> {
+  await locked.tx
+    .updateTable('scheduled_payments')
+    .set({endedAs, runAt: null, waitingFor: null})
+    .where('id', '=', id)
+    .execute();
+  await recordEnding(locked, 'scheduled', id);
+  await notify(locked, {
+    ...notice,
+    key: `scheduled:${id}:${endedAs}`,
+    type: 'billing',
+    link: {screen: 'Billing'},
+  });
+}
 
 /** Cancels the waiting payments that match. `reason` is a sentence for the subscriber. */
 export async function cancelWaiting(
@@ -13,18 +34,9 @@ export async function cancelWaiting(
 ): Promise<void> {
   const {tx, account} = locked;
   for (const row of (await waitingPayments(tx, account.id)).filter(matches)) {
-    await tx
-      .updateTable('scheduled_payments')
-      .set({endedAs: 'cancelled', runAt: null, waitingFor: null})
-      .where('id', '=', row.id)
-      .execute();
-    await recordEnding(locked, 'scheduled', row.id);
-    await notify(locked, {
-      key: `scheduled:${row.id}:cancelled`,
-      type: 'billing',
+    await endUnpaid(locked, row, 'cancelled', {
       title: 'Scheduled payment cancelled',
       body: `Your ${scheduledName(row)} will not be made. ${reason}`,
-      link: {screen: 'Billing'},
     });
   }
 }

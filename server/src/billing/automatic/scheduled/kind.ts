@@ -1,15 +1,14 @@
 import {reasonNotToCharge} from '#common/autopay';
 import {addDays, formatDay} from '#common/dates';
-import {notify} from '../../../account/notifications/notify';
 import {unconfirmedCents} from '../../../account/records/dues';
 import type {LockedAccount} from '../../../account/records/lock';
 import {instantOf} from '../../../platform/time';
 import {totalOf} from '../../books/ledger/entries';
 import type {MethodRow} from '../../methods/tables';
 import {findMethods} from '../../methods/wallet';
-import {recordEnding} from '../../processor/notes/changes';
 import {findAttempts} from '../collecting/attempts';
 import type {AutomaticKind, Examined} from '../collecting/kind';
+import {endUnpaid} from './cancel';
 import {scheduledName, waitingPayments} from './read';
 import type {ScheduledRow} from './tables';
 
@@ -85,23 +84,12 @@ export const scheduledKind: AutomaticKind<ScheduledRow> = {
     return examined;
   },
 
-  async tellSkipped(locked, row, reason) {
-    await locked.tx
-      .updateTable('scheduled_payments')
-      .set({endedAs: 'skipped'})
-      .where('id', '=', row.id)
-      .execute();
-    // They may now pay another way, so no restore may make it after all.
-    await recordEnding(locked, 'scheduled', row.id);
-    await notify(locked, {
-      key: `scheduled:${row.id}:skipped`,
-      type: 'billing',
+  tellSkipped: (locked, row, reason) =>
+    endUnpaid(locked, row, 'skipped', {
       title: 'Your scheduled payment was not made',
       body: `Your ${scheduledName(row)} was not made, because ${reason}. It will not be tried again.`,
       bodyForUnconfirmed: `The payment that you scheduled for ${formatDay(row.dueDate)} was not made.`,
       statesBalance: true,
       isMandatory: true,
-      link: {screen: 'Billing'},
-    });
-  },
+    }),
 };

@@ -1,10 +1,13 @@
 // An account whose money rows were left out may have paid, so AutoPay waits for them to be mended.
 import {DAY} from '#common/dates';
 import type {AccountRow} from '../../../account/records/tables';
+import {groupBy} from '../../../platform/collections';
 import {replaceRows} from '../../../platform/db/bulkWrites';
 import type {Reader, Tx} from '../../../platform/db/database';
+import type {Tables} from '../../../platform/db/tables';
 import type {Work} from '../../../platform/services';
-import {readBooks} from './readBooks';
+import type {Books} from './books';
+import {readAllBooks} from './readBooks';
 
 /** A row may be dropped, or sent again by another way, so the wait has to end by itself. */
 const WAIT = 3 * DAY;
@@ -34,17 +37,20 @@ const marksSince = (db: Reader, numbers: string[], since: number) =>
 export const withMoneyLeftOut = async (db: Reader, numbers: string[], now: number) =>
   new Set((await marksSince(db, numbers, now - WAIT)).map(mark => mark.accountNumber));
 
-export async function hasMoneyLeftOut(db: Reader, account: AccountRow, now: number) {
-  const marks = await marksSince(db, [account.accountNumber], now - WAIT_FOR_CREDIT);
-  if (marks.length === 0) {
-    return false;
-  }
-  const books = await readBooks(db, {account, now});
-  return marks.some(
-    ({reference, leftOutAt}) =>
-      now - leftOutAt < WAIT ||
-      (reference !== '' && !books.find(reference) && !books.counted.has(reference)),
+/** Those of the accounts whose automatic payments must wait for a row. */
+export async function awaitingMoney(db: Reader, accounts: AccountRow[], now: number) {
+  const numbers = accounts.map(account => account.accountNumber);
+  const marks = groupBy(
+    await marksSince(db, numbers, now - WAIT_FOR_CREDIT),
+    mark => mark.accountNumber,
   );
+  const marked = accounts.filter(account => marks.has(account.accountNumber));
+  const isAwaited = (books: Books, {reference, leftOutAt}: Tables['left_out_money']) =>
+    now - leftOutAt < WAIT ||
+    (reference !== '' && !books.find(reference) && !books.counted.has(reference));
+  return (marked.length > 0 ? await readAllBooks(db, marked, now) : [])
+    .filter(books => marks.get(books.account.accountNumber)!.some(mark => isAwaited(books, mark)))
+    .map(books => books.account);
 }
 
 export const markMoneyLeftOut = ({tx, now}: Work, marks: LeftOutMoney[]) =>

@@ -2,6 +2,7 @@
 import {mkdir, readdir, readFile, rename, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {alertDaily} from '../../../platform/alerts';
+import {inChunks} from '../../../platform/collections';
 import {newId} from '../../../platform/ids';
 import type {Notes, ProcessorServices} from '../cardProcessor';
 import {changesOf, findChanges, isUnreported} from './changes';
@@ -49,11 +50,10 @@ async function takeInFile(services: ProcessorServices, file: string): Promise<bo
 /** Takes in the notes that the database lacks, newest first, and drops those that were reported. */
 export async function reviewFolder(services: ProcessorServices): Promise<void> {
   const ids = (await readdir(services.notesFolder).catch(() => []))
-    .flatMap(name => /^(.+)\.json$/.exec(name)?.[1] ?? [])
+    .flatMap(name => /^([\da-f-]{36})\.json$/.exec(name)?.[1] ?? [])
     .sort()
     .reverse();
-  while (ids.length > 0) {
-    const some = ids.splice(0, FILES_A_QUERY);
+  for (const some of inChunks(ids, FILES_A_QUERY)) {
     const known = await findChanges(services.db.read, some);
     for (const id of some) {
       const [change, file] = [known.get(id), fileOf(services, id)];
