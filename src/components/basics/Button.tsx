@@ -1,5 +1,6 @@
 import type {StyleProp, ViewStyle} from 'react-native';
 import {usePalette} from '../../theme/appearance';
+import {useTextScale} from '../../theme/textSize';
 import {fills, type Palette, welcome} from '../../theme/tokens';
 import {Copy} from './Copy';
 import {Icon, type IconName} from './Icon';
@@ -54,6 +55,8 @@ export function Button({
 }: ButtonProps) {
   const styles = useBasicStyles();
   const {fill, edge, ink} = looksIn(usePalette())[look];
+  // Large text would split a phone number at a hyphen, but for a word joiner.
+  const words = useTextScale() > 1 ? label.replace(/-/g, '-\u2060') : label;
   return (
     <Tappable
       label={spokenLabel ?? label}
@@ -72,7 +75,7 @@ export function Button({
         icon && <Icon name={icon} color={ink} size={20} />
       )}
       <Copy kind={compact ? 'caption' : 'strong'} centered style={[styles.shrink, {color: ink}]}>
-        {label}
+        {words}
       </Copy>
     </Tappable>
   );

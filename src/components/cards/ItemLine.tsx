@@ -5,6 +5,9 @@ import {Column, Line} from '../basics/Layout';
 import {useCardStyles} from './styles';
 
 const ROOM_FOR_ONE_LINE = 270;
+const ROOM_BESIDE_MARK = 180;
+
+export const useFitsOneLine = () => useRoomForText() >= ROOM_FOR_ONE_LINE;
 
 interface ItemLineProps extends ViewProps {
   icon?: ReactNode;
@@ -17,7 +20,8 @@ interface ItemLineProps extends ViewProps {
 /** Words between an icon and what follows them. Large text gets the whole width to itself. */
 export function ItemLine({icon, aside, mark, children, ...view}: ItemLineProps) {
   const styles = useCardStyles();
-  if (useRoomForText() >= ROOM_FOR_ONE_LINE) {
+  const hasOnlyMark = !icon && !aside;
+  if (useRoomForText() >= (hasOnlyMark ? ROOM_BESIDE_MARK : ROOM_FOR_ONE_LINE)) {
     return (
       <Line {...view}>
         {icon}
@@ -29,7 +33,7 @@ export function ItemLine({icon, aside, mark, children, ...view}: ItemLineProps) 
       </Line>
     );
   }
-  if (!icon && !aside) {
+  if (hasOnlyMark) {
     return (
       <Line wrap gap="xs" {...view} style={[styles.markAtEnd, view.style]}>
         <Column gap="none" style={styles.rowLabel}>

@@ -5,6 +5,7 @@ import {Column, Line} from '../../components/basics/Layout';
 import {PillBar} from '../../components/basics/PillBar';
 import {Callout} from '../../components/cards/Callout';
 import {Card} from '../../components/cards/Card';
+import {useFitsOneLine} from '../../components/cards/ItemLine';
 import {DataScreen} from '../../components/frame/DataScreen';
 import {EmptyView} from '../../components/states/StateViews';
 import {callSupport} from '../../device/dialer';
@@ -16,14 +17,16 @@ const STAGES = ['Scheduled', 'On the way', 'Done'];
 
 function AppointmentCard({appointment}: {appointment: Appointment}) {
   const stage = appointment.status === 'en_route' ? 1 : 0;
+  // On a line of its own, "Done" would read as how the visit stands.
+  const named = useFitsOneLine() ? STAGES : [STAGES[stage]];
   return (
     <Card title={formatWindow(appointment)}>
       <Copy>{appointment.reason}</Copy>
       <Column gap="xs">
         <PillBar label={`Technician: ${STAGES[stage]}`} percent={stage ? 50 : 6} fill="violet" />
         <Line wrap aria-hidden>
-          {STAGES.map((name, index) => (
-            <Copy key={name} kind={index === stage ? 'strong' : 'small'}>
+          {named.map(name => (
+            <Copy key={name} kind={name === STAGES[stage] ? 'strong' : 'small'}>
               {name}
             </Copy>
           ))}

@@ -69,7 +69,7 @@ function Browser({articles}: {articles: Article[]}) {
         name="query"
         label="Search"
         icon="magnify"
-        placeholder="Like “wifi keeps dropping”"
+        placeholder="Like “slow wifi”"
         returnKeyType="search"
         maxLength={MAX_QUERY_LENGTH}
       />

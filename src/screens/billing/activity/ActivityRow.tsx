@@ -8,7 +8,7 @@ import {Copy} from '../../../components/basics/Copy';
 import {Icon} from '../../../components/basics/Icon';
 import {Column} from '../../../components/basics/Layout';
 import {Tappable} from '../../../components/basics/Tappable';
-import {ItemLine} from '../../../components/cards/ItemLine';
+import {ItemLine, useFitsOneLine} from '../../../components/cards/ItemLine';
 import {useNav} from '../../../navigation/routes';
 import {usePalette} from '../../../theme/appearance';
 import {isUnconfirmed} from '../payments/wording';
@@ -25,13 +25,14 @@ interface DatedLineProps {
 
 function DatedLine({description, date, spoken, children, open}: DatedLineProps) {
   const {muted} = usePalette();
+  const fitsOneLine = useFitsOneLine();
   const day = formatDate(date);
   const content = (
     <ItemLine
       accessible={!open}
       style={styles.entry}
       aside={
-        <Column gap="none" style={styles.figures}>
+        <Column gap="none" style={[styles.figures, fitsOneLine && styles.figuresAtEnd]}>
           {children}
         </Column>
       }
