@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import {SECOND} from '#common/dates';
 import {perServer} from '../services';
 import type {Sweep} from '../sweeps/sweep';
+import {afterRequests} from '../sweeps/turns';
 import {attempt} from './attempt';
 import {
   type Attempted,
@@ -43,6 +44,7 @@ export function sendLane(lane: Lane, onUndelivered: UndeliveredHandler): Sweep {
       const giveUp = new AbortController();
       held.set(email.id, giveUp);
       const outcome = await onConnection(async () => {
+        await (lane === 'bulk' && afterRequests(services));
         const result = mayStart() ? await attempt(services, email, giveUp) : 'untried';
         if (result === 'mail_blocked') {
           state.blockedAt = clock();
