@@ -62,6 +62,18 @@ test.each([
   expect(await waiting.balance()).toBe(12000);
 });
 
+test('a return finds a debit whose file is lost, even before `bank send` has run', async () => {
+  const person = await validated();
+  await person.pay(12000, person.methodId);
+  const restore = await backUp(stack);
+  await trade();
+  await restore();
+  rmSync(outbox, {recursive: true});
+  expect(await answer({...person.entries().at(-1), code: 'R01'})).toMatchObject({returns: 1});
+  await trade();
+  expect([await person.balance(), person.debited()]).toEqual([12000, [12000]]);
+});
+
 test('a file goes while the processor is down, and the server notes it afterwards', async () => {
   const person = await validated();
   await person.pay(12000, person.methodId);

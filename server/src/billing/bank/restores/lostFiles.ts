@@ -126,17 +126,19 @@ export async function settleRestoredDebits(storage: Storage): Promise<Set<string
   return settled;
 }
 
-/** An answer is all that can tell the trace number of a debit whose file is lost. */
-export async function learnTrace({db}: Storage, reference: string, traceNumber: string) {
+/** An answer shows that a debit whose file is lost has gone, and with which trace number. */
+export async function learnTrace(storage: Storage, reference: string, traceNumber: string) {
   const owner = readReference(reference);
-  const account = owner && (await findAccountByNumber(db.read, owner.accountNumber));
-  const entry = (account ? await entriesOf(db.read, account.id) : []).find(
-    each => each.reference === reference && each.state === 'sent' && !each.traceNumber,
-  );
-  if (entry) {
-    await db.write(tx =>
-      tx.updateTable('bank_entries').set({traceNumber}).where('id', '=', entry.id).execute(),
-    );
+  const account = owner && (await findAccountByNumber(storage.db.read, owner.accountNumber));
+  if (!account) {
+    return undefined;
   }
-  return entry;
+  return withAccount(storage, account.id, async locked => {
+    await lockBank(locked.tx);
+    const entry = (await entriesOf(locked.tx, account.id)).find(
+      each => each.reference === reference && each.amountCents > 0 && !each.traceNumber,
+    );
+    await (entry && updateEntry(locked, entry, {state: 'sent', traceNumber}));
+    return entry;
+  });
 }
