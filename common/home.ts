@@ -14,6 +14,9 @@ export const homeSchema = z.object({
   utcOffsetMinutes: z
     .int()
     .describe('Of the service address, so that an offline app knows when its date changes.'),
+  clockChanges: z
+    .array(z.object({date: z.string(), utcOffsetMinutes: z.int()}))
+    .describe("The coming year's changes of that offset, each in the small hours of its date."),
   billing: billingSummarySchema,
   pendingPayment: pendingPaymentSchema.nullable(),
   failedPayment: failedPaymentSchema.nullable().describe('The latest, until its bill is paid.'),

@@ -7,7 +7,7 @@ import {CACHE_VERSION} from '../../src/api/cacheVersion';
 /** Each release adds its line, which the first test prints. */
 const RELEASES = {
   '0.1.0': {cacheVersion: 1, replies: 'fdd09be8ff15'},
-  '0.2.0': {cacheVersion: 2, replies: 'a614ae1b12cf'},
+  '0.2.0': {cacheVersion: 2, replies: 'aea28bbb2e76'},
 };
 
 const shapes = routes

@@ -1,5 +1,5 @@
 // What the app can work out for itself about a Home that was loaded earlier.
-import {addDays, DAY, formatDay, MINUTE} from '#common/dates';
+import {addDays, DAY, daysBetween, formatDay, MINUTE} from '#common/dates';
 import type {Home} from '#common/home';
 import {formatMoney, sumCents} from '#common/money';
 
@@ -13,9 +13,19 @@ function withDues(home: Home, due: Home['billing']['due']): Home {
 }
 
 /** Both instants are by the phone's clock, so one that is set to the wrong day does no harm. */
-export function midnightsBetween({utcOffsetMinutes}: Home, loadedAt: number, now: number): number {
-  const dayOf = (instant: number) => Math.floor((instant + utcOffsetMinutes * MINUTE) / DAY);
-  return Math.max(0, dayOf(now) - dayOf(loadedAt));
+export function midnightsBetween(home: Home, loadedAt: number, now: number): number {
+  const dayOf = (instant: number, {utcOffsetMinutes}: Pick<Home, 'utcOffsetMinutes'>) =>
+    Math.floor((instant + utcOffsetMinutes * MINUTE) / DAY);
+  const loadedOn = dayOf(loadedAt, home);
+  let days = Math.max(0, dayOf(now, home) - loadedOn);
+  for (const change of home.clockChanges) {
+    const daysToChange = daysBetween(home.today, change.date);
+    // The day of a change begins by the old offset, and ends by the new.
+    if (days >= daysToChange) {
+      days = Math.max(daysToChange, dayOf(now, change) - loadedOn);
+    }
+  }
+  return days;
 }
 
 export function daysLater(home: Home, days: number): Home {
