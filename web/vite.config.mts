@@ -13,11 +13,7 @@ const preload = (files: RegExp): Plugin => ({
         attrs: {rel: 'modulepreload', href: `/${file}`, crossorigin: true, fetchpriority: 'low'},
         injectTo: 'head',
       })),
-});
-
-/** V8's hint to compile all of a file in the background, and not each function as it is called. */
-const compileAhead = (files: RegExp): Plugin => ({
-  name: 'compile-ahead',
+  // V8's hint to compile all of a file in the background, and not each function as it is called.
   // It must be the first line, and Vite puts a line of its own above any banner.
   generateBundle: {
     order: 'post',
@@ -37,7 +33,6 @@ export default defineConfig({
     // Imports each component by itself, so that those of later screens load later.
     rnw({babel: {plugins: ['react-native-web']}}),
     preload(/\/(shell|axios|paying)-.*\.js$/i),
-    compileAhead(/\/(index|react|styles|shell|axios|paying)-.*\.js$/i),
     // A phone has the app's code installed; this gives a browser the same, for use offline.
     VitePWA({
       manifest: false,
