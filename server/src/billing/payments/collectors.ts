@@ -1,14 +1,11 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import type {MethodType} from '#common/cards';
-import {MINUTE, SECOND} from '#common/dates';
+import {SECOND} from '#common/dates';
 import type {LockedAccount} from '../../account/records/lock';
 import type {AccountRow} from '../../account/records/tables';
 import {groupBy} from '../../platform/collections';
 import {gather} from '../../platform/feature';
 import type {Services, Storage, WorkWithEvents} from '../../platform/services';
-import type {Sweep} from '../../platform/sweeps/sweep';
-import {reviewFolder} from '../processor/notes/folder';
-import {compareAllNotes, sinceLastRestore} from '../processor/notes/restores';
 import type {PaymentRow} from './tables';
 
 export type PaymentIds = Pick<PaymentRow, 'id' | 'confirmationId' | 'providerPaymentId'>;
@@ -72,16 +69,3 @@ export async function acceptPayments(work: WorkWithEvents, begun: BegunPayment[]
   }
   return payments;
 }
-
-/** The app should show what a restore undid, so this does not wait for each account's next payment. */
-export const restoredNotes: Sweep = async (services, stopping) => {
-  const progress = await sinceLastRestore(services);
-  // Lost payments come first, so that no AutoPay that comes back announces a bill that is paid.
-  const isToRead = progress.offset !== null && (await mayCollect(services, 'card', MINUTE));
-  await reviewFolder(services);
-  if (isToRead) {
-    await compareAllNotes(services, progress, stopping).catch(err =>
-      services.log.warn({err}, "the processor's customers could not be listed"),
-    );
-  }
-};

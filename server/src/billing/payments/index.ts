@@ -1,6 +1,5 @@
 import type {Feature} from '../../platform/feature';
 import {serviceTime} from '../../platform/time';
-import {restoredNotes} from './collectors';
 import {paymentsExport} from './export';
 import {cardCollector, unsettledPayments} from './follow';
 import {paymentGauges} from './gauges';
@@ -9,6 +8,7 @@ import {operatorRoutes} from './operatorRoutes';
 import {findPaymentBy} from './read';
 import {processorReadBack} from './readBack';
 import {watchedCharges} from './reconcileCharge';
+import {restoredNotes} from './restoredNotes';
 import {subscriberRoutes} from './subscriberRoutes';
 import {findPaymentFaults} from './verify';
 import {webhookRoute} from './webhook';

@@ -70,10 +70,10 @@ export async function compareNotes(services: Services, accountId: string): Promi
 export async function compareAllNotes(
   services: ProcessorServices,
   progress = nothingCompared(),
-  stopping?: AbortSignal,
+  mayGoOn = async () => true,
 ): Promise<void> {
   const {db, processor, log} = services;
-  while (progress.offset !== null && !stopping?.aborted) {
+  while (progress.offset !== null && (await mayGoOn())) {
     const {page, next} = await processor.listNotes(progress.offset);
     const ours = page.filter(headingOf);
     const known = await findChanges(
