@@ -1,5 +1,6 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {DAY, MINUTE} from '#common/dates';
+import {importer} from '../../testing/imports';
 import {paymentTools} from './support/payments';
 import {times, withStack} from './support/stack';
 
@@ -129,4 +130,21 @@ test('a chargeback of money that was already refunded is listed until the operat
   ]);
   await world.admin.delete(`/payments/unreconciled/${payment.providerPaymentId}`);
   expect([(await reconcile()).code, await person.balance()]).toEqual([0, 5000]);
+});
+
+test('a bare negative row that may be a refund or a returned check is held until it names one', async () => {
+  const {person, payment, reverse} = await paid();
+  const today = await world.today();
+  const load = (row: string) =>
+    importer(stack).load(
+      'payments',
+      `account_number,paid_on,reference,amount,channel,payment\n${person.accountNumber},${today},${row}\n`,
+    );
+  await load('CHECK,120,mail,');
+  await refund(payment, 12000);
+  await later(MINUTE);
+  await load('BACK,-120,,');
+  await reverse('REFUND', 12000);
+  await load('BACK,-120,,CHECK');
+  expect(await person.balance()).toBe(12000);
 });

@@ -126,15 +126,20 @@ export function onlyPaymentThatFits(books: Books, reversal: Unnamed): Paid {
     }
     return fitting.length > 0 ? fitting : null;
   }
+  const equals = payments.filter(each => each.amountCents === -amountCents);
+  const isFromApp = ({reference}: {reference: string}) => reference.startsWith('payment:');
+  const twins = firstTwo(payments.filter(isFromApp), paid =>
+    findTwin(books, paid, 'processor:', reversal, {mayBeUndone: false}),
+  );
   const [first, second] =
-    firstTwo(
-      payments.filter(each => each.reference.startsWith('payment:')),
-      paid => findTwin(books, paid, 'processor:', reversal, {mayBeUndone: false}),
+    // The processor would have told of another app payment's reversal, but not of an outside one's.
+    twins?.concat(
+      firstTwo(
+        equals.filter(each => !isFromApp(each)),
+        hasRoom,
+      ) ?? [],
     ) ??
-    firstTwo(
-      payments.filter(each => each.amountCents === -amountCents),
-      hasRoom,
-    ) ??
+    firstTwo(equals, hasRoom) ??
     firstTwo(payments, hasRoom) ??
     [];
   const rival = second ? nameOf(second) : heldPaymentOf(books, amountCents);
