@@ -26,17 +26,14 @@ async function isStillNeeded(locked: LockedAccount, card: MethodRow): Promise<bo
   return Boolean(form);
 }
 
-/** A card that the processor will not delete keeps its row, and is tried again now and then. */
-async function forgetCard(
-  locked: LockedAccount,
-  {id, createdAt}: MethodRow,
-  refusal: string | null,
-) {
-  const {tx, account, now} = locked;
+/** A card that the processor will not delete keeps its row, and is tried again until it expires. */
+async function forgetCard(locked: LockedAccount, card: MethodRow, refusal: string | null) {
+  const {tx, account, now, today} = locked;
+  const {id, createdAt} = card;
   if (await findMethod(tx, account.id, id)) {
     return;
   }
-  if (!refusal) {
+  if (!refusal || isExpired(card, today)) {
     await tx.deleteFrom('payment_methods').where('id', '=', id).execute();
     return;
   }
