@@ -63,3 +63,20 @@ test('a completed payment has a receipt, and a failed one has none', async () =>
   const failed = await person.pay(500, await person.addCard(CARDS.declined));
   expect((await person.send('GET', `/v1/payments/${failed.id}/pdf`)).status).toBe(409);
 });
+
+test('wherever the first page ends, the total keeps the line above it', async () => {
+  const totalPages = new Set<number>();
+  for (let count = 10; count < 20; count += 1) {
+    const person = await world.subscriber();
+    const {id} = await person.bill(0, {
+      lineItems: Array(count).fill({label: 'Movie', amountCents: 100}),
+      taxes: [{label: 'Sales tax', amountCents: 50}],
+      taxCents: 50,
+    });
+    const pages = pdfPages(await person.get(`/v1/statements/${id}/pdf`));
+    const page = pages.findIndex(text => text.includes('Total new charges'));
+    expect(pages[page]).toContain('Sales tax');
+    totalPages.add(page);
+  }
+  expect([...totalPages]).toEqual([0, 1]);
+});

@@ -24,6 +24,8 @@ interface RowLook {
   bold?: boolean;
   /** It is counted in the row above, so its figure stands clear of the column that adds up. */
   isPart?: boolean;
+  /** It is never the last thing on a page. A bold row opens a group, unless this says otherwise. */
+  staysWithNext?: boolean;
 }
 
 /** A letter-size document on the provider's letterhead, written from top to bottom. */
@@ -139,8 +141,9 @@ export class Paper {
   }
 
   /** A label with a figure, or with several in columns. */
-  row(label: string, value: string | string[], {note, bold, isPart}: RowLook = {}): void {
+  row(label: string, value: string | string[], look: RowLook = {}): void {
     const {doc} = this;
+    const {note, bold, isPart, staysWithNext = bold} = look;
     const pen = isPart ? {size: 9, color: INK.muted} : {bold};
     const notePen = {size: 8.5, color: INK.muted};
     const figures = [value].flat();
@@ -155,8 +158,7 @@ export class Paper {
         labelHeight + (note ? this.heightOf(note, notePen, width) : 0),
         ...figures.map(figure => this.heightOf(figure, pen, column)),
       ) + 7;
-    // A bold row opens or closes a group, so it is never the last thing on a page.
-    this.makeRoom(height + (bold ? 36 : 0));
+    this.makeRoom(height + (staysWithNext ? 36 : 0));
     const top = doc.y;
     if (bold) {
       doc.rect(MARGIN - 4, top, WIDTH + 8, height).fill(INK.inset);

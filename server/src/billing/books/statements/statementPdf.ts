@@ -71,20 +71,30 @@ function addSummary(paper: Paper, statement: Statement, summary: AccountSummary)
 function addCharges(paper: Paper, statement: Statement): void {
   const charges = chargeSections(statement);
   paper.heading('New charges');
-  for (const {name, rows} of [...charges, taxSection(statement)]) {
+  const sections = [...charges, taxSection(statement)];
+  const lastRow = sections.flatMap(section => section.rows).at(-1);
+  for (const {name, rows} of sections) {
     if (name) {
       paper.row(name, formatMoney(totalOf(rows)), {bold: true});
     }
     // Among groups, a lone tax is set as one too, or it would read as a line of the last.
     const bold = !name && Boolean(charges[0]?.name);
-    for (const {label, amountCents, note, parts = []} of rows) {
-      paper.row(label, formatMoney(amountCents), {note, bold});
+    for (const row of rows) {
+      const {label, amountCents, note, parts = []} = row;
+      paper.row(label, formatMoney(amountCents), {
+        note,
+        bold,
+        staysWithNext: bold || row === lastRow,
+      });
       for (const part of parts) {
         paper.row(part.label, formatMoney(part.amountCents), {note: part.note, isPart: true});
       }
     }
   }
-  paper.row('Total new charges', formatMoney(statement.totalCents), {bold: true});
+  paper.row('Total new charges', formatMoney(statement.totalCents), {
+    bold: true,
+    staysWithNext: false,
+  });
 }
 
 export function statementPdf({
