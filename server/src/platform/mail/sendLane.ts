@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import {SECOND} from '#common/dates';
 import {perServer} from '../services';
 import type {Sweep} from '../sweeps/sweep';
-import {afterRequests} from '../sweeps/turns';
+import {requestsAhead} from '../sweeps/turns';
 import {attempt} from './attempt';
 import {
   type Attempted,
@@ -20,7 +20,9 @@ import {CONNECTIONS} from './transport';
 const REST: Record<Lane, number> = {urgent: 5 * SECOND, bulk: 15 * SECOND};
 const SHUTDOWN_GRACE = 10 * SECOND;
 /** Bulk mail is leased ahead, so that no connection waits for the database. */
-const HELD: Record<Lane, number> = {urgent: CONNECTIONS.urgent, bulk: 4 * CONNECTIONS.bulk};
+const HELD: Record<Lane, number> = {urgent: CONNECTIONS.urgent, bulk: 6 * CONNECTIONS.bulk};
+/** A commit costs more than a mail, so outcomes wait up to a second for this many. */
+const RECORDED_TOGETHER: Record<Lane, number> = {urgent: 1, bulk: 4 * CONNECTIONS.bulk};
 
 /**
  * Sends a lane's due mail. Each lease is renewed for as long as the server takes.
@@ -39,12 +41,13 @@ export function sendLane(lane: Lane, onUndelivered: UndeliveredHandler): Sweep {
 
     const onConnection = pLimit(CONNECTIONS[lane]);
     const mayStart = () => !stopping.aborted && Math.abs(clock() - state.blockedAt) >= REST[lane];
+    const isTimeToRecord = () => attempted.length >= Math.min(held.size, RECORDED_TOGETHER[lane]);
 
     async function send(email: EmailRow) {
       const giveUp = new AbortController();
       held.set(email.id, giveUp);
       const outcome = await onConnection(async () => {
-        await (lane === 'bulk' && afterRequests(services));
+        await (lane === 'bulk' && requestsAhead(services));
         const result = mayStart() ? await attempt(services, email, giveUp) : 'untried';
         if (result === 'mail_blocked') {
           state.blockedAt = clock();
@@ -52,7 +55,9 @@ export function sendLane(lane: Lane, onUndelivered: UndeliveredHandler): Sweep {
         return result;
       });
       attempted.push({email, outcome});
-      wake();
+      if (isTimeToRecord()) {
+        wake();
+      }
     }
 
     /** Records, renews and leases in one transaction. Says whether any work may be left. */
@@ -83,17 +88,15 @@ export function sendLane(lane: Lane, onUndelivered: UndeliveredHandler): Sweep {
       return true;
     }
 
-    async function nextOutcomeOrSecond() {
+    async function outcomesOrSecond() {
       const timer = setTimeout(() => wake(), SECOND);
       await new Promise<void>(resolve => (wake = resolve));
       clearTimeout(timer);
     }
 
-    while (
-      await recordAndLease().catch(err => nextOutcomeOrSecond().then(() => keepHolding(err)))
-    ) {
-      if (held.size > 0 && attempted.length === 0) {
-        await nextOutcomeOrSecond();
+    while (await recordAndLease().catch(err => outcomesOrSecond().then(() => keepHolding(err)))) {
+      if (!isTimeToRecord()) {
+        await outcomesOrSecond();
       }
       // Lets requests in, and lets replies that came together share a turn.
       await setImmediate();

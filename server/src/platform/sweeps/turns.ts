@@ -19,10 +19,12 @@ export function aheadOfSweeps<Result>(services: Services, running: Promise<Resul
   return running;
 }
 
+export const requestsAhead = (services: Services) => lineOf(services).pause;
+
 /** SQLite answers without yielding, so a long sweep must let requests in. */
 export async function afterRequests(services: Services): Promise<void> {
   await setImmediate();
-  await lineOf(services).pause;
+  await requestsAhead(services);
 }
 
 /** Many rows may wait on the network, but one job at a time uses the database, which leaves it to requests. */
