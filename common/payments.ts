@@ -69,7 +69,7 @@ export const paymentSchema = z.object({
 });
 export type Payment = z.infer<typeof paymentSchema>;
 
-const ORIGIN_NAMES: Record<Payment['origin'], string> = {
+export const ORIGIN_NAMES: Record<Payment['origin'], string> = {
   manual: 'Payment',
   autopay: 'AutoPay',
   scheduled: 'Scheduled payment',

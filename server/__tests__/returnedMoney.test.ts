@@ -54,3 +54,18 @@ test('the refund of a credit does not keep AutoPay from the next bill', async ()
   await sweepAt('2027-04-15T16:00:00Z');
   expect([await person.taken(), await person.balance()]).toEqual([[12000, 9000], 0]);
 });
+
+test('with the same bill each month, AutoPay never collects the refunded one again', async () => {
+  await stack.setTime(MARCH_FIRST);
+  const person = await enrolled();
+  await sweepAt(MORNING);
+  await refund((await person.get('/v1/payments')).items[0], 12000);
+  await sweepAt('2027-03-16T18:00:00Z');
+  const may = {periodStart: '2027-04-01', periodEnd: '2027-04-30', dueDate: '2027-05-15'};
+  for (const bill of [APRIL, may]) {
+    await stack.setTime(`${bill.dueDate.slice(0, 7)}-01T18:00:00Z`);
+    await person.bill(12000, bill);
+    await sweepAt(`${bill.dueDate}T16:00:00Z`);
+  }
+  expect([await person.taken(), await person.balance()]).toEqual([[12000, 12000, 12000], 12000]);
+});

@@ -4,7 +4,7 @@ import {BEFORE_ANY_PERIOD, type Due, soonestDueDate} from '../../../account/reco
 import {compareText, groupBy} from '../../../platform/collections';
 import {newestFirst} from './bills';
 import {Debts} from './debts';
-import {ACTIVITY_KINDS, isMoveToBill, totalOf} from './entries';
+import {ACTIVITY_KINDS, isAutopayCharge, isMoveToBill, totalOf} from './entries';
 import type {StatementRow} from './statementRow';
 import type {LedgerRow} from './tables';
 
@@ -99,9 +99,9 @@ function neverPaidCents(dues: Due[], statementId: string | null, returnedCents: 
 }
 
 /**
- * A credit settles returned money first, and so does a payment of just that amount. Any other
- * payment settles it last, and so lowers what AutoPay takes. A correction lowers its own
- * statement, and the rest is a credit.
+ * A credit settles returned money first, and so does the subscriber's own payment of just that
+ * amount. Any other payment settles it last, and so lowers what AutoPay takes. A correction lowers
+ * its own statement, and the rest is a credit.
  */
 function changeInReturned(entry: LedgerRow, debts: Debts, returnedCents: number): number {
   const {kind, amountCents, statementId, reason} = entry;
@@ -111,7 +111,7 @@ function changeInReturned(entry: LedgerRow, debts: Debts, returnedCents: number)
   if (kind === 'correction' && returnedCents > 0) {
     return Math.min(0, amountCents + neverPaidCents(debts.unpaid(), statementId, returnedCents));
   }
-  const makesItGood = ACTIVITY_KINDS[kind] === 'payments' && amountCents === -returnedCents;
+  const makesItGood = ACTIVITY_KINDS[kind] === 'payments' && amountCents === -returnedCents && !isAutopayCharge(entry);
   return kind === 'adjustment' || makesItGood ? Math.min(0, amountCents) : 0;
 }
 
