@@ -108,6 +108,16 @@ describe('an adjustment that a bill repeats', () => {
     expect(await person.balance()).toBe(23998);
   });
 
+  test('is doubtful when it comes late and takes the line of an equal one', async () => {
+    const person = await household();
+    await person.adjustment('A2', VISIT);
+    const lineItems = ['Technician visit', 'Other'].map(label => ({label, amountCents: 5999}));
+    await person.statement(monthly(4, 0, {lineItems}));
+    const earlier = {...VISIT, postedOn: '2027-03-10'};
+    expect(await person.adjustment('A1', earlier)).toMatchObject({code: 'doubtful_adjustment'});
+    expect(await person.balance()).toBe(11998);
+  });
+
   test('is held in a file while the rest loads, and is let go when the bill settles it', async () => {
     const person = await household();
     await person.statement(aprilWith({label: 'Service call'}));

@@ -163,8 +163,13 @@ export function requireAdjustmentCertain(books: Books, adjustment: Adjustment): 
   ) {
     return;
   }
-  const {open, byAmountAlone} = matchAdjustments(books, [adjustment]);
-  const unclear = byAmountAlone.find(each => each.adjustment === adjustment);
+  const {billsOf, open, byAmountAlone} = matchAdjustments(books, [adjustment]);
+  // It may take the line of an equal one, which is then left with a match by amount alone.
+  const unclear = byAmountAlone.find(
+    ({adjustment: other}) =>
+      other === adjustment ||
+      (billsOf.has(adjustment) && other.amountCents === adjustment.amountCents),
+  );
   if (unclear) {
     throw unclearLine(
       unclear,
