@@ -1,4 +1,5 @@
 import {APRIL, autopayTools, MARCH_FIRST, MORNING} from './support/autopay';
+import {backUp} from './support/backUp';
 import {paymentTools} from './support/payments';
 import {withStack} from './support/stack';
 
@@ -68,4 +69,20 @@ test('with the same bill each month, AutoPay never collects the refunded one aga
     await sweepAt(`${bill.dueDate}T16:00:00Z`);
   }
   expect([await person.taken(), await person.balance()]).toEqual([[12000, 12000, 12000], 12000]);
+});
+
+test('a payment that a restore brings back before its bill does not settle refunded money', async () => {
+  await stack.setTime(MARCH_FIRST);
+  const person = await enrolled();
+  await sweepAt(MORNING);
+  await refund((await person.get('/v1/payments')).items[0], 3000);
+  await sweepAt('2027-04-01T18:00:00Z');
+  const restore = await backUp(stack);
+  await person.bill(8000, APRIL);
+  await person.pay(8000, person.methodId);
+  await restore({restart: true});
+  await sweepAt('2027-04-02T18:00:00Z');
+  await person.bill(8000, APRIL);
+  await sweepAt('2027-04-15T16:00:00Z');
+  expect(await person.balance()).toBe(3000);
 });

@@ -44,6 +44,7 @@ export const invoices: Migration = async ({db, addTable, addColumn, addIndex, dr
   await addColumn('ledger', 'cancels', 'int?');
   await addColumn('ledger', 'reason', 'word?');
   await addColumn('ledger', 'isUndated', 'int?');
+  await addColumn('ledger', 'isRecovered', 'int?');
   await addColumn('ledger', 'predatesMatching', 'int?');
 
   await addTable(

@@ -1,6 +1,5 @@
 // What a payment's result does to the ledger.
 import {methodName} from '#common/cards';
-import type {CalendarDate} from '#common/dates';
 import {describePayment} from '#common/payments';
 import {statementMonth} from '#common/statements';
 import {duesOf} from '../../account/records/dues';
@@ -50,7 +49,7 @@ function describeCoverage(books: Books, amountCents: number) {
     .join('; ');
 }
 
-function credit(books: Books, payment: PaymentRow, date: CalendarDate) {
+function credit(books: Books, payment: PaymentRow, isRecovered: boolean) {
   const appliedTo = describeCoverage(books, keptCents(payment));
   const reference = entryReference(payment);
   const entry = books.post({
@@ -59,7 +58,7 @@ function credit(books: Books, payment: PaymentRow, date: CalendarDate) {
     kind: 'payment',
     description: describePayment(payment.origin, payment),
     amountCents: -keptCents(payment),
-    date,
+    ...(isRecovered && {date: dateAt(payment.createdAt, books.account.timeZone), isRecovered: 1}),
     paymentId: payment.id,
   });
   return {
@@ -100,9 +99,7 @@ export async function creditAll(
   }
   const accounts = settlements.map(({locked}) => locked.account);
   const all = await readAllBooks(work.tx, accounts, work.now);
-  const effects = settlements.map(({locked: {account, today}, payment}, at) =>
-    credit(all[at]!, payment, isRecovered ? dateAt(payment.createdAt, account.timeZone) : today),
-  );
+  const effects = settlements.map(({payment}, at) => credit(all[at]!, payment, isRecovered));
   await saveBooks(work, all);
   await forgetPaidFailures(work.tx, accounts);
   return effects;

@@ -111,7 +111,10 @@ function changeInReturned(entry: LedgerRow, debts: Debts, returnedCents: number)
   if (kind === 'correction' && returnedCents > 0) {
     return Math.min(0, amountCents + neverPaidCents(debts.unpaid(), statementId, returnedCents));
   }
-  const makesItGood = ACTIVITY_KINDS[kind] === 'payments' && amountCents === -returnedCents && !isAutopayCharge(entry);
+  const makesItGood =
+    ACTIVITY_KINDS[kind] === 'payments' &&
+    amountCents === -returnedCents &&
+    !isAutopayCharge(entry);
   return kind === 'adjustment' || makesItGood ? Math.min(0, amountCents) : 0;
 }
 

@@ -19,6 +19,7 @@ export type Posting = Pick<LedgerRow, 'reference' | 'kind' | 'description' | 'am
       | 'reason'
       | 'cancels'
       | 'isUndated'
+      | 'isRecovered'
     >
   >;
 
@@ -93,6 +94,7 @@ export class Books {
       reason: posting.reason ?? null,
       cancels: posting.cancels ?? null,
       isUndated: posting.isUndated ?? null,
+      isRecovered: posting.isRecovered ?? null,
       predatesMatching: null,
     });
   }
@@ -137,10 +139,13 @@ export class Books {
   /** How much of the balance is money that was paid and then returned. */
   returnedCents(): number {
     // Neither a payment nor a refund was meant for a bill that arrived after it, whatever its date.
-    const atMostCents = this.ledger.reduce((cents, {kind, amountCents, balanceCents}) => {
+    let mayLackBill = false;
+    const atMostCents = this.ledger.reduce((cents, entry) => {
+      const {kind, amountCents, balanceCents, isRecovered} = entry;
+      mayLackBill = kind !== 'statement' && (mayLackBill || isRecovered === 1);
       const reversedCents = cents + (kind === 'reversal' ? Math.max(0, amountCents) : 0);
       const isMoney = kind === 'payment' || kind === 'reversal';
-      return isMoney ? Math.max(0, Math.min(reversedCents, balanceCents)) : cents;
+      return isMoney && !mayLackBill ? Math.max(0, Math.min(reversedCents, balanceCents)) : cents;
     }, 0);
     return (
       atMostCents && Math.min(atMostCents, allocate(this.entries, this.statements).returnedCents)

@@ -28,6 +28,8 @@ export interface LedgerRow {
   cancels: number | null;
   /** 1 when the record had no date of its own, so that it may be older than `date`. */
   isUndated: number | null;
+  /** 1 for a payment that a restore had lost, and so perhaps the bill that it paid too. */
+  isRecovered: number | null;
   /** 1 for an adjustment stored before lines were matched with adjustments. */
   predatesMatching: number | null;
 }
