@@ -79,10 +79,10 @@ test('a payment that a restore brings back before its bill does not settle refun
   await sweepAt('2027-04-01T18:00:00Z');
   const restore = await backUp(stack);
   await person.bill(8000, APRIL);
-  await person.pay(8000, person.methodId);
+  await refund(await person.pay(8000, person.methodId), 1000);
   await restore({restart: true});
   await sweepAt('2027-04-02T18:00:00Z');
   await person.bill(8000, APRIL);
   await sweepAt('2027-04-15T16:00:00Z');
-  expect(await person.balance()).toBe(3000);
+  expect(await person.balance()).toBe(4000);
 });

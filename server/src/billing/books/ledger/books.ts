@@ -145,7 +145,9 @@ export class Books {
       mayLackBill = kind !== 'statement' && (mayLackBill || isRecovered === 1);
       const reversedCents = cents + (kind === 'reversal' ? Math.max(0, amountCents) : 0);
       const isMoney = kind === 'payment' || kind === 'reversal';
-      return isMoney && !mayLackBill ? Math.max(0, Math.min(reversedCents, balanceCents)) : cents;
+      return isMoney && !mayLackBill
+        ? Math.max(0, Math.min(reversedCents, balanceCents))
+        : reversedCents;
     }, 0);
     return (
       atMostCents && Math.min(atMostCents, allocate(this.entries, this.statements).returnedCents)
